@@ -1,0 +1,38 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+import type {Email} from '../src/mail/mailer.ts';
+
+export interface SmtpInbox {
+  url: string;
+  /** Newest first. */
+  listEmails(recipient: string): Email[];
+  close(): Promise<void>;
+}
+
+/** Starts an SMTP server on a free loopback port that keeps every message in memory. */
+export async function startSmtpInbox(onEmail?: (email: Email) => void): Promise<SmtpInbox> {
+  const emails: Email[] = [];
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({subject = '', text = ''}) => {
+        const email = {to: session.envelope.rcptTo[0]?.address ?? '', subject, text};
+        emails.unshift(email);
+        onEmail?.(email);
+        callback();
+      }, callback);
+    },
+  });
+  server.on('error', error => console.warn(`SMTP inbox: ${error.message}`));
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return {
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    listEmails: recipient => emails.filter(email => email.to === recipient.trim().toLowerCase()),
+    close: () => new Promise(resolve => server.close(resolve)),
+  };
+}

@@ -1,0 +1,177 @@
+CREATE TYPE "public"."category_icon" AS ENUM('sparkles', 'question', 'tag', 'clock', 'rocket', 'message', 'heart', 'star', 'gift', 'people', 'calendar', 'book');--> statement-breakpoint
+CREATE TYPE "public"."item_status" AS ENUM('draft', 'published');--> statement-breakpoint
+CREATE TYPE "public"."item_type" AS ENUM('script', 'video', 'guide', 'pdf', 'link');--> statement-breakpoint
+CREATE TYPE "public"."activity_kind" AS ENUM('share', 'follow_up', 'conversion');--> statement-breakpoint
+CREATE TYPE "public"."share_channel" AS ENUM('app', 'keyboard');--> statement-breakpoint
+CREATE TYPE "public"."user_agent_class" AS ENUM('bot', 'human');--> statement-breakpoint
+CREATE TYPE "public"."subscription_status" AS ENUM('active', 'grace', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."membership_role" AS ENUM('leader', 'member');--> statement-breakpoint
+CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"display_name" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"icon" "category_icon" NOT NULL,
+	"sort_index" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"type" "item_type" NOT NULL,
+	"status" "item_status" NOT NULL,
+	"title" text NOT NULL,
+	"recipient_title" text,
+	"url" text,
+	"guide_body" text,
+	"media_key" text,
+	"thumbnail_key" text,
+	"duration_sec" integer,
+	"follow_up_item_id" uuid,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"sort_index" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "versions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"body" text NOT NULL,
+	"sort_index" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "activities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"team_id" uuid,
+	"share_id" uuid NOT NULL,
+	"kind" "activity_kind" NOT NULL,
+	"at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "open_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"share_id" uuid NOT NULL,
+	"opened_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"user_agent_class" "user_agent_class" NOT NULL,
+	"watch_pct" integer
+);
+--> statement-breakpoint
+CREATE TABLE "shares" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"team_id" uuid,
+	"item_id" uuid,
+	"version_id" uuid,
+	"slug" text NOT NULL,
+	"recipient_name" text,
+	"channel" "share_channel" NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"first_opened_at" timestamp (3) with time zone,
+	"last_opened_at" timestamp (3) with time zone,
+	"open_count" integer DEFAULT 0 NOT NULL,
+	"max_watch_pct" integer DEFAULT 0 NOT NULL,
+	"followed_up_at" timestamp (3) with time zone,
+	"converted_at" timestamp (3) with time zone,
+	CONSTRAINT "shares_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"product_id" text NOT NULL,
+	"status" "subscription_status" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"purchase_id" text NOT NULL,
+	CONSTRAINT "subscriptions_purchase_id_unique" UNIQUE("purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" "membership_role" NOT NULL,
+	"status" "membership_status" DEFAULT 'active' NOT NULL,
+	"joined_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "teams" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"leader_id" uuid NOT NULL,
+	"join_code" text NOT NULL,
+	"invite_token" text NOT NULL,
+	"daily_share_goal" integer DEFAULT 5 NOT NULL,
+	"daily_follow_up_goal" integer DEFAULT 3 NOT NULL,
+	"library_revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "teams_join_code_unique" UNIQUE("join_code"),
+	CONSTRAINT "teams_invite_token_unique" UNIQUE("invite_token")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_follow_up_item_id_items_id_fk" FOREIGN KEY ("follow_up_item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "versions" ADD CONSTRAINT "versions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_events" ADD CONSTRAINT "open_events_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_leader_id_users_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "categories_team_index" ON "categories" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "items_team_index" ON "items" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "items_category_index" ON "items" USING btree ("category_id");--> statement-breakpoint
+CREATE INDEX "items_follow_up_index" ON "items" USING btree ("follow_up_item_id");--> statement-breakpoint
+CREATE INDEX "versions_item_index" ON "versions" USING btree ("item_id","sort_index");--> statement-breakpoint
+CREATE UNIQUE INDEX "activities_share_kind_unique" ON "activities" USING btree ("share_id","kind");--> statement-breakpoint
+CREATE INDEX "activities_user_index" ON "activities" USING btree ("user_id","at");--> statement-breakpoint
+CREATE INDEX "activities_team_index" ON "activities" USING btree ("team_id","at");--> statement-breakpoint
+CREATE INDEX "open_events_share_index" ON "open_events" USING btree ("share_id","opened_at");--> statement-breakpoint
+CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "shares_opened_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null;--> statement-breakpoint
+CREATE INDEX "shares_team_index" ON "shares" USING btree ("team_id","created_at");--> statement-breakpoint
+CREATE INDEX "shares_item_index" ON "shares" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_team_user_unique" ON "memberships" USING btree ("team_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_active_user_unique" ON "memberships" USING btree ("user_id") WHERE "memberships"."status" = 'active';

@@ -1,0 +1,24 @@
+import express, {type Express, type RequestHandler} from 'express';
+import type {Dependencies} from './dependencies.ts';
+import {createErrorHandler, handleUnknownRoute} from './http/errorHandler.ts';
+import {createApiRouter} from './http/route.ts';
+import {createSecurityHeaders} from './http/securityHeaders.ts';
+import {createTrackingRouter} from './modules/tracking/router.ts';
+import {apiRoutes} from './routes.ts';
+import {createAssetRouter} from './web/assets.ts';
+
+/** `middleware` runs before every route. */
+export function createApp(dependencies: Dependencies, middleware: RequestHandler[] = []): Express {
+  const app = express();
+  app.disable('x-powered-by');
+  app.disable('etag');
+  app.set('trust proxy', dependencies.config.TRUSTED_PROXIES ?? false);
+
+  app.use(...middleware, createSecurityHeaders());
+  app.use('/s', createTrackingRouter(dependencies));
+  app.use('/assets', createAssetRouter());
+  app.use(createApiRouter(apiRoutes, dependencies));
+  app.use(handleUnknownRoute);
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}

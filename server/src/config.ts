@@ -1,0 +1,40 @@
+import {z} from 'zod';
+
+const originSchema = z.url({protocol: /^https?$/}).transform(url => new URL(url).origin);
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgresql:// URL'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: originSchema,
+  SECRET_KEY: z.string().min(32),
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+
+  SMTP_URL: z.url({protocol: /^smtps?$/}),
+  MAIL_FROM: z.string().min(3),
+
+  OPERATOR_NAME: z.string().min(1),
+  OPERATOR_EMAIL: z.email(),
+
+  MEDIA_DIRECTORY: z.string().default('data/media'),
+});
+
+export type Config = z.output<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** A start-up failure whose message tells the operator which setting to change. */
+export class ConfigurationError extends Error {}
+
+/** Drops empty variables, so that `NAME=` in an environment file means "not set". */
+export function omitEmptyVariables(environment: Environment): Environment {
+  return Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+}
+
+export function parseConfig(environment: Environment): Config {
+  const result = configSchema.safeParse(omitEmptyVariables(environment));
+  if (!result.success) {
+    throw new ConfigurationError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

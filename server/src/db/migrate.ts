@@ -1,0 +1,15 @@
+import {drizzle} from 'drizzle-orm/node-postgres';
+import {migrate} from 'drizzle-orm/node-postgres/migrator';
+import {resolvePackagePath} from '../paths.ts';
+import {connectClient} from './connect.ts';
+
+/** Applies pending migrations. An advisory lock serializes processes that start simultaneously. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const client = await connectClient(databaseUrl);
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
+    await migrate(drizzle({client}), {migrationsFolder: resolvePackagePath('migrations')});
+  } finally {
+    await client.end();
+  }
+}

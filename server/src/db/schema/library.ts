@@ -1,0 +1,92 @@
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import {idColumn, timestampOptions} from '../columns.ts';
+import {teams} from './teams.ts';
+
+export const itemType = pgEnum('item_type', ['script', 'video', 'guide', 'pdf', 'link']);
+export const itemStatus = pgEnum('item_status', ['draft', 'published']);
+export const categoryIcon = pgEnum('category_icon', [
+  'sparkles',
+  'question',
+  'tag',
+  'clock',
+  'rocket',
+  'message',
+  'heart',
+  'star',
+  'gift',
+  'people',
+  'calendar',
+  'book',
+]);
+
+export const categories = pgTable(
+  'categories',
+  {
+    id: idColumn,
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, {onDelete: 'cascade'}),
+    name: text().notNull(),
+    icon: categoryIcon().notNull(),
+    sortIndex: integer().notNull(),
+  },
+  table => [index('categories_team_index').on(table.teamId)],
+);
+
+export const items = pgTable(
+  'items',
+  {
+    id: idColumn,
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, {onDelete: 'cascade'}),
+    categoryId: uuid()
+      .notNull()
+      .references(() => categories.id),
+    type: itemType().notNull(),
+    status: itemStatus().notNull(),
+    title: text().notNull(),
+    recipientTitle: text(),
+    url: text(),
+    guideBody: text(),
+    mediaKey: text(),
+    thumbnailKey: text(),
+    durationSec: integer(),
+    followUpItemId: uuid().references((): AnyPgColumn => items.id, {onDelete: 'set null'}),
+    /** Incremented by every save from the editor, which sends it back to detect a conflict. */
+    revision: integer().notNull().default(1),
+    sortIndex: integer().notNull(),
+    updatedAt: timestamp(timestampOptions).notNull().defaultNow(),
+  },
+  table => [
+    index('items_team_index').on(table.teamId),
+    index('items_category_index').on(table.categoryId),
+    index('items_follow_up_index').on(table.followUpItemId),
+  ],
+);
+
+export const versions = pgTable(
+  'versions',
+  {
+    id: idColumn,
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, {onDelete: 'cascade'}),
+    label: text().notNull(),
+    body: text().notNull(),
+    sortIndex: integer().notNull(),
+  },
+  table => [index('versions_item_index').on(table.itemId, table.sortIndex)],
+);
+
+export type ItemRow = typeof items.$inferSelect;
+export type ItemType = ItemRow['type'];

@@ -1,0 +1,89 @@
+import {sql} from 'drizzle-orm';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
+import {users} from './accounts.ts';
+import {items, versions} from './library.ts';
+import {teams} from './teams.ts';
+
+export const shareChannel = pgEnum('share_channel', ['app', 'keyboard']);
+export const userAgentClass = pgEnum('user_agent_class', ['bot', 'human']);
+export const activityKind = pgEnum('activity_kind', ['share', 'follow_up', 'conversion']);
+
+/** A share outlives its team, item and version, because its link was already sent. */
+export const shares = pgTable(
+  'shares',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    teamId: uuid().references(() => teams.id, {onDelete: 'set null'}),
+    itemId: uuid().references(() => items.id, {onDelete: 'set null'}),
+    versionId: uuid().references(() => versions.id, {onDelete: 'set null'}),
+    slug: text().notNull().unique(),
+    recipientName: text(),
+    channel: shareChannel().notNull(),
+    createdAt: createdAtColumn,
+    firstOpenedAt: timestamp(timestampOptions),
+    lastOpenedAt: timestamp(timestampOptions),
+    openCount: integer().notNull().default(0),
+    maxWatchPct: integer().notNull().default(0),
+    followedUpAt: timestamp(timestampOptions),
+    convertedAt: timestamp(timestampOptions),
+  },
+  table => [
+    index('shares_user_index').on(table.userId, table.createdAt, table.id),
+    index('shares_opened_index')
+      .on(table.userId, table.createdAt, table.id)
+      .where(sql`${table.firstOpenedAt} is not null`),
+    index('shares_team_index').on(table.teamId, table.createdAt),
+    index('shares_item_index').on(table.itemId),
+    index('shares_version_index').on(table.versionId),
+  ],
+);
+
+export const openEvents = pgTable(
+  'open_events',
+  {
+    id: idColumn,
+    shareId: uuid()
+      .notNull()
+      .references(() => shares.id, {onDelete: 'cascade'}),
+    openedAt: timestamp(timestampOptions).notNull().defaultNow(),
+    userAgentClass: userAgentClass().notNull(),
+    watchPct: integer(),
+  },
+  table => [index('open_events_share_index').on(table.shareId, table.openedAt)],
+);
+
+export const activities = pgTable(
+  'activities',
+  {
+    id: idColumn,
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    teamId: uuid().references(() => teams.id, {onDelete: 'set null'}),
+    shareId: uuid()
+      .notNull()
+      .references(() => shares.id, {onDelete: 'cascade'}),
+    kind: activityKind().notNull(),
+    at: timestamp(timestampOptions).notNull().defaultNow(),
+  },
+  table => [
+    uniqueIndex('activities_share_kind_unique').on(table.shareId, table.kind),
+    index('activities_user_index').on(table.userId, table.at),
+    index('activities_team_index').on(table.teamId, table.at),
+  ],
+);
+
+export type ShareRow = typeof shares.$inferSelect;

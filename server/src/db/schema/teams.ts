@@ -1,0 +1,47 @@
+import {sql} from 'drizzle-orm';
+import {integer, pgEnum, pgTable, text, timestamp, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
+import {users} from './accounts.ts';
+
+export const membershipRole = pgEnum('membership_role', ['leader', 'member']);
+export const membershipStatus = pgEnum('membership_status', ['active', 'removed']);
+
+export const teams = pgTable('teams', {
+  id: idColumn,
+  name: text().notNull(),
+  leaderId: uuid()
+    .notNull()
+    .references(() => users.id),
+  joinCode: text().notNull().unique('teams_join_code_unique'),
+  inviteToken: text().notNull().unique('teams_invite_token_unique'),
+  dailyShareGoal: integer().notNull().default(5),
+  dailyFollowUpGoal: integer().notNull().default(3),
+  /** Incremented by every library change; the source of the library's ETag. */
+  libraryRevision: integer().notNull().default(0),
+  createdAt: createdAtColumn,
+});
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    id: idColumn,
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, {onDelete: 'cascade'}),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: membershipRole().notNull(),
+    status: membershipStatus().notNull().default('active'),
+    joinedAt: timestamp(timestampOptions).notNull().defaultNow(),
+  },
+  table => [
+    uniqueIndex('memberships_team_user_unique').on(table.teamId, table.userId),
+    uniqueIndex('memberships_active_user_unique')
+      .on(table.userId)
+      .where(sql`${table.status} = 'active'`),
+  ],
+);
+
+export type TeamRow = typeof teams.$inferSelect;
+export type MembershipRow = typeof memberships.$inferSelect;

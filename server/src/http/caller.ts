@@ -1,0 +1,49 @@
+import {and, eq, sql} from 'drizzle-orm';
+import {hashToken} from '../crypto.ts';
+import type {Database} from '../db/client.ts';
+import {prepareOnce} from '../db/prepareOnce.ts';
+import {sessions, users} from '../db/schema/accounts.ts';
+import {subscriptions} from '../db/schema/subscriptions.ts';
+import {memberships, teams, type MembershipRow, type TeamRow} from '../db/schema/teams.ts';
+import type {Subscription} from '../modules/subscriptions/schemas.ts';
+import {evaluateSubscription} from '../modules/subscriptions/status.ts';
+
+/** The signed-in user behind a request or socket, as the database has them at that moment. */
+export interface Caller {
+  sessionId: string;
+  user: {id: string; email: string; displayName: string | null};
+  subscription: Subscription;
+  membership: MembershipRow | null;
+  team: TeamRow | null;
+}
+
+export interface MemberCaller extends Caller {
+  membership: MembershipRow;
+  team: TeamRow;
+}
+
+const getCallerQuery = prepareOnce(database =>
+  database
+    .select({
+      sessionId: sessions.id,
+      user: {id: users.id, email: sql<string>`${users.email}`, displayName: users.displayName},
+      subscription: subscriptions,
+      membership: memberships,
+      team: teams,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
+    .leftJoin(
+      memberships,
+      and(eq(memberships.userId, users.id), sql`${memberships.status} = 'active'`),
+    )
+    .leftJoin(teams, eq(teams.id, memberships.teamId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_caller'),
+);
+
+export async function findCaller(database: Database, token: string): Promise<Caller | undefined> {
+  const [row] = await getCallerQuery(database).execute({tokenHash: hashToken(token)});
+  return row && {...row, subscription: evaluateSubscription(row.subscription, new Date())};
+}

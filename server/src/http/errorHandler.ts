@@ -1,0 +1,66 @@
+import type {ErrorRequestHandler, RequestHandler} from 'express';
+import type {Logger} from 'pino';
+import {ApiError, type Problem} from './ApiError.ts';
+
+/** The shape of the errors that Express and its body parsers raise. */
+interface HttpError {
+  status?: number;
+  type?: string;
+  limit?: number;
+}
+
+function convertToProblem(error: unknown): Problem {
+  if (error instanceof ApiError) {
+    return error.problem;
+  }
+  const {status = 500, type, limit = 0} = error as HttpError;
+  if (status === 413) {
+    return {
+      status,
+      code: 'body_too_large',
+      title: `That's too much to send at once. The limit is ${Math.round(limit / 1024)} KB.`,
+      detail: `The request body exceeds ${limit} bytes`,
+    };
+  }
+  if (status >= 400 && status < 500) {
+    return {
+      status,
+      code: 'malformed_request',
+      title: "We couldn't read that request.",
+      detail: `The request URL or body cannot be parsed (${type ?? 'invalid encoding'})`,
+    };
+  }
+  return {
+    status: 500,
+    code: 'internal_error',
+    title: 'Something went wrong on our side. Please try again.',
+    detail: 'Unexpected error; see the server log',
+  };
+}
+
+export const handleUnknownRoute: RequestHandler = request => {
+  throw new ApiError({
+    status: 404,
+    code: 'route_not_found',
+    title: "We couldn't find that.",
+    detail: `No route matches ${request.method} ${request.path}`,
+  });
+};
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error, request, response, _next) => {
+    const problem = convertToProblem(error);
+    if (problem.status >= 500) {
+      // The route's pattern is logged, because a URL can hold a token or a search for a name.
+      logger.error({error, method: request.method, route: request.route?.path}, 'Request failed');
+    }
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    if (problem.retryAfterSec) {
+      response.set('Retry-After', String(problem.retryAfterSec));
+    }
+    response.status(problem.status).type('application/problem+json').json(problem);
+  };
+}

@@ -1,0 +1,106 @@
+import express, {type Request, type RequestHandler, type Response, type Router} from 'express';
+import type {z} from 'zod';
+import type {Dependencies} from '../dependencies.ts';
+import {limits} from '../limits.ts';
+import {authorizeCaller, type Access, type CallerByAccess} from './access.ts';
+import {parseInput} from './validation.ts';
+
+interface RouteContext<Level extends Access, Params, Query, Body> {
+  dependencies: Dependencies;
+  caller: CallerByAccess[Level];
+  params: Params;
+  query: Query;
+  body: Body;
+  request: Request;
+  response: Response;
+}
+
+/** One declaration gives a route its access check, validation, handler types and OpenAPI entry. */
+export interface Route<
+  Level extends Access = Access,
+  Params extends z.ZodObject = z.ZodObject,
+  Query extends z.ZodObject = z.ZodObject,
+  Body extends z.ZodType = z.ZodType,
+  Result extends z.ZodType = z.ZodType,
+> {
+  operationId: string;
+  summary: string;
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** An Express path, such as `/items/:id`. */
+  path: string;
+  access: Level;
+  params?: Params;
+  query?: Query;
+  headers?: z.ZodObject;
+  body?: Body;
+  /** Replaces the JSON body parser. It runs after the access check. */
+  bodyParser?: {contentType: string; middleware: RequestHandler};
+  /** The JSON result. Without it, the reply is 204. */
+  result?: Result;
+  /** Defaults to 200. */
+  successStatus?: 201;
+  /** Returns the result, or undefined after it has written to `response` itself. */
+  handle(
+    context: RouteContext<Level, z.output<Params>, z.output<Query>, z.output<Body>>,
+  ): Promise<z.output<Result> | undefined>;
+}
+
+export function defineRoute<
+  Level extends Access,
+  Params extends z.ZodObject,
+  Query extends z.ZodObject,
+  Body extends z.ZodType,
+  Result extends z.ZodType,
+>(route: Route<Level, Params, Query, Body, Result>): Route {
+  return route as Route;
+}
+
+const parseJsonBody = express.json({limit: limits.jsonBodyBytes});
+
+function createHandlers(route: Route, dependencies: Dependencies): RequestHandler[] {
+  const checkAccess: RequestHandler = async (request, response, next) => {
+    const {authorization} = request.headers;
+    response.locals.caller = await authorizeCaller(
+      dependencies.database,
+      authorization,
+      route.access,
+    );
+    next();
+  };
+
+  const sendResult: RequestHandler = async (request, response) => {
+    const result = await route.handle({
+      dependencies,
+      caller: response.locals.caller,
+      params: route.params ? parseInput(route.params, request.params, 'params') : {},
+      query: route.query ? parseInput(route.query, request.query, 'query') : {},
+      body: route.body && parseInput(route.body, request.body, 'body'),
+      request,
+      response,
+    });
+    if (response.headersSent) {
+      return;
+    }
+    if (route.result) {
+      // Parsing drops every property that the schema does not declare.
+      response.status(route.successStatus ?? 200).json(route.result.parse(result));
+    } else {
+      response.status(204).end();
+    }
+  };
+
+  const parseBody = route.bodyParser?.middleware ?? parseJsonBody;
+  return route.body ? [checkAccess, parseBody, sendResult] : [checkAccess, sendResult];
+}
+
+export function createApiRouter(routes: Route[], dependencies: Dependencies): Router {
+  const router = express.Router();
+  router.use((_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  for (const route of routes) {
+    router[route.method](route.path, createHandlers(route, dependencies));
+  }
+  return router;
+}

@@ -1,0 +1,24 @@
+import type {RequestHandler} from 'express';
+import helmet from 'helmet';
+
+export function createSecurityHeaders(): RequestHandler {
+  return helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'none'"],
+        frameAncestors: ["'none'"],
+        connectSrc: ["'self'"],
+        fontSrc: ["'self'"],
+        imgSrc: ["'self'"],
+        mediaSrc: ["'self'"],
+        scriptSrc: ["'self'"],
+        styleSrc: ["'self'"],
+      },
+    },
+    // Messaging apps load preview images from other origins.
+    crossOriginResourcePolicy: {policy: 'cross-origin'},
+  });
+}

@@ -1,0 +1,49 @@
+import {z} from 'zod';
+import {ApiError} from './ApiError.ts';
+
+const DEFAULT_MESSAGE = "That value isn't valid.";
+
+/** PostgreSQL rejects NUL in text, and UTF-8 cannot encode a lone surrogate. */
+function isStorableText(text: string): boolean {
+  return text.isWellFormed() && !text.includes('\0');
+}
+
+/** Trimmed text that may be empty. `label` starts the messages that the user sees. */
+export function createTextSchema(label: string, maxLength: number): z.ZodString {
+  return z
+    .string(`${label} is required.`)
+    .trim()
+    .max(maxLength, `${label} can have at most ${maxLength.toLocaleString('en-US')} characters.`)
+    .refine(isStorableText, `${label} contains a character that can't be saved.`);
+}
+
+export function createRequiredTextSchema(label: string, maxLength: number): z.ZodString {
+  return createTextSchema(label, maxLength).min(1, `${label} is required.`);
+}
+
+/** PostgreSQL returns UUIDs in lower case, and Foundation generates them in upper case. */
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({id: idSchema});
+
+/** A `Date` in a handler's result, and an ISO 8601 string in JSON. */
+export const dateTimeSchema = z.date();
+
+/** Returns the parsed `input`, or throws a 400 that names each invalid field of `source`. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+  source: string,
+): z.output<Schema> {
+  const result = schema.safeParse(input, {error: () => DEFAULT_MESSAGE});
+  if (result.success) {
+    return result.data;
+  }
+  const issues = result.error.issues.slice(0, 20);
+  throw new ApiError({
+    status: 400,
+    code: 'invalid_input',
+    title: issues[0]?.message ?? DEFAULT_MESSAGE,
+    detail: issues.map(issue => `${[source, ...issue.path].join('.')}: ${issue.code}`).join('; '),
+    fieldErrors: issues.map(issue => ({field: issue.path.join('.'), message: issue.message})),
+  });
+}

@@ -1,0 +1,26 @@
+import {defineRoute} from '../../http/route.ts';
+import {accountSchema, accountUpdateSchema} from './schemas.ts';
+import {presentAccount, updateDisplayName} from './service.ts';
+
+export const accountRoutes = [
+  defineRoute({
+    operationId: 'getAccount',
+    summary: "Get the user's profile, team and subscription",
+    method: 'get',
+    path: '/me',
+    access: 'signedIn',
+    result: accountSchema,
+    handle: async ({dependencies, caller}) => presentAccount(dependencies.config, caller),
+  }),
+  defineRoute({
+    operationId: 'updateAccount',
+    summary: 'Set the display name',
+    method: 'patch',
+    path: '/me',
+    access: 'signedIn',
+    body: accountUpdateSchema,
+    result: accountSchema,
+    handle: ({dependencies, caller, body}) =>
+      updateDisplayName(dependencies, caller, body.displayName),
+  }),
+];

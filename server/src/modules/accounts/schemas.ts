@@ -1,0 +1,25 @@
+import {z} from 'zod';
+import {createRequiredTextSchema} from '../../http/validation.ts';
+import {limits} from '../../limits.ts';
+import {subscriptionSchema} from '../subscriptions/schemas.ts';
+import {membershipSchema, teamSchema} from '../teams/schemas.ts';
+
+export const userSchema = z
+  .object({id: z.uuid(), email: z.string(), displayName: z.string().nullable()})
+  .meta({id: 'User'});
+
+export const accountSchema = z
+  .object({
+    user: userSchema,
+    team: z.union([teamSchema, z.null()]),
+    membership: z.union([membershipSchema, z.null()]),
+    subscription: subscriptionSchema,
+    operator: z.object({name: z.string(), email: z.string()}),
+  })
+  .meta({id: 'Account'});
+
+export const accountUpdateSchema = z
+  .object({displayName: createRequiredTextSchema('Your name', limits.nameLength)})
+  .meta({id: 'AccountUpdate'});
+
+export type Account = z.output<typeof accountSchema>;

@@ -1,0 +1,40 @@
+import {sql} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {getOnlyRow} from '../../db/rows.ts';
+import {limits} from '../../limits.ts';
+import {createLibraryFullError} from './errors.ts';
+
+type LibraryUsage = {categoryCount: number; itemCount: number; textBytes: number};
+
+/** Call this inside `editLibrary` after a write: the error rolls that write back. */
+export async function assertLibraryCapacity(transaction: Database, teamId: string): Promise<void> {
+  const {rows} = await transaction.execute<LibraryUsage>(sql`
+    select
+      (select count(*) from categories where team_id = ${teamId})::int as "categoryCount",
+      count(*)::int as "itemCount",
+      (coalesce(sum(octet_length(guide_body)), 0) + (
+        select coalesce(sum(octet_length(body)), 0)
+        from versions join items on items.id = versions.item_id where team_id = ${teamId}
+      ))::int as "textBytes"
+    from items where team_id = ${teamId}`);
+  const {categoryCount, itemCount, textBytes} = getOnlyRow(rows);
+
+  if (categoryCount > limits.categoriesPerTeam) {
+    throw createLibraryFullError(
+      'A library can have at most 200 categories.',
+      `categoryCount would be ${categoryCount}; the limit is ${limits.categoriesPerTeam}`,
+    );
+  }
+  if (itemCount > limits.itemsPerTeam) {
+    throw createLibraryFullError(
+      'A library can have at most 5,000 items.',
+      `itemCount would be ${itemCount}; the limit is ${limits.itemsPerTeam}`,
+    );
+  }
+  if (textBytes > limits.libraryTextBytes) {
+    throw createLibraryFullError(
+      'A library can hold at most 3 MB of text. Delete or shorten something first.',
+      `textBytes would be ${textBytes}; the limit is ${limits.libraryTextBytes}`,
+    );
+  }
+}

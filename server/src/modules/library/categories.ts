@@ -1,0 +1,159 @@
+import {and, asc, eq, sql} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {getOnlyRow} from '../../db/rows.ts';
+import {categories, items} from '../../db/schema/library.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import {assertLibraryCapacity} from './capacity.ts';
+import {editLibrary} from './editLibrary.ts';
+import {createCategoryNotFoundError} from './errors.ts';
+import {listCategories} from './queries.ts';
+import type {Category, CategoryInput, ItemPosition} from './schemas.ts';
+import {mergeSortOrder} from './sortOrder.ts';
+
+export async function assertCategoryExists(
+  database: Database,
+  teamId: string,
+  categoryId: string,
+): Promise<void> {
+  const filter = and(eq(categories.teamId, teamId), eq(categories.id, categoryId));
+  if ((await database.$count(categories, filter)) === 0) {
+    throw createCategoryNotFoundError(categoryId);
+  }
+}
+
+function assertNameIsFree(otherCategories: Category[], name: string): void {
+  if (otherCategories.some(category => category.name.toLowerCase() === name.toLowerCase())) {
+    const title = 'You already have a category with that name.';
+    throw new ApiError({
+      status: 409,
+      code: 'category_name_taken',
+      title,
+      detail: `body.name "${name}" matches another category`,
+      fieldErrors: [{field: 'name', message: title}],
+    });
+  }
+}
+
+async function listItemIds(database: Database, categoryId: string): Promise<string[]> {
+  const rows = await database
+    .select({id: items.id})
+    .from(items)
+    .where(eq(items.categoryId, categoryId))
+    .orderBy(asc(items.sortIndex));
+  return rows.map(row => row.id);
+}
+
+async function positionItems(
+  database: Database,
+  categoryId: string,
+  itemIds: string[],
+): Promise<ItemPosition[]> {
+  await database.execute(sql`
+    update items set category_id = ${categoryId}, sort_index = ordered.ordinality - 1
+    from unnest(${sql.param(itemIds)}::uuid[]) with ordinality as ordered(id, ordinality)
+    where items.id = ordered.id`);
+  return itemIds.map((id, sortIndex) => ({id, categoryId, sortIndex}));
+}
+
+export async function createCategory(
+  dependencies: Dependencies,
+  teamId: string,
+  {name, icon = 'message'}: CategoryInput,
+): Promise<Category> {
+  const {category} = await editLibrary(dependencies, teamId, async transaction => {
+    const existingCategories = await listCategories(transaction, teamId);
+    assertNameIsFree(existingCategories, name);
+    const sortIndex = (existingCategories.at(-1)?.sortIndex ?? -1) + 1;
+    const rows = await transaction
+      .insert(categories)
+      .values({teamId, name, icon, sortIndex})
+      .returning();
+    await assertLibraryCapacity(transaction, teamId);
+    return {category: getOnlyRow(rows), categories: await listCategories(transaction, teamId)};
+  });
+  return category;
+}
+
+export async function updateCategory(
+  dependencies: Dependencies,
+  teamId: string,
+  categoryId: string,
+  input: CategoryInput,
+): Promise<Category> {
+  const {category} = await editLibrary(dependencies, teamId, async transaction => {
+    await assertCategoryExists(transaction, teamId, categoryId);
+    const existingCategories = await listCategories(transaction, teamId);
+    assertNameIsFree(
+      existingCategories.filter(({id}) => id !== categoryId),
+      input.name,
+    );
+    const rows = await transaction
+      .update(categories)
+      .set(input)
+      .where(eq(categories.id, categoryId))
+      .returning();
+    return {category: getOnlyRow(rows), categories: await listCategories(transaction, teamId)};
+  });
+  return category;
+}
+
+export async function deleteCategory(
+  dependencies: Dependencies,
+  teamId: string,
+  categoryId: string,
+  targetCategoryId: string | undefined,
+): Promise<void> {
+  await editLibrary(dependencies, teamId, async transaction => {
+    await assertCategoryExists(transaction, teamId, categoryId);
+    const itemIds = await listItemIds(transaction, categoryId);
+    let itemPositions: ItemPosition[] = [];
+    if (itemIds.length > 0) {
+      if (!targetCategoryId || targetCategoryId === categoryId) {
+        throw new ApiError({
+          status: 409,
+          code: 'category_not_empty',
+          title: 'Choose another category for its items first.',
+          detail: `query.moveItemsTo must name another category, because itemCount is ${itemIds.length}`,
+        });
+      }
+      await assertCategoryExists(transaction, teamId, targetCategoryId);
+      const targetItemIds = await listItemIds(transaction, targetCategoryId);
+      itemPositions = await positionItems(transaction, targetCategoryId, [
+        ...targetItemIds,
+        ...itemIds,
+      ]);
+    }
+    await transaction.delete(categories).where(eq(categories.id, categoryId));
+    return {itemPositions, categories: await listCategories(transaction, teamId)};
+  });
+}
+
+export async function reorderCategories(
+  dependencies: Dependencies,
+  teamId: string,
+  requestedIds: string[],
+): Promise<void> {
+  await editLibrary(dependencies, teamId, async transaction => {
+    const currentIds = (await listCategories(transaction, teamId)).map(category => category.id);
+    const orderedIds = sql.param(mergeSortOrder(currentIds, requestedIds));
+    await transaction
+      .update(categories)
+      .set({sortIndex: sql`array_position(${orderedIds}::uuid[], ${categories.id}) - 1`})
+      .where(eq(categories.teamId, teamId));
+    return {categories: await listCategories(transaction, teamId)};
+  });
+}
+
+export async function reorderItems(
+  dependencies: Dependencies,
+  teamId: string,
+  categoryId: string,
+  requestedIds: string[],
+): Promise<void> {
+  await editLibrary(dependencies, teamId, async transaction => {
+    await assertCategoryExists(transaction, teamId, categoryId);
+    const orderedIds = mergeSortOrder(await listItemIds(transaction, categoryId), requestedIds);
+    return {itemPositions: await positionItems(transaction, categoryId, orderedIds)};
+  });
+}

@@ -1,0 +1,175 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq, inArray, notInArray, sql, type SQL} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {getOnlyRow} from '../../db/rows.ts';
+import {items, versions, type ItemRow} from '../../db/schema/library.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import {assertLibraryCapacity} from './capacity.ts';
+import {assertCategoryExists} from './categories.ts';
+import {editLibrary} from './editLibrary.ts';
+import {normalizeLinkUrl} from './linkUrl.ts';
+import {getItem, listItems} from './queries.ts';
+import type {Item, ItemInput, ItemUpdate, NewItem} from './schemas.ts';
+
+type EditableColumns = Pick<
+  ItemRow,
+  'categoryId' | 'title' | 'recipientTitle' | 'url' | 'guideBody' | 'followUpItemId'
+>;
+
+/** Maps `input` to columns, without the fields that its type does not use. */
+export function getEditableColumns(input: ItemInput): EditableColumns {
+  return {
+    categoryId: input.categoryId,
+    title: input.title,
+    recipientTitle: input.recipientTitle || null,
+    url: (input.type === 'link' && normalizeLinkUrl(input.url ?? '')) || null,
+    guideBody: (input.type === 'guide' && input.guideBody) || null,
+    followUpItemId: input.followUpItemId ?? null,
+  };
+}
+
+function selectNextSortIndex(categoryId: string): SQL {
+  return sql`(select coalesce(max(sort_index) + 1, 0) from items where category_id = ${categoryId})`;
+}
+
+async function assertReferencesExist(
+  database: Database,
+  teamId: string,
+  input: ItemInput,
+): Promise<void> {
+  await assertCategoryExists(database, teamId, input.categoryId);
+  if (!input.followUpItemId) {
+    return;
+  }
+  const filter = and(
+    eq(items.teamId, teamId),
+    eq(items.id, input.followUpItemId),
+    eq(items.type, 'script'),
+  );
+  if ((await database.$count(items, filter)) === 0) {
+    const title = 'That follow-up script is no longer in the library.';
+    throw new ApiError({
+      status: 404,
+      code: 'follow_up_script_not_found',
+      title,
+      detail: `body.followUpItemId ${input.followUpItemId} is not one of the team's scripts`,
+      fieldErrors: [{field: 'followUpItemId', message: title}],
+    });
+  }
+}
+
+/** Replaces the item's versions. An input that names one of `currentVersions` keeps that ID. */
+async function saveVersions(
+  database: Database,
+  itemId: string,
+  inputs: ItemInput['versions'],
+  currentVersions: Item['versions'],
+): Promise<void> {
+  const reusableIds = new Set(currentVersions.map(version => version.id));
+  const rows = inputs.map(({id, label, body}, sortIndex) => {
+    return {id: id && reusableIds.delete(id) ? id : randomUUID(), itemId, label, body, sortIndex};
+  });
+  const savedIds = rows.map(row => row.id);
+  await database
+    .delete(versions)
+    .where(and(eq(versions.itemId, itemId), notInArray(versions.id, savedIds)));
+  for (const row of rows) {
+    await database.insert(versions).values(row).onConflictDoUpdate({target: versions.id, set: row});
+  }
+}
+
+export async function createItem(
+  dependencies: Dependencies,
+  teamId: string,
+  input: NewItem,
+): Promise<Item> {
+  const edit = await editLibrary(dependencies, teamId, async transaction => {
+    await assertReferencesExist(transaction, teamId, input);
+    const id = input.id ?? randomUUID();
+    const needsFile = input.type === 'video' || input.type === 'pdf';
+    const insertion = await transaction
+      .insert(items)
+      .values({
+        ...getEditableColumns(input),
+        id,
+        teamId,
+        type: input.type,
+        status: needsFile ? 'draft' : 'published',
+        sortIndex: selectNextSortIndex(input.categoryId),
+      })
+      .onConflictDoNothing();
+    if (insertion.rowCount === 1) {
+      await saveVersions(transaction, id, input.versions, []);
+      await assertLibraryCapacity(transaction, teamId);
+    }
+    return {items: [await getItem(transaction, teamId, id)]};
+  });
+  return getOnlyRow(edit.items);
+}
+
+function assertItemIsEditable(item: Item, update: ItemUpdate): void {
+  if (item.revision !== update.revision) {
+    throw new ApiError({
+      status: 409,
+      code: 'item_changed',
+      title: 'This item was changed somewhere else after you opened it.',
+      detail: `body.revision is ${update.revision}; the current revision is ${item.revision}`,
+    });
+  }
+  if (item.type !== update.type) {
+    throw new ApiError({
+      status: 400,
+      code: 'item_type_fixed',
+      title: "An item's type can't be changed. Add a new item instead.",
+      detail: `body.type is "${update.type}"; expected "${item.type}"`,
+    });
+  }
+}
+
+export async function updateItem(
+  dependencies: Dependencies,
+  teamId: string,
+  itemId: string,
+  update: ItemUpdate,
+): Promise<Item> {
+  const edit = await editLibrary(dependencies, teamId, async transaction => {
+    const item = await getItem(transaction, teamId, itemId);
+    assertItemIsEditable(item, update);
+    await assertReferencesExist(transaction, teamId, update);
+    const keepsCategory = item.categoryId === update.categoryId;
+    await transaction
+      .update(items)
+      .set({
+        ...getEditableColumns(update),
+        revision: item.revision + 1,
+        sortIndex: keepsCategory ? item.sortIndex : selectNextSortIndex(update.categoryId),
+        updatedAt: new Date(),
+      })
+      .where(eq(items.id, itemId));
+    await saveVersions(transaction, itemId, update.versions, item.versions);
+    await assertLibraryCapacity(transaction, teamId);
+    return {items: [await getItem(transaction, teamId, itemId)]};
+  });
+  return getOnlyRow(edit.items);
+}
+
+export async function deleteItem(
+  dependencies: Dependencies,
+  teamId: string,
+  itemId: string,
+): Promise<void> {
+  await editLibrary(dependencies, teamId, async transaction => {
+    await getItem(transaction, teamId, itemId);
+    const referringRows = await transaction
+      .select({id: items.id})
+      .from(items)
+      .where(eq(items.followUpItemId, itemId));
+    await transaction.delete(items).where(eq(items.id, itemId));
+    const referringIds = referringRows.map(row => row.id);
+    return {
+      deletedItemIds: [itemId],
+      items: await listItems(transaction, teamId, inArray(items.id, referringIds)),
+    };
+  });
+}

@@ -1,0 +1,67 @@
+import {and, asc, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {categories, items} from '../../db/schema/library.ts';
+import {teams, type MembershipRow} from '../../db/schema/teams.ts';
+import {accessProblems} from '../../http/access.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import {createItemNotFoundError} from './errors.ts';
+import {itemSchema, type Category, type Item, type Library} from './schemas.ts';
+
+type Role = MembershipRow['role'];
+
+/** The role is part of the ETag, because only the leader's library holds drafts. */
+export function formatLibraryEtag(teamId: string, libraryRevision: number, role: Role): string {
+  return `"${teamId}.${libraryRevision}.${role}"`;
+}
+
+export function listCategories(database: Database, teamId: string): Promise<Category[]> {
+  const {id, name, icon, sortIndex} = categories;
+  return database
+    .select({id, name, icon, sortIndex})
+    .from(categories)
+    .where(eq(categories.teamId, teamId))
+    .orderBy(asc(categories.sortIndex));
+}
+
+export async function listItems(database: Database, teamId: string, filter?: SQL): Promise<Item[]> {
+  const rows = await database
+    .select({
+      ...getTableColumns(items),
+      versions: sql<Item['versions']>`(
+        select coalesce(
+          json_agg(json_build_object('id', id, 'label', label, 'body', body) order by sort_index),
+          '[]')
+        from versions where versions.item_id = items.id)`,
+    })
+    .from(items)
+    .where(and(eq(items.teamId, teamId), filter))
+    .orderBy(asc(items.sortIndex));
+  return rows.map(row => itemSchema.parse(row));
+}
+
+export async function getItem(database: Database, teamId: string, itemId: string): Promise<Item> {
+  const [item] = await listItems(database, teamId, eq(items.id, itemId));
+  if (!item) {
+    throw createItemNotFoundError(itemId);
+  }
+  return item;
+}
+
+/** Reads from one snapshot, so that the ETag matches the content. */
+export function getLibrary(database: Database, teamId: string, role: Role): Promise<Library> {
+  return database.transaction(
+    async transaction => {
+      const [team] = await transaction.select().from(teams).where(eq(teams.id, teamId));
+      if (!team) {
+        throw new ApiError(accessProblems.membership);
+      }
+      const filter = role === 'leader' ? undefined : eq(items.status, 'published');
+      return {
+        etag: formatLibraryEtag(teamId, team.libraryRevision, role),
+        categories: await listCategories(transaction, teamId),
+        items: await listItems(transaction, teamId, filter),
+      };
+    },
+    {isolationLevel: 'repeatable read', accessMode: 'read only'},
+  );
+}

@@ -1,0 +1,131 @@
+import {z} from 'zod';
+import {defineRoute} from '../../http/route.ts';
+import {idParamsSchema, idSchema} from '../../http/validation.ts';
+import {
+  createCategory,
+  deleteCategory,
+  reorderCategories,
+  reorderItems,
+  updateCategory,
+} from './categories.ts';
+import {createItem, deleteItem, updateItem} from './items.ts';
+import {formatLibraryEtag, getLibrary} from './queries.ts';
+import {
+  categoryInputSchema,
+  categorySchema,
+  itemSchema,
+  itemUpdateSchema,
+  librarySchema,
+  newItemSchema,
+  sortOrderSchema,
+} from './schemas.ts';
+
+export const libraryRoutes = [
+  defineRoute({
+    operationId: 'getLibrary',
+    summary: "Get the team's categories and items, or 304 if `If-None-Match` is current",
+    method: 'get',
+    path: '/library',
+    access: 'subscribedMember',
+    headers: z.object({'If-None-Match': z.string().optional()}),
+    result: librarySchema,
+    async handle({dependencies, caller: {team, membership}, request, response}) {
+      const currentEtag = formatLibraryEtag(team.id, team.libraryRevision, membership.role);
+      // A compressing proxy prefixes the tag with `W/`.
+      if (request.headers['if-none-match']?.includes(currentEtag)) {
+        response.status(304).set('ETag', currentEtag).end();
+        return undefined;
+      }
+      const library = await getLibrary(dependencies.database, team.id, membership.role);
+      response.set('ETag', library.etag);
+      return library;
+    },
+  }),
+  defineRoute({
+    operationId: 'createCategory',
+    summary: 'Add a category',
+    method: 'post',
+    path: '/categories',
+    access: 'subscribedLeader',
+    body: categoryInputSchema,
+    result: categorySchema,
+    successStatus: 201,
+    handle: ({dependencies, caller, body}) => createCategory(dependencies, caller.team.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateCategory',
+    summary: "Change a category's name or icon",
+    method: 'patch',
+    path: '/categories/:id',
+    access: 'subscribedLeader',
+    params: idParamsSchema,
+    body: categoryInputSchema,
+    result: categorySchema,
+    handle: ({dependencies, caller, params, body}) =>
+      updateCategory(dependencies, caller.team.id, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteCategory',
+    summary: 'Delete a category, moving its items to another',
+    method: 'delete',
+    path: '/categories/:id',
+    access: 'subscribedLeader',
+    params: idParamsSchema,
+    query: z.object({moveItemsTo: idSchema.optional()}),
+    handle: ({dependencies, caller, params, query}) =>
+      deleteCategory(dependencies, caller.team.id, params.id, query.moveItemsTo),
+  }),
+  defineRoute({
+    operationId: 'reorderCategories',
+    summary: 'Set the order of the categories',
+    method: 'put',
+    path: '/library/category-order',
+    access: 'subscribedLeader',
+    body: sortOrderSchema,
+    handle: ({dependencies, caller, body}) =>
+      reorderCategories(dependencies, caller.team.id, body.ids),
+  }),
+  defineRoute({
+    operationId: 'reorderItems',
+    summary: "Set the order of a category's items",
+    method: 'put',
+    path: '/categories/:id/item-order',
+    access: 'subscribedLeader',
+    params: idParamsSchema,
+    body: sortOrderSchema,
+    handle: ({dependencies, caller, params, body}) =>
+      reorderItems(dependencies, caller.team.id, params.id, body.ids),
+  }),
+  defineRoute({
+    operationId: 'createItem',
+    summary: 'Add an item. A video or PDF is a draft until its file is confirmed',
+    method: 'post',
+    path: '/items',
+    access: 'subscribedLeader',
+    body: newItemSchema,
+    result: itemSchema,
+    successStatus: 201,
+    handle: ({dependencies, caller, body}) => createItem(dependencies, caller.team.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateItem',
+    summary: 'Replace the editable fields of an item, or 409 if it changed meanwhile',
+    method: 'put',
+    path: '/items/:id',
+    access: 'subscribedLeader',
+    params: idParamsSchema,
+    body: itemUpdateSchema,
+    result: itemSchema,
+    handle: ({dependencies, caller, params, body}) =>
+      updateItem(dependencies, caller.team.id, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteItem',
+    summary: 'Delete an item. Its links then show "Item removed"',
+    method: 'delete',
+    path: '/items/:id',
+    access: 'subscribedLeader',
+    params: idParamsSchema,
+    handle: ({dependencies, caller, params}) => deleteItem(dependencies, caller.team.id, params.id),
+  }),
+];

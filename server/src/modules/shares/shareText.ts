@@ -1,0 +1,23 @@
+import {NAME_TOKEN} from '../library/nameToken.ts';
+
+/** A token that starts a line, with the punctuation and space that would be left over. */
+const LEADING_TOKEN = /^ *\{first_name\}[,;:.!?]* ?/gm;
+const TOKEN_WITH_ADJACENT_SPACE = / \{first_name\}|\{first_name\} ?/g;
+
+export function personalizeBody(body: string, recipientName: string | null): string {
+  const name = recipientName?.trim();
+  if (name) {
+    return body.replaceAll(NAME_TOKEN, () => name);
+  }
+  return body.replace(LEADING_TOKEN, '').replace(TOKEN_WITH_ADJACENT_SPACE, '').trim();
+}
+
+/** The personalized body, a blank line and the link; or only the link if there is no body. */
+export function composeShareText(
+  body: string | null,
+  recipientName: string | null,
+  url: string,
+): string {
+  const message = personalizeBody(body ?? '', recipientName);
+  return message ? `${message}\n\n${url}` : url;
+}

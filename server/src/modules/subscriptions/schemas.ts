@@ -1,0 +1,20 @@
+import {z} from 'zod';
+import {createRequiredTextSchema, dateTimeSchema} from '../../http/validation.ts';
+
+export const subscriptionSchema = z
+  .object({
+    status: z.enum(['active', 'grace', 'expired', 'none']),
+    productId: z.string().nullable(),
+    expiresAt: dateTimeSchema.nullable(),
+  })
+  .meta({id: 'Subscription'});
+
+export const purchaseSchema = z
+  .object({
+    productId: createRequiredTextSchema('The product', 200),
+    purchaseToken: createRequiredTextSchema('The receipt', 20_000),
+  })
+  .meta({id: 'Purchase'});
+
+export type Subscription = z.output<typeof subscriptionSchema>;
+export type Purchase = z.output<typeof purchaseSchema>;

@@ -1,0 +1,13 @@
+import {z} from 'zod';
+import {libraryChangeSchema} from '../modules/library/schemas.ts';
+import {shareProgressSchema} from '../modules/shares/schemas.ts';
+
+/** Socket.IO events and their payloads. `openapi.json` publishes each payload as a component. */
+export const serverEventSchemas = {
+  'item:updated': libraryChangeSchema,
+  'share:opened': shareProgressSchema,
+  'team:updated': z.object({teamId: z.uuid()}).meta({id: 'TeamChange'}),
+};
+
+export type EventName = keyof typeof serverEventSchemas;
+export type EventPayload<Name extends EventName> = z.output<(typeof serverEventSchemas)[Name]>;

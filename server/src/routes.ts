@@ -1,0 +1,18 @@
+import type {Route} from './http/route.ts';
+import {accountRoutes} from './modules/accounts/routes.ts';
+import {authRoutes} from './modules/auth/routes.ts';
+import {healthRoutes} from './modules/health/routes.ts';
+import {libraryRoutes} from './modules/library/routes.ts';
+import {shareRoutes} from './modules/shares/routes.ts';
+import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
+import {teamRoutes} from './modules/teams/routes.ts';
+
+export const apiRoutes: Route[] = [
+  ...shareRoutes,
+  ...libraryRoutes,
+  ...accountRoutes,
+  ...authRoutes,
+  ...healthRoutes,
+  ...subscriptionRoutes,
+  ...teamRoutes,
+];

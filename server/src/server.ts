@@ -1,0 +1,64 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import type {RequestHandler} from 'express';
+import {createApp} from './app.ts';
+import type {Config} from './config.ts';
+import {createDatabase, createPool} from './db/client.ts';
+import {migrateDatabase} from './db/migrate.ts';
+import type {Dependencies} from './dependencies.ts';
+import {createRateLimiter} from './http/rateLimiter.ts';
+import {startWorker} from './jobs/worker.ts';
+import {createLogger} from './logger.ts';
+import {createSmtpMailer} from './mail/mailer.ts';
+import type {PurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
+import {createPublisher} from './realtime/publisher.ts';
+import {createSocketServer} from './realtime/socketServer.ts';
+
+/** What differs between the entry points. */
+export interface ServerOptions {
+  config: Config;
+  purchaseVerifier: PurchaseVerifier;
+  middleware?: RequestHandler[];
+}
+
+export interface RunningServer {
+  port: number;
+  dependencies: Dependencies;
+  /** Finishes the requests and jobs in progress, then releases every connection. */
+  close(): Promise<void>;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const {config} = options;
+  await migrateDatabase(config.DATABASE_URL);
+
+  const logger = createLogger(config);
+  const pool = createPool(config.DATABASE_URL, logger);
+  const database = createDatabase(pool);
+  const socketServer = createSocketServer(database, logger);
+  const dependencies: Dependencies = {
+    config,
+    logger,
+    pool,
+    database,
+    rateLimiter: createRateLimiter(pool, config.SECRET_KEY),
+    publisher: createPublisher(socketServer),
+    mailer: createSmtpMailer(config),
+    purchaseVerifier: options.purchaseVerifier,
+  };
+
+  const worker = await startWorker(dependencies);
+  const httpServer = createServer(createApp(dependencies, options.middleware));
+  socketServer.attach(httpServer);
+  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    dependencies,
+    async close() {
+      await Promise.all([socketServer.close(), worker.stop()]);
+      await pool.end();
+    },
+  };
+}
