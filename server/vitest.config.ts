@@ -1,4 +1,7 @@
 import {defineConfig} from 'vitest/config';
+import {loadEnvironmentFile} from './dev/environmentFile.ts';
+
+loadEnvironmentFile();
 
 export default defineConfig({
   test: {

@@ -2,6 +2,7 @@ import cors from 'cors';
 import express from 'express';
 import {omitEmptyVariables, parseConfig, type Environment} from '../src/config.ts';
 import type {Email} from '../src/mail/mailer.ts';
+import {createSession} from '../src/modules/auth/service.ts';
 import {startServer, type RunningServer} from '../src/server.ts';
 import {FakePurchaseVerifier} from './FakePurchaseVerifier.ts';
 import {startSmtpInbox, type SmtpInbox} from './smtpInbox.ts';
@@ -43,6 +44,10 @@ export async function startDevServer(
     config,
     purchaseVerifier: new FakePurchaseVerifier(),
     middleware: [devRouter],
+  });
+  // Skips the email round trip and its rate limit, for tests that share the demo accounts.
+  devRouter.post('/dev/sessions', async (request, response) => {
+    response.json(await createSession(server.dependencies.database, String(request.query.email)));
   });
   // With PORT=0, the port is known only now.
   config.PUBLIC_URL = environment.PUBLIC_URL

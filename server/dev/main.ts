@@ -2,9 +2,11 @@ import {runEntryPoint, waitForShutdownSignal} from '../src/process.ts';
 import {createDatabaseIfMissing, getDevelopmentDatabaseUrl} from './databases.ts';
 import {demoLeader, demoMember} from './demo/people.ts';
 import {loadDemoData} from './demo/loadDemoData.ts';
+import {loadEnvironmentFile} from './environmentFile.ts';
 import {startDevServer} from './devServer.ts';
 
 await runEntryPoint(async () => {
+  loadEnvironmentFile();
   const databaseUrl = getDevelopmentDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   const server = await startDevServer({...process.env, DATABASE_URL: databaseUrl}, email =>

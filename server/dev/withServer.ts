@@ -5,9 +5,11 @@ import {once} from 'node:events';
 import {ConfigurationError} from '../src/config.ts';
 import {runEntryPoint, waitForShutdownSignal} from '../src/process.ts';
 import {loadDemoData} from './demo/loadDemoData.ts';
+import {loadEnvironmentFile} from './environmentFile.ts';
 import {startTemporaryServer} from './temporaryServer.ts';
 
 await runEntryPoint(async () => {
+  loadEnvironmentFile();
   const [command, ...commandArguments] = process.argv.slice(2);
   if (!command) {
     throw new ConfigurationError('Usage: npm run with-server -- <command> [arguments]');

@@ -3,10 +3,25 @@ import {
   OpenAPIRegistry,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
+import {z} from 'zod';
 import {limits} from '../limits.ts';
 import {serverEventSchemas} from '../realtime/events.ts';
 import {problemSchema} from './ApiError.ts';
 import type {Route} from './route.ts';
+
+/** Not an Express route: it documents the event payloads, so that the app's types include them. */
+const socketEventsPath: RouteConfig = {
+  operationId: 'receiveEvents',
+  summary: 'Socket.IO over WebSocket, with `auth: {token}`',
+  method: 'get',
+  path: '/socket.io/',
+  responses: {
+    200: {
+      description: 'The payload of each event, by event name',
+      content: {'application/json': {schema: z.object(serverEventSchemas)}},
+    },
+  },
+};
 
 function describeRoute(route: Route): RouteConfig {
   const bodyType = route.bodyParser?.contentType ?? 'application/json';
@@ -45,11 +60,8 @@ export function createOpenApiDocument(routes: Route[]): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearerToken', {type: 'http', scheme: 'bearer'});
   routes.forEach(route => registry.registerPath(describeRoute(route)));
-  const generator = new OpenApiGeneratorV31([
-    ...registry.definitions,
-    ...Object.values(serverEventSchemas),
-  ]);
-  return generator.generateDocument({
+  registry.registerPath(socketEventsPath);
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: {title: 'Pitchkey API', version: '1.0.0'},
     'x-limits': limits,

@@ -1,0 +1,37 @@
+import type {KeyValueStorage, NetworkStatus, Platform} from '../../src/platform/Platform';
+import {FakeBilling} from '../FakeBilling';
+import {shareSheet} from './shareSheet';
+
+const TOKEN_KEY = 'token';
+
+const keyValueStorage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+const networkStatus: NetworkStatus = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    for (const eventName of ['online', 'offline']) {
+      window.addEventListener(eventName, () => listener(navigator.onLine), controller);
+    }
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+};
+
+export function createPreviewPlatform(): Platform {
+  return {
+    billing: new FakeBilling(),
+    clipboard: {setText: text => navigator.clipboard.writeText(text)},
+    keyValueStorage,
+    networkStatus,
+    shareSheet,
+    tokenStorage: {
+      getToken: () => keyValueStorage.getItem(TOKEN_KEY),
+      setToken: token => keyValueStorage.setItem(TOKEN_KEY, token),
+      removeToken: () => keyValueStorage.removeItem(TOKEN_KEY),
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../App';
+import {createPreviewPlatform} from './createPreviewPlatform';
+
+const platform = createPreviewPlatform();
+// Lets the console and the end-to-end tests control the fakes: `platform.billing.outcome = 'refuse'`.
+Object.assign(window, {platform});
+
+createRoot(document.getElementById('root')!).render(
+  <App platform={platform} apiBaseUrl={import.meta.env.PITCHKEY_SERVER_URL} />,
+);

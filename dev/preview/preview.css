@@ -1,0 +1,38 @@
+@font-face {
+  font-family: Poppins-Regular;
+  src: url('../../node_modules/@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf');
+}
+@font-face {
+  font-family: Poppins-Medium;
+  src: url('../../node_modules/@expo-google-fonts/poppins/500Medium/Poppins_500Medium.ttf');
+}
+@font-face {
+  font-family: Poppins-SemiBold;
+  src: url('../../node_modules/@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf');
+}
+@font-face {
+  font-family: Poppins-Bold;
+  src: url('../../node_modules/@expo-google-fonts/poppins/700Bold/Poppins_700Bold.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #d9e0ea;
+}
+#root {
+  display: flex;
+  max-width: 430px;
+  height: 100%;
+  margin: 0 auto;
+  overflow: hidden;
+}
+dialog {
+  max-width: 320px;
+  border: 0;
+  border-radius: 20px;
+  font: 14px Poppins-Regular;
+  white-space: pre-wrap;
+}

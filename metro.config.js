@@ -1,0 +1,9 @@
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+const escapedServerDirectory = serverDirectory.replace(/[^\w]/g, '\\$&');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList: [new RegExp(`^${escapedServerDirectory}`)]},
+});

@@ -1,0 +1,14 @@
+import 'react-native-get-random-values';
+import type {ReactElement} from 'react';
+import {AppRegistry} from 'react-native';
+import {App} from './App';
+import {name as appName} from './app.json';
+import type {AppEnvironment} from './src/services/environment';
+
+/** Shared by the release and debug entry points. */
+export function registerApp(environment: AppEnvironment): void {
+  function Root(): ReactElement {
+    return <App {...environment} />;
+  }
+  AppRegistry.registerComponent(appName, () => Root);
+}

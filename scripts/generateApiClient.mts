@@ -1,0 +1,25 @@
+// Writes src/services/generated/ from server/openapi.json.
+import {readFile, writeFile} from 'node:fs/promises';
+import {generateEndpoints} from '@rtk-query/codegen-openapi';
+
+const SCHEMA_FILE = 'server/openapi.json';
+const OUTPUT_DIRECTORY = 'src/services/generated';
+
+await generateEndpoints({
+  schemaFile: SCHEMA_FILE,
+  apiFile: './src/services/baseApi.ts',
+  apiImport: 'baseApi',
+  outputFile: `./${OUTPUT_DIRECTORY}/api.ts`,
+  exportName: 'generatedApi',
+  flattenArg: true,
+  encodePathParams: true,
+  useUnknown: true,
+  // The library slice is the only cache of the library, so the request bypasses the query cache.
+  endpointOverrides: [{pattern: 'getLibrary', type: 'mutation'}],
+});
+
+const document = JSON.parse(await readFile(SCHEMA_FILE, 'utf8'));
+await writeFile(
+  `${OUTPUT_DIRECTORY}/limits.ts`,
+  `export const limits = ${JSON.stringify(document['x-limits'], null, 2)} as const;\n`,
+);

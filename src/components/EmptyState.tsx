@@ -1,0 +1,64 @@
+import type {LucideIcon} from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {radius, useColors, type Tone} from '../theme';
+import {Button} from './Button';
+import {Card} from './Card';
+import {IconTile} from './IconTile';
+import {Text} from './Text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  tone = 'info',
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  const haloColor = `${useColors().tones[tone].fill}66`;
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.halo, {backgroundColor: haloColor}]}>
+        <IconTile icon={icon} tone={tone} size={88} round />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="title" role="heading" centered>
+          {title}
+        </Text>
+        <Text color="textMuted" centered>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function ErrorState({
+  message,
+  onRetry,
+}: {
+  message: string;
+  onRetry: () => void;
+}): ReactElement {
+  return (
+    <EmptyState icon={CloudOff} tone="warning" title="That didn't load" message={message}>
+      <Button label="Try again" onPress={() => onRetry()} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingTop: 40, paddingBottom: 28, paddingHorizontal: 28},
+  halo: {alignSelf: 'center', padding: 20, borderRadius: radius.full},
+  texts: {gap: 6, paddingVertical: 8},
+});

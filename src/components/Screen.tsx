@@ -1,0 +1,71 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStyles, metrics, radius} from '../theme';
+import {Banner} from './Banner';
+import {Gradient} from './Gradient';
+import {Text} from './Text';
+
+const GRADIENT_HEIGHT = 380;
+
+export interface ScreenProps {
+  title: string;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  isOffline?: boolean;
+  /** Usually one `ScrollBody` or `ListBody`. */
+  children: ReactNode;
+}
+
+/** The header and gradient around every screen's content. */
+export function Screen({title, leading, actions, isOffline, children}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <Gradient height={GRADIENT_HEIGHT + insets.top} />
+      <View style={[styles.header, {paddingTop: insets.top}]}>
+        <View style={styles.bar}>
+          {leading ?? <View style={styles.titleIndent} />}
+          <Text
+            variant="header"
+            color="onBrand"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={metrics.barFontScale}
+            style={styles.title}>
+            {title}
+          </Text>
+          {actions}
+        </View>
+      </View>
+      {isOffline && (
+        <View style={styles.banner}>
+          <Banner tone="warning" icon={WifiOff} message="You're offline. Showing what's saved." />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  header: {
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+    backgroundColor: colors.header,
+  },
+  bar: {
+    height: metrics.headerHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 8,
+    paddingRight: 12,
+  },
+  titleIndent: {width: 8},
+  title: {flex: 1},
+  banner: {paddingHorizontal: metrics.gutter, paddingTop: metrics.gutter},
+}));

@@ -1,0 +1,47 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {createStyles, metrics, radius} from '../theme';
+import {Banner} from './Banner';
+
+export function showErrorToast(message: string): void {
+  Toast.show({type: 'error', text1: message, visibilityTime: 6000});
+}
+
+export function showSuccessToast(message: string): void {
+  Toast.show({type: 'success', text1: message, visibilityTime: 2500});
+}
+
+function ToastView({message, isError}: {message?: string; isError?: boolean}): ReactElement | null {
+  const styles = useStyles();
+  return message ? (
+    <View style={styles.toast}>
+      {isError ? (
+        <Banner message={message} />
+      ) : (
+        <Banner message={message} tone="success" icon={CircleCheck} />
+      )}
+    </View>
+  ) : null;
+}
+
+const toastConfig: ToastConfig = {
+  error: ({text1}) => <ToastView message={text1} isError />,
+  success: ({text1}) => <ToastView message={text1} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + metrics.headerHeight + 8} />;
+}
+
+const useStyles = createStyles(colors => ({
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: metrics.gutter,
+    borderRadius: radius.panel,
+    boxShadow: `0 6px 20px ${colors.scrim}`,
+  },
+}));

@@ -1,0 +1,71 @@
+import type {KeyValueStorage} from '../platform/Platform';
+
+/** At 3 UTF-8 bytes for each UTF-16 code unit at most, a row stays under 500 KB. */
+const CHUNK_LENGTH = 160_000;
+
+interface Manifest {
+  generation: number;
+  chunkCount: number;
+}
+
+function listChunkKeys(key: string, {generation, chunkCount}: Manifest): string[] {
+  return Array.from({length: chunkCount}, (_, index) => `${key}:${generation}:${index}`);
+}
+
+/** Never splits a surrogate pair, because half of one cannot be stored as UTF-8. */
+function splitIntoChunks(value: string): string[] {
+  const chunks: string[] = [];
+  for (let start = 0; start < value.length;) {
+    const splitsPair = (value.codePointAt(start + CHUNK_LENGTH - 1) ?? 0) > 0xffff;
+    const end = start + CHUNK_LENGTH - (splitsPair ? 1 : 0);
+    chunks.push(value.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
+/**
+ * Stores each value in several rows, because Android cannot read a row over about 2 MB. A write
+ * fills the other generation's rows before it switches the manifest, so a kill loses nothing.
+ */
+export function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage {
+  let previousOperation: Promise<unknown> = Promise.resolve();
+
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = previousOperation.then(operation);
+    previousOperation = result.catch(() => undefined);
+    return result;
+  }
+
+  async function readManifest(key: string): Promise<Manifest> {
+    const json = await storage.getItem(key);
+    return json ? JSON.parse(json) : {generation: 0, chunkCount: 0};
+  }
+
+  async function readValue(key: string): Promise<string | null> {
+    const chunkKeys = listChunkKeys(key, await readManifest(key));
+    const chunks = await Promise.all(chunkKeys.map(chunkKey => storage.getItem(chunkKey)));
+    return chunks.join('') || null;
+  }
+
+  async function writeValue(key: string, value: string): Promise<void> {
+    const previousManifest = await readManifest(key);
+    const chunks = splitIntoChunks(value);
+    const manifest = {generation: 1 - previousManifest.generation, chunkCount: chunks.length};
+    await Promise.all(
+      listChunkKeys(key, manifest).map((chunkKey, index) =>
+        storage.setItem(chunkKey, chunks[index] ?? ''),
+      ),
+    );
+    await storage.setItem(key, JSON.stringify(manifest));
+    await Promise.all(
+      listChunkKeys(key, previousManifest).map(chunkKey => storage.removeItem(chunkKey)),
+    );
+  }
+
+  return {
+    getItem: key => enqueueOperation(() => readValue(key)),
+    setItem: (key, value) => enqueueOperation(() => writeValue(key, value)),
+    removeItem: key => enqueueOperation(() => writeValue(key, '')),
+  };
+}

@@ -1,0 +1,65 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {LaunchView} from '../components/LaunchView';
+import {useAppSelector} from '../hooks/useStore';
+import {AccountLoader} from '../screens/common/AccountLoader';
+import {CreateTeamContainer} from '../screens/CreateTeam/CreateTeamContainer';
+import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
+import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
+import type {RootStackRoutes} from '../screens/routes';
+import {DisplayNameContainer} from '../screens/SignIn/DisplayNameContainer';
+import {SignInContainer} from '../screens/SignIn/SignInContainer';
+import {RenewContainer, SubscribeContainer} from '../screens/Subscribe/SubscribeContainer';
+import {useGetAccountQuery} from '../services/account.api';
+import {selectAccessState, selectToken} from '../services/slices/session.slice';
+import {useColors} from '../theme';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackRoutes>();
+
+/** The access state decides which screens exist, so a change of state moves the user at once. */
+export function RootNavigator(): ReactElement {
+  const colors = useColors();
+  const accessState = useAppSelector(selectAccessState);
+  const accountQuery = useGetAccountQuery(undefined, {skip: useAppSelector(selectToken) === null});
+
+  if (accessState === 'restoring') {
+    return <LaunchView />;
+  }
+  if (accessState === 'loadingAccount') {
+    return (
+      <AccountLoader
+        error={accountQuery.isFetching ? undefined : accountQuery.error}
+        onRetry={accountQuery.refetch}
+      />
+    );
+  }
+
+  return (
+    <NavigationContainer
+      theme={{...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.background}}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {accessState === 'signedOut' && <Stack.Screen name="SignIn" component={SignInContainer} />}
+        {accessState === 'noName' && (
+          <Stack.Screen name="DisplayName" component={DisplayNameContainer} />
+        )}
+        {accessState === 'noTeam' && (
+          <Stack.Group>
+            <Stack.Screen name="CreateTeam" component={CreateTeamContainer} />
+            <Stack.Screen name="Subscribe" component={SubscribeContainer} />
+          </Stack.Group>
+        )}
+        {accessState === 'expired' && <Stack.Screen name="Renew" component={RenewContainer} />}
+        {accessState === 'active' && (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+
+            <Stack.Screen name="ItemDetail" component={ItemDetailContainer} />
+            <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,88 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type {LucideIcon} from 'lucide-react-native';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Send from 'lucide-react-native/icons/send';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {TabRoutes} from '../screens/routes';
+import {SharesContainer} from '../screens/Shares/SharesContainer';
+import {createStyles, radius, typography, useColors} from '../theme';
+import {LibraryStack} from './LibraryStack';
+
+const TAB_BAR_HEIGHT = 68;
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function TabIcon({
+  icon: Icon,
+  color,
+  focused,
+}: {
+  icon: LucideIcon;
+  color: string;
+  focused: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.pill, focused && styles.focusedPill]}>
+      <Icon size={22} color={color} />
+    </View>
+  );
+}
+
+function describeTab(title: string, icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: props => <TabIcon icon={icon} {...props} />,
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.link,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarIconStyle: styles.pill,
+        tabBarStyle: [styles.bar, {height: TAB_BAR_HEIGHT + insets.bottom}],
+      }}>
+      <Tabs.Screen
+        name="LibraryTab"
+        component={LibraryStack}
+        options={describeTab('Library', LibraryBig)}
+      />
+      <Tabs.Screen
+        name="SharesTab"
+        component={SharesContainer}
+        options={describeTab('Shares', Send)}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  bar: {
+    position: 'absolute',
+    paddingTop: 4,
+    paddingHorizontal: 8,
+    borderTopWidth: 0,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -2px 16px ${colors.shadow}`,
+  },
+  pill: {width: 52, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: 16},
+  focusedPill: {backgroundColor: colors.tones.info.fill},
+  label: {...typography.caption, fontFamily: typography.control.fontFamily, marginTop: 2},
+}));

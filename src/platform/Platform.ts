@@ -1,0 +1,37 @@
+import type {BillingService} from './billing';
+
+export interface TokenStorage {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  removeToken(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface NetworkStatus {
+  /** Reports the current state and every change. Returns the function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface Clipboard {
+  setText(text: string): void;
+}
+
+export interface ShareSheet {
+  /** Resolves whether or not the user sent `text`: Android cannot tell. */
+  shareText(text: string): Promise<void>;
+}
+
+/** The device's capabilities. The entry point builds them and passes them to `App`. */
+export interface Platform {
+  billing: BillingService;
+  clipboard: Clipboard;
+  keyValueStorage: KeyValueStorage;
+  networkStatus: NetworkStatus;
+  shareSheet: ShareSheet;
+  tokenStorage: TokenStorage;
+}

@@ -1,0 +1,28 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type {TokenStorage} from '../Platform';
+
+const keychainOptions = {service: 'app.pitchkey.session'};
+
+export const tokenStorage: TokenStorage = {
+  async getToken() {
+    const credentials = await getGenericPassword(keychainOptions);
+    return credentials ? credentials.password : null;
+  },
+  async setToken(token) {
+    await setGenericPassword('session', token, {
+      ...keychainOptions,
+      // Background work reads the token while the phone is locked.
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+  },
+  async removeToken() {
+    await resetGenericPassword(keychainOptions);
+  },
+};

@@ -1,0 +1,64 @@
+import {FormikProvider} from 'formik';
+import Users from 'lucide-react-native/icons/users';
+import type {ReactElement} from 'react';
+import {object} from 'yup';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {PageHeading} from '../../components/PageHeading';
+import {ScrollBody} from '../../components/ScreenBody';
+import {FormTextField} from '../../components/TextField';
+import {useForm} from '../../hooks/useForm';
+import {useAppSelector} from '../../hooks/useStore';
+import {useCreateTeamMutation} from '../../services/account.api';
+import {limits} from '../../services/generated/limits';
+import {isSubscribed, selectAccount} from '../../services/slices/session.slice';
+import {createRequiredTextSchema} from '../../utils/validation';
+import {AccountButton} from '../common/AccountButton';
+import {StackScreen} from '../common/AppScreen';
+import type {ScreenProps} from '../routes';
+
+const validationSchema = object({
+  name: createRequiredTextSchema('The team name', limits.nameLength),
+});
+
+export function CreateTeamContainer({navigation}: ScreenProps<'CreateTeam'>): ReactElement {
+  const account = useAppSelector(selectAccount);
+  const [createTeam] = useCreateTeamMutation();
+  const form = useForm({
+    initialValues: {name: ''},
+    validationSchema,
+    async onSubmit({name}) {
+      if (account && isSubscribed(account)) {
+        await createTeam({name}).unwrap();
+      } else {
+        navigation.navigate('Subscribe', {teamName: name.trim()});
+      }
+    },
+  });
+
+  return (
+    <StackScreen title="Create a team" actions={<AccountButton />}>
+      <ScrollBody>
+        <PageHeading
+          title="Name your team"
+          subtitle="You'll get a code and a link to invite members."
+        />
+        <Card>
+          <FormikProvider value={form}>
+            <FormTextField
+              name="name"
+              label="Team name"
+              icon={Users}
+              autoCapitalize="words"
+              enterKeyHint="next"
+              onSubmitEditing={form.submitForm}
+            />
+          </FormikProvider>
+          {form.submitError && <Banner message={form.submitError} />}
+          <Button label="Continue" busy={form.isSubmitting} onPress={form.submitForm} />
+        </Card>
+      </ScrollBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import {FormikProvider} from 'formik';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {object} from 'yup';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Field} from '../../components/Field';
+import {IconTile} from '../../components/IconTile';
+import {Sheet} from '../../components/Sheet';
+import {FormTextField} from '../../components/TextField';
+import {Touchable} from '../../components/Touchable';
+import {useForm} from '../../hooks/useForm';
+import type {CategoryIcon} from '../../services/generated/api';
+import {limits} from '../../services/generated/limits';
+import {useCreateCategoryMutation} from '../../services/library.api';
+import {createStyles} from '../../theme';
+import {createRequiredTextSchema} from '../../utils/validation';
+import {categoryAppearances} from '../common/appearances';
+
+const validationSchema = object({
+  name: createRequiredTextSchema('The category name', limits.categoryNameLength),
+});
+
+export function CategoryFormSheet({
+  visible,
+  onClose,
+}: {
+  visible: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  const [createCategory] = useCreateCategoryMutation();
+  const form = useForm({
+    initialValues: {name: '', icon: 'sparkles' as CategoryIcon},
+    validationSchema,
+    async onSubmit(values) {
+      await createCategory(values).unwrap();
+      form.resetForm();
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet visible={visible} title="New category" onRequestClose={onClose}>
+      <FormikProvider value={form}>
+        <FormTextField
+          name="name"
+          label="Category name"
+          hint="Name it for what the person needs, like “Asking about price”."
+          enterKeyHint="done"
+        />
+      </FormikProvider>
+      <Field label="Icon">
+        <View role="radiogroup" style={styles.icons}>
+          {Object.entries(categoryAppearances).map(([icon, {label, ...appearance}]) => (
+            <Touchable
+              key={icon}
+              role="radio"
+              aria-label={label}
+              aria-checked={icon === form.values.icon}
+              onPress={() => form.setFieldValue('icon', icon)}
+              style={[styles.icon, icon === form.values.icon && styles.selectedIcon]}>
+              <IconTile {...appearance} />
+            </Touchable>
+          ))}
+        </View>
+      </Field>
+      {form.submitError && <Banner message={form.submitError} />}
+      <Button label="Save category" busy={form.isSubmitting} onPress={form.submitForm} />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  icons: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
+  icon: {padding: 2, borderWidth: 2, borderColor: colors.surface, borderRadius: 18},
+  selectedIcon: {borderColor: colors.link},
+}));

@@ -1,0 +1,43 @@
+import {FormikProvider} from 'formik';
+import User from 'lucide-react-native/icons/user';
+import type {ReactElement} from 'react';
+import {object} from 'yup';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {FormTextField} from '../../components/TextField';
+import {useForm} from '../../hooks/useForm';
+import {useUpdateAccountMutation} from '../../services/account.api';
+import {limits} from '../../services/generated/limits';
+import {createRequiredTextSchema} from '../../utils/validation';
+import {SignInLayout} from './SignInLayout';
+
+const validationSchema = object({
+  displayName: createRequiredTextSchema('Your name', limits.nameLength),
+});
+
+export function DisplayNameContainer(): ReactElement {
+  const [updateAccount] = useUpdateAccountMutation();
+  const form = useForm({
+    initialValues: {displayName: ''},
+    validationSchema,
+    onSubmit: values => updateAccount(values).unwrap(),
+  });
+  return (
+    <SignInLayout title="What's your name?" subtitle="Your team and the people you message see it.">
+      <FormikProvider value={form}>
+        <FormTextField
+          name="displayName"
+          label="Your name"
+          icon={User}
+          autoComplete="name"
+          autoCapitalize="words"
+          autoFocus
+          enterKeyHint="done"
+          onSubmitEditing={form.submitForm}
+        />
+      </FormikProvider>
+      {form.submitError && <Banner message={form.submitError} />}
+      <Button label="Continue" busy={form.isSubmitting} onPress={form.submitForm} />
+    </SignInLayout>
+  );
+}

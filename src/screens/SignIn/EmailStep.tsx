@@ -1,0 +1,49 @@
+import {FormikProvider} from 'formik';
+import Mail from 'lucide-react-native/icons/mail';
+import type {ReactElement} from 'react';
+import {object, string} from 'yup';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {FormTextField} from '../../components/TextField';
+import {useForm} from '../../hooks/useForm';
+import {LegalLinks} from '../common/LegalLinks';
+import {SignInLayout} from './SignInLayout';
+
+const EMAIL_MESSAGE = 'Enter an email address like you@example.com.';
+const validationSchema = object({
+  email: string().trim().required(EMAIL_MESSAGE).email(EMAIL_MESSAGE),
+});
+
+interface Props {
+  initialEmail: string;
+  onSubmit: (email: string) => Promise<void>;
+}
+
+export function EmailStep({initialEmail, onSubmit}: Props): ReactElement {
+  const form = useForm({
+    initialValues: {email: initialEmail},
+    validationSchema,
+    onSubmit: ({email}) => onSubmit(email.trim()),
+  });
+  return (
+    <SignInLayout title="Welcome to Pitchkey" subtitle="We'll email you a six-digit code.">
+      <FormikProvider value={form}>
+        <FormTextField
+          name="email"
+          label="Email"
+          icon={Mail}
+          placeholder="you@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={form.submitForm}
+        />
+      </FormikProvider>
+      {form.submitError && <Banner message={form.submitError} />}
+      <Button label="Send my code" busy={form.isSubmitting} onPress={form.submitForm} />
+      <LegalLinks introduction="By continuing you accept the" />
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,37 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type LibraryStackRoutes = {
+  Library: undefined;
+  Category: {categoryId: string};
+};
+
+export type TabRoutes = {
+  LibraryTab: NavigatorScreenParams<LibraryStackRoutes> | undefined;
+  SharesTab: undefined;
+};
+
+export type RootStackRoutes = {
+  SignIn: undefined;
+  DisplayName: undefined;
+
+  CreateTeam: undefined;
+  Subscribe: {teamName: string};
+  Renew: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  ItemDetail: {itemId: string};
+  ItemEditor: {itemId: string} | {categoryId?: string};
+};
+
+type StackRoutes = RootStackRoutes & LibraryStackRoutes;
+
+/** The props of the container registered as `Name`. */
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,440 @@
+import { baseApi as api } from "../baseApi";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    createShare: build.mutation<CreateShareApiResponse, CreateShareApiArg>({
+      query: (queryArg) => ({ url: `/shares`, method: "POST", body: queryArg }),
+    }),
+    listShares: build.query<ListSharesApiResponse, ListSharesApiArg>({
+      query: (queryArg) => ({
+        url: `/shares`,
+        params: {
+          filter: queryArg.filter,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getLibrary: build.mutation<GetLibraryApiResponse, GetLibraryApiArg>({
+      query: (queryArg) => ({
+        url: `/library`,
+        method: "GET",
+        headers: {
+          "If-None-Match": queryArg,
+        },
+      }),
+    }),
+    createCategory: build.mutation<
+      CreateCategoryApiResponse,
+      CreateCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    updateCategory: build.mutation<
+      UpdateCategoryApiResponse,
+      UpdateCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.categoryInput,
+      }),
+    }),
+    deleteCategory: build.mutation<
+      DeleteCategoryApiResponse,
+      DeleteCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+        params: {
+          moveItemsTo: queryArg.moveItemsTo,
+        },
+      }),
+    }),
+    reorderCategories: build.mutation<
+      ReorderCategoriesApiResponse,
+      ReorderCategoriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/library/category-order`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
+    reorderItems: build.mutation<ReorderItemsApiResponse, ReorderItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.id))}/item-order`,
+        method: "PUT",
+        body: queryArg.sortOrder,
+      }),
+    }),
+    createItem: build.mutation<CreateItemApiResponse, CreateItemApiArg>({
+      query: (queryArg) => ({ url: `/items`, method: "POST", body: queryArg }),
+    }),
+    updateItem: build.mutation<UpdateItemApiResponse, UpdateItemApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.itemUpdate,
+      }),
+    }),
+    deleteItem: build.mutation<DeleteItemApiResponse, DeleteItemApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateAccount: build.mutation<
+      UpdateAccountApiResponse,
+      UpdateAccountApiArg
+    >({
+      query: (queryArg) => ({ url: `/me`, method: "PATCH", body: queryArg }),
+    }),
+    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/code`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    deleteSession: build.mutation<
+      DeleteSessionApiResponse,
+      DeleteSessionApiArg
+    >({
+      query: () => ({ url: `/auth/session`, method: "DELETE" }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    verifyPurchase: build.mutation<
+      VerifyPurchaseApiResponse,
+      VerifyPurchaseApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/subscription/verify`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
+      query: (queryArg) => ({ url: `/teams`, method: "POST", body: queryArg }),
+    }),
+    joinTeam: build.mutation<JoinTeamApiResponse, JoinTeamApiArg>({
+      query: (queryArg) => ({
+        url: `/memberships`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    receiveEvents: build.query<ReceiveEventsApiResponse, ReceiveEventsApiArg>({
+      query: () => ({ url: `/socket.io/` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type CreateShareApiResponse = /** status 201 Success */ Share;
+export type CreateShareApiArg = NewShare;
+export type ListSharesApiResponse = /** status 200 Success */ SharePage;
+export type ListSharesApiArg = {
+  filter?: "all" | "opened" | "needs_follow_up";
+  cursor?: string;
+};
+export type GetLibraryApiResponse = /** status 200 Success */ Library;
+export type GetLibraryApiArg = string | undefined;
+export type CreateCategoryApiResponse = /** status 201 Success */ Category;
+export type CreateCategoryApiArg = CategoryInput;
+export type UpdateCategoryApiResponse = /** status 200 Success */ Category;
+export type UpdateCategoryApiArg = {
+  id: string;
+  categoryInput: CategoryInput;
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  id: string;
+  moveItemsTo?: string;
+};
+export type ReorderCategoriesApiResponse = unknown;
+export type ReorderCategoriesApiArg = SortOrder;
+export type ReorderItemsApiResponse = unknown;
+export type ReorderItemsApiArg = {
+  id: string;
+  sortOrder: SortOrder;
+};
+export type CreateItemApiResponse = /** status 201 Success */ Item;
+export type CreateItemApiArg = NewItem;
+export type UpdateItemApiResponse = /** status 200 Success */ Item;
+export type UpdateItemApiArg = {
+  id: string;
+  itemUpdate: ItemUpdate;
+};
+export type DeleteItemApiResponse = unknown;
+export type DeleteItemApiArg = string;
+export type GetAccountApiResponse = /** status 200 Success */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Success */ Account;
+export type UpdateAccountApiArg = AccountUpdate;
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = CodeRequest;
+export type VerifyCodeApiResponse = /** status 200 Success */ Session;
+export type VerifyCodeApiArg = CodeVerification;
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: "ok";
+};
+export type GetHealthApiArg = void;
+export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
+export type VerifyPurchaseApiArg = Purchase;
+export type CreateTeamApiResponse = /** status 201 Success */ Team;
+export type CreateTeamApiArg = NewTeam;
+export type JoinTeamApiResponse = /** status 201 Success */ Membership;
+export type JoinTeamApiArg = Invite;
+export type ReceiveEventsApiResponse =
+  /** status 200 The payload of each event, by event name */ {
+    "item:updated": LibraryChange;
+    "share:opened": ShareProgress;
+    "team:updated": TeamChange;
+  };
+export type ReceiveEventsApiArg = void;
+export type ItemType = "script" | "video" | "guide" | "pdf" | "link";
+export type ShareChannel = "app" | "keyboard";
+export type Share = {
+  id: string;
+  status: "sent" | "opened" | "watched";
+  needsFollowUp: boolean;
+  openCount: number;
+  maxWatchPct: number;
+  firstOpenedAt: string | null;
+  lastOpenedAt: string | null;
+  /** Null once the item is deleted */
+  itemId: string | null;
+  versionId: string | null;
+  item: {
+    title: string;
+    type: ItemType;
+    durationSec: number | null;
+  } | null;
+  slug: string;
+  url: string;
+  /** The message to send: the personalized body and the link */
+  text: string;
+  recipientName: string | null;
+  channel: ShareChannel;
+  createdAt: string;
+  followedUpAt: string | null;
+  convertedAt: string | null;
+};
+export type Problem = {
+  status: number;
+  /** Stable identifier for programs */
+  code: string;
+  /** Text to show to the user */
+  title: string;
+  /** Technical cause */
+  detail: string;
+  fieldErrors?: {
+    field: string;
+    message: string;
+  }[];
+  retryAfterSec?: number;
+};
+export type NewShare = {
+  /** Chosen by the client, so that a retry returns the same share */
+  id: string;
+  itemId: string;
+  /** Defaults to the item's first version */
+  versionId?: string | null;
+  recipientName?: string | null;
+  channel: ShareChannel;
+};
+export type SharePage = {
+  shares: Share[];
+  nextCursor: string | null;
+};
+export type CategoryIcon =
+  | "sparkles"
+  | "question"
+  | "tag"
+  | "clock"
+  | "rocket"
+  | "message"
+  | "heart"
+  | "star"
+  | "gift"
+  | "people"
+  | "calendar"
+  | "book";
+export type Category = {
+  id: string;
+  name: string;
+  icon: CategoryIcon;
+  sortIndex: number;
+};
+export type Version = {
+  id: string;
+  label: string;
+  body: string;
+};
+export type Item = {
+  id: string;
+  categoryId: string;
+  type: ItemType;
+  status: "draft" | "published";
+  title: string;
+  recipientTitle: string | null;
+  url: string | null;
+  guideBody: string | null;
+  durationSec: number | null;
+  followUpItemId: string | null;
+  revision: number;
+  sortIndex: number;
+  updatedAt: string;
+  versions: Version[];
+};
+export type Library = {
+  etag: string;
+  categories: Category[];
+  items: Item[];
+};
+export type CategoryInput = {
+  name: string;
+  icon?: CategoryIcon;
+};
+export type SortOrder = {
+  ids: string[];
+};
+export type VersionInput = {
+  /** Keeps an existing version and its results */
+  id?: string;
+  label: string;
+  body: string;
+};
+export type NewItem = {
+  categoryId: string;
+  type: ItemType;
+  title: string;
+  recipientTitle?: string | null;
+  url?: string | null;
+  guideBody?: string | null;
+  followUpItemId?: string | null;
+  versions?: VersionInput[];
+  /** Makes a retry return the same item */
+  id?: string;
+};
+export type ItemUpdate = {
+  categoryId: string;
+  type: ItemType;
+  title: string;
+  recipientTitle?: string | null;
+  url?: string | null;
+  guideBody?: string | null;
+  followUpItemId?: string | null;
+  versions?: VersionInput[];
+  /** The revision that the editor opened */
+  revision: number;
+};
+export type User = {
+  id: string;
+  email: string;
+  displayName: string | null;
+};
+export type Team = {
+  id: string;
+  name: string;
+  leaderId: string;
+  dailyShareGoal: number;
+  dailyFollowUpGoal: number;
+  /** Null unless the caller is the leader */
+  joinCode: string | null;
+  /** Null unless the caller is the leader */
+  inviteUrl: string | null;
+};
+export type Membership = {
+  id: string;
+  teamId: string;
+  userId: string;
+  role: "leader" | "member";
+  status: "active" | "removed";
+  joinedAt: string;
+};
+export type Subscription = {
+  status: "active" | "grace" | "expired" | "none";
+  productId: string | null;
+  expiresAt: string | null;
+};
+export type Account = {
+  user: User;
+  team: Team | null;
+  membership: Membership | null;
+  subscription: Subscription;
+  operator: {
+    name: string;
+    email: string;
+  };
+};
+export type AccountUpdate = {
+  displayName: string;
+};
+export type CodeRequest = {
+  email: string;
+};
+export type Session = {
+  token: string;
+  user: User;
+};
+export type CodeVerification = {
+  email: string;
+  code: string;
+};
+export type Purchase = {
+  productId: string;
+  purchaseToken: string;
+};
+export type NewTeam = {
+  name: string;
+};
+export type Invite = {
+  joinCode: string;
+};
+export type ItemPosition = {
+  id: string;
+  categoryId: string;
+  sortIndex: number;
+};
+export type LibraryChange = {
+  /** A client that holds another ETag refetches the library */
+  previousEtag: string;
+  etag: string;
+  /** All categories, if any changed */
+  categories?: Category[];
+  /** Added and edited items */
+  items: Item[];
+  itemPositions: ItemPosition[];
+  deletedItemIds: string[];
+};
+export type ShareProgress = {
+  id: string;
+  status: "sent" | "opened" | "watched";
+  needsFollowUp: boolean;
+  openCount: number;
+  maxWatchPct: number;
+  firstOpenedAt: string | null;
+  lastOpenedAt: string | null;
+};
+export type TeamChange = {
+  teamId: string;
+};

@@ -1,0 +1,11 @@
+import {generatedApi} from './generated/api';
+
+/** These endpoints have no cache tags: their results go to the library slice. */
+export const libraryApi = generatedApi;
+
+export const {
+  useCreateCategoryMutation,
+  useCreateItemMutation,
+  useDeleteItemMutation,
+  useUpdateItemMutation,
+} = libraryApi;

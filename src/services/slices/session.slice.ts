@@ -1,0 +1,70 @@
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {accountApi} from '../account.api';
+import {sessionEnded, sessionStarted} from '../actions';
+import type {Account} from '../generated/api';
+
+export interface SessionState {
+  /** False until the keychain has been read. */
+  isRestored: boolean;
+  /** Never persisted here: the keychain holds it. */
+  token: string | null;
+  account: Account | null;
+}
+
+export type AccessState =
+  'restoring' | 'signedOut' | 'loadingAccount' | 'noName' | 'noTeam' | 'expired' | 'active';
+
+const initialState: SessionState = {isRestored: false, token: null, account: null};
+
+export function isSubscribed({subscription}: Account): boolean {
+  return subscription.status === 'active' || subscription.status === 'grace';
+}
+
+function getAccessState({isRestored, token, account}: SessionState): AccessState {
+  if (!isRestored) {
+    return 'restoring';
+  }
+  if (!token) {
+    return 'signedOut';
+  }
+  if (!account) {
+    return 'loadingAccount';
+  }
+  if (!account.user.displayName) {
+    return 'noName';
+  }
+  if (!account.team) {
+    return 'noTeam';
+  }
+  return isSubscribed(account) ? 'active' : 'expired';
+}
+
+const {getAccount, updateAccount} = accountApi.endpoints;
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(sessionStarted, (state, {payload}) => ({...state, ...payload, isRestored: true}))
+      .addCase(sessionEnded, () => ({...initialState, isRestored: true}))
+      .addMatcher(
+        isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
+        (state, {payload}) => {
+          state.account = state.token ? payload : null;
+        },
+      ),
+  selectors: {
+    selectAccessState: getAccessState,
+    selectAccount: state => state.account,
+    selectIsLeader: state => state.account?.membership?.role === 'leader',
+    /** The team whose data the user may see, or null. */
+    selectActiveTeamId: ({account}) =>
+      account?.team && isSubscribed(account) ? account.team.id : null,
+    selectToken: state => state.token,
+  },
+});
+
+export const {selectAccessState, selectAccount, selectActiveTeamId, selectIsLeader, selectToken} =
+  sessionSlice.selectors;

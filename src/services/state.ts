@@ -1,0 +1,25 @@
+import {
+  type StateFromReducersMapObject,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {baseApi} from './baseApi';
+import type {AppEnvironment} from './environment';
+import {connectivitySlice} from './slices/connectivity.slice';
+import {librarySlice} from './slices/library.slice';
+import {sessionSlice} from './slices/session.slice';
+
+/** The store's reducers before persistence wraps them, declared here so that services have types. */
+export const reducers = {
+  api: baseApi.reducer,
+  connectivity: connectivitySlice.reducer,
+  library: librarySlice.reducer,
+  session: sessionSlice.reducer,
+};
+
+export type RootState = StateFromReducersMapObject<typeof reducers>;
+export type AppDispatch = ThunkDispatch<RootState, AppEnvironment, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppEnvironment, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, AppEnvironment>;

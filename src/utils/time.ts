@@ -1,0 +1,35 @@
+import moment from 'moment';
+
+/** "1:40" for 100 seconds. */
+export function formatDuration(durationSec: number): string {
+  const seconds = Math.floor(durationSec);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** "Today", "Yesterday", a weekday within the last week, otherwise a date. */
+export function formatDay(time: string, now: number): string {
+  return moment(time).calendar(now, {
+    sameDay: '[Today]',
+    nextDay: '[Today]',
+    lastDay: '[Yesterday]',
+    lastWeek: 'dddd',
+    sameElse: moment(time).isSame(now, 'year') ? 'MMM D' : 'MMM D, YYYY',
+  });
+}
+
+export function formatClockTime(time: string): string {
+  return moment(time).format('LT');
+}
+
+/** "Just now", "5 min ago" or "2 hr ago" on the same day, otherwise the day. */
+export function formatTimeAgo(time: string, now: number): string {
+  const elapsedMinutes = moment(now).diff(time, 'minutes');
+  if (elapsedMinutes < 1) {
+    return 'Just now';
+  }
+  if (elapsedMinutes < 60) {
+    return `${elapsedMinutes} min ago`;
+  }
+  const isToday = moment(time).isSame(now, 'day');
+  return isToday ? `${Math.floor(elapsedMinutes / 60)} hr ago` : formatDay(time, now);
+}

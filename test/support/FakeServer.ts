@@ -1,0 +1,66 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {text} from 'node:stream/consumers';
+import {Server} from 'socket.io';
+
+/** A loopback server with scripted replies, which speaks the real server's Socket.IO events. */
+export class FakeServer {
+  url = '';
+  requests = [];
+  private handlers = new Map();
+  private httpServer = createServer((request, response) => this.handleRequest(request, response));
+  private socketServer = new Server(this.httpServer);
+
+  async start() {
+    await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
+    this.url = `http://127.0.0.1:${this.httpServer.address().port}`;
+  }
+
+  async close() {
+    this.httpServer.closeAllConnections();
+    await this.socketServer.close();
+  }
+
+  /** `route` is like `GET /me`. `reply` is a JSON body, or a function from the request to one. */
+  setReply(route: string, reply, status = 200) {
+    this.handlers.set(route, {reply, status});
+  }
+
+  setProblem(route: string, status: number, code: string, title: string) {
+    this.setReply(route, {status, code, title, detail: code}, status);
+  }
+
+  getRequests(route: string) {
+    return this.requests.filter(request => request.route === route);
+  }
+
+  /** Sends `item:updated`, `feed:post`, `share:opened` or another event once the app is connected. */
+  async emitEvent(name: string, payload: object) {
+    if (this.socketServer.sockets.sockets.size === 0) {
+      await once(this.socketServer, 'connection');
+    }
+    this.socketServer.emit(name, payload);
+  }
+
+  /** As the real server does when a user's access changes. */
+  disconnectSockets() {
+    this.socketServer.disconnectSockets();
+  }
+
+  private async handleRequest(request, response) {
+    const url = new URL(request.url, this.url);
+    const rawBody = await text(request).catch(() => '');
+    const isJson = request.headers['content-type']?.includes('json') && rawBody;
+    const recordedRequest = {
+      route: `${request.method} ${url.pathname}`,
+      query: Object.fromEntries(url.searchParams),
+      headers: request.headers,
+      body: isJson ? JSON.parse(rawBody) : rawBody,
+    };
+    this.requests.push(recordedRequest);
+    // A route without a reply behaves like a proxy that cannot reach the server.
+    const {reply, status} = this.handlers.get(recordedRequest.route) ?? {status: 502};
+    const body = typeof reply === 'function' ? await reply(recordedRequest) : reply;
+    response.writeHead(status, {'Content-Type': 'application/json'}).end(JSON.stringify(body));
+  }
+}

@@ -1,0 +1,48 @@
+import {FakeBilling} from '../../dev/FakeBilling';
+
+export function createMemoryStorage() {
+  const rows = new Map();
+  return {
+    rows,
+    getItem: async key => rows.get(key) ?? null,
+    setItem: async (key, value) => {
+      rows.set(key, value);
+    },
+    removeItem: async key => {
+      rows.delete(key);
+    },
+  };
+}
+
+function createFakeNetworkStatus() {
+  let isOnline = true;
+  let currentListener;
+  return {
+    subscribe(listener) {
+      currentListener = listener;
+      listener(isOnline);
+      return () => (currentListener = undefined);
+    },
+    setOnline(value: boolean) {
+      isOnline = value;
+      currentListener?.(value);
+    },
+  };
+}
+
+/** Pass the same platform to a second `renderApp` to simulate a restart. */
+export function createFakePlatform(token: string | null = 'test-token') {
+  let storedToken = token;
+  return {
+    billing: new FakeBilling(),
+    clipboard: {setText: jest.fn()},
+    keyValueStorage: createMemoryStorage(),
+    networkStatus: createFakeNetworkStatus(),
+    shareSheet: {shareText: jest.fn(async () => undefined)},
+    tokenStorage: {
+      getToken: async () => storedToken,
+      setToken: async value => (storedToken = value),
+      removeToken: async () => (storedToken = null),
+    },
+  };
+}
