@@ -7,6 +7,8 @@ export type StoreProduct = {
   displayName: string;
   /** `Product.displayPrice`: formatted in the storefront's currency. */
   displayPrice: string;
+  /** `Product.price` as a Double, for comparing plans. */
+  price: number;
   /** `day`, `week`, `month` or `year`. */
   periodUnit: string;
   periodCount: number;
