@@ -7,11 +7,13 @@ import type {Config} from './config.ts';
 import {createDatabase, createPool} from './db/client.ts';
 import {migrateDatabase} from './db/migrate.ts';
 import type {Dependencies} from './dependencies.ts';
+import {drainServer} from './http/drainServer.ts';
 import {createRateLimiter} from './http/rateLimiter.ts';
 import {startWorker} from './jobs/worker.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
 import type {PurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
+import {attachClusterAdapter} from './realtime/clusterAdapter.ts';
 import {createPublisher} from './realtime/publisher.ts';
 import {createSocketServer} from './realtime/socketServer.ts';
 
@@ -37,6 +39,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool(config.DATABASE_URL, logger);
   const database = createDatabase(pool);
   const socketServer = createSocketServer(database, logger);
+  const closeClusterAdapter = attachClusterAdapter(socketServer, config.DATABASE_URL, logger);
   const dependencies: Dependencies = {
     config,
     logger,
@@ -57,8 +60,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     port: (httpServer.address() as AddressInfo).port,
     dependencies,
     async close() {
-      await Promise.all([socketServer.close(), worker.stop()]);
-      await pool.end();
+      const drained = drainServer(httpServer);
+      socketServer.engine.close();
+      await Promise.all([drained, worker.stop()]);
+      dependencies.publisher.flushMessages();
+      await socketServer.close();
+      await Promise.all([closeClusterAdapter(), pool.end()]);
     },
   };
 }

@@ -9,15 +9,54 @@ export interface Publisher {
    * and reconnects, which assigns its rooms again.
    */
   disconnectRoom(room: string): void;
+  /** Sends the waiting messages to the other processes now. */
+  flushMessages(): void;
 }
 
+/** A message without `event` disconnects the room. */
+interface Message {
+  room: string;
+  event?: {name: string; payload: unknown};
+}
+
+const RELAY_EVENT = 'relay';
+
+/** PostgreSQL serializes the commits of NOTIFY, so one is sent for each interval, not each open. */
+const RELAY_INTERVAL_MS = 25;
+
+/** Delivers to this process's sockets at once, and to the other processes' in batches. */
 export function createPublisher(socketServer: Server): Publisher {
+  const pendingMessages: Message[] = [];
+
+  function deliverLocally({room, event}: Message): void {
+    if (!socketServer.sockets.adapter.rooms.has(room)) {
+      return;
+    }
+    if (event) {
+      socketServer.local.to(room).emit(event.name, event.payload);
+    } else {
+      socketServer.local.in(room).disconnectSockets();
+    }
+  }
+
+  function flushMessages(): void {
+    if (pendingMessages.length > 0) {
+      socketServer.serverSideEmit(RELAY_EVENT, JSON.stringify(pendingMessages.splice(0)));
+    }
+  }
+
+  function sendMessage(message: Message): void {
+    deliverLocally(message);
+    if (pendingMessages.push(message) === 1) {
+      setTimeout(flushMessages, RELAY_INTERVAL_MS);
+    }
+  }
+
+  socketServer.on(RELAY_EVENT, (json: string) => JSON.parse(json).forEach(deliverLocally));
+
   return {
-    publishEvent(room, name, payload) {
-      socketServer.to(room).emit<string>(name, payload);
-    },
-    disconnectRoom(room) {
-      socketServer.in(room).disconnectSockets();
-    },
+    publishEvent: (room, name, payload) => sendMessage({room, event: {name, payload}}),
+    disconnectRoom: room => sendMessage({room}),
+    flushMessages,
   };
 }
