@@ -31,6 +31,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "favorites" (
+	"membership_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "favorites_membership_id_item_id_pk" PRIMARY KEY("membership_id","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "categories" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"team_id" uuid NOT NULL,
@@ -111,6 +118,7 @@ CREATE TABLE "shares" (
 	"max_watch_pct" integer DEFAULT 0 NOT NULL,
 	"followed_up_at" timestamp (3) with time zone,
 	"converted_at" timestamp (3) with time zone,
+	"dismissed_at" timestamp (3) with time zone,
 	CONSTRAINT "shares_slug_unique" UNIQUE("slug")
 );
 --> statement-breakpoint
@@ -147,6 +155,8 @@ CREATE TABLE "teams" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -165,6 +175,7 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREI
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_leader_id_users_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "favorites_item_index" ON "favorites" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "categories_team_index" ON "categories" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "items_team_index" ON "items" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "items_category_index" ON "items" USING btree ("category_id");--> statement-breakpoint
@@ -177,7 +188,7 @@ CREATE INDEX "open_events_share_index" ON "open_events" USING btree ("share_id",
 CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "shares_opened_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null;--> statement-breakpoint
 CREATE INDEX "shares_team_index" ON "shares" USING btree ("team_id","created_at");--> statement-breakpoint
-CREATE INDEX "shares_item_index" ON "shares" USING btree ("item_id");--> statement-breakpoint
-CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id");--> statement-breakpoint
+CREATE INDEX "shares_item_index" ON "shares" USING btree ("item_id","user_id","created_at");--> statement-breakpoint
+CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_team_user_unique" ON "memberships" USING btree ("team_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_active_user_unique" ON "memberships" USING btree ("user_id") WHERE "memberships"."status" = 'active';

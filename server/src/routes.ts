@@ -5,6 +5,7 @@ import {healthRoutes} from './modules/health/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
+import {suggestionRoutes} from './modules/suggestions/routes.ts';
 import {teamRoutes} from './modules/teams/routes.ts';
 
 export const apiRoutes: Route[] = [
@@ -14,5 +15,6 @@ export const apiRoutes: Route[] = [
   ...authRoutes,
   ...healthRoutes,
   ...subscriptionRoutes,
+  ...suggestionRoutes,
   ...teamRoutes,
 ];

@@ -129,6 +129,52 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    getSuggestions: build.query<
+      GetSuggestionsApiResponse,
+      GetSuggestionsApiArg
+    >({
+      query: () => ({ url: `/suggestions` }),
+    }),
+    addFavorite: build.mutation<AddFavoriteApiResponse, AddFavoriteApiArg>({
+      query: (queryArg) => ({
+        url: `/favorites/${encodeURIComponent(String(queryArg))}`,
+        method: "PUT",
+      }),
+    }),
+    removeFavorite: build.mutation<
+      RemoveFavoriteApiResponse,
+      RemoveFavoriteApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/favorites/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    dismissFollowUp: build.mutation<
+      DismissFollowUpApiResponse,
+      DismissFollowUpApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg))}/dismissal`,
+        method: "PUT",
+      }),
+    }),
+    getItemResults: build.query<
+      GetItemResultsApiResponse,
+      GetItemResultsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg))}/results`,
+      }),
+    }),
+    getLastShare: build.query<GetLastShareApiResponse, GetLastShareApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}/last-share`,
+        params: {
+          recipientName: queryArg.recipientName,
+        },
+      }),
+    }),
     createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
       query: (queryArg) => ({ url: `/teams`, method: "POST", body: queryArg }),
     }),
@@ -199,6 +245,22 @@ export type GetHealthApiResponse = /** status 200 Success */ {
 export type GetHealthApiArg = void;
 export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
 export type VerifyPurchaseApiArg = Purchase;
+export type GetSuggestionsApiResponse = /** status 200 Success */ Suggestions;
+export type GetSuggestionsApiArg = void;
+export type AddFavoriteApiResponse = unknown;
+export type AddFavoriteApiArg = string;
+export type RemoveFavoriteApiResponse = unknown;
+export type RemoveFavoriteApiArg = string;
+export type DismissFollowUpApiResponse = unknown;
+export type DismissFollowUpApiArg = string;
+export type GetItemResultsApiResponse = /** status 200 Success */ ItemResults;
+export type GetItemResultsApiArg = string;
+export type GetLastShareApiResponse =
+  /** status 200 Success */ LastShare | null;
+export type GetLastShareApiArg = {
+  id: string;
+  recipientName: string;
+};
 export type CreateTeamApiResponse = /** status 201 Success */ Team;
 export type CreateTeamApiArg = NewTeam;
 export type JoinTeamApiResponse = /** status 201 Success */ Membership;
@@ -403,6 +465,44 @@ export type CodeVerification = {
 export type Purchase = {
   productId: string;
   purchaseToken: string;
+};
+export type FollowUp = {
+  /** The person's most engaged share */
+  shareId: string;
+  recipientName: string | null;
+  itemTitle: string;
+  /** Such as "Watched 84%, opened twice" */
+  reason: string;
+  /** The script that the leader chose for the item */
+  followUpItemId: string | null;
+  lastOpenedAt: string;
+};
+export type Suggestions = {
+  /** Most recently added first */
+  favoriteItemIds: string[];
+  /** Most recently shared first */
+  recentItemIds: string[];
+  /** Most recent first */
+  recentRecipientNames: string[];
+  /** One row for each person, most engaged first */
+  followUps: FollowUp[];
+};
+export type VersionResult = {
+  versionId: string;
+  label: string;
+  shareCount: number;
+  /** Shares that were opened at least once */
+  openedCount: number;
+  conversionCount: number;
+  isBest: boolean;
+};
+export type ItemResults = {
+  versions: VersionResult[];
+};
+export type LastShare = {
+  id: string;
+  recipientName: string;
+  createdAt: string;
 };
 export type NewTeam = {
   name: string;

@@ -39,6 +39,8 @@ export const shares = pgTable(
     maxWatchPct: integer().notNull().default(0),
     followedUpAt: timestamp(timestampOptions),
     convertedAt: timestamp(timestampOptions),
+    /** When the sender last dismissed this share's recipient from the follow-up suggestions. */
+    dismissedAt: timestamp(timestampOptions),
   },
   table => [
     index('shares_user_index').on(table.userId, table.createdAt, table.id),
@@ -46,8 +48,9 @@ export const shares = pgTable(
       .on(table.userId, table.createdAt, table.id)
       .where(sql`${table.firstOpenedAt} is not null`),
     index('shares_team_index').on(table.teamId, table.createdAt),
-    index('shares_item_index').on(table.itemId),
-    index('shares_version_index').on(table.versionId),
+    index('shares_item_index').on(table.itemId, table.userId, table.createdAt),
+    // Covers the per-version counts. Indexing `openCount` or `lastOpenedAt` would slow every open.
+    index('shares_version_index').on(table.versionId, table.firstOpenedAt, table.convertedAt),
   ],
 );
 
