@@ -1,0 +1,75 @@
+import {NAME_TOKEN} from './nameToken';
+
+interface SearchableItem {
+  categoryId: string;
+  title: string;
+  versions: {body: string}[];
+}
+
+export interface SearchEntry<Item> {
+  item: Item;
+  title: string;
+  /** The title, category name and version bodies, on separate lines. */
+  text: string;
+}
+
+/** Characters that Unicode decomposition leaves unchanged. */
+const FOLDED_CHARACTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+};
+
+function foldCharacters(text: string): string {
+  return text
+    .replace(/\p{Mn}/gu, '')
+    .replace(/[łøđßæœıς’‘]/g, character => FOLDED_CHARACTERS[character] ?? character);
+}
+
+/** Removes case and accents. The keyboards do the same, as `test/vectors/search.json` checks. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0080-\uffff]+/g, foldCharacters);
+}
+
+/** Normalizes the text of `items` once, so that a keystroke only compares strings. */
+export function buildSearchIndex<Item extends SearchableItem>(
+  categories: {id: string; name: string}[],
+  items: Item[],
+): SearchEntry<Item>[] {
+  const categoryNames = new Map(categories.map(({id, name}) => [id, normalizeSearchText(name)]));
+  return items.map(item => {
+    const title = normalizeSearchText(item.title);
+    const bodies = item.versions.map(({body}) => body.replaceAll(NAME_TOKEN, '')).join('\n');
+    const text = [title, categoryNames.get(item.categoryId), normalizeSearchText(bodies)].join(
+      '\n',
+    );
+    return {item, title, text};
+  });
+}
+
+function includesAllWords(text: string, words: string[]): boolean {
+  return words.every(word => text.includes(word));
+}
+
+/** The items that hold every word of `query`: title matches first, otherwise in index order. */
+export function searchItems<Item>(index: SearchEntry<Item>[], query: string): Item[] {
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const titleMatches: Item[] = [];
+  const otherMatches: Item[] = [];
+  for (const {item, title, text} of index) {
+    if (includesAllWords(text, words)) {
+      (includesAllWords(title, words) ? titleMatches : otherMatches).push(item);
+    }
+  }
+  return titleMatches.concat(otherMatches);
+}
