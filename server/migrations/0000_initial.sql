@@ -1,6 +1,7 @@
 CREATE TYPE "public"."category_icon" AS ENUM('sparkles', 'question', 'tag', 'clock', 'rocket', 'message', 'heart', 'star', 'gift', 'people', 'calendar', 'book');--> statement-breakpoint
 CREATE TYPE "public"."item_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."item_type" AS ENUM('script', 'video', 'guide', 'pdf', 'link');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."activity_kind" AS ENUM('share', 'follow_up', 'conversion');--> statement-breakpoint
 CREATE TYPE "public"."share_channel" AS ENUM('app', 'keyboard');--> statement-breakpoint
 CREATE TYPE "public"."user_agent_class" AS ENUM('bot', 'human');--> statement-breakpoint
@@ -73,6 +74,19 @@ CREATE TABLE "versions" (
 	"sort_index" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_messages" (
+	"share_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -110,6 +124,7 @@ CREATE TABLE "shares" (
 	"version_id" uuid,
 	"slug" text NOT NULL,
 	"recipient_name" text,
+	"recipient_search_key" text GENERATED ALWAYS AS (translate(replace(replace(replace(regexp_replace(lower(normalize(recipient_name, NFD) collate "und-x-icu"), '[\u0300-\u036f]', '', 'g'), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'łøđıς’‘', 'lodiσ''''')) STORED,
 	"channel" "share_channel" NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"first_opened_at" timestamp (3) with time zone,
@@ -162,6 +177,8 @@ ALTER TABLE "items" ADD CONSTRAINT "items_team_id_teams_id_fk" FOREIGN KEY ("tea
 ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_follow_up_item_id_items_id_fk" FOREIGN KEY ("follow_up_item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -181,6 +198,7 @@ CREATE INDEX "items_team_index" ON "items" USING btree ("team_id");--> statement
 CREATE INDEX "items_category_index" ON "items" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "items_follow_up_index" ON "items" USING btree ("follow_up_item_id");--> statement-breakpoint
 CREATE INDEX "versions_item_index" ON "versions" USING btree ("item_id","sort_index");--> statement-breakpoint
+CREATE INDEX "push_messages_user_index" ON "push_messages" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "activities_share_kind_unique" ON "activities" USING btree ("share_id","kind");--> statement-breakpoint
 CREATE INDEX "activities_user_index" ON "activities" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "activities_team_index" ON "activities" USING btree ("team_id","at");--> statement-breakpoint

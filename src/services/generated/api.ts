@@ -9,8 +9,66 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/shares`,
         params: {
           filter: queryArg.filter,
+          search: queryArg.search,
           cursor: queryArg.cursor,
         },
+      }),
+    }),
+    getShareSummary: build.query<
+      GetShareSummaryApiResponse,
+      GetShareSummaryApiArg
+    >({
+      query: () => ({ url: `/share-summary` }),
+    }),
+    getShare: build.query<GetShareApiResponse, GetShareApiArg>({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    updateShare: build.mutation<UpdateShareApiResponse, UpdateShareApiArg>({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.shareChange,
+      }),
+    }),
+    deleteShare: build.mutation<DeleteShareApiResponse, DeleteShareApiArg>({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    deleteOpenEvent: build.mutation<
+      DeleteOpenEventApiResponse,
+      DeleteOpenEventApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg.id))}/events/${encodeURIComponent(String(queryArg.eventId))}`,
+        method: "DELETE",
+      }),
+    }),
+    markFollowUp: build.mutation<MarkFollowUpApiResponse, MarkFollowUpApiArg>({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg))}/follow-up`,
+        method: "PUT",
+      }),
+    }),
+    unmarkFollowUp: build.mutation<
+      UnmarkFollowUpApiResponse,
+      UnmarkFollowUpApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg))}/follow-up`,
+        method: "DELETE",
+      }),
+    }),
+    markConversion: build.mutation<
+      MarkConversionApiResponse,
+      MarkConversionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg))}/conversion`,
+        method: "PUT",
       }),
     }),
     getLibrary: build.mutation<GetLibraryApiResponse, GetLibraryApiArg>({
@@ -197,8 +255,32 @@ export type CreateShareApiArg = NewShare;
 export type ListSharesApiResponse = /** status 200 Success */ SharePage;
 export type ListSharesApiArg = {
   filter?: "all" | "opened" | "needs_follow_up";
+  /** Part of the recipient's name; case and accents are ignored */
+  search?: string;
   cursor?: string;
 };
+export type GetShareSummaryApiResponse = /** status 200 Success */ ShareSummary;
+export type GetShareSummaryApiArg = void;
+export type GetShareApiResponse = /** status 200 Success */ ShareDetail;
+export type GetShareApiArg = string;
+export type UpdateShareApiResponse = /** status 200 Success */ ShareDetail;
+export type UpdateShareApiArg = {
+  id: string;
+  shareChange: ShareChange;
+};
+export type DeleteShareApiResponse = unknown;
+export type DeleteShareApiArg = string;
+export type DeleteOpenEventApiResponse = /** status 200 Success */ ShareDetail;
+export type DeleteOpenEventApiArg = {
+  id: string;
+  eventId: string;
+};
+export type MarkFollowUpApiResponse = /** status 200 Success */ ShareDetail;
+export type MarkFollowUpApiArg = string;
+export type UnmarkFollowUpApiResponse = /** status 200 Success */ ShareDetail;
+export type UnmarkFollowUpApiArg = string;
+export type MarkConversionApiResponse = /** status 200 Success */ ShareDetail;
+export type MarkConversionApiArg = string;
 export type GetLibraryApiResponse = /** status 200 Success */ Library;
 export type GetLibraryApiArg = string | undefined;
 export type CreateCategoryApiResponse = /** status 201 Success */ Category;
@@ -322,10 +404,54 @@ export type NewShare = {
   versionId?: string | null;
   recipientName?: string | null;
   channel: ShareChannel;
+  /** The caller's share to mark as followed up */
+  followUpShareId?: string | null;
 };
 export type SharePage = {
   shares: Share[];
   nextCursor: string | null;
+};
+export type ShareSummary = {
+  /** The most recently opened shares, latest first */
+  recentOpens: Share[];
+  /** Counting stops at 100 */
+  needsFollowUpCount: number;
+};
+export type OpenEvent = {
+  id: string;
+  openedAt: string;
+  watchPct: number | null;
+};
+export type ShareDetail = {
+  id: string;
+  status: "sent" | "opened" | "watched";
+  needsFollowUp: boolean;
+  openCount: number;
+  maxWatchPct: number;
+  firstOpenedAt: string | null;
+  lastOpenedAt: string | null;
+  /** Null once the item is deleted */
+  itemId: string | null;
+  versionId: string | null;
+  item: {
+    title: string;
+    type: ItemType;
+    durationSec: number | null;
+  } | null;
+  slug: string;
+  url: string;
+  /** The message to send: the personalized body and the link */
+  text: string;
+  recipientName: string | null;
+  channel: ShareChannel;
+  createdAt: string;
+  followedUpAt: string | null;
+  convertedAt: string | null;
+  /** The latest 50 human opens, newest first */
+  events: OpenEvent[];
+};
+export type ShareChange = {
+  recipientName: string | null;
 };
 export type CategoryIcon =
   | "sparkles"

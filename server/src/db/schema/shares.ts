@@ -10,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
+import {buildSearchKey} from '../searchKey.ts';
 import {users} from './accounts.ts';
 import {items, versions} from './library.ts';
 import {teams} from './teams.ts';
@@ -31,6 +32,7 @@ export const shares = pgTable(
     versionId: uuid().references(() => versions.id, {onDelete: 'set null'}),
     slug: text().notNull().unique(),
     recipientName: text(),
+    recipientSearchKey: text().generatedAlwaysAs(buildSearchKey(sql`recipient_name`)),
     channel: shareChannel().notNull(),
     createdAt: createdAtColumn,
     firstOpenedAt: timestamp(timestampOptions),

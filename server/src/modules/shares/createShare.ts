@@ -9,6 +9,7 @@ import type {MemberCaller} from '../../http/caller.ts';
 import {limits} from '../../limits.ts';
 import {createItemNotFoundError} from '../library/errors.ts';
 import {getItem} from '../library/queries.ts';
+import {logFollowUp} from './marks.ts';
 import {selectShares} from './queries.ts';
 import type {NewShare, Share} from './schemas.ts';
 
@@ -66,6 +67,9 @@ async function insertShare(
         .onConflictDoNothing({target: shares.id});
       if (insertion.rowCount === 1) {
         await transaction.insert(activities).values({...owner, shareId: input.id, kind: 'share'});
+        if (input.followUpShareId) {
+          await logFollowUp(transaction, owner.userId, input.followUpShareId);
+        }
       }
     }),
   );

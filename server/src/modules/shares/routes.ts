@@ -1,7 +1,20 @@
 import {defineRoute} from '../../http/route.ts';
+import {idParamsSchema} from '../../http/validation.ts';
+import {deleteOpenEvent, deleteShare, renameRecipient} from './corrections.ts';
 import {createShare} from './createShare.ts';
-import {listShares} from './queries.ts';
-import {newShareSchema, shareListQuerySchema, sharePageSchema, shareSchema} from './schemas.ts';
+import {markShare, unmarkFollowUp} from './marks.ts';
+import {getShare, listShares} from './queries.ts';
+import {
+  newShareSchema,
+  openEventParamsSchema,
+  shareChangeSchema,
+  shareDetailSchema,
+  shareListQuerySchema,
+  sharePageSchema,
+  shareSchema,
+  shareSummarySchema,
+} from './schemas.ts';
+import {getShareSummary} from './summary.ts';
 
 export const shareRoutes = [
   defineRoute({
@@ -24,5 +37,90 @@ export const shareRoutes = [
     query: shareListQuerySchema,
     result: sharePageSchema,
     handle: ({dependencies, caller, query}) => listShares(dependencies, caller.user.id, query),
+  }),
+  defineRoute({
+    operationId: 'getShareSummary',
+    summary: "Get the caller's recent opens and the number of shares that need follow-up",
+    method: 'get',
+    path: '/share-summary',
+    access: 'subscribedMember',
+    result: shareSummarySchema,
+    handle: ({dependencies, caller}) => getShareSummary(dependencies, caller.user.id),
+  }),
+  defineRoute({
+    operationId: 'getShare',
+    summary: 'Get a share with its latest opens',
+    method: 'get',
+    path: '/shares/:id',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    result: shareDetailSchema,
+    handle: ({dependencies, caller, params}) => getShare(dependencies, caller.user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateShare',
+    summary: "Rename a share's recipient",
+    method: 'patch',
+    path: '/shares/:id',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    body: shareChangeSchema,
+    result: shareDetailSchema,
+    handle: ({dependencies, caller, params, body}) =>
+      renameRecipient(dependencies, caller.user.id, params.id, body.recipientName),
+  }),
+  defineRoute({
+    operationId: 'deleteShare',
+    summary: 'Delete a share that nobody opened, with its activities',
+    method: 'delete',
+    path: '/shares/:id',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    handle: ({dependencies, caller, params}) =>
+      deleteShare(dependencies, caller.user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'deleteOpenEvent',
+    summary: "Remove an open and recompute the share's counts",
+    method: 'delete',
+    path: '/shares/:id/events/:eventId',
+    access: 'subscribedMember',
+    params: openEventParamsSchema,
+    result: shareDetailSchema,
+    handle: ({dependencies, caller, params}) =>
+      deleteOpenEvent(dependencies, caller.user.id, params.id, params.eventId),
+  }),
+  defineRoute({
+    operationId: 'markFollowUp',
+    summary: 'Mark a share as followed up',
+    method: 'put',
+    path: '/shares/:id/follow-up',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    result: shareDetailSchema,
+    handle: ({dependencies, caller, params}) =>
+      markShare(dependencies, caller.user.id, params.id, 'follow_up'),
+  }),
+  defineRoute({
+    operationId: 'unmarkFollowUp',
+    summary: "Remove a share's follow-up",
+    method: 'delete',
+    path: '/shares/:id/follow-up',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    result: shareDetailSchema,
+    handle: ({dependencies, caller, params}) =>
+      unmarkFollowUp(dependencies, caller.user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'markConversion',
+    summary: 'Mark a share as converted',
+    method: 'put',
+    path: '/shares/:id/conversion',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    result: shareDetailSchema,
+    handle: ({dependencies, caller, params}) =>
+      markShare(dependencies, caller.user.id, params.id, 'conversion'),
   }),
 ];

@@ -6,6 +6,8 @@ import {itemTypeSchema} from '../library/schemas.ts';
 
 const channelSchema = z.enum(shareChannel.enumValues).meta({id: 'ShareChannel'});
 
+const recipientNameSchema = createTextSchema('The name', limits.nameLength);
+
 /** The fields of a share that a recipient's open or playback changes. */
 export const shareProgressSchema = z
   .object({
@@ -38,18 +40,39 @@ export const shareSchema = z
   })
   .meta({id: 'Share'});
 
+const openEventSchema = z
+  .object({id: z.uuid(), openedAt: dateTimeSchema, watchPct: z.int().nullable()})
+  .meta({id: 'OpenEvent'});
+
+export const shareDetailSchema = z
+  .object({
+    ...shareSchema.shape,
+    events: z.array(openEventSchema).describe('The latest 50 human opens, newest first'),
+  })
+  .meta({id: 'ShareDetail'});
+
 export const newShareSchema = z
   .object({
     id: idSchema.describe('Chosen by the client, so that a retry returns the same share'),
     itemId: idSchema,
     versionId: idSchema.nullish().describe("Defaults to the item's first version"),
-    recipientName: createTextSchema('The name', limits.nameLength).nullish(),
+    recipientName: recipientNameSchema.nullish(),
     channel: channelSchema,
+    followUpShareId: idSchema.nullish().describe("The caller's share to mark as followed up"),
   })
   .meta({id: 'NewShare'});
 
+export const shareChangeSchema = z
+  .object({recipientName: recipientNameSchema.nullable()})
+  .meta({id: 'ShareChange'});
+
+export const openEventParamsSchema = z.object({id: idSchema, eventId: idSchema});
+
 export const shareListQuerySchema = z.object({
   filter: z.enum(['all', 'opened', 'needs_follow_up']).default('all'),
+  search: createTextSchema('The search', limits.nameLength)
+    .optional()
+    .describe("Part of the recipient's name; case and accents are ignored"),
   cursor: z.string().max(100).optional(),
 });
 
@@ -57,7 +80,16 @@ export const sharePageSchema = z
   .object({shares: z.array(shareSchema), nextCursor: z.string().nullable()})
   .meta({id: 'SharePage'});
 
+export const shareSummarySchema = z
+  .object({
+    recentOpens: z.array(shareSchema).describe('The most recently opened shares, latest first'),
+    needsFollowUpCount: z.int().describe('Counting stops at 100'),
+  })
+  .meta({id: 'ShareSummary'});
+
 export type Share = z.output<typeof shareSchema>;
+export type ShareDetail = z.output<typeof shareDetailSchema>;
+export type ShareSummary = z.output<typeof shareSummarySchema>;
 export type ShareProgress = z.output<typeof shareProgressSchema>;
 export type NewShare = z.output<typeof newShareSchema>;
 export type ShareListQuery = z.output<typeof shareListQuerySchema>;

@@ -1,0 +1,82 @@
+import {and, count, eq, max, min} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {getOnlyRow} from '../../db/rows.ts';
+import {pushMessages} from '../../db/schema/notifications.ts';
+import {openEvents, shares} from '../../db/schema/shares.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import {editShare, lockShare} from './editShare.ts';
+import {filterHumanOpens} from './queries.ts';
+import type {ShareDetail} from './schemas.ts';
+
+export function renameRecipient(
+  dependencies: Dependencies,
+  userId: string,
+  shareId: string,
+  recipientName: string | null,
+): Promise<ShareDetail> {
+  return editShare(dependencies, userId, shareId, transaction =>
+    transaction
+      .update(shares)
+      .set({recipientName: recipientName || null})
+      .where(eq(shares.id, shareId)),
+  );
+}
+
+export async function deleteShare(
+  {database}: Dependencies,
+  userId: string,
+  shareId: string,
+): Promise<void> {
+  await database.transaction(async transaction => {
+    const {openCount} = await lockShare(transaction, userId, shareId);
+    if (openCount > 0) {
+      throw new ApiError({
+        status: 409,
+        code: 'share_opened',
+        title: "Someone has opened this link, so it can't be removed.",
+        detail: `Share ${shareId} has openCount ${openCount}; expected 0`,
+      });
+    }
+    await transaction.delete(shares).where(eq(shares.id, shareId));
+  });
+}
+
+async function recomputeProgress(transaction: Database, shareId: string): Promise<void> {
+  const progress = getOnlyRow(
+    await transaction
+      .select({
+        openCount: count(),
+        firstOpenedAt: min(openEvents.openedAt),
+        lastOpenedAt: max(openEvents.openedAt),
+        maxWatchPct: max(openEvents.watchPct),
+      })
+      .from(openEvents)
+      .where(filterHumanOpens(shareId)),
+  );
+  await transaction
+    .update(shares)
+    .set({...progress, maxWatchPct: progress.maxWatchPct ?? 0})
+    .where(eq(shares.id, shareId));
+  if (progress.openCount === 0) {
+    // Releases the hourly claim, so that the recipient's own first open still pushes.
+    await transaction.delete(pushMessages).where(eq(pushMessages.shareId, shareId));
+  }
+}
+
+/** Idempotent: an `eventId` that the share does not have changes nothing. */
+export function deleteOpenEvent(
+  dependencies: Dependencies,
+  userId: string,
+  shareId: string,
+  eventId: string,
+): Promise<ShareDetail> {
+  return editShare(dependencies, userId, shareId, async transaction => {
+    const deletion = await transaction
+      .delete(openEvents)
+      .where(and(eq(openEvents.id, eventId), filterHumanOpens(shareId)));
+    if (deletion.rowCount === 1) {
+      await recomputeProgress(transaction, shareId);
+    }
+  });
+}

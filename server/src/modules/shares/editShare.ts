@@ -1,0 +1,37 @@
+import {and, eq} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {shares, type ShareRow} from '../../db/schema/shares.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {createShareNotFoundError} from './errors.ts';
+import {getShare} from './queries.ts';
+import type {ShareDetail} from './schemas.ts';
+
+/** Returns the user's share. Opens and other edits wait until `transaction` ends. */
+export async function lockShare(
+  transaction: Database,
+  userId: string,
+  shareId: string,
+): Promise<ShareRow> {
+  const [share] = await transaction
+    .select()
+    .from(shares)
+    .where(and(eq(shares.id, shareId), eq(shares.userId, userId)))
+    .for('no key update');
+  if (!share) {
+    throw createShareNotFoundError(shareId);
+  }
+  return share;
+}
+
+/** Runs `applyEdit` on the locked share in one transaction, and returns the result. */
+export async function editShare(
+  dependencies: Dependencies,
+  userId: string,
+  shareId: string,
+  applyEdit: (transaction: Database, share: ShareRow) => Promise<unknown>,
+): Promise<ShareDetail> {
+  await dependencies.database.transaction(async transaction => {
+    await applyEdit(transaction, await lockShare(transaction, userId, shareId));
+  });
+  return getShare(dependencies, userId, shareId);
+}
