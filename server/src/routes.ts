@@ -4,6 +4,7 @@ import {authRoutes} from './modules/auth/routes.ts';
 import {healthRoutes} from './modules/health/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
+import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
 import {suggestionRoutes} from './modules/suggestions/routes.ts';
 import {teamRoutes} from './modules/teams/routes.ts';
@@ -14,6 +15,7 @@ export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...healthRoutes,
+  ...statsRoutes,
   ...subscriptionRoutes,
   ...suggestionRoutes,
   ...teamRoutes,

@@ -177,6 +177,32 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    getTodayStats: build.query<GetTodayStatsApiResponse, GetTodayStatsApiArg>({
+      query: (queryArg) => ({
+        url: `/stats/today`,
+        params: {
+          timeZone: queryArg,
+        },
+      }),
+    }),
+    getWeekStats: build.query<GetWeekStatsApiResponse, GetWeekStatsApiArg>({
+      query: (queryArg) => ({
+        url: `/stats/week`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+        },
+      }),
+    }),
+    getTeamStats: build.query<GetTeamStatsApiResponse, GetTeamStatsApiArg>({
+      query: (queryArg) => ({
+        url: `/stats/team`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+        },
+      }),
+    }),
     verifyPurchase: build.mutation<
       VerifyPurchaseApiResponse,
       VerifyPurchaseApiArg
@@ -325,6 +351,23 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
 export type GetHealthApiArg = void;
+export type GetTodayStatsApiResponse = /** status 200 Success */ TodayStats;
+export type GetTodayStatsApiArg =
+  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */ string;
+export type GetWeekStatsApiResponse = /** status 200 Success */ WeekStats;
+export type GetWeekStatsApiArg = {
+  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+};
+export type GetTeamStatsApiResponse = /** status 200 Success */ TeamStats;
+export type GetTeamStatsApiArg = {
+  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+};
 export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
 export type VerifyPurchaseApiArg = Purchase;
 export type GetSuggestionsApiResponse = /** status 200 Success */ Suggestions;
@@ -587,6 +630,86 @@ export type Session = {
 export type CodeVerification = {
   email: string;
   code: string;
+};
+export type TodayStats = {
+  date: string;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+  dailyShareGoal: number;
+  dailyFollowUpGoal: number;
+  /** Consecutive days on which both goals were met. Today counts once it is met */
+  streakDays: number;
+};
+export type ActivityCounts = {
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+};
+export type DayCounts = {
+  date: string;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+};
+export type WeekStats = {
+  today: string;
+  weekStart: string;
+  /** Null if there is no earlier activity */
+  previousWeekStart: string | null;
+  /** Null if that week is in the future */
+  nextWeekStart: string | null;
+  totals: ActivityCounts;
+  previousTotals: ActivityCounts;
+  /** Monday to Sunday */
+  days: DayCounts[];
+  dailyShareGoal: number;
+  dailyFollowUpGoal: number;
+};
+export type MemberStats = {
+  userId: string;
+  /** "Former member" for a deleted account */
+  displayName: string;
+  /** False for someone who is no longer on the team */
+  isActive: boolean;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+  /** How many of the week's shares were opened */
+  openedCount: number;
+  /** Null without shares */
+  openRatePct: number | null;
+};
+export type ItemStats = {
+  /** Null for the row that sums all deleted items */
+  itemId: string | null;
+  title: string;
+  type: ItemType & (string | null);
+  shareCount: number;
+  openedCount: number;
+  openRatePct: number;
+  /** How many shares had any of the video played */
+  watchedCount: number;
+  /** Null unless the item is a video */
+  watchRatePct: number | null;
+  /** The mean over the watched shares */
+  averageWatchPct: number | null;
+};
+export type TeamStats = {
+  today: string;
+  weekStart: string;
+  /** Null if there is no earlier activity */
+  previousWeekStart: string | null;
+  /** Null if that week is in the future */
+  nextWeekStart: string | null;
+  totals: ActivityCounts;
+  previousTotals: ActivityCounts;
+  /** Monday to Sunday */
+  days: DayCounts[];
+  /** Active members, and former members with activity in the week. Most shares first */
+  members: MemberStats[];
+  /** Items shared in the week. Most shares first */
+  items: ItemStats[];
 };
 export type Purchase = {
   productId: string;

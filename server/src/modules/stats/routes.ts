@@ -1,0 +1,46 @@
+import {defineRoute} from '../../http/route.ts';
+import {
+  teamStatsSchema,
+  todayQuerySchema,
+  todayStatsSchema,
+  weekQuerySchema,
+  weekStatsSchema,
+} from './schemas.ts';
+import {getTeamStats} from './team.ts';
+import {getTodayStats} from './today.ts';
+import {getWeekStats} from './week.ts';
+
+export const statsRoutes = [
+  defineRoute({
+    operationId: 'getTodayStats',
+    summary: "Count the caller's activities today, with the daily goals and the streak",
+    method: 'get',
+    path: '/stats/today',
+    access: 'subscribedMember',
+    query: todayQuerySchema,
+    result: todayStatsSchema,
+    handle: ({dependencies, caller, query}) =>
+      getTodayStats(dependencies.database, caller, query.timeZone),
+  }),
+  defineRoute({
+    operationId: 'getWeekStats',
+    summary: "Compare the caller's activities in a week with the week before",
+    method: 'get',
+    path: '/stats/week',
+    access: 'subscribedMember',
+    query: weekQuerySchema,
+    result: weekStatsSchema,
+    handle: ({dependencies, caller, query}) => getWeekStats(dependencies.database, caller, query),
+  }),
+  defineRoute({
+    operationId: 'getTeamStats',
+    summary: "Get the team's totals in a week, with counts per member and rates per item",
+    method: 'get',
+    path: '/stats/team',
+    access: 'subscribedLeader',
+    query: weekQuerySchema,
+    result: teamStatsSchema,
+    handle: ({dependencies, caller, query}) =>
+      getTeamStats(dependencies.database, caller.team.id, query),
+  }),
+];

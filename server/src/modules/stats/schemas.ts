@@ -1,0 +1,99 @@
+import {z} from 'zod';
+import {getWeekStart, timeZoneSchema} from '../../calendar.ts';
+import {itemTypeSchema} from '../library/schemas.ts';
+
+const dateSchema = z.iso.date();
+const percentSchema = z.int().min(0).max(100);
+
+export const todayQuerySchema = z.object({timeZone: timeZoneSchema});
+
+export const weekQuerySchema = z.object({
+  timeZone: timeZoneSchema,
+  weekStart: z.iso
+    .date({abort: true})
+    .refine(date => date.startsWith('2'), {error: 'That week is out of range.', abort: true})
+    .refine(date => date === getWeekStart(date), 'A week starts on a Monday.')
+    .optional()
+    .describe("A Monday in the years 2000 to 2999. Defaults to the current week's"),
+});
+
+const activityCountsSchema = z
+  .object({shareCount: z.int(), followUpCount: z.int(), conversionCount: z.int()})
+  .meta({id: 'ActivityCounts'});
+
+const dayCountsSchema = z
+  .object({date: dateSchema, ...activityCountsSchema.shape})
+  .meta({id: 'DayCounts'});
+
+const goalsShape = {dailyShareGoal: z.int(), dailyFollowUpGoal: z.int()};
+
+export const todayStatsSchema = z
+  .object({
+    ...dayCountsSchema.shape,
+    ...goalsShape,
+    streakDays: z
+      .int()
+      .describe('Consecutive days on which both goals were met. Today counts once it is met'),
+  })
+  .meta({id: 'TodayStats'});
+
+const weekSummarySchema = z
+  .object({
+    today: dateSchema,
+    weekStart: dateSchema,
+    previousWeekStart: dateSchema.nullable().describe('Null if there is no earlier activity'),
+    nextWeekStart: dateSchema.nullable().describe('Null if that week is in the future'),
+    totals: activityCountsSchema,
+    previousTotals: activityCountsSchema,
+    days: z.array(dayCountsSchema).describe('Monday to Sunday'),
+  })
+  .meta({id: 'WeekSummary'});
+
+export const weekStatsSchema = z
+  .object({...weekSummarySchema.shape, ...goalsShape})
+  .meta({id: 'WeekStats'});
+
+const memberStatsSchema = z
+  .object({
+    userId: z.uuid(),
+    displayName: z.string().describe('"Former member" for a deleted account'),
+    isActive: z.boolean().describe('False for someone who is no longer on the team'),
+    ...activityCountsSchema.shape,
+    openedCount: z.int().describe("How many of the week's shares were opened"),
+    openRatePct: percentSchema.nullable().describe('Null without shares'),
+  })
+  .meta({id: 'MemberStats'});
+
+const itemStatsSchema = z
+  .object({
+    itemId: z.uuid().nullable().describe('Null for the row that sums all deleted items'),
+    title: z.string(),
+    type: itemTypeSchema.nullable(),
+    shareCount: z.int(),
+    openedCount: z.int(),
+    openRatePct: percentSchema,
+    watchedCount: z.int().describe('How many shares had any of the video played'),
+    watchRatePct: percentSchema.nullable().describe('Null unless the item is a video'),
+    averageWatchPct: percentSchema.nullable().describe('The mean over the watched shares'),
+  })
+  .meta({id: 'ItemStats'});
+
+export const teamStatsSchema = z
+  .object({
+    ...weekSummarySchema.shape,
+    members: z
+      .array(memberStatsSchema)
+      .describe('Active members, and former members with activity in the week. Most shares first'),
+    items: z.array(itemStatsSchema).describe('Items shared in the week. Most shares first'),
+  })
+  .meta({id: 'TeamStats'});
+
+export type WeekQuery = z.output<typeof weekQuerySchema>;
+export type ActivityCounts = z.output<typeof activityCountsSchema>;
+export type DayCounts = z.output<typeof dayCountsSchema>;
+export type TodayStats = z.output<typeof todayStatsSchema>;
+export type WeekSummary = z.output<typeof weekSummarySchema>;
+export type WeekStats = z.output<typeof weekStatsSchema>;
+export type MemberStats = z.output<typeof memberStatsSchema>;
+export type ItemStats = z.output<typeof itemStatsSchema>;
+export type TeamStats = z.output<typeof teamStatsSchema>;

@@ -1,0 +1,10 @@
+import {sharesApi} from './shares.api';
+
+export const statsApi = sharesApi.enhanceEndpoints({
+  endpoints: {
+    getTodayStats: {providesTags: ['Shares']},
+    getWeekStats: {providesTags: ['Shares']},
+  },
+});
+
+export const {useGetTodayStatsQuery, useGetWeekStatsQuery, useGetTeamStatsQuery} = statsApi;
