@@ -1,5 +1,6 @@
 import type {KeyValueStorage, NetworkStatus, Platform} from '../../src/platform/Platform';
 import {FakeBilling} from '../FakeBilling';
+import {filePicker, fileSystem} from './files';
 import {shareSheet} from './shareSheet';
 
 const TOKEN_KEY = 'token';
@@ -25,6 +26,8 @@ export function createPreviewPlatform(): Platform {
   return {
     billing: new FakeBilling(),
     clipboard: {setText: text => navigator.clipboard.writeText(text)},
+    filePicker,
+    fileSystem,
     keyValueStorage,
     networkStatus,
     shareSheet,

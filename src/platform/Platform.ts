@@ -1,4 +1,5 @@
 import type {BillingService} from './billing';
+import type {FilePicker, FileSystem} from './files';
 
 export interface TokenStorage {
   getToken(): Promise<string | null>;
@@ -30,6 +31,8 @@ export interface ShareSheet {
 export interface Platform {
   billing: BillingService;
   clipboard: Clipboard;
+  filePicker: FilePicker;
+  fileSystem: FileSystem;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
   shareSheet: ShareSheet;

@@ -1,9 +1,12 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+/** Carried through the library when a follow-up has no chosen script. */
+export type RecipientParams = {recipientName?: string; followUpShareId?: string};
+
 export type LibraryStackRoutes = {
-  Library: undefined;
-  Category: {categoryId: string};
+  Library: RecipientParams | undefined;
+  Category: {categoryId: string} & RecipientParams;
 };
 
 export type TabRoutes = {
@@ -21,7 +24,7 @@ export type RootStackRoutes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  ItemDetail: {itemId: string};
+  ItemDetail: {itemId: string} & RecipientParams;
   ItemEditor: {itemId: string} | {categoryId?: string};
 };
 

@@ -14,7 +14,7 @@ interface RequestArguments {
   headers?: Record<string, string | undefined>;
 }
 
-const networkError = {
+export const networkError = {
   status: 0,
   code: 'network_error',
   title: "We can't reach Pitchkey. Check your connection and try again.",

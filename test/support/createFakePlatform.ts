@@ -1,4 +1,5 @@
 import {FakeBilling} from '../../dev/FakeBilling';
+import {createFakeFileSystem} from './createFakeFileSystem';
 
 export function createMemoryStorage() {
   const rows = new Map();
@@ -36,6 +37,8 @@ export function createFakePlatform(token: string | null = 'test-token') {
   return {
     billing: new FakeBilling(),
     clipboard: {setText: jest.fn()},
+    filePicker: {pickFile: jest.fn(async () => null)},
+    fileSystem: createFakeFileSystem(),
     keyValueStorage: createMemoryStorage(),
     networkStatus: createFakeNetworkStatus(),
     shareSheet: {shareText: jest.fn(async () => undefined)},

@@ -2,6 +2,8 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import type {Platform} from '../Platform';
 import {billing} from './billing';
+import {filePicker} from './filePicker';
+import {fileSystem} from './fileSystem';
 import {networkStatus} from './networkStatus';
 import {shareSheet} from './shareSheet';
 import {tokenStorage} from './tokenStorage';
@@ -10,6 +12,8 @@ export function createNativePlatform(): Platform {
   return {
     billing,
     clipboard: {setText: text => Clipboard.setString(text)},
+    filePicker,
+    fileSystem,
     keyValueStorage: createAsyncStorage('pitchkey'),
     networkStatus,
     shareSheet,
