@@ -3,8 +3,11 @@ import express from 'express';
 import {omitEmptyVariables, parseConfig, type Environment} from '../src/config.ts';
 import type {Email} from '../src/mail/mailer.ts';
 import {createSession} from '../src/modules/auth/service.ts';
+import {createSocketPushSender} from '../src/modules/notifications/pushSender.ts';
+import type {PushMessage} from '../src/modules/notifications/schemas.ts';
 import {startServer, type RunningServer} from '../src/server.ts';
 import {FakePurchaseVerifier} from './FakePurchaseVerifier.ts';
+import {FakePushSender} from './FakePushSender.ts';
 import {startSmtpInbox, type SmtpInbox} from './smtpInbox.ts';
 
 export interface DevServer extends RunningServer {
@@ -39,10 +42,15 @@ export async function startDevServer(
   devRouter.get('/dev/emails', (request, response) => {
     response.json(inbox.listEmails(String(request.query.recipient)));
   });
+  const pushLog: PushMessage[] = [];
+  devRouter.get('/dev/push-notifications', (_request, response) => {
+    response.json(pushLog);
+  });
 
   const server = await startServer({
     config,
     purchaseVerifier: new FakePurchaseVerifier(),
+    createPushSender: publisher => new FakePushSender(pushLog, createSocketPushSender(publisher)),
     middleware: [devRouter],
   });
   // Skips the email round trip and its rate limit, for tests that share the demo accounts.

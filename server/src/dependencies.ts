@@ -4,6 +4,7 @@ import type {Config} from './config.ts';
 import type {Database} from './db/client.ts';
 import type {RateLimiter} from './http/rateLimiter.ts';
 import type {Mailer} from './mail/mailer.ts';
+import type {PushSender} from './modules/notifications/pushSender.ts';
 import type {PurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
 import type {Publisher} from './realtime/publisher.ts';
 
@@ -15,6 +16,7 @@ export interface Dependencies {
   database: Database;
   rateLimiter: RateLimiter;
   publisher: Publisher;
+  pushSender: PushSender;
   mailer: Mailer;
   purchaseVerifier: PurchaseVerifier;
 }

@@ -1,11 +1,16 @@
 import {parseConfig} from './config.ts';
+import {createSocketPushSender} from './modules/notifications/pushSender.ts';
 import {refusingPurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
 import {runEntryPoint, waitForShutdownSignal} from './process.ts';
 import {startServer} from './server.ts';
 
 await runEntryPoint(async () => {
   const config = parseConfig(process.env);
-  const server = await startServer({config, purchaseVerifier: refusingPurchaseVerifier});
+  const server = await startServer({
+    config,
+    createPushSender: createSocketPushSender,
+    purchaseVerifier: refusingPurchaseVerifier,
+  });
   server.dependencies.logger.info({port: server.port}, 'Listening');
   await waitForShutdownSignal();
   await server.close();

@@ -3,6 +3,7 @@ import {accountRoutes} from './modules/accounts/routes.ts';
 import {authRoutes} from './modules/auth/routes.ts';
 import {healthRoutes} from './modules/health/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
+import {notificationRoutes} from './modules/notifications/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
 import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
@@ -15,6 +16,7 @@ export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...healthRoutes,
+  ...notificationRoutes,
   ...statsRoutes,
   ...subscriptionRoutes,
   ...suggestionRoutes,

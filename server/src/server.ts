@@ -12,15 +12,17 @@ import {createRateLimiter} from './http/rateLimiter.ts';
 import {startWorker} from './jobs/worker.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
+import type {PushSender} from './modules/notifications/pushSender.ts';
 import type {PurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
 import {attachClusterAdapter} from './realtime/clusterAdapter.ts';
-import {createPublisher} from './realtime/publisher.ts';
+import {createPublisher, type Publisher} from './realtime/publisher.ts';
 import {createSocketServer} from './realtime/socketServer.ts';
 
 /** What differs between the entry points. */
 export interface ServerOptions {
   config: Config;
   purchaseVerifier: PurchaseVerifier;
+  createPushSender(publisher: Publisher): PushSender;
   middleware?: RequestHandler[];
 }
 
@@ -40,13 +42,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const database = createDatabase(pool);
   const socketServer = createSocketServer(database, logger);
   const closeClusterAdapter = attachClusterAdapter(socketServer, config.DATABASE_URL, logger);
+  const publisher = createPublisher(socketServer);
   const dependencies: Dependencies = {
     config,
     logger,
     pool,
     database,
     rateLimiter: createRateLimiter(pool, config.SECRET_KEY),
-    publisher: createPublisher(socketServer),
+    publisher,
+    pushSender: options.createPushSender(publisher),
     mailer: createSmtpMailer(config),
     purchaseVerifier: options.purchaseVerifier,
   };

@@ -4,6 +4,7 @@ import {createTeam, insertMembership} from '../../src/modules/teams/service.ts';
 import {createSubscribedAccount} from '../accounts.ts';
 import {createDemoLibrary} from './library.ts';
 import {demoLeader, demoMember, otherDemoMembers} from './people.ts';
+import {createDemoShares} from './shares.ts';
 
 /** Creates the demo team, unless the database already has users. */
 export async function loadDemoData(dependencies: Dependencies): Promise<void> {
@@ -18,4 +19,5 @@ export async function loadDemoData(dependencies: Dependencies): Promise<void> {
     await insertMembership(database, {teamId: team.id, userId, role: 'member'});
   }
   await createDemoLibrary(dependencies, team.id);
+  await createDemoShares(database, team.id);
 }

@@ -1,10 +1,12 @@
 import {z} from 'zod';
 import {libraryChangeSchema} from '../modules/library/schemas.ts';
+import {pushMessageSchema} from '../modules/notifications/schemas.ts';
 import {shareProgressSchema} from '../modules/shares/schemas.ts';
 
 /** Socket.IO events and their payloads. `openapi.json` publishes each payload as a component. */
 export const serverEventSchemas = {
   'item:updated': libraryChangeSchema,
+  'push:message': pushMessageSchema,
   'share:opened': shareProgressSchema,
   'team:updated': z.object({teamId: z.uuid()}).meta({id: 'TeamChange'}),
 };

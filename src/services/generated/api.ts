@@ -71,6 +71,18 @@ const injectedRtkApi = api.injectEndpoints({
         method: "PUT",
       }),
     }),
+    unmarkConversion: build.mutation<
+      UnmarkConversionApiResponse,
+      UnmarkConversionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg.id))}/conversion`,
+        method: "DELETE",
+        params: {
+          timeZone: queryArg.timeZone,
+        },
+      }),
+    }),
     getLibrary: build.mutation<GetLibraryApiResponse, GetLibraryApiArg>({
       query: (queryArg) => ({
         url: `/library`,
@@ -176,6 +188,22 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
+    }),
+    saveDeviceToken: build.mutation<
+      SaveDeviceTokenApiResponse,
+      SaveDeviceTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/device-token`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
+    listPushMessages: build.query<
+      ListPushMessagesApiResponse,
+      ListPushMessagesApiArg
+    >({
+      query: () => ({ url: `/push-messages` }),
     }),
     getTodayStats: build.query<GetTodayStatsApiResponse, GetTodayStatsApiArg>({
       query: (queryArg) => ({
@@ -307,6 +335,12 @@ export type UnmarkFollowUpApiResponse = /** status 200 Success */ ShareDetail;
 export type UnmarkFollowUpApiArg = string;
 export type MarkConversionApiResponse = /** status 200 Success */ ShareDetail;
 export type MarkConversionApiArg = string;
+export type UnmarkConversionApiResponse = /** status 200 Success */ ShareDetail;
+export type UnmarkConversionApiArg = {
+  id: string;
+  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */
+  timeZone: string;
+};
 export type GetLibraryApiResponse = /** status 200 Success */ Library;
 export type GetLibraryApiArg = string | undefined;
 export type CreateCategoryApiResponse = /** status 201 Success */ Category;
@@ -351,6 +385,11 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
 export type GetHealthApiArg = void;
+export type SaveDeviceTokenApiResponse = unknown;
+export type SaveDeviceTokenApiArg = DeviceToken;
+export type ListPushMessagesApiResponse =
+  /** status 200 Success */ PushMessageList;
+export type ListPushMessagesApiArg = void;
 export type GetTodayStatsApiResponse = /** status 200 Success */ TodayStats;
 export type GetTodayStatsApiArg =
   /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */ string;
@@ -393,6 +432,7 @@ export type JoinTeamApiArg = Invite;
 export type ReceiveEventsApiResponse =
   /** status 200 The payload of each event, by event name */ {
     "item:updated": LibraryChange;
+    "push:message": PushMessage;
     "share:opened": ShareProgress;
     "team:updated": TeamChange;
   };
@@ -630,6 +670,21 @@ export type Session = {
 export type CodeVerification = {
   email: string;
   code: string;
+};
+export type DeviceToken = {
+  token: string;
+  platform: "ios" | "android";
+};
+export type PushMessage = {
+  /** The same on every delivery, so that a device shows the message once */
+  id: string;
+  userId: string;
+  shareId: string;
+  title: string;
+  body: string;
+};
+export type PushMessageList = {
+  messages: PushMessage[];
 };
 export type TodayStats = {
   date: string;

@@ -1,7 +1,9 @@
 import {and, eq, sql} from 'drizzle-orm';
+import {getLocalDate} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
 import {activities, shares, type ShareRow} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/ApiError.ts';
 import {editShare, lockShare} from './editShare.ts';
 import type {ShareDetail} from './schemas.ts';
 
@@ -61,4 +63,25 @@ export function unmarkFollowUp(
   return editShare(dependencies, userId, shareId, (transaction, share) =>
     removeMark(transaction, share, 'follow_up'),
   );
+}
+
+/** Allowed only on the day of the conversion in `timeZone`. */
+export function unmarkConversion(
+  dependencies: Dependencies,
+  userId: string,
+  shareId: string,
+  timeZone: string,
+): Promise<ShareDetail> {
+  return editShare(dependencies, userId, shareId, async (transaction, share) => {
+    const conversionDate = share.convertedAt && getLocalDate(share.convertedAt, timeZone);
+    if (conversionDate && conversionDate < getLocalDate(new Date(), timeZone)) {
+      throw new ApiError({
+        status: 409,
+        code: 'conversion_final',
+        title: 'A conversion can only be undone on the day you marked it.',
+        detail: `Share ${shareId} was converted on ${conversionDate} in ${timeZone}`,
+      });
+    }
+    await removeMark(transaction, share, 'conversion');
+  });
 }

@@ -2,9 +2,10 @@ import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
 import {deleteOpenEvent, deleteShare, renameRecipient} from './corrections.ts';
 import {createShare} from './createShare.ts';
-import {markShare, unmarkFollowUp} from './marks.ts';
+import {markShare, unmarkConversion, unmarkFollowUp} from './marks.ts';
 import {getShare, listShares} from './queries.ts';
 import {
+  conversionQuerySchema,
   newShareSchema,
   openEventParamsSchema,
   shareChangeSchema,
@@ -122,5 +123,17 @@ export const shareRoutes = [
     result: shareDetailSchema,
     handle: ({dependencies, caller, params}) =>
       markShare(dependencies, caller.user.id, params.id, 'conversion'),
+  }),
+  defineRoute({
+    operationId: 'unmarkConversion',
+    summary: "Remove a share's conversion on the day that it was marked",
+    method: 'delete',
+    path: '/shares/:id/conversion',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    query: conversionQuerySchema,
+    result: shareDetailSchema,
+    handle: ({dependencies, caller, params, query}) =>
+      unmarkConversion(dependencies, caller.user.id, params.id, query.timeZone),
   }),
 ];

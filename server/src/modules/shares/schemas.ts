@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {timeZoneSchema} from '../../calendar.ts';
 import {shareChannel} from '../../db/schema/shares.ts';
 import {createTextSchema, dateTimeSchema, idSchema} from '../../http/validation.ts';
 import {limits} from '../../limits.ts';
@@ -67,6 +68,8 @@ export const shareChangeSchema = z
   .meta({id: 'ShareChange'});
 
 export const openEventParamsSchema = z.object({id: idSchema, eventId: idSchema});
+
+export const conversionQuerySchema = z.object({timeZone: timeZoneSchema});
 
 export const shareListQuerySchema = z.object({
   filter: z.enum(['all', 'opened', 'needs_follow_up']).default('all'),

@@ -1,6 +1,7 @@
 import type {ItemType} from '../../db/schema/library.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {rooms} from '../../realtime/rooms.ts';
+import {schedulePush} from '../notifications/pushOpens.ts';
 import {presentProgress, type ProgressColumns} from '../shares/progress.ts';
 import {SHARE_BODY_SQL} from '../shares/queries.ts';
 import type {UserAgentClass} from './classifyRequest.ts';
@@ -45,10 +46,11 @@ const RECORD_OPEN_SQL = `
 
 /** Commits the open and reads the page's content in one statement. Undefined if `slug` is unknown. */
 export async function recordOpen(
-  {pool, publisher}: Dependencies,
+  dependencies: Dependencies,
   slug: string,
   userAgentClass: UserAgentClass,
 ): Promise<OpenedShare | undefined> {
+  const {pool, publisher} = dependencies;
   const {rows} = await pool.query<OpenedShare>({
     name: 'record_open',
     text: RECORD_OPEN_SQL,
@@ -57,6 +59,7 @@ export async function recordOpen(
   const [share] = rows;
   if (share && userAgentClass === 'human') {
     publisher.publishEvent(rooms.forMember(share.userId), 'share:opened', presentProgress(share));
+    schedulePush(dependencies, share);
   }
   return share;
 }

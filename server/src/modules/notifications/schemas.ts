@@ -1,0 +1,26 @@
+import {z} from 'zod';
+import {devicePlatform} from '../../db/schema/notifications.ts';
+
+export const deviceTokenSchema = z
+  .object({
+    token: z.string().regex(/^[\w:.-]{1,512}$/),
+    platform: z.enum(devicePlatform.enumValues),
+  })
+  .meta({id: 'DeviceToken'});
+
+export const pushMessageSchema = z
+  .object({
+    id: z.string().describe('The same on every delivery, so that a device shows the message once'),
+    userId: z.uuid(),
+    shareId: z.uuid(),
+    title: z.string(),
+    body: z.string(),
+  })
+  .meta({id: 'PushMessage'});
+
+export const pushMessageListSchema = z
+  .object({messages: z.array(pushMessageSchema)})
+  .meta({id: 'PushMessageList'});
+
+export type DeviceToken = z.output<typeof deviceTokenSchema>;
+export type PushMessage = z.output<typeof pushMessageSchema>;
