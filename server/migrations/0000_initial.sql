@@ -5,6 +5,7 @@ CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-b
 CREATE TYPE "public"."activity_kind" AS ENUM('share', 'follow_up', 'conversion');--> statement-breakpoint
 CREATE TYPE "public"."share_channel" AS ENUM('app', 'keyboard');--> statement-breakpoint
 CREATE TYPE "public"."user_agent_class" AS ENUM('bot', 'human');--> statement-breakpoint
+CREATE TYPE "public"."subscription_source" AS ENUM('store', 'user_grant');--> statement-breakpoint
 CREATE TYPE "public"."subscription_status" AS ENUM('active', 'grace', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."membership_role" AS ENUM('leader', 'member');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statement-breakpoint
@@ -146,12 +147,14 @@ CREATE TABLE "streak_checkpoints" (
 );
 --> statement-breakpoint
 CREATE TABLE "subscriptions" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
-	"product_id" text NOT NULL,
+	"purchase_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"source" "subscription_source" DEFAULT 'store' NOT NULL,
+	"product_id" text,
 	"status" "subscription_status" NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	"purchase_id" text NOT NULL,
-	CONSTRAINT "subscriptions_purchase_id_unique" UNIQUE("purchase_id")
+	"period_started_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"reported_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "memberships" (
@@ -172,6 +175,7 @@ CREATE TABLE "teams" (
 	"daily_share_goal" integer DEFAULT 5 NOT NULL,
 	"daily_follow_up_goal" integer DEFAULT 3 NOT NULL,
 	"library_revision" integer DEFAULT 0 NOT NULL,
+	"grant_expires_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "teams_join_code_unique" UNIQUE("join_code"),
 	CONSTRAINT "teams_invite_token_unique" UNIQUE("invite_token")
@@ -196,7 +200,7 @@ ALTER TABLE "shares" ADD CONSTRAINT "shares_team_id_teams_id_fk" FOREIGN KEY ("t
 ALTER TABLE "shares" ADD CONSTRAINT "shares_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streak_checkpoints" ADD CONSTRAINT "streak_checkpoints_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_leader_id_users_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -217,5 +221,8 @@ CREATE INDEX "shares_opened_index" ON "shares" USING btree ("user_id","created_a
 CREATE INDEX "shares_team_index" ON "shares" USING btree ("team_id","created_at");--> statement-breakpoint
 CREATE INDEX "shares_item_index" ON "shares" USING btree ("item_id","user_id","created_at");--> statement-breakpoint
 CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id","expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_team_user_unique" ON "memberships" USING btree ("team_id","user_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "memberships_active_user_unique" ON "memberships" USING btree ("user_id") WHERE "memberships"."status" = 'active';
+CREATE UNIQUE INDEX "memberships_active_user_unique" ON "memberships" USING btree ("user_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("team_id","status","joined_at","id");--> statement-breakpoint
+CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");

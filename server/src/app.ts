@@ -3,6 +3,7 @@ import type {Dependencies} from './dependencies.ts';
 import {createErrorHandler, handleUnknownRoute} from './http/errorHandler.ts';
 import {createApiRouter} from './http/route.ts';
 import {createSecurityHeaders} from './http/securityHeaders.ts';
+import {createSiteRouter} from './modules/site/router.ts';
 import {createTrackingRouter} from './modules/tracking/router.ts';
 import {apiRoutes} from './routes.ts';
 import {createAssetRouter} from './web/assets.ts';
@@ -17,6 +18,7 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   app.use(...middleware, createSecurityHeaders());
   app.use('/s', createTrackingRouter(dependencies));
   app.use('/assets', createAssetRouter());
+  app.use(createSiteRouter(dependencies));
   app.use(createApiRouter(apiRoutes, dependencies));
   app.use(handleUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));

@@ -2,6 +2,16 @@ import {z} from 'zod';
 
 const originSchema = z.url({protocol: /^https?$/}).transform(url => new URL(url).origin);
 
+/** A comma-separated list. */
+function createListSchema<Entry>(
+  entrySchema: z.ZodType<Entry, string>,
+): z.ZodType<Entry[], string> {
+  return z
+    .string()
+    .transform(list => list.split(',').map(entry => entry.trim()))
+    .pipe(z.array(entrySchema));
+}
+
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgresql:// URL'),
   HOST: z.string().default('0.0.0.0'),
@@ -16,6 +26,23 @@ const configSchema = z.object({
 
   OPERATOR_NAME: z.string().min(1),
   OPERATOR_EMAIL: z.email(),
+
+  APP_STORE_ROOT_CERTIFICATES: createListSchema(z.string().min(1)).default([]),
+  APP_STORE_ENVIRONMENTS: createListSchema(z.enum(['Production', 'Sandbox'])).default([
+    'Production',
+  ]),
+  APP_STORE_URL: z.url({protocol: /^https$/}).optional(),
+  PLAY_STORE_URL: z.url({protocol: /^https$/}).optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
+  ).default([]),
 
   MEDIA_DIRECTORY: z.string().default('data/media'),
 });

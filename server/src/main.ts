@@ -1,6 +1,6 @@
 import {parseConfig} from './config.ts';
 import {createSocketPushSender} from './modules/notifications/pushSender.ts';
-import {refusingPurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
+import {createAppStoreVerifier} from './modules/subscriptions/appStoreVerifier.ts';
 import {runEntryPoint, waitForShutdownSignal} from './process.ts';
 import {startServer} from './server.ts';
 
@@ -9,7 +9,7 @@ await runEntryPoint(async () => {
   const server = await startServer({
     config,
     createPushSender: createSocketPushSender,
-    purchaseVerifier: refusingPurchaseVerifier,
+    purchaseVerifier: createAppStoreVerifier(config),
   });
   server.dependencies.logger.info({port: server.port}, 'Listening');
   await waitForShutdownSignal();

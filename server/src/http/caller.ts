@@ -4,9 +4,15 @@ import type {Database} from '../db/client.ts';
 import {prepareOnce} from '../db/prepareOnce.ts';
 import {sessions, users} from '../db/schema/accounts.ts';
 import {subscriptions} from '../db/schema/subscriptions.ts';
-import {memberships, teams, type MembershipRow, type TeamRow} from '../db/schema/teams.ts';
+import {
+  isActiveMembership,
+  memberships,
+  teams,
+  type MembershipRow,
+  type TeamRow,
+} from '../db/schema/teams.ts';
 import type {Subscription} from '../modules/subscriptions/schemas.ts';
-import {evaluateSubscription} from '../modules/subscriptions/status.ts';
+import {evaluateSubscription, isCurrentSubscription} from '../modules/subscriptions/status.ts';
 
 /** The signed-in user behind a request or socket, as the database has them at that moment. */
 export interface Caller {
@@ -33,11 +39,8 @@ const getCallerQuery = prepareOnce(database =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
-    .leftJoin(
-      memberships,
-      and(eq(memberships.userId, users.id), sql`${memberships.status} = 'active'`),
-    )
+    .leftJoin(subscriptions, isCurrentSubscription)
+    .leftJoin(memberships, and(eq(memberships.userId, users.id), isActiveMembership))
     .leftJoin(teams, eq(teams.id, memberships.teamId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('find_caller'),
@@ -45,5 +48,7 @@ const getCallerQuery = prepareOnce(database =>
 
 export async function findCaller(database: Database, token: string): Promise<Caller | undefined> {
   const [row] = await getCallerQuery(database).execute({tokenHash: hashToken(token)});
-  return row && {...row, subscription: evaluateSubscription(row.subscription, new Date())};
+  return (
+    row && {...row, subscription: evaluateSubscription(row.subscription, row.team, new Date())}
+  );
 }

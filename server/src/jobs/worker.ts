@@ -1,5 +1,7 @@
 import {Logger, run, type Runner, type TaskList} from 'graphile-worker';
 import type {Dependencies} from '../dependencies.ts';
+import {runErasePersonalDataJob} from '../modules/accounts/deletion.ts';
+import {runDisconnectRoomJob} from '../modules/subscriptions/grants.ts';
 import {deleteExpiredRows} from './deleteExpiredRows.ts';
 
 const crontab = ['17 * * * * deleteExpiredRows'];
@@ -7,6 +9,8 @@ const crontab = ['17 * * * * deleteExpiredRows'];
 function createTaskList(dependencies: Dependencies): TaskList {
   return {
     deleteExpiredRows: () => deleteExpiredRows(dependencies),
+    disconnectRoom: payload => runDisconnectRoomJob(dependencies, payload),
+    erasePersonalData: payload => runErasePersonalDataJob(dependencies, payload),
   };
 }
 

@@ -13,6 +13,9 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 function listRooms(caller: Caller): string[] {
   const accountRooms = [rooms.forSession(caller.sessionId), rooms.forAccount(caller.user.id)];
+  if (caller.team) {
+    accountRooms.push(rooms.forRoster(caller.team.id));
+  }
   if (!hasAccess(caller, 'subscribedMember')) {
     return accountRooms;
   }

@@ -166,6 +166,12 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({ url: `/me`, method: "PATCH", body: queryArg }),
     }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: () => ({ url: `/me`, method: "DELETE" }),
+    }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/code`,
@@ -241,6 +247,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    receiveStoreNotification: build.mutation<
+      ReceiveStoreNotificationApiResponse,
+      ReceiveStoreNotificationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/subscription/notifications`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
     getSuggestions: build.query<
       GetSuggestionsApiResponse,
       GetSuggestionsApiArg
@@ -290,10 +306,61 @@ const injectedRtkApi = api.injectEndpoints({
     createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
       query: (queryArg) => ({ url: `/teams`, method: "POST", body: queryArg }),
     }),
+    updateTeam: build.mutation<UpdateTeamApiResponse, UpdateTeamApiArg>({
+      query: (queryArg) => ({ url: `/team`, method: "PATCH", body: queryArg }),
+    }),
+    deleteTeam: build.mutation<DeleteTeamApiResponse, DeleteTeamApiArg>({
+      query: () => ({ url: `/team`, method: "DELETE" }),
+    }),
+    regenerateInvite: build.mutation<
+      RegenerateInviteApiResponse,
+      RegenerateInviteApiArg
+    >({
+      query: () => ({ url: `/team/join-code`, method: "POST" }),
+    }),
+    lookUpInvite: build.mutation<LookUpInviteApiResponse, LookUpInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/invites/lookup`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
     joinTeam: build.mutation<JoinTeamApiResponse, JoinTeamApiArg>({
       query: (queryArg) => ({
         url: `/memberships`,
         method: "POST",
+        body: queryArg,
+      }),
+    }),
+    leaveTeam: build.mutation<LeaveTeamApiResponse, LeaveTeamApiArg>({
+      query: () => ({ url: `/membership`, method: "DELETE" }),
+    }),
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+      query: (queryArg) => ({
+        url: `/team/members`,
+        params: {
+          status: queryArg.status,
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/team/members/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    allowRejoin: build.mutation<AllowRejoinApiResponse, AllowRejoinApiArg>({
+      query: (queryArg) => ({
+        url: `/team/removals/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    transferTeam: build.mutation<TransferTeamApiResponse, TransferTeamApiArg>({
+      query: (queryArg) => ({
+        url: `/team/leader`,
+        method: "PUT",
         body: queryArg,
       }),
     }),
@@ -375,6 +442,8 @@ export type GetAccountApiResponse = /** status 200 Success */ Account;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Success */ Account;
 export type UpdateAccountApiArg = AccountUpdate;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = CodeRequest;
 export type VerifyCodeApiResponse = /** status 200 Success */ Session;
@@ -409,6 +478,8 @@ export type GetTeamStatsApiArg = {
 };
 export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
 export type VerifyPurchaseApiArg = Purchase;
+export type ReceiveStoreNotificationApiResponse = unknown;
+export type ReceiveStoreNotificationApiArg = StoreNotification;
 export type GetSuggestionsApiResponse = /** status 200 Success */ Suggestions;
 export type GetSuggestionsApiArg = void;
 export type AddFavoriteApiResponse = unknown;
@@ -427,8 +498,32 @@ export type GetLastShareApiArg = {
 };
 export type CreateTeamApiResponse = /** status 201 Success */ Team;
 export type CreateTeamApiArg = NewTeam;
+export type UpdateTeamApiResponse = /** status 200 Success */ Team;
+export type UpdateTeamApiArg = TeamUpdate;
+export type DeleteTeamApiResponse = unknown;
+export type DeleteTeamApiArg = void;
+export type RegenerateInviteApiResponse = /** status 200 Success */ Team;
+export type RegenerateInviteApiArg = void;
+export type LookUpInviteApiResponse = /** status 200 Success */ InvitePreview;
+export type LookUpInviteApiArg = Invite;
 export type JoinTeamApiResponse = /** status 201 Success */ Membership;
 export type JoinTeamApiArg = Invite;
+export type LeaveTeamApiResponse = unknown;
+export type LeaveTeamApiArg = void;
+export type ListMembersApiResponse = /** status 200 Success */ MemberPage;
+export type ListMembersApiArg = {
+  status?: "active" | "removed";
+  search?: string;
+  cursor?: string;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = string;
+export type AllowRejoinApiResponse = unknown;
+export type AllowRejoinApiArg = string;
+export type TransferTeamApiResponse = unknown;
+export type TransferTeamApiArg = {
+  userId: string;
+};
 export type ReceiveEventsApiResponse =
   /** status 200 The payload of each event, by event name */ {
     "item:updated": LibraryChange;
@@ -644,6 +739,8 @@ export type Membership = {
 };
 export type Subscription = {
   status: "active" | "grace" | "expired" | "none";
+  /** A store purchase, or a grant by the operator */
+  source: "store" | "user_grant" | "team_grant" | "none";
   productId: string | null;
   expiresAt: string | null;
 };
@@ -770,6 +867,9 @@ export type Purchase = {
   productId: string;
   purchaseToken: string;
 };
+export type StoreNotification = {
+  signedPayload: string;
+};
 export type FollowUp = {
   /** The person's most engaged share */
   shareId: string;
@@ -811,8 +911,36 @@ export type LastShare = {
 export type NewTeam = {
   name: string;
 };
+export type TeamUpdate = {
+  name?: string;
+  dailyShareGoal?: number;
+  dailyFollowUpGoal?: number;
+};
+export type InvitePreview = {
+  teamName: string;
+  leaderName: string | null;
+  memberCount: number;
+  /** Whether the caller must subscribe to join */
+  isSubscriptionRequired: boolean;
+};
 export type Invite = {
-  joinCode: string;
+  joinCode?: string;
+  inviteToken?: string;
+};
+export type Member = {
+  userId: string;
+  displayName: string | null;
+  role: "leader" | "member";
+  status: "active" | "removed";
+  joinedAt: string;
+  isSubscribed: boolean;
+};
+export type MemberPage = {
+  members: Member[];
+  nextCursor: string | null;
+  /** Of the whole team, whatever the search */
+  activeCount: number;
+  removedCount: number;
 };
 export type ItemPosition = {
   id: string;

@@ -1,5 +1,14 @@
 import {sql} from 'drizzle-orm';
-import {integer, pgEnum, pgTable, text, timestamp, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
 import {users} from './accounts.ts';
 
@@ -18,6 +27,8 @@ export const teams = pgTable('teams', {
   dailyFollowUpGoal: integer().notNull().default(3),
   /** Incremented by every library change; the source of the library's ETag. */
   libraryRevision: integer().notNull().default(0),
+  /** Set by the operator: every member counts as subscribed until then. */
+  grantExpiresAt: timestamp(timestampOptions),
   createdAt: createdAtColumn,
 });
 
@@ -40,8 +51,13 @@ export const memberships = pgTable(
     uniqueIndex('memberships_active_user_unique')
       .on(table.userId)
       .where(sql`${table.status} = 'active'`),
+    index('memberships_list_index').on(table.teamId, table.status, table.joinedAt, table.id),
+    index('memberships_user_index').on(table.userId),
   ],
 );
+
+/** A literal, not a parameter, so that a prepared statement can use the partial index. */
+export const isActiveMembership = sql`${memberships.status} = 'active'`;
 
 export type TeamRow = typeof teams.$inferSelect;
 export type MembershipRow = typeof memberships.$inferSelect;

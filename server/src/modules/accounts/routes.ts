@@ -1,4 +1,5 @@
 import {defineRoute} from '../../http/route.ts';
+import {deleteAccount} from './deletion.ts';
 import {accountSchema, accountUpdateSchema} from './schemas.ts';
 import {presentAccount, updateDisplayName} from './service.ts';
 
@@ -22,5 +23,13 @@ export const accountRoutes = [
     result: accountSchema,
     handle: ({dependencies, caller, body}) =>
       updateDisplayName(dependencies, caller, body.displayName),
+  }),
+  defineRoute({
+    operationId: 'deleteAccount',
+    summary: "Delete the account and erase the user's personal data",
+    method: 'delete',
+    path: '/me',
+    access: 'signedIn',
+    handle: ({dependencies, caller}) => deleteAccount(dependencies, caller.user),
   }),
 ];

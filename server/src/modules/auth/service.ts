@@ -78,18 +78,28 @@ async function redeemCode(
   return deletion.rowCount === 1;
 }
 
-/** Starts a session for `email`, and creates the account if it is new. */
-export async function createSession(database: Database, email: string): Promise<Session> {
-  const user = getOnlyRow(
+export async function findOrCreateUser(
+  database: Database,
+  email: string,
+): Promise<{id: string; displayName: string | null}> {
+  return getOnlyRow(
     await database
       .insert(users)
       .values({email})
       .onConflictDoUpdate({target: users.email, set: {email}})
       .returning({id: users.id, displayName: users.displayName}),
   );
-  const token = generateToken(32);
-  await database.insert(sessions).values({userId: user.id, tokenHash: hashToken(token)});
-  return {token, user: {...user, email}};
+}
+
+/** Starts a session for `email`, and creates the account if it is new. */
+export function createSession(database: Database, email: string): Promise<Session> {
+  // The upsert locks the user's row, so the session cannot outlive a concurrent account deletion.
+  return database.transaction(async transaction => {
+    const user = await findOrCreateUser(transaction, email);
+    const token = generateToken(32);
+    await transaction.insert(sessions).values({userId: user.id, tokenHash: hashToken(token)});
+    return {token, user: {...user, email}};
+  });
 }
 
 export async function verifySignInCode(

@@ -2,11 +2,16 @@ import type {SubscriptionRow} from '../../db/schema/subscriptions.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {Purchase} from './schemas.ts';
 
-export type VerifiedPurchase = Omit<SubscriptionRow, 'userId'>;
+export interface VerifiedPurchase extends Omit<SubscriptionRow, 'userId' | 'source'> {
+  /** The user ID that the app passed to the store when it made the purchase. */
+  buyerId?: string;
+}
 
+/** Both methods throw an `ApiError` if the store did not issue their input. */
 export interface PurchaseVerifier {
-  /** Throws an `ApiError` if the store did not issue `purchase.purchaseToken`. */
-  verifyPurchase(purchase: Purchase): Promise<VerifiedPurchase>;
+  verifyPurchase(purchase: Purchase, callerId: string): Promise<VerifiedPurchase>;
+  /** Resolves to undefined for a notification without a transaction, such as a test. */
+  verifyNotification(signedPayload: string): Promise<VerifiedPurchase | undefined>;
 }
 
 export function createInvalidPurchaseError(detail: string): ApiError {
@@ -17,7 +22,3 @@ export function createInvalidPurchaseError(detail: string): ApiError {
     detail,
   });
 }
-
-export const refusingPurchaseVerifier: PurchaseVerifier = {
-  verifyPurchase: () => Promise.reject(createInvalidPurchaseError('No store is configured')),
-};

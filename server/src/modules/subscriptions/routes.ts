@@ -1,6 +1,6 @@
 import {defineRoute} from '../../http/route.ts';
-import {purchaseSchema, subscriptionSchema} from './schemas.ts';
-import {recordPurchase} from './service.ts';
+import {purchaseSchema, storeNotificationSchema, subscriptionSchema} from './schemas.ts';
+import {recordNotification, recordPurchase} from './service.ts';
 
 export const subscriptionRoutes = [
   defineRoute({
@@ -12,5 +12,14 @@ export const subscriptionRoutes = [
     body: purchaseSchema,
     result: subscriptionSchema,
     handle: ({dependencies, caller, body}) => recordPurchase(dependencies, caller.user.id, body),
+  }),
+  defineRoute({
+    operationId: 'receiveStoreNotification',
+    summary: 'Receive an App Store Server Notification (version 2)',
+    method: 'post',
+    path: '/subscription/notifications',
+    access: 'public',
+    body: storeNotificationSchema,
+    handle: ({dependencies, body}) => recordNotification(dependencies, body.signedPayload),
   }),
 ];

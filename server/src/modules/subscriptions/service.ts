@@ -1,34 +1,90 @@
-import {getOnlyRow, isUniqueViolation} from '../../db/rows.ts';
+import {and, eq, isNull, or, sql} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
 import {subscriptions} from '../../db/schema/subscriptions.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {rooms} from '../../realtime/rooms.ts';
+import {lockAccount, tryLockAccount} from '../accounts/lockAccount.ts';
+import type {VerifiedPurchase} from './purchaseVerifier.ts';
 import type {Purchase, Subscription} from './schemas.ts';
-import {evaluateSubscription} from './status.ts';
+import {getSubscription} from './status.ts';
 
-export async function recordPurchase(
-  {database, publisher, purchaseVerifier}: Dependencies,
-  userId: string,
-  purchase: Purchase,
-): Promise<Subscription> {
-  const verifiedPurchase = await purchaseVerifier.verifyPurchase(purchase);
-  try {
-    const rows = await database
+/** The latest report of the latest period wins, whatever the order in which reports arrive. */
+const isNewerReport = sql`(excluded.period_started_at, excluded.reported_at)
+  >= (${subscriptions.periodStartedAt}, ${subscriptions.reportedAt})`;
+
+/** Stores the purchase's state. It moves to its buyer's account, if that account still exists. */
+async function savePurchase(
+  {database, publisher}: Dependencies,
+  {buyerId, ...state}: VerifiedPurchase,
+): Promise<void> {
+  const affectedRows = await database.transaction(async transaction => {
+    const hasBuyer = buyerId !== undefined && (await tryLockAccount(transaction, buyerId));
+    const values = hasBuyer ? {...state, userId: buyerId} : state;
+    const previousRows = await transaction
+      .select({userId: subscriptions.userId})
+      .from(subscriptions)
+      .where(eq(subscriptions.purchaseId, state.purchaseId));
+    const savedRows = await transaction
       .insert(subscriptions)
-      .values({userId, ...verifiedPurchase})
-      .onConflictDoUpdate({target: subscriptions.userId, set: verifiedPurchase})
-      .returning();
-    publisher.disconnectRoom(rooms.forAccount(userId));
-    return evaluateSubscription(getOnlyRow(rows), new Date());
-  } catch (error) {
-    if (isUniqueViolation(error, 'subscriptions_purchase_id_unique')) {
+      .values(values)
+      .onConflictDoUpdate({target: subscriptions.purchaseId, set: values, setWhere: isNewerReport})
+      .returning({userId: subscriptions.userId});
+    return savedRows.length > 0 ? [...previousRows, ...savedRows] : [];
+  });
+  for (const userId of new Set(affectedRows.map(row => row.userId))) {
+    if (userId) {
+      publisher.disconnectRoom(rooms.forAccount(userId));
+    }
+  }
+}
+
+async function claimPurchase(
+  database: Database,
+  userId: string,
+  purchaseId: string,
+): Promise<void> {
+  await database.transaction(async transaction => {
+    await lockAccount(transaction, userId);
+    const {rowCount} = await transaction
+      .update(subscriptions)
+      .set({userId})
+      .where(
+        and(
+          eq(subscriptions.purchaseId, purchaseId),
+          or(isNull(subscriptions.userId), eq(subscriptions.userId, userId)),
+        ),
+      );
+    if (rowCount === 0) {
       throw new ApiError({
         status: 409,
         code: 'purchase_in_use',
-        title: 'That purchase belongs to another Pitchkey account.',
+        title: 'That purchase belongs to another Pitchkey account. Sign in to that one to use it.',
         detail: 'body.purchaseToken is registered to another user',
       });
     }
-    throw error;
+  });
+}
+
+export async function recordPurchase(
+  dependencies: Dependencies,
+  userId: string,
+  purchase: Purchase,
+): Promise<Subscription> {
+  const {database, publisher, purchaseVerifier} = dependencies;
+  const verifiedPurchase = await purchaseVerifier.verifyPurchase(purchase, userId);
+  await savePurchase(dependencies, verifiedPurchase);
+  await claimPurchase(database, userId, verifiedPurchase.purchaseId);
+  publisher.disconnectRoom(rooms.forAccount(userId));
+  return getSubscription(database, userId);
+}
+
+export async function recordNotification(
+  dependencies: Dependencies,
+  signedPayload: string,
+): Promise<void> {
+  const verifiedPurchase = await dependencies.purchaseVerifier.verifyNotification(signedPayload);
+  if (verifiedPurchase) {
+    await savePurchase(dependencies, verifiedPurchase);
   }
 }

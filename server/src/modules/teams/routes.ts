@@ -1,6 +1,18 @@
 import {defineRoute} from '../../http/route.ts';
-import {inviteSchema, membershipSchema, newTeamSchema, teamSchema} from './schemas.ts';
-import {createTeam, joinTeam} from './service.ts';
+import {joinTeam, lookUpInvite} from './invites.ts';
+import {allowRejoin, leaveTeam, listMembers, removeMember, transferTeam} from './members.ts';
+import {
+  invitePreviewSchema,
+  inviteSchema,
+  memberPageSchema,
+  memberQuerySchema,
+  membershipSchema,
+  newTeamSchema,
+  teamSchema,
+  teamUpdateSchema,
+  userIdSchema,
+} from './schemas.ts';
+import {createTeam, deleteTeam, regenerateInvite, updateTeam} from './service.ts';
 
 export const teamRoutes = [
   defineRoute({
@@ -15,14 +27,97 @@ export const teamRoutes = [
     handle: ({dependencies, caller, body}) => createTeam(dependencies, caller.user.id, body.name),
   }),
   defineRoute({
+    operationId: 'updateTeam',
+    summary: 'Rename the team or set its daily goals',
+    method: 'patch',
+    path: '/team',
+    access: 'subscribedLeader',
+    body: teamUpdateSchema,
+    result: teamSchema,
+    handle: ({dependencies, caller, body}) => updateTeam(dependencies, caller, body),
+  }),
+  defineRoute({
+    operationId: 'deleteTeam',
+    summary: 'Delete the team with its library, feed and media',
+    method: 'delete',
+    path: '/team',
+    access: 'leader',
+    handle: ({dependencies, caller}) => deleteTeam(dependencies, caller),
+  }),
+  defineRoute({
+    operationId: 'regenerateInvite',
+    summary: 'Replace the join code and the invite link',
+    method: 'post',
+    path: '/team/join-code',
+    access: 'subscribedLeader',
+    result: teamSchema,
+    handle: ({dependencies, caller}) => regenerateInvite(dependencies, caller),
+  }),
+  defineRoute({
+    operationId: 'lookUpInvite',
+    summary: 'Describe the team behind an invite, or refuse a caller who could not join it',
+    method: 'post',
+    path: '/invites/lookup',
+    access: 'signedIn',
+    body: inviteSchema,
+    result: invitePreviewSchema,
+    handle: ({dependencies, caller, body}) => lookUpInvite(dependencies, caller, body),
+  }),
+  defineRoute({
     operationId: 'joinTeam',
-    summary: 'Join a team',
+    summary: 'Join a team. Gives 402 unless the caller or the whole team is subscribed',
     method: 'post',
     path: '/memberships',
-    access: 'subscribed',
+    access: 'signedIn',
     body: inviteSchema,
     result: membershipSchema,
     successStatus: 201,
-    handle: ({dependencies, caller, body}) => joinTeam(dependencies, caller.user.id, body.joinCode),
+    handle: ({dependencies, caller, body}) => joinTeam(dependencies, caller, body),
+  }),
+  defineRoute({
+    operationId: 'leaveTeam',
+    summary: 'Leave the team',
+    method: 'delete',
+    path: '/membership',
+    access: 'member',
+    handle: ({dependencies, caller}) => leaveTeam(dependencies, caller),
+  }),
+  defineRoute({
+    operationId: 'listMembers',
+    summary: 'List or search the active or removed members, newest first',
+    method: 'get',
+    path: '/team/members',
+    access: 'leader',
+    query: memberQuerySchema,
+    result: memberPageSchema,
+    handle: ({dependencies, caller, query}) =>
+      listMembers(dependencies.database, caller.team, query),
+  }),
+  defineRoute({
+    operationId: 'removeMember',
+    summary: 'Remove a member and keep them from joining again',
+    method: 'delete',
+    path: '/team/members/:userId',
+    access: 'subscribedLeader',
+    params: userIdSchema,
+    handle: ({dependencies, caller, params}) => removeMember(dependencies, caller, params.userId),
+  }),
+  defineRoute({
+    operationId: 'allowRejoin',
+    summary: 'Allow a removed member to join again',
+    method: 'delete',
+    path: '/team/removals/:userId',
+    access: 'subscribedLeader',
+    params: userIdSchema,
+    handle: ({dependencies, caller, params}) => allowRejoin(dependencies, caller, params.userId),
+  }),
+  defineRoute({
+    operationId: 'transferTeam',
+    summary: 'Make a subscribed member the leader',
+    method: 'put',
+    path: '/team/leader',
+    access: 'leader',
+    body: userIdSchema,
+    handle: ({dependencies, caller, body}) => transferTeam(dependencies, caller, body.userId),
   }),
 ];

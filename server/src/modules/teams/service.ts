@@ -1,19 +1,22 @@
 import {eq} from 'drizzle-orm';
 import type {Config} from '../../config.ts';
-import {generateRandomString, generateToken} from '../../crypto.ts';
+import {generateToken} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow, isUniqueViolation, retryOnCollision} from '../../db/rows.ts';
 import {memberships, teams, type MembershipRow, type TeamRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {ApiError} from '../../http/ApiError.ts';
+import type {MemberCaller} from '../../http/caller.ts';
 import {rooms} from '../../realtime/rooms.ts';
-import type {Team} from './schemas.ts';
+import {lockAccount} from '../accounts/lockAccount.ts';
+import {createAlreadyOnTeamError} from './errors.ts';
+import {generateJoinCode} from './joinCode.ts';
+import {runAsLeader} from './lockTeam.ts';
+import type {Team, TeamUpdate} from './schemas.ts';
 
-/** A–Z and 2–9, without the look-alikes I and O. */
-const JOIN_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+type InviteColumns = Pick<TeamRow, 'joinCode' | 'inviteToken'>;
 
-function generateInvite(): Pick<TeamRow, 'joinCode' | 'inviteToken'> {
-  return {joinCode: generateRandomString(JOIN_CODE_ALPHABET, 6), inviteToken: generateToken(16)};
+function generateInvite(): InviteColumns {
+  return {joinCode: generateJoinCode(), inviteToken: generateToken(16)};
 }
 
 export function presentTeam(config: Config, team: TeamRow, viewerId: string): Team {
@@ -32,13 +35,9 @@ export async function insertMembership(
   try {
     return getOnlyRow(await database.insert(memberships).values(values).returning());
   } catch (error) {
-    if (isUniqueViolation(error, 'memberships_active_user_unique')) {
-      throw new ApiError({
-        status: 409,
-        code: 'already_on_a_team',
-        title: "You're already on a team. Leave it first.",
-        detail: `User ${values.userId} has an active membership`,
-      });
+    const constraintNames = ['memberships_active_user_unique', 'memberships_team_user_unique'];
+    if (constraintNames.some(name => isUniqueViolation(error, name))) {
+      throw createAlreadyOnTeamError(values.userId);
     }
     throw error;
   }
@@ -51,6 +50,7 @@ export async function createTeam(
 ): Promise<Team> {
   const team = await retryOnCollision('teams_join_code_unique', () =>
     database.transaction(async transaction => {
+      await lockAccount(transaction, leaderId);
       const values = {name, leaderId, ...generateInvite()};
       const row = getOnlyRow(await transaction.insert(teams).values(values).returning());
       await insertMembership(transaction, {teamId: row.id, userId: leaderId, role: 'leader'});
@@ -61,24 +61,35 @@ export async function createTeam(
   return presentTeam(config, team, leaderId);
 }
 
-export async function joinTeam(
+export async function updateTeam(
+  {config, database, publisher}: Dependencies,
+  caller: MemberCaller,
+  update: TeamUpdate | InviteColumns,
+): Promise<Team> {
+  const teamId = caller.team.id;
+  const team = await runAsLeader(database, caller, async transaction =>
+    getOnlyRow(await transaction.update(teams).set(update).where(eq(teams.id, teamId)).returning()),
+  );
+  const room = 'joinCode' in update ? rooms.forRole(teamId, 'leader') : rooms.forTeam(teamId);
+  publisher.publishEvent(room, 'team:updated', {teamId});
+  return presentTeam(config, team, caller.user.id);
+}
+
+/** Replaces the join code and the invite token together. */
+export function regenerateInvite(dependencies: Dependencies, caller: MemberCaller): Promise<Team> {
+  return retryOnCollision('teams_join_code_unique', () =>
+    updateTeam(dependencies, caller, generateInvite()),
+  );
+}
+
+/** Foreign keys delete the team's content. Shares stay, and their links show "Item removed". */
+export async function deleteTeam(
   {database, publisher}: Dependencies,
-  userId: string,
-  joinCode: string,
-): Promise<MembershipRow> {
-  const [team] = await database
-    .select()
-    .from(teams)
-    .where(eq(teams.joinCode, joinCode.toUpperCase()));
-  if (!team) {
-    throw new ApiError({
-      status: 404,
-      code: 'invite_not_found',
-      title: 'Code not found',
-      detail: 'No team has body.joinCode',
-    });
-  }
-  const membership = await insertMembership(database, {teamId: team.id, userId, role: 'member'});
-  publisher.disconnectRoom(rooms.forAccount(userId));
-  return membership;
+  caller: MemberCaller,
+): Promise<void> {
+  const teamId = caller.team.id;
+  await runAsLeader(database, caller, async transaction => {
+    await transaction.delete(teams).where(eq(teams.id, teamId));
+  });
+  publisher.disconnectRoom(rooms.forRoster(teamId));
 }

@@ -1,0 +1,2 @@
+/** The iOS bundle ID and the Android package name. */
+export const APPLICATION_ID = 'app.pitchkey';

@@ -1,0 +1,163 @@
+import {and, eq, type SQL} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {users} from '../../db/schema/accounts.ts';
+import {memberships, teams, type MembershipRow, type TeamRow} from '../../db/schema/teams.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {accessProblems} from '../../http/access.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import type {Caller} from '../../http/caller.ts';
+import type {RateLimit} from '../../http/rateLimiter.ts';
+import {limits} from '../../limits.ts';
+import {rooms} from '../../realtime/rooms.ts';
+import {lockAccount} from '../accounts/lockAccount.ts';
+import {evaluateSubscription, isSubscribed} from '../subscriptions/status.ts';
+import {createAlreadyOnTeamError} from './errors.ts';
+import {parseJoinCode} from './joinCode.ts';
+import {lockTeam} from './lockTeam.ts';
+import {countMembers, publishRosterChange} from './members.ts';
+import type {Invite, InvitePreview} from './schemas.ts';
+import {insertMembership} from './service.ts';
+
+const INVITE_TOKEN_PATTERN = /^[\w-]{1,64}$/;
+
+const failedLookupsPerUser: RateLimit = {
+  name: 'failed_invite_lookups_per_user',
+  maxCount: 20,
+  windowSec: 60 * 60,
+  title: "You've tried 20 wrong codes in an hour. Check the code with your leader and try later.",
+};
+
+interface InvitingTeam {
+  team: TeamRow;
+  leaderName: string | null;
+}
+
+function createInviteNotFoundError(): ApiError {
+  return new ApiError({
+    status: 404,
+    code: 'invite_not_found',
+    title: 'Code not found',
+    detail: 'No team has body.joinCode or body.inviteToken',
+    fieldErrors: [{field: 'joinCode', message: 'Code not found'}],
+  });
+}
+
+/** Undefined if the invite is malformed. */
+function createInviteFilter({joinCode = '', inviteToken = ''}: Invite): SQL | undefined {
+  const parsedCode = parseJoinCode(joinCode);
+  if (parsedCode) {
+    return eq(teams.joinCode, parsedCode);
+  }
+  return INVITE_TOKEN_PATTERN.test(inviteToken) ? eq(teams.inviteToken, inviteToken) : undefined;
+}
+
+export async function findInvitingTeam(
+  database: Database,
+  invite: Invite,
+): Promise<InvitingTeam | undefined> {
+  const filter = createInviteFilter(invite);
+  if (!filter) {
+    return undefined;
+  }
+  const [row] = await database
+    .select({team: teams, leaderName: users.displayName})
+    .from(teams)
+    .innerJoin(users, eq(users.id, teams.leaderId))
+    .where(filter);
+  return row;
+}
+
+/** Like `findInvitingTeam`, but a miss throws and counts against the user's limit. */
+async function getInvitingTeam(
+  {database, rateLimiter}: Dependencies,
+  userId: string,
+  invite: Invite,
+): Promise<InvitingTeam> {
+  await rateLimiter.consume(failedLookupsPerUser, userId);
+  const invitingTeam = await findInvitingTeam(database, invite);
+  if (!invitingTeam) {
+    throw createInviteNotFoundError();
+  }
+  await rateLimiter.refund(failedLookupsPerUser, userId);
+  return invitingTeam;
+}
+
+/** Throws for every obstacle that a subscription would not remove. Returns the team's size. */
+async function checkEligibility(
+  database: Database,
+  caller: Caller,
+  teamId: string,
+): Promise<number> {
+  const userId = caller.user.id;
+  if (caller.membership) {
+    throw createAlreadyOnTeamError(userId);
+  }
+  const isRemoval = and(
+    eq(memberships.teamId, teamId),
+    eq(memberships.userId, userId),
+    eq(memberships.status, 'removed'),
+  );
+  if ((await database.$count(memberships, isRemoval)) > 0) {
+    throw new ApiError({
+      status: 403,
+      code: 'removed_from_team',
+      title: 'You were removed from this team. Ask its leader to allow you back.',
+      detail: `User ${userId} has a membership with status "removed"`,
+    });
+  }
+  const memberCount = await countMembers(database, teamId, 'active');
+  if (memberCount >= limits.membersPerTeam) {
+    throw new ApiError({
+      status: 409,
+      code: 'team_full',
+      title: `This team is full. A team can have ${limits.membersPerTeam.toLocaleString('en-US')} members.`,
+      detail: `The team has ${memberCount} active memberships`,
+    });
+  }
+  return memberCount;
+}
+
+function isSubscriptionRequired(caller: Caller, team: TeamRow): boolean {
+  const teamGrant = evaluateSubscription(null, team, new Date());
+  return !isSubscribed(caller.subscription) && !isSubscribed(teamGrant);
+}
+
+export async function lookUpInvite(
+  dependencies: Dependencies,
+  caller: Caller,
+  invite: Invite,
+): Promise<InvitePreview> {
+  const {team, leaderName} = await getInvitingTeam(dependencies, caller.user.id, invite);
+  return {
+    teamName: team.name,
+    leaderName,
+    memberCount: await checkEligibility(dependencies.database, caller, team.id),
+    isSubscriptionRequired: isSubscriptionRequired(caller, team),
+  };
+}
+
+export async function joinTeam(
+  dependencies: Dependencies,
+  caller: Caller,
+  invite: Invite,
+): Promise<MembershipRow> {
+  const userId = caller.user.id;
+  const {id: teamId, inviteToken} = (await getInvitingTeam(dependencies, userId, invite)).team;
+
+  const membership = await dependencies.database.transaction(async transaction => {
+    await lockAccount(transaction, userId);
+    const team = await lockTeam(transaction, teamId);
+    // The team may have been deleted, or its invite regenerated, since the lookup.
+    if (team?.inviteToken !== inviteToken) {
+      throw createInviteNotFoundError();
+    }
+    await checkEligibility(transaction, caller, teamId);
+    if (isSubscriptionRequired(caller, team)) {
+      throw new ApiError(accessProblems.subscription);
+    }
+    return insertMembership(transaction, {teamId, userId, role: 'member'});
+  });
+  dependencies.publisher.disconnectRoom(rooms.forAccount(userId));
+  publishRosterChange(dependencies, teamId);
+  return membership;
+}
