@@ -42,7 +42,6 @@ const weekSummarySchema = z
     today: dateSchema,
     weekStart: dateSchema,
     previousWeekStart: dateSchema.nullable().describe('Null if there is no earlier activity'),
-    nextWeekStart: dateSchema.nullable().describe('Null if that week is in the future'),
     totals: activityCountsSchema,
     previousTotals: activityCountsSchema,
     days: z.array(dayCountsSchema).describe('Monday to Sunday'),

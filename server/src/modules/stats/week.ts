@@ -36,7 +36,6 @@ export async function summarizeWeek(
   const today = getLocalDate(now, timeZone);
   const weekStart = resolveWeekStart(query, now);
   const previousWeekStart = addDays(weekStart, -DAYS_PER_WEEK);
-  const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
   const [daysOfBothWeeks, hasEarlierActivity] = await Promise.all([
     countActivitiesByDay(database, ownerFilter, {
       firstDate: previousWeekStart,
@@ -50,7 +49,6 @@ export async function summarizeWeek(
     today,
     weekStart,
     previousWeekStart: hasEarlierActivity ? previousWeekStart : null,
-    nextWeekStart: nextWeekStart <= today ? nextWeekStart : null,
     totals: sumCounts(days),
     previousTotals: sumCounts(daysOfBothWeeks.slice(0, DAYS_PER_WEEK)),
     days,

@@ -1,0 +1,123 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
+import type {ActivityCounts} from '../../services/generated/api';
+import {createStyles, metrics, radius, type Tone} from '../../theme';
+import {activityMetrics, formatNumber} from './activityMetrics';
+
+function describeChange(change: number): {text: string; tone: Tone} {
+  if (change === 0) {
+    return {text: 'Same', tone: 'neutral'};
+  }
+  return change > 0
+    ? {text: `+${formatNumber(change)}`, tone: 'success'}
+    : {text: `−${formatNumber(-change)}`, tone: 'danger'};
+}
+
+interface RowProps {
+  label: string;
+  count: number;
+  previousLabel: string;
+  previousCount: number;
+}
+
+function ComparisonRow({label, count, previousLabel, previousCount}: RowProps): ReactElement {
+  const styles = useStyles();
+  const change = describeChange(count - previousCount);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${count}. ${previousLabel}: ${previousCount}`}
+      style={styles.row}>
+      <View style={styles.previousPill}>
+        <Text variant="caption" color="textMuted">
+          {previousLabel}
+        </Text>
+        <Text variant="title">{formatNumber(previousCount)}</Text>
+      </View>
+      <View style={styles.currentPill}>
+        <View>
+          <Text variant="caption" color="onBrand">
+            {label}
+          </Text>
+          <Text variant="title" color="onBrand">
+            {formatNumber(count)}
+          </Text>
+        </View>
+        <View style={styles.change}>
+          <Text variant="captionStrong" tone={change.tone}>
+            {change.text}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  title: string;
+  previousLabel: string;
+  totals: ActivityCounts;
+  previousTotals: ActivityCounts;
+}
+
+/** A week beside the week before, as paired half-pills. */
+export function ComparisonCard({
+  title,
+  previousLabel,
+  totals,
+  previousTotals,
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card title={title}>
+      <View style={styles.rows}>
+        {activityMetrics.map(({key, label}) => (
+          <ComparisonRow
+            key={key}
+            label={label}
+            count={totals[key]}
+            previousLabel={previousLabel}
+            previousCount={previousTotals[key]}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  rows: {gap: 8, marginHorizontal: -metrics.cardPadding},
+  row: {flexDirection: 'row', gap: 10},
+  previousPill: {
+    width: '40%',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingVertical: 8,
+    paddingRight: 20,
+    borderTopRightRadius: radius.full,
+    borderBottomRightRadius: radius.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  currentPill: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: 8,
+    paddingLeft: 24,
+    paddingRight: 16,
+    borderTopLeftRadius: radius.full,
+    borderBottomLeftRadius: radius.full,
+    backgroundColor: colors.primary,
+  },
+  change: {
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,86 @@
+import Archive from 'lucide-react-native/icons/archive';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {IconTile, type IconAppearance} from '../../components/IconTile';
+import {Text} from '../../components/Text';
+import type {ItemStats} from '../../services/generated/api';
+import {createStyles, radius, useColors} from '../../theme';
+import {itemTypeAppearances} from '../common/appearances';
+import {formatNumber} from './activityMetrics';
+
+const REMOVED_APPEARANCE: IconAppearance = {icon: Archive, tone: 'neutral'};
+
+interface RateProps {
+  label: string;
+  ratePct: number;
+  count: number;
+  sampleSize: number;
+  color: string;
+}
+
+function Rate({label, ratePct, count, sampleSize, color}: RateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.rate}>
+      <View style={styles.rateTexts}>
+        <Text variant="captionStrong">{`${ratePct}% ${label}`}</Text>
+        <Text variant="caption" color="textMuted">
+          {`${formatNumber(count)} of ${formatNumber(sampleSize)}`}
+        </Text>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.fill, {width: `${ratePct}%`, backgroundColor: color}]} />
+      </View>
+    </View>
+  );
+}
+
+export const ItemStatsRow = memo(function ItemStatsRowView({
+  item,
+}: {
+  item: ItemStats;
+}): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const {icon, tone} = item.type ? itemTypeAppearances[item.type] : REMOVED_APPEARANCE;
+  return (
+    <View accessible style={styles.row}>
+      <IconTile icon={icon} tone={tone} size={40} />
+      <View style={styles.details}>
+        <Text variant="label" numberOfLines={2}>
+          {item.title}
+        </Text>
+        <Rate
+          label="opened"
+          ratePct={item.openRatePct}
+          count={item.openedCount}
+          sampleSize={item.shareCount}
+          color={colors.chartShares}
+        />
+        {item.watchRatePct !== null && (
+          <Rate
+            label="played it"
+            ratePct={item.watchRatePct}
+            count={item.watchedCount}
+            sampleSize={item.shareCount}
+            color={colors.chartWatched}
+          />
+        )}
+        {item.averageWatchPct !== null && (
+          <Text variant="caption" color="textMuted">
+            {`They watched ${item.averageWatchPct}% on average`}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyles(colors => ({
+  row: {flexDirection: 'row', gap: 12, paddingVertical: 14},
+  details: {flex: 1, gap: 6},
+  rate: {gap: 3},
+  rateTexts: {flexDirection: 'row', justifyContent: 'space-between', gap: 8},
+  track: {height: 6, borderRadius: radius.full, backgroundColor: colors.border},
+  fill: {height: 6, borderRadius: radius.full},
+}));

@@ -1,0 +1,62 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {ListRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
+import type {MemberStats} from '../../services/generated/api';
+import {metrics} from '../../theme';
+import {activityMetrics, formatNumber} from './activityMetrics';
+
+export const COUNT_COLUMN_WIDTH = metrics.touchTarget;
+const MIN_WIDTH_FOR_AVATAR = 360;
+
+function describeMember({isActive, openRatePct}: MemberStats): string {
+  if (!isActive) {
+    return 'Left the team';
+  }
+  return openRatePct === null ? 'No shares' : `${openRatePct}% opened`;
+}
+
+export const MemberStatsRow = memo(function MemberStatsRowView({
+  member,
+}: {
+  member: MemberStats;
+}): ReactElement {
+  const {width, fontScale} = useWindowDimensions();
+  const subtitle = describeMember(member);
+  const counts = activityMetrics.map(({key, label}) => `${label}: ${member[key]}`);
+  return (
+    <View accessible role="group" aria-label={[member.displayName, ...counts, subtitle].join('. ')}>
+      <ListRow
+        title={member.displayName}
+        subtitle={subtitle}
+        leading={
+          width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+            <Avatar name={member.isActive ? member.displayName : null} size={36} />
+          )
+        }
+        trailing={
+          <View style={styles.counts}>
+            {activityMetrics.map(({key}) => (
+              <Text
+                key={key}
+                variant="label"
+                color={member[key] > 0 ? 'text' : 'textMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={metrics.barFontScale}
+                style={styles.count}>
+                {formatNumber(member[key])}
+              </Text>
+            ))}
+          </View>
+        }
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  counts: {flexDirection: 'row', marginLeft: -12},
+  count: {width: COUNT_COLUMN_WIDTH, textAlign: 'right'},
+});

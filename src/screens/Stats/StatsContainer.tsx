@@ -1,0 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Chip} from '../../components/Chip';
+import {ErrorState} from '../../components/EmptyState';
+import {ScrollBody} from '../../components/ScreenBody';
+import {useNow} from '../../hooks/useNow';
+import {useAppSelector} from '../../hooks/useStore';
+import {getErrorMessage} from '../../services/problem';
+import {selectIsOnline} from '../../services/slices/connectivity.slice';
+import {selectIsLeader} from '../../services/slices/session.slice';
+import {useGetTeamStatsQuery, useGetWeekStatsQuery} from '../../services/stats.api';
+import {getTimeZone} from '../../utils/timeZone';
+import {TabScreen} from '../common/AppScreen';
+import {ComparisonCard} from './ComparisonCard';
+import {MyWeek} from './MyWeek';
+import {StatsSkeleton} from './StatsSkeleton';
+import {TeamWeek} from './TeamWeek';
+import {WeekNavigator} from './WeekNavigator';
+import {addWeeks, describeWeek, formatWeekRange, getWeekStart} from './weeks';
+
+export function StatsContainer(): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const isOnline = useAppSelector(selectIsOnline);
+  const isLeader = useAppSelector(selectIsLeader);
+  const [isTeamSelected, setIsTeamSelected] = useState(false);
+  const [weekOffset, setWeekOffset] = useState(0);
+
+  const showsTeam = isLeader && isTeamSelected;
+  const weekStart = addWeeks(getWeekStart(now), weekOffset);
+  const queryArguments = {timeZone: getTimeZone(), weekStart};
+  const myQuery = useGetWeekStatsQuery(queryArguments, {skip: showsTeam});
+  const teamQuery = useGetTeamStatsQuery(queryArguments, {
+    skip: !showsTeam,
+    refetchOnMountOrArgChange: true,
+  });
+  const {currentData: stats, error, isFetching, refetch} = showsTeam ? teamQuery : myQuery;
+  const errorMessage = error && !isFetching ? getErrorMessage(error) : undefined;
+
+  // No event announces other members' activity, so returning to the tab refreshes it.
+  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
+
+  return (
+    <TabScreen title="Stats">
+      <ScrollBody onRefresh={refetch}>
+        <View style={[styles.controls, !isLeader && styles.centeredControls]}>
+          {isLeader && (
+            <View role="tablist" style={styles.scopes}>
+              <Chip
+                label="Me"
+                selected={!showsTeam}
+                onGradient
+                onPress={() => setIsTeamSelected(false)}
+              />
+              <Chip
+                label="Team"
+                selected={showsTeam}
+                onGradient
+                onPress={() => setIsTeamSelected(true)}
+              />
+            </View>
+          )}
+          <WeekNavigator
+            label={formatWeekRange(weekStart, now)}
+            onPrevious={stats?.previousWeekStart ? () => setWeekOffset(weekOffset - 1) : undefined}
+            onNext={weekOffset < 0 ? () => setWeekOffset(weekOffset + 1) : undefined}
+          />
+        </View>
+
+        {!stats &&
+          (errorMessage ? (
+            <ErrorState message={errorMessage} onRetry={refetch} />
+          ) : (
+            <StatsSkeleton />
+          ))}
+        {stats && errorMessage && isOnline && <Banner message={errorMessage} />}
+        {stats && (
+          <ComparisonCard
+            {...describeWeek(weekStart, now)}
+            totals={stats.totals}
+            previousTotals={stats.previousTotals}
+          />
+        )}
+        {!showsTeam && myQuery.currentData && (
+          <MyWeek
+            stats={myQuery.currentData}
+            onOpenLibrary={() => navigation.navigate('Tabs', {screen: 'LibraryTab'})}
+          />
+        )}
+        {showsTeam && teamQuery.currentData && (
+          <TeamWeek
+            stats={teamQuery.currentData}
+            onOpenMembers={() => navigation.navigate('MemberStats', {weekStart})}
+            onOpenItems={() => navigation.navigate('ItemStats', {weekStart})}
+          />
+        )}
+      </ScrollBody>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  centeredControls: {justifyContent: 'center'},
+  scopes: {flexDirection: 'row', gap: 8},
+});
