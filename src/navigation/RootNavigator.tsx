@@ -10,6 +10,8 @@ import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
 import type {RootStackRoutes} from '../screens/routes';
 import {DisplayNameContainer} from '../screens/SignIn/DisplayNameContainer';
 import {SignInContainer} from '../screens/SignIn/SignInContainer';
+import {ItemStatsContainer} from '../screens/Stats/ItemStatsContainer';
+import {MemberStatsContainer} from '../screens/Stats/MemberStatsContainer';
 import {RenewContainer, SubscribeContainer} from '../screens/Subscribe/SubscribeContainer';
 import {useGetAccountQuery} from '../services/account.api';
 import {selectAccessState, selectToken} from '../services/slices/session.slice';
@@ -57,6 +59,9 @@ export function RootNavigator(): ReactElement {
 
             <Stack.Screen name="ItemDetail" component={ItemDetailContainer} />
             <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
+
+            <Stack.Screen name="MemberStats" component={MemberStatsContainer} />
+            <Stack.Screen name="ItemStats" component={ItemStatsContainer} />
           </Stack.Group>
         )}
       </Stack.Navigator>

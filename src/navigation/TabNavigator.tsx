@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type {LucideIcon} from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Send from 'lucide-react-native/icons/send';
 import type {ReactElement} from 'react';
@@ -10,6 +11,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {TabRoutes} from '../screens/routes';
 import {SharesContainer} from '../screens/Shares/SharesContainer';
+import {StatsContainer} from '../screens/Stats/StatsContainer';
 import {createStyles, radius, typography, useColors} from '../theme';
 import {LibraryStack} from './LibraryStack';
 
@@ -66,6 +68,11 @@ export function TabNavigator(): ReactElement {
         name="SharesTab"
         component={SharesContainer}
         options={describeTab('Shares', Send)}
+      />
+      <Tabs.Screen
+        name="StatsTab"
+        component={StatsContainer}
+        options={describeTab('Stats', ChartColumn)}
       />
     </Tabs.Navigator>
   );

@@ -12,6 +12,7 @@ export type LibraryStackRoutes = {
 export type TabRoutes = {
   LibraryTab: NavigatorScreenParams<LibraryStackRoutes> | undefined;
   SharesTab: undefined;
+  StatsTab: undefined;
 };
 
 export type RootStackRoutes = {
@@ -26,6 +27,9 @@ export type RootStackRoutes = {
 
   ItemDetail: {itemId: string} & RecipientParams;
   ItemEditor: {itemId: string} | {categoryId?: string};
+
+  MemberStats: {weekStart: string};
+  ItemStats: {weekStart: string};
 };
 
 type StackRoutes = RootStackRoutes & LibraryStackRoutes;

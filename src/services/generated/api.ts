@@ -809,8 +809,6 @@ export type WeekStats = {
   weekStart: string;
   /** Null if there is no earlier activity */
   previousWeekStart: string | null;
-  /** Null if that week is in the future */
-  nextWeekStart: string | null;
   totals: ActivityCounts;
   previousTotals: ActivityCounts;
   /** Monday to Sunday */
@@ -852,8 +850,6 @@ export type TeamStats = {
   weekStart: string;
   /** Null if there is no earlier activity */
   previousWeekStart: string | null;
-  /** Null if that week is in the future */
-  nextWeekStart: string | null;
   totals: ActivityCounts;
   previousTotals: ActivityCounts;
   /** Monday to Sunday */
