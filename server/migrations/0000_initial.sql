@@ -9,6 +9,8 @@ CREATE TYPE "public"."subscription_source" AS ENUM('store', 'user_grant');--> st
 CREATE TYPE "public"."subscription_status" AS ENUM('active', 'grace', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."membership_role" AS ENUM('leader', 'member');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."upload_kind" AS ENUM('video', 'pdf', 'thumbnail', 'voice_note');--> statement-breakpoint
+CREATE TYPE "public"."upload_status" AS ENUM('uploading', 'processing', 'ready', 'published', 'failed', 'discarded');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -60,7 +62,10 @@ CREATE TABLE "items" (
 	"guide_body" text,
 	"media_key" text,
 	"thumbnail_key" text,
+	"poster_key" text,
 	"duration_sec" integer,
+	"video_width" integer,
+	"video_height" integer,
 	"follow_up_item_id" uuid,
 	"revision" integer DEFAULT 1 NOT NULL,
 	"sort_index" integer NOT NULL,
@@ -181,6 +186,21 @@ CREATE TABLE "teams" (
 	CONSTRAINT "teams_invite_token_unique" UNIQUE("invite_token")
 );
 --> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"item_id" uuid,
+	"kind" "upload_kind" NOT NULL,
+	"status" "upload_status" DEFAULT 'uploading' NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"error_message" text,
+	"audio_sec" integer,
+	"waveform" real[],
+	"heartbeat_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -204,6 +224,9 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_leader_id_users_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "favorites_item_index" ON "favorites" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "categories_team_index" ON "categories" USING btree ("team_id");--> statement-breakpoint
@@ -225,4 +248,6 @@ CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id
 CREATE UNIQUE INDEX "memberships_team_user_unique" ON "memberships" USING btree ("team_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_active_user_unique" ON "memberships" USING btree ("user_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("team_id","status","joined_at","id");--> statement-breakpoint
-CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");
+CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "uploads_item_kind_unique" ON "uploads" USING btree ("item_id","kind");--> statement-breakpoint
+CREATE INDEX "uploads_team_index" ON "uploads" USING btree ("team_id");

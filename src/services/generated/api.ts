@@ -157,6 +157,23 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    deleteItemThumbnail: build.mutation<
+      DeleteItemThumbnailApiResponse,
+      DeleteItemThumbnailApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg))}/thumbnail`,
+        method: "DELETE",
+      }),
+    }),
+    getItemPreviewUrl: build.query<
+      GetItemPreviewUrlApiResponse,
+      GetItemPreviewUrlApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg))}/preview-url`,
+      }),
+    }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -438,6 +455,10 @@ export type UpdateItemApiArg = {
 };
 export type DeleteItemApiResponse = unknown;
 export type DeleteItemApiArg = string;
+export type DeleteItemThumbnailApiResponse = /** status 200 Success */ Item;
+export type DeleteItemThumbnailApiArg = string;
+export type GetItemPreviewUrlApiResponse = /** status 200 Success */ PreviewUrl;
+export type GetItemPreviewUrlApiArg = string;
 export type GetAccountApiResponse = /** status 200 Success */ Account;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Success */ Account;
@@ -650,6 +671,12 @@ export type Category = {
   icon: CategoryIcon;
   sortIndex: number;
 };
+export type ItemUpload = {
+  /** The last segment of the tus URL */
+  id: string;
+  status: "uploading" | "processing" | "failed";
+  errorMessage: string | null;
+};
 export type Version = {
   id: string;
   label: string;
@@ -665,6 +692,13 @@ export type Item = {
   url: string | null;
   guideBody: string | null;
   durationSec: number | null;
+  /** Stable; `POST /media-urls` signs it */
+  mediaPath: string | null;
+  /** The leader's picture, or else the file's poster */
+  thumbnailPath: string | null;
+  hasCustomThumbnail: boolean;
+  /** The pending video or PDF upload */
+  upload: ItemUpload | null;
   followUpItemId: string | null;
   revision: number;
   sortIndex: number;
@@ -712,6 +746,9 @@ export type ItemUpdate = {
   versions?: VersionInput[];
   /** The revision that the editor opened */
   revision: number;
+};
+export type PreviewUrl = {
+  url: string;
 };
 export type User = {
   id: string;

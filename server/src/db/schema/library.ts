@@ -59,8 +59,13 @@ export const items = pgTable(
     url: text(),
     guideBody: text(),
     mediaKey: text(),
+    /** The picture that the leader chose. It takes precedence over `posterKey`. */
     thumbnailKey: text(),
+    /** A frame of the video, or the first page of the PDF. */
+    posterKey: text(),
     durationSec: integer(),
+    videoWidth: integer(),
+    videoHeight: integer(),
     followUpItemId: uuid().references((): AnyPgColumn => items.id, {onDelete: 'set null'}),
     /** Incremented by every save from the editor, which sends it back to detect a conflict. */
     revision: integer().notNull().default(1),

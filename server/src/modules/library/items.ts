@@ -3,8 +3,10 @@ import {and, eq, inArray, notInArray, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
 import {items, versions, type ItemRow} from '../../db/schema/library.ts';
+import {uploads} from '../../db/schema/uploads.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {deleteMedia, discardUploads} from '../media/service.ts';
 import {assertLibraryCapacity} from './capacity.ts';
 import {assertCategoryExists} from './categories.ts';
 import {editLibrary} from './editLibrary.ts';
@@ -165,7 +167,13 @@ export async function deleteItem(
       .select({id: items.id})
       .from(items)
       .where(eq(items.followUpItemId, itemId));
-    await transaction.delete(items).where(eq(items.id, itemId));
+    await discardUploads(transaction, eq(uploads.itemId, itemId));
+    const {mediaKey, thumbnailKey} = getOnlyRow(
+      await transaction.delete(items).where(eq(items.id, itemId)).returning(),
+    );
+    for (const key of [mediaKey, thumbnailKey].filter(storedKey => storedKey !== null)) {
+      await deleteMedia(transaction, key);
+    }
     const referringIds = referringRows.map(row => row.id);
     return {
       deletedItemIds: [itemId],

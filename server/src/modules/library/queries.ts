@@ -4,6 +4,7 @@ import {categories, items} from '../../db/schema/library.ts';
 import {teams, type MembershipRow} from '../../db/schema/teams.ts';
 import {accessProblems} from '../../http/access.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {getMediaPath} from '../media/service.ts';
 import {createItemNotFoundError} from './errors.ts';
 import {itemSchema, type Category, type Item, type Library} from './schemas.ts';
 
@@ -32,11 +33,22 @@ export async function listItems(database: Database, teamId: string, filter?: SQL
           json_agg(json_build_object('id', id, 'label', label, 'body', body) order by sort_index),
           '[]')
         from versions where versions.item_id = items.id)`,
+      upload: sql<Item['upload']>`(
+        select json_build_object('id', id, 'status', status, 'errorMessage', error_message)
+        from uploads where uploads.item_id = items.id and kind in ('video', 'pdf'))`,
     })
     .from(items)
     .where(and(eq(items.teamId, teamId), filter))
     .orderBy(asc(items.sortIndex));
-  return rows.map(row => itemSchema.parse(row));
+  return rows.map(row => {
+    const imageKey = row.thumbnailKey ?? row.posterKey;
+    return itemSchema.parse({
+      ...row,
+      mediaPath: row.mediaKey && getMediaPath(row.mediaKey),
+      thumbnailPath: imageKey && getMediaPath(imageKey),
+      hasCustomThumbnail: row.thumbnailKey !== null,
+    });
+  });
 }
 
 export async function getItem(database: Database, teamId: string, itemId: string): Promise<Item> {

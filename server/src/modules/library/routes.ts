@@ -9,6 +9,7 @@ import {
   updateCategory,
 } from './categories.ts';
 import {createItem, deleteItem, updateItem} from './items.ts';
+import {createPreviewUrl} from './previewUrl.ts';
 import {formatLibraryEtag, getLibrary} from './queries.ts';
 import {
   categoryInputSchema,
@@ -19,6 +20,7 @@ import {
   newItemSchema,
   sortOrderSchema,
 } from './schemas.ts';
+import {deleteThumbnail} from './thumbnails.ts';
 
 export const libraryRoutes = [
   defineRoute({
@@ -127,5 +129,26 @@ export const libraryRoutes = [
     access: 'subscribedLeader',
     params: idParamsSchema,
     handle: ({dependencies, caller, params}) => deleteItem(dependencies, caller.team.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'deleteItemThumbnail',
+    summary: "Remove the picture that the leader chose. A video or PDF returns to its poster",
+    method: 'delete',
+    path: '/items/:id/thumbnail',
+    access: 'subscribedLeader',
+    params: idParamsSchema,
+    result: itemSchema,
+    handle: ({dependencies, caller, params}) =>
+      deleteThumbnail(dependencies, caller.team.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'getItemPreviewUrl',
+    summary: "Get an expiring, untracked URL of a published item's recipient page",
+    method: 'get',
+    path: '/items/:id/preview-url',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    result: z.object({url: z.string()}).meta({id: 'PreviewUrl'}),
+    handle: ({dependencies, caller, params}) => createPreviewUrl(dependencies, caller, params.id),
   }),
 ];

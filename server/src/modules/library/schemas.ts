@@ -21,6 +21,14 @@ const versionSchema = z
   .object({id: z.uuid(), label: z.string(), body: z.string()})
   .meta({id: 'Version'});
 
+const itemUploadSchema = z
+  .object({
+    id: z.uuid().describe('The last segment of the tus URL'),
+    status: z.enum(['uploading', 'processing', 'failed']),
+    errorMessage: z.string().nullable(),
+  })
+  .meta({id: 'ItemUpload'});
+
 export const itemSchema = z
   .object({
     id: z.uuid(),
@@ -32,6 +40,10 @@ export const itemSchema = z
     url: z.string().nullable(),
     guideBody: z.string().nullable(),
     durationSec: z.int().nullable(),
+    mediaPath: z.string().nullable().describe('Stable; `POST /media-urls` signs it'),
+    thumbnailPath: z.string().nullable().describe("The leader's picture, or else the file's poster"),
+    hasCustomThumbnail: z.boolean(),
+    upload: z.union([itemUploadSchema, z.null()]).describe('The pending video or PDF upload'),
     followUpItemId: z.uuid().nullable(),
     revision: z.int(),
     sortIndex: z.int(),

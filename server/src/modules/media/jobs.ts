@@ -1,0 +1,107 @@
+import {and, eq, isNull, lt, ne, or, sql, type SQL} from 'drizzle-orm';
+import type {JobHelpers, TaskList} from 'graphile-worker';
+import {z} from 'zod';
+import {uploads} from '../../db/schema/uploads.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import {InvalidFileError} from './errors.ts';
+import {enqueueProcessing} from './jobQueue.ts';
+import {processUpload} from './processing/processUpload.ts';
+import {discardUploads} from './service.ts';
+import {failUpload, findUpload} from './uploads/lifecycle.ts';
+
+const HEARTBEAT_INTERVAL_MS = 10_000;
+const staleHeartbeatTime = sql`now() - interval '45 seconds'`;
+const uploadExpiryTime = sql`now() - interval '48 hours'`;
+
+const processingPayloadSchema = z.object({uploadId: z.uuid()});
+const deletionPayloadSchema = z.object({directory: z.string().regex(/^[0-9a-f-]{36}(\/[\w-]+)*$/)});
+
+async function runProcessingJob(
+  dependencies: Dependencies,
+  uploadId: string,
+  {job, abortSignal}: JobHelpers,
+): Promise<void> {
+  const {database, logger} = dependencies;
+  const upload = await findUpload(database, uploadId);
+  if (upload?.status !== 'processing') {
+    return;
+  }
+  async function setHeartbeat(heartbeatAt: SQL | null): Promise<void> {
+    await database
+      .update(uploads)
+      .set({heartbeatAt})
+      .where(eq(uploads.id, uploadId))
+      .catch((error: unknown) => logger.warn({error, uploadId}, 'Writing a heartbeat failed'));
+  }
+
+  await setHeartbeat(sql`now()`);
+  const timer = setInterval(() => void setHeartbeat(sql`now()`), HEARTBEAT_INTERVAL_MS);
+  try {
+    await processUpload(dependencies, upload, abortSignal);
+  } catch (error) {
+    if (abortSignal.aborted) {
+      // A shutdown is not a failed attempt.
+      await enqueueProcessing(database, uploadId);
+    } else if (!(error instanceof InvalidFileError)) {
+      if (job.attempts >= job.max_attempts) {
+        const message = "The server couldn't prepare that file. Please try again later.";
+        await failUpload(dependencies, upload, error instanceof ApiError ? error.problem.title : message);
+      }
+      throw error;
+    }
+  } finally {
+    clearInterval(timer);
+    await setHeartbeat(null);
+  }
+}
+
+/** graphile-worker keeps a killed process's job locked for four hours, so a new job replaces it. */
+export async function restartStalledProcessing({database}: Dependencies): Promise<void> {
+  await database.transaction(async transaction => {
+    const stalledUploads = await transaction
+      .update(uploads)
+      .set({heartbeatAt: null})
+      .where(and(eq(uploads.status, 'processing'), lt(uploads.heartbeatAt, staleHeartbeatTime)))
+      .returning();
+    for (const {id} of stalledUploads) {
+      await enqueueProcessing(transaction, id);
+    }
+  });
+}
+
+/** An item keeps its failed upload's row, so that the leader sees why it has no new file. */
+export async function deleteExpiredUploads(dependencies: Dependencies): Promise<void> {
+  const {database} = dependencies;
+  const isExpired = lt(uploads.createdAt, uploadExpiryTime);
+  const expiredUploads = await database
+    .select()
+    .from(uploads)
+    .where(and(isExpired, or(isNull(uploads.itemId), ne(uploads.status, 'failed'))));
+  for (const upload of expiredUploads) {
+    if (upload.itemId) {
+      await failUpload(dependencies, upload, "The upload didn't finish. Choose the file again.");
+    } else {
+      await database.transaction(async transaction => {
+        await discardUploads(transaction, eq(uploads.id, upload.id));
+        await transaction.delete(uploads).where(eq(uploads.id, upload.id));
+      });
+    }
+  }
+}
+
+export function createMediaMaintenanceTasks(dependencies: Dependencies): TaskList {
+  return {
+    deleteMediaDirectory: payload =>
+      dependencies.mediaStore.deleteDirectory(deletionPayloadSchema.parse(payload).directory),
+    deleteExpiredUploads: () => deleteExpiredUploads(dependencies),
+    restartStalledProcessing: () => restartStalledProcessing(dependencies),
+  };
+}
+
+export function createMediaProcessingTasks(dependencies: Dependencies): TaskList {
+  return {
+    processUpload: (payload, helpers) =>
+      runProcessingJob(dependencies, processingPayloadSchema.parse(payload).uploadId, helpers),
+  };
+}

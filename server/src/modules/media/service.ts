@@ -1,0 +1,80 @@
+import {and, eq, ne, type SQL} from 'drizzle-orm';
+import type {Config} from '../../config.ts';
+import type {Database} from '../../db/client.ts';
+import {uploads} from '../../db/schema/uploads.ts';
+import type {MemberCaller} from '../../http/caller.ts';
+import {createFileNotFoundError, createUploadNotFoundError} from './errors.ts';
+import {enqueueDirectoryDeletion} from './jobQueue.ts';
+import {getKeyDirectory, getOutputKey, getUploadDirectory, parseMediaPath} from './keys.ts';
+import {signPath} from './signedUrls.ts';
+
+export {getMediaPath} from './keys.ts';
+
+export interface VoiceNote {
+  audioKey: string;
+  audioSec: number;
+  /** Loudness over time, each value from 0 to 1. */
+  waveform: number[];
+}
+
+export function createMediaUrl(
+  config: Config,
+  teamId: string,
+  mediaPath: string,
+): {url: string; expiresAt: Date} {
+  if (parseMediaPath(mediaPath)?.teamId !== teamId) {
+    throw createFileNotFoundError();
+  }
+  const {signedPath, expiresAt} = signPath(config.SECRET_KEY, mediaPath);
+  return {url: config.PUBLIC_URL + signedPath, expiresAt};
+}
+
+/**
+ * Takes ownership of the caller's finished `voice_note` upload, or throws a 404. An upload can be
+ * claimed once, so call this in the transaction that stores `audioKey`.
+ */
+export async function claimVoiceNote(
+  database: Database,
+  caller: MemberCaller,
+  uploadId: string,
+): Promise<VoiceNote> {
+  const [upload] = await database
+    .update(uploads)
+    .set({status: 'published'})
+    .where(
+      and(
+        eq(uploads.id, uploadId),
+        eq(uploads.userId, caller.user.id),
+        eq(uploads.teamId, caller.team.id),
+        eq(uploads.status, 'ready'),
+      ),
+    )
+    .returning();
+  if (!upload?.audioSec || !upload.waveform) {
+    throw createUploadNotFoundError(uploadId);
+  }
+  const {audioSec, waveform} = upload;
+  return {audioKey: getOutputKey(upload, 'audio.m4a'), audioSec, waveform};
+}
+
+/** Deletes the file at `key`, and any poster made from it, once `database` commits. */
+export function deleteMedia(database: Database, key: string): Promise<void> {
+  return enqueueDirectoryDeletion(database, getKeyDirectory(key));
+}
+
+/** Deletes every file and unfinished upload of the team once `database` commits. */
+export function deleteTeamMedia(database: Database, teamId: string): Promise<void> {
+  return enqueueDirectoryDeletion(database, teamId);
+}
+
+/** Ends the unpublished uploads that match `filter`, and deletes their files. */
+export async function discardUploads(database: Database, filter: SQL | undefined): Promise<void> {
+  const discardedUploads = await database
+    .update(uploads)
+    .set({status: 'discarded', itemId: null})
+    .where(and(filter, ne(uploads.status, 'published')))
+    .returning();
+  for (const upload of discardedUploads) {
+    await enqueueDirectoryDeletion(database, getUploadDirectory(upload));
+  }
+}

@@ -1,0 +1,50 @@
+import {expect} from 'vitest';
+import {createItem} from './factories.ts';
+import {generateVideo} from './mediaFiles.ts';
+import {anonymousClient} from './testServer.ts';
+import {getUploadId, sendFile} from './tusClient.ts';
+
+export async function getLibraryItem(user, {id}) {
+  return (await user.client.get('/library')).body.items.find(item => item.id === id);
+}
+
+export async function waitUntilProcessed(leader, item) {
+  await expect
+    .poll(async () => (await getLibraryItem(leader, item)).upload?.status, {interval: 100, timeout: 50_000})
+    .not.toBe('processing');
+  return getLibraryItem(leader, item);
+}
+
+/** Uploads `content` as the item's file, and returns the item after processing. */
+export async function uploadItemFile(leader, item, content, filename = 'file') {
+  const {response} = await sendFile(leader, {uploadType: 'item', itemId: item.id, filename}, content);
+  expect(response.status).toBe(204);
+  return waitUntilProcessed(leader, item);
+}
+
+export async function createFileItem(leader, type, content, overrides = {}) {
+  const item = await createItem(leader, {type, title: 'Customer story', ...overrides});
+  return uploadItemFile(leader, item, content);
+}
+
+export async function createVideoItem(leader, durationSec = 2) {
+  return createFileItem(leader, 'video', await generateVideo({durationSec}));
+}
+
+/** Returns the upload ID that a post names. */
+export async function uploadVoiceNote(leader, content) {
+  const {location, response} = await sendFile(leader, {uploadType: 'voice_note'}, content);
+  expect(response.status).toBe(204);
+  return getUploadId(location);
+}
+
+export async function getSignedPath(user, path) {
+  const {body} = await user.client.post('/media-urls').send({path}).expect(200);
+  const {pathname, search} = new URL(body.url);
+  return pathname + search;
+}
+
+export async function downloadFile(user, path) {
+  const signedPath = await getSignedPath(user, path);
+  return (await anonymousClient.get(signedPath).responseType('blob').expect(200)).body;
+}
