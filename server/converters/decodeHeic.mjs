@@ -6,4 +6,6 @@ import sharp from 'sharp';
 
 const [sourcePath, outputPath] = process.argv.slice(2);
 const {data, width, height} = await decodeHeic({buffer: await readFile(sourcePath)});
-await sharp(data, {raw: {width, height, channels: 4}}).jpeg({quality: 95}).toFile(outputPath);
+await sharp(data, {raw: {width, height, channels: 4}})
+  .jpeg({quality: 95})
+  .toFile(outputPath);

@@ -9,7 +9,9 @@ const MAX_EDGE_PIXELS = 1280;
 const PASSWORD_REQUIRED_EXIT_CODE = 20;
 
 const [sourcePath, outputPath] = process.argv.slice(2);
-const packageDirectory = fileURLToPath(new URL('.', import.meta.resolve('pdfjs-dist/package.json')));
+const packageDirectory = fileURLToPath(
+  new URL('.', import.meta.resolve('pdfjs-dist/package.json')),
+);
 
 const pdf = await getDocument({
   data: new Uint8Array(await readFile(sourcePath)),

@@ -4,6 +4,8 @@ import {createErrorHandler, handleUnknownRoute} from './http/errorHandler.ts';
 import {createApiRouter} from './http/route.ts';
 import {createSecurityHeaders} from './http/securityHeaders.ts';
 import {createSiteRouter} from './modules/site/router.ts';
+import {createFileRouter} from './modules/media/fileRouter.ts';
+import {createUploadRouter} from './modules/media/uploads/router.ts';
 import {createTrackingRouter} from './modules/tracking/router.ts';
 import {apiRoutes} from './routes.ts';
 import {createAssetRouter} from './web/assets.ts';
@@ -19,6 +21,8 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   app.use('/s', createTrackingRouter(dependencies));
   app.use('/assets', createAssetRouter());
   app.use(createSiteRouter(dependencies));
+  app.use('/media', createUploadRouter(dependencies));
+  app.use(createFileRouter(dependencies));
   app.use(createApiRouter(apiRoutes, dependencies));
   app.use(handleUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));

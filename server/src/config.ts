@@ -45,6 +45,12 @@ const configSchema = z.object({
   ).default([]),
 
   MEDIA_DIRECTORY: z.string().default('data/media'),
+  S3_ENDPOINT: z.url({protocol: /^https?$/}).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  UPLOAD_IDLE_TIMEOUT_SEC: z.coerce.number().positive().max(3600).default(60),
 });
 
 export type Config = z.output<typeof configSchema>;

@@ -1,9 +1,11 @@
+import type {Locker} from '@tus/utils';
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Config} from './config.ts';
 import type {Database} from './db/client.ts';
 import type {RateLimiter} from './http/rateLimiter.ts';
 import type {Mailer} from './mail/mailer.ts';
+import type {MediaStore} from './modules/media/store/MediaStore.ts';
 import type {PushSender} from './modules/notifications/pushSender.ts';
 import type {PurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
 import type {Publisher} from './realtime/publisher.ts';
@@ -18,5 +20,7 @@ export interface Dependencies {
   publisher: Publisher;
   pushSender: PushSender;
   mailer: Mailer;
+  mediaStore: MediaStore;
+  uploadLocker: Locker;
   purchaseVerifier: PurchaseVerifier;
 }

@@ -4,6 +4,7 @@ import {authRoutes} from './modules/auth/routes.ts';
 import {healthRoutes} from './modules/health/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
 import {notificationRoutes} from './modules/notifications/routes.ts';
+import {mediaRoutes} from './modules/media/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
 import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
@@ -16,6 +17,7 @@ export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...healthRoutes,
+  ...mediaRoutes,
   ...notificationRoutes,
   ...statsRoutes,
   ...subscriptionRoutes,

@@ -12,6 +12,8 @@ import {createRateLimiter} from './http/rateLimiter.ts';
 import {startWorker} from './jobs/worker.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
+import {createMediaStore} from './modules/media/store/createMediaStore.ts';
+import {createUploadLocker} from './modules/media/uploads/locker.ts';
 import type {PushSender} from './modules/notifications/pushSender.ts';
 import type {PurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
 import {attachClusterAdapter} from './realtime/clusterAdapter.ts';
@@ -39,6 +41,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const logger = createLogger(config);
   const pool = createPool(config.DATABASE_URL, logger);
+  const uploadLockPool = createPool(config.DATABASE_URL, logger);
   const database = createDatabase(pool);
   const socketServer = createSocketServer(database, logger);
   const closeClusterAdapter = attachClusterAdapter(socketServer, config.DATABASE_URL, logger);
@@ -52,6 +55,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     publisher,
     pushSender: options.createPushSender(publisher),
     mailer: createSmtpMailer(config),
+    mediaStore: await createMediaStore(config),
+    uploadLocker: createUploadLocker(uploadLockPool),
     purchaseVerifier: options.purchaseVerifier,
   };
 
@@ -69,7 +74,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await Promise.all([drained, worker.stop()]);
       dependencies.publisher.flushMessages();
       await socketServer.close();
-      await Promise.all([closeClusterAdapter(), pool.end()]);
+      await Promise.all([closeClusterAdapter(), pool.end(), uploadLockPool.end()]);
     },
   };
 }

@@ -2,7 +2,15 @@ import {readFile} from 'node:fs/promises';
 import sharp from 'sharp';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createItem, createLeader} from './support/factories.ts';
-import {createImage, generateAudio, generateMedia, generatePdf, generateVideo, probeMedia, rewriteMedia} from './support/mediaFiles.ts';
+import {
+  createImage,
+  generateAudio,
+  generateMedia,
+  generatePdf,
+  generateVideo,
+  probeMedia,
+  rewriteMedia,
+} from './support/mediaFiles.ts';
 import {sendFile} from './support/tusClient.ts';
 import {createFileItem, downloadFile, getLibraryItem, uploadItemFile} from './support/uploads.ts';
 
@@ -32,24 +40,28 @@ describe('video', () => {
 
   test('an iPhone HEVC .MOV becomes H.264 with AAC', async () => {
     const options = `-f lavfi -i sine=d=2 -pix_fmt yuv420p ${HEVC}`;
-    expect(await getOutputStreams(await generateVideo({size: '64x64', options, extension: 'mov'}))).toMatchObject([
-      {codec_name: 'h264', pix_fmt: 'yuv420p'},
-      {codec_name: 'aac'},
-    ]);
+    expect(
+      await getOutputStreams(await generateVideo({size: '64x64', options, extension: 'mov'})),
+    ).toMatchObject([{codec_name: 'h264', pix_fmt: 'yuv420p'}, {codec_name: 'aac'}]);
   });
 
-  test.each(['arib-std-b67', 'smpte2084'])('10-bit HDR (%s) becomes 8-bit BT.709', async transfer => {
-    const options = `-pix_fmt yuv420p10le -color_primaries bt2020 -colorspace bt2020nc -color_trc ${transfer} ${HEVC}`;
-    expect(await getOutputStreams(await generateVideo({size: '64x64', options, extension: 'mov'}))).toMatchObject([
-      {pix_fmt: 'yuv420p', color_transfer: 'bt709', color_primaries: 'bt709'},
-    ]);
-  });
+  test.each(['arib-std-b67', 'smpte2084'])(
+    '10-bit HDR (%s) becomes 8-bit BT.709',
+    async transfer => {
+      const options = `-pix_fmt yuv420p10le -color_primaries bt2020 -colorspace bt2020nc -color_trc ${transfer} ${HEVC}`;
+      expect(
+        await getOutputStreams(await generateVideo({size: '64x64', options, extension: 'mov'})),
+      ).toMatchObject([{pix_fmt: 'yuv420p', color_transfer: 'bt709', color_primaries: 'bt709'}]);
+    },
+  );
 
   test('rotation metadata becomes upright pixels', async () => {
     const rotatedVideo = await generateVideo();
     // The track header's matrix for a quarter turn, in 16.16 fixed point.
     const matrixOffset = rotatedVideo.indexOf('tkhd') + 44;
-    [0, 1, 0, -1, 0].forEach((value, index) => rotatedVideo.writeInt32BE(value * 65536, matrixOffset + index * 4));
+    [0, 1, 0, -1, 0].forEach((value, index) =>
+      rotatedVideo.writeInt32BE(value * 65536, matrixOffset + index * 4),
+    );
     const [stream] = await getOutputStreams(rotatedVideo);
     expect([stream.width, stream.height, stream.side_data_list]).toEqual([36, 64, undefined]);
   });
@@ -70,7 +82,9 @@ describe('video', () => {
   test('location metadata is removed', async () => {
     const video = await generateVideo({options: '-metadata location=+52.2297+021.0122/'});
     expect((await probeMedia(video)).format.tags).toHaveProperty('location');
-    expect((await probeMedia(await transcodeVideo(video))).format.tags).not.toHaveProperty('location');
+    expect((await probeMedia(await transcodeVideo(video))).format.tags).not.toHaveProperty(
+      'location',
+    );
   });
 
   test('the index precedes the media data', async () => {
@@ -95,7 +109,9 @@ describe('video', () => {
     ['at the front', '-movflags +faststart'],
   ])('a truncated video with its index %s is refused', async (_, options) => {
     const video = await rewriteMedia(await generateVideo({durationSec: 30}), `-c copy ${options}`);
-    expect(await getFailureMessage('video', video.subarray(0, video.length * 0.7))).toContain('incomplete');
+    expect(await getFailureMessage('video', video.subarray(0, video.length * 0.7))).toContain(
+      'incomplete',
+    );
   });
 
   test('audio in an MP4 container is refused', async () => {
@@ -116,7 +132,9 @@ describe('PDF', () => {
   });
 
   test('a mislabeled file is refused', async () => {
-    expect(await getFailureMessage('pdf', await createImage().png().toBuffer())).toBe("That file isn't a PDF.");
+    expect(await getFailureMessage('pdf', await createImage().png().toBuffer())).toBe(
+      "That file isn't a PDF.",
+    );
   });
 
   test('a truncated file is refused', async () => {
@@ -154,7 +172,9 @@ describe('thumbnail', () => {
   });
 
   test('an SVG is refused with a problem document', async () => {
-    const {response} = await sendThumbnail(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'));
+    const {response} = await sendThumbnail(
+      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'),
+    );
     expect(response.type).toBe('application/problem+json');
     expect(response.body).toMatchObject({status: 400, code: 'file_type_unsupported'});
   });
@@ -181,6 +201,8 @@ describe('voice note', () => {
 
   test("a browser's WebM recording is accepted", async () => {
     const recording = await generateMedia('-f lavfi -i sine=d=1 -live 1', 'webm');
-    expect((await sendFile(leader, {uploadType: 'voice_note'}, recording)).response.status).toBe(204);
+    expect((await sendFile(leader, {uploadType: 'voice_note'}, recording)).response.status).toBe(
+      204,
+    );
   });
 });

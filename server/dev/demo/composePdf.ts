@@ -21,10 +21,12 @@ export function composePdf(pages: PdfPage[], trailerEntries = ''): Buffer {
   const objects = [
     '<</Type/Catalog/Pages 2 0 R>>',
     `<</Type/Pages/Count ${pages.length}/Kids[${pageReferences}]/MediaBox[0 0 612 792]/Resources<</Font<<${fonts}>>>>>>`,
-    ...pages.map(drawPage).flatMap((content, index) => [
-      `<</Type/Page/Parent 2 0 R/Contents ${getPageNumber(index) + 1} 0 R>>`,
-      `<</Length ${content.length}>>\nstream\n${content}\nendstream`,
-    ]),
+    ...pages
+      .map(drawPage)
+      .flatMap((content, index) => [
+        `<</Type/Page/Parent 2 0 R/Contents ${getPageNumber(index) + 1} 0 R>>`,
+        `<</Length ${content.length}>>\nstream\n${content}\nendstream`,
+      ]),
   ];
 
   let body = '%PDF-1.4\n';

@@ -34,7 +34,12 @@ export function rewriteMedia(content: Buffer, options: string, extension = 'mp4'
   });
 }
 
-export function generateVideo({durationSec = 2, size = '64x36', options = '', extension = 'mp4'} = {}) {
+export function generateVideo({
+  durationSec = 2,
+  size = '64x36',
+  options = '',
+  extension = 'mp4',
+} = {}) {
   return generateMedia(`-f lavfi -i testsrc=s=${size}:r=2:d=${durationSec} ${options}`, extension);
 }
 

@@ -6,7 +6,8 @@ const TUS_HEADERS = {'Tus-Resumable': '1.0.0'};
 const PATCH_HEADERS = {...TUS_HEADERS, 'Content-Type': 'application/offset+octet-stream'};
 
 export function postUpload(user, metadata, sizeBytes) {
-  const lengthHeader = sizeBytes === undefined ? {'Upload-Defer-Length': 1} : {'Upload-Length': sizeBytes};
+  const lengthHeader =
+    sizeBytes === undefined ? {'Upload-Defer-Length': 1} : {'Upload-Length': sizeBytes};
   return user.client
     .post('/media')
     .set({...TUS_HEADERS, ...lengthHeader, 'Upload-Metadata': Metadata.stringify(metadata)});
@@ -22,7 +23,10 @@ export function getUploadId(location) {
 }
 
 export function patchUpload(user, location, chunk, offset = 0) {
-  return user.client.patch(location).set({...PATCH_HEADERS, 'Upload-Offset': offset}).send(chunk);
+  return user.client
+    .patch(location)
+    .set({...PATCH_HEADERS, 'Upload-Offset': offset})
+    .send(chunk);
 }
 
 export function headUpload(user, location) {

@@ -10,14 +10,21 @@ export async function getLibraryItem(user, {id}) {
 
 export async function waitUntilProcessed(leader, item) {
   await expect
-    .poll(async () => (await getLibraryItem(leader, item)).upload?.status, {interval: 100, timeout: 50_000})
+    .poll(async () => (await getLibraryItem(leader, item)).upload?.status, {
+      interval: 100,
+      timeout: 50_000,
+    })
     .not.toBe('processing');
   return getLibraryItem(leader, item);
 }
 
 /** Uploads `content` as the item's file, and returns the item after processing. */
 export async function uploadItemFile(leader, item, content, filename = 'file') {
-  const {response} = await sendFile(leader, {uploadType: 'item', itemId: item.id, filename}, content);
+  const {response} = await sendFile(
+    leader,
+    {uploadType: 'item', itemId: item.id, filename},
+    content,
+  );
   expect(response.status).toBe(204);
   return waitUntilProcessed(leader, item);
 }

@@ -212,6 +212,16 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    createMediaUrl: build.mutation<
+      CreateMediaUrlApiResponse,
+      CreateMediaUrlApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/media-urls`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
     saveDeviceToken: build.mutation<
       SaveDeviceTokenApiResponse,
       SaveDeviceTokenApiArg
@@ -475,6 +485,8 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
 export type GetHealthApiArg = void;
+export type CreateMediaUrlApiResponse = /** status 200 Success */ MediaUrl;
+export type CreateMediaUrlApiArg = MediaUrlRequest;
 export type SaveDeviceTokenApiResponse = unknown;
 export type SaveDeviceTokenApiArg = DeviceToken;
 export type ListPushMessagesApiResponse =
@@ -804,6 +816,13 @@ export type Session = {
 export type CodeVerification = {
   email: string;
   code: string;
+};
+export type MediaUrl = {
+  url: string;
+  expiresAt: string;
+};
+export type MediaUrlRequest = {
+  path: string;
 };
 export type DeviceToken = {
   token: string;

@@ -1,4 +1,14 @@
-import {index, integer, pgEnum, pgTable, real, text, timestamp, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  real,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
 import {users} from './accounts.ts';
 import {items} from './library.ts';

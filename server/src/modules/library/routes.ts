@@ -132,7 +132,7 @@ export const libraryRoutes = [
   }),
   defineRoute({
     operationId: 'deleteItemThumbnail',
-    summary: "Remove the picture that the leader chose. A video or PDF returns to its poster",
+    summary: 'Remove the picture that the leader chose. A video or PDF returns to its poster',
     method: 'delete',
     path: '/items/:id/thumbnail',
     access: 'subscribedLeader',

@@ -41,7 +41,10 @@ export const itemSchema = z
     guideBody: z.string().nullable(),
     durationSec: z.int().nullable(),
     mediaPath: z.string().nullable().describe('Stable; `POST /media-urls` signs it'),
-    thumbnailPath: z.string().nullable().describe("The leader's picture, or else the file's poster"),
+    thumbnailPath: z
+      .string()
+      .nullable()
+      .describe("The leader's picture, or else the file's poster"),
     hasCustomThumbnail: z.boolean(),
     upload: z.union([itemUploadSchema, z.null()]).describe('The pending video or PDF upload'),
     followUpItemId: z.uuid().nullable(),

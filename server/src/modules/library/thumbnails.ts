@@ -20,9 +20,15 @@ export async function deleteThumbnail(
     if (!item) {
       throw createItemNotFoundError(itemId);
     }
-    await discardUploads(transaction, and(eq(uploads.itemId, itemId), eq(uploads.kind, 'thumbnail')));
+    await discardUploads(
+      transaction,
+      and(eq(uploads.itemId, itemId), eq(uploads.kind, 'thumbnail')),
+    );
     if (item.thumbnailKey) {
-      await transaction.update(items).set({thumbnailKey: null, updatedAt: new Date()}).where(filter);
+      await transaction
+        .update(items)
+        .set({thumbnailKey: null, updatedAt: new Date()})
+        .where(filter);
       await deleteMedia(transaction, item.thumbnailKey);
     }
     return {items: [await getItem(transaction, teamId, itemId)]};

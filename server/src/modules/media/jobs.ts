@@ -46,7 +46,11 @@ async function runProcessingJob(
     } else if (!(error instanceof InvalidFileError)) {
       if (job.attempts >= job.max_attempts) {
         const message = "The server couldn't prepare that file. Please try again later.";
-        await failUpload(dependencies, upload, error instanceof ApiError ? error.problem.title : message);
+        await failUpload(
+          dependencies,
+          upload,
+          error instanceof ApiError ? error.problem.title : message,
+        );
       }
       throw error;
     }

@@ -58,7 +58,10 @@ export async function runProcess(
     const options = {timeout: timeoutMs, signal, killSignal: 'SIGKILL'} as const;
     return {exitCode: 0, ...(await promisify(execFile)(command, commandArguments, options))};
   } catch (error) {
-    const {code, killed, stdout, stderr} = error as ProcessResult & {code: unknown; killed?: boolean};
+    const {code, killed, stdout, stderr} = error as ProcessResult & {
+      code: unknown;
+      killed?: boolean;
+    };
     if (typeof code === 'number') {
       return {exitCode: code, stdout, stderr};
     }

@@ -21,7 +21,10 @@ async function prepareImage(input: ConversionInput): Promise<string> {
     return input.sourcePath;
   }
   if (!HEIC_CONTENT_TYPES.includes(contentType)) {
-    throw createWrongTypeError("That file isn't a picture we can use. Use JPEG, PNG, WebP or HEIC.", contentType);
+    throw createWrongTypeError(
+      "That file isn't a picture we can use. Use JPEG, PNG, WebP or HEIC.",
+      contentType,
+    );
   }
   const decodedPath = path.join(input.outputDirectory, 'decoded.jpg');
   const {exitCode} = await runConverter('decodeHeic.mjs', input, decodedPath);

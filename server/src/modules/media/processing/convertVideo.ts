@@ -7,7 +7,13 @@ import {
   type ConversionInput,
   type ConversionResult,
 } from './conversion.ts';
-import {CONTAINER_CONTENT_TYPES, MP4_OUTPUT_OPTIONS, probeFile, roundDuration, runFfmpeg} from './ffmpeg.ts';
+import {
+  CONTAINER_CONTENT_TYPES,
+  MP4_OUTPUT_OPTIONS,
+  probeFile,
+  roundDuration,
+  runFfmpeg,
+} from './ffmpeg.ts';
 
 const TRANSCODE_TIMEOUT_MS = 60 * 60_000;
 const HDR_TRANSFER_FUNCTIONS = ['smpte2084', 'arib-std-b67'];
@@ -33,7 +39,10 @@ export async function convertVideo(input: ConversionInput): Promise<ConversionRe
   const {sourcePath, outputDirectory, signal} = input;
   const contentType = await detectContentType(sourcePath);
   if (!CONTAINER_CONTENT_TYPES.includes(contentType)) {
-    throw createWrongTypeError("That file isn't a video we can play. Use MP4, MOV or WebM.", contentType);
+    throw createWrongTypeError(
+      "That file isn't a video we can play. Use MP4, MOV or WebM.",
+      contentType,
+    );
   }
   const source = await probeFile(sourcePath, 'video', signal);
   if (!source.video) {
@@ -48,7 +57,11 @@ export async function convertVideo(input: ConversionInput): Promise<ConversionRe
   const filters = [SCALE_FILTER, ...(isHdr ? [TONE_MAP_FILTER] : []), 'format=yuv420p'].join(',');
   const videoPath = path.join(outputDirectory, 'video.mp4');
   const options = {noun: 'video', timeoutMs: TRANSCODE_TIMEOUT_MS, signal};
-  await runFfmpeg(sourcePath, ['-vf', filters, ...ENCODER_OPTIONS, ...MP4_OUTPUT_OPTIONS, videoPath], options);
+  await runFfmpeg(
+    sourcePath,
+    ['-vf', filters, ...ENCODER_OPTIONS, ...MP4_OUTPUT_OPTIONS, videoPath],
+    options,
+  );
   const {video, durationSec} = await probeFile(videoPath, 'video', signal);
   if (!video) {
     throw createDamagedFileError('video', 'ffmpeg decoded no frame');
@@ -56,9 +69,17 @@ export async function convertVideo(input: ConversionInput): Promise<ConversionRe
 
   // `thumbnail` picks the most typical of the first frames, which skips a black lead-in.
   const posterPath = path.join(outputDirectory, 'image.jpg');
-  await runFfmpeg(videoPath, ['-vf', 'thumbnail=60', '-frames:v', '1', '-q:v', '4', posterPath], options);
+  await runFfmpeg(
+    videoPath,
+    ['-vf', 'thumbnail=60', '-frames:v', '1', '-q:v', '4', posterPath],
+    options,
+  );
   return {
     outputPaths: {'video.mp4': videoPath, 'image.jpg': posterPath},
-    video: {durationSec: roundDuration(durationSec), videoWidth: video.width, videoHeight: video.height},
+    video: {
+      durationSec: roundDuration(durationSec),
+      videoWidth: video.width,
+      videoHeight: video.height,
+    },
   };
 }

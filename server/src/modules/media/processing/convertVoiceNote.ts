@@ -2,8 +2,19 @@ import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {limits} from '../../../limits.ts';
 import {InvalidFileError} from '../errors.ts';
-import {createWrongTypeError, detectContentType, type ConversionInput, type ConversionResult} from './conversion.ts';
-import {CONTAINER_CONTENT_TYPES, MP4_OUTPUT_OPTIONS, probeFile, roundDuration, runFfmpeg} from './ffmpeg.ts';
+import {
+  createWrongTypeError,
+  detectContentType,
+  type ConversionInput,
+  type ConversionResult,
+} from './conversion.ts';
+import {
+  CONTAINER_CONTENT_TYPES,
+  MP4_OUTPUT_OPTIONS,
+  probeFile,
+  roundDuration,
+  runFfmpeg,
+} from './ffmpeg.ts';
 
 const WAVEFORM_BAR_COUNT = 48;
 const SAMPLE_RATE_HZ = 8000;
@@ -57,5 +68,8 @@ export async function convertVoiceNote(input: ConversionInput): Promise<Conversi
     );
   }
   const audioSec = Math.min(roundDuration(durationSec), limits.voiceNoteSeconds);
-  return {outputPaths: {'audio.m4a': audioPath}, audio: {audioSec, waveform: computeWaveform(samples)}};
+  return {
+    outputPaths: {'audio.m4a': audioPath},
+    audio: {audioSec, waveform: computeWaveform(samples)},
+  };
 }

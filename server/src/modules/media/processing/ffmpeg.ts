@@ -9,7 +9,10 @@ export interface Probe {
 
 interface ProbeOutput {
   format: {duration?: string};
-  streams: (NonNullable<Probe['video']> & {codec_type: string; disposition: {attached_pic: number}})[];
+  streams: (NonNullable<Probe['video']> & {
+    codec_type: string;
+    disposition: {attached_pic: number};
+  })[];
 }
 
 /** The content types of the containers that the format allowlist admits. */
@@ -26,7 +29,9 @@ export const CONTAINER_CONTENT_TYPES = [
 ];
 
 /** Drops location and all other metadata, and moves the index to the front for streaming. */
-export const MP4_OUTPUT_OPTIONS = '-map_metadata -1 -map_chapters -1 -movflags +faststart'.split(' ');
+export const MP4_OUTPUT_OPTIONS = '-map_metadata -1 -map_chapters -1 -movflags +faststart'.split(
+  ' ',
+);
 
 /** Without the allowlist, a playlist in disguise makes ffmpeg read other files. */
 const INPUT_OPTIONS = '-v error -protocol_whitelist file -format_whitelist mov,matroska'.split(' ');
@@ -34,7 +39,11 @@ const INPUT_OPTIONS = '-v error -protocol_whitelist file -format_whitelist mov,m
 /** ffmpeg exits with 0 after it has reported a truncated input. */
 const TRUNCATION_MESSAGE = /partial file|ended prematurely/;
 
-export async function probeFile(filePath: string, noun: string, signal: AbortSignal): Promise<Probe> {
+export async function probeFile(
+  filePath: string,
+  noun: string,
+  signal: AbortSignal,
+): Promise<Probe> {
   const {exitCode, stdout} = await runProcess(
     'ffprobe',
     [...INPUT_OPTIONS, '-show_format', '-show_streams', '-of', 'json', filePath],
@@ -46,7 +55,9 @@ export async function probeFile(filePath: string, noun: string, signal: AbortSig
   const {format, streams} = JSON.parse(stdout) as ProbeOutput;
   return {
     durationSec: Number(format.duration),
-    video: streams.find(stream => stream.codec_type === 'video' && !stream.disposition.attached_pic),
+    video: streams.find(
+      stream => stream.codec_type === 'video' && !stream.disposition.attached_pic,
+    ),
     hasAudio: streams.some(stream => stream.codec_type === 'audio'),
   };
 }
@@ -65,7 +76,10 @@ export async function runFfmpeg(
     throw new Error('ffmpeg ran out of space in the temporary directory');
   }
   if (exitCode !== 0 || TRUNCATION_MESSAGE.test(stderr)) {
-    throw createDamagedFileError(options.noun, `ffmpeg cannot decode the input (exit code ${exitCode})`);
+    throw createDamagedFileError(
+      options.noun,
+      `ffmpeg cannot decode the input (exit code ${exitCode})`,
+    );
   }
 }
 

@@ -45,10 +45,15 @@ export function publishUpload(
 ): Promise<void> {
   const {itemId} = upload;
   const status = itemId ? 'published' : 'ready';
-  return advanceUpload(dependencies, upload, {...result.audio, status, itemId: null}, async transaction => {
-    if (itemId) {
-      await attachToItem(transaction, itemId, upload, result);
-    }
-    await enqueueDirectoryDeletion(transaction, getKeyDirectory(getSourceKey(upload)));
-  });
+  return advanceUpload(
+    dependencies,
+    upload,
+    {...result.audio, status, itemId: null},
+    async transaction => {
+      if (itemId) {
+        await attachToItem(transaction, itemId, upload, result);
+      }
+      await enqueueDirectoryDeletion(transaction, getKeyDirectory(getSourceKey(upload)));
+    },
+  );
 }

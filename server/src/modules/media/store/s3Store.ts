@@ -57,7 +57,9 @@ export function createS3Store(settings: S3Settings): MediaStore {
     async writeFile(Key, sourcePath) {
       const {size} = await stat(sourcePath);
       const Body = createReadStream(sourcePath);
-      await client.putObject({Bucket, Key, Body, ContentLength: size}).finally(() => Body.destroy());
+      await client
+        .putObject({Bucket, Key, Body, ContentLength: size})
+        .finally(() => Body.destroy());
     },
     async deleteDirectory(directory) {
       const Prefix = `${directory}/`;

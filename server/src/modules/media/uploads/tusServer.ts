@@ -8,7 +8,10 @@ import {getSourceKey} from '../keys.ts';
 import {createUpload} from './createUpload.ts';
 import {finishUpload} from './finishUpload.ts';
 
-function convertToApiError(logger: Logger, error: Error | {status_code: number; body: string}): ApiError {
+function convertToApiError(
+  logger: Logger,
+  error: Error | {status_code: number; body: string},
+): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
