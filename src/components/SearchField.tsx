@@ -9,6 +9,7 @@ interface Props {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   autoFocus?: boolean;
 }
 

@@ -25,5 +25,6 @@ export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<Roo
     ...reducers,
     library: persistFields('library', reducers.library, ['etag', 'categories', 'items']),
     session: persistFields('session', reducers.session, ['account']),
+    uploads: persistFields('uploads', reducers.uploads, ['jobs']),
   });
 }

@@ -1,29 +1,51 @@
 import {useRef} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import type {NewShare} from '../services/generated/api';
-import {useCreateShareMutation} from '../services/shares.api';
-import {usePlatform} from './useEnvironment';
+import {showSuccessToast} from '../components/toast';
+import {hasProblemCode} from '../services/problem';
+import {queueShare, sendShare} from '../services/shareQueue';
+import {selectIsOnline} from '../services/slices/connectivity.slice';
+import {selectQueuedShares, type ShareRequest} from '../services/slices/shareQueue.slice';
+import {useAppDispatch, useAppSelector} from './useStore';
 
-export type ShareRequest = Omit<NewShare, 'id' | 'channel'>;
+export type {ShareRequest};
 
-/** Returns a function that creates a share and opens the share sheet. It rejects on failure. */
+function getRequestKey({itemId, versionId, recipientName, followUpShareId}: ShareRequest): string {
+  return JSON.stringify([itemId, versionId, recipientName?.trim() || null, followUpShareId]);
+}
+
+/**
+ * Returns a function that creates a share and opens the share sheet, or queues the share if the
+ * server cannot be reached. It rejects on any other failure.
+ */
 export function useSendShare(): (request: ShareRequest) => Promise<void> {
-  const {shareSheet} = usePlatform();
-  const [createShare] = useCreateShareMutation();
-  const unfinishedAttempt = useRef<{requestKey: string; id: string}>(undefined);
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const queuedShares = useAppSelector(selectQueuedShares);
+  const failedAttempt = useRef<{id: string; request: ShareRequest}>(undefined);
+
+  /** A repeated request reuses its ID, because an attempt without a response may have succeeded. */
+  function getShareId(request: ShareRequest): string {
+    const earlierAttempt = [failedAttempt.current, ...queuedShares].find(
+      attempt => attempt && getRequestKey(attempt.request) === getRequestKey(request),
+    );
+    return earlierAttempt?.id ?? generateUuid();
+  }
+
+  async function saveForLater(id: string, request: ShareRequest): Promise<void> {
+    await dispatch(queueShare(id, request));
+    showSuccessToast("Saved. You can send it from Shares once you're connected.");
+  }
 
   return async request => {
-    // A retry reuses the ID, because a request that timed out may have created the share.
-    const requestKey = JSON.stringify(request);
-    if (unfinishedAttempt.current?.requestKey !== requestKey) {
-      unfinishedAttempt.current = {requestKey, id: generateUuid()};
+    const id = getShareId(request);
+    failedAttempt.current = {id, request};
+    if (isOnline) {
+      await dispatch(sendShare(id, request)).catch(error =>
+        hasProblemCode(error, 'network_error') ? saveForLater(id, request) : Promise.reject(error),
+      );
+    } else {
+      await saveForLater(id, request);
     }
-    const share = await createShare({
-      ...request,
-      id: unfinishedAttempt.current.id,
-      channel: 'app',
-    }).unwrap();
-    await shareSheet.shareText(share.text);
-    unfinishedAttempt.current = undefined;
+    failedAttempt.current = undefined;
   };
 }

@@ -7,6 +7,7 @@ import {AccountLoader} from '../screens/common/AccountLoader';
 import {CreateTeamContainer} from '../screens/CreateTeam/CreateTeamContainer';
 import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
 import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
+import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
 import type {RootStackRoutes} from '../screens/routes';
 import {DisplayNameContainer} from '../screens/SignIn/DisplayNameContainer';
 import {SignInContainer} from '../screens/SignIn/SignInContainer';
@@ -59,6 +60,7 @@ export function RootNavigator(): ReactElement {
 
             <Stack.Screen name="ItemDetail" component={ItemDetailContainer} />
             <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
+            <Stack.Screen name="Reorder" component={ReorderContainer} />
 
             <Stack.Screen name="MemberStats" component={MemberStatsContainer} />
             <Stack.Screen name="ItemStats" component={ItemStatsContainer} />

@@ -6,7 +6,7 @@ export type RecipientParams = {recipientName?: string; followUpShareId?: string}
 
 export type LibraryStackRoutes = {
   Library: RecipientParams | undefined;
-  Category: {categoryId: string} & RecipientParams;
+  Category: {categoryId: string};
 };
 
 export type TabRoutes = {
@@ -27,6 +27,7 @@ export type RootStackRoutes = {
 
   ItemDetail: {itemId: string} & RecipientParams;
   ItemEditor: {itemId: string} | {categoryId?: string};
+  Reorder: {categoryId?: string};
 
   MemberStats: {weekStart: string};
   ItemStats: {weekStart: string};

@@ -5,7 +5,11 @@ export const libraryApi = generatedApi;
 
 export const {
   useCreateCategoryMutation,
-  useCreateItemMutation,
+  useDeleteCategoryMutation,
   useDeleteItemMutation,
+  useReorderCategoriesMutation,
+  useReorderItemsMutation,
+  useUpdateCategoryMutation,
+  useCreateItemMutation,
   useUpdateItemMutation,
 } = libraryApi;

@@ -21,7 +21,17 @@ function selectLibraryScope(state: RootState): string {
   return [selectAccessState(state), selectActiveTeamId(state), selectIsLeader(state)].join();
 }
 
-const isRefreshTrigger = isAnyOf(realtimeConnected, appForegrounded);
+const {deleteCategory, reorderCategories, reorderItems, updateCategory} = libraryApi.endpoints;
+
+const isRefreshTrigger = isAnyOf(
+  realtimeConnected,
+  appForegrounded,
+  // The leader sees these edits even if the socket is down. Otherwise the response is a 304.
+  deleteCategory.matchFulfilled,
+  reorderCategories.matchFulfilled,
+  reorderItems.matchFulfilled,
+  updateCategory.matchFulfilled,
+);
 
 export function registerLibraryListeners(startListening: StartListening): void {
   startListening({

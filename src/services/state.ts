@@ -10,6 +10,8 @@ import type {AppEnvironment} from './environment';
 import {connectivitySlice} from './slices/connectivity.slice';
 import {librarySlice} from './slices/library.slice';
 import {sessionSlice} from './slices/session.slice';
+import {shareQueueSlice} from './slices/shareQueue.slice';
+import {uploadsSlice} from './slices/uploads.slice';
 
 /** The store's reducers before persistence wraps them, declared here so that services have types. */
 export const reducers = {
@@ -17,6 +19,8 @@ export const reducers = {
   connectivity: connectivitySlice.reducer,
   library: librarySlice.reducer,
   session: sessionSlice.reducer,
+  shareQueue: shareQueueSlice.reducer,
+  uploads: uploadsSlice.reducer,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;

@@ -1,57 +1,92 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {CardSegment} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {IconButton} from '../../components/IconButton';
 import {ListBody} from '../../components/ScreenBody';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {refreshLibrary} from '../../services/librarySync';
+import {SearchField} from '../../components/SearchField';
+import {Text} from '../../components/Text';
+import {useAppSelector} from '../../hooks/useStore';
 import {selectCategory, selectItemsByCategory} from '../../services/slices/library.slice';
 import {selectIsLeader} from '../../services/slices/session.slice';
 import {categoryAppearances} from '../common/appearances';
 import {StackScreen} from '../common/AppScreen';
 import {ItemRow} from '../common/ItemRow';
+import {NoSearchResults} from '../common/NoSearchResults';
 import {RemovedScreen} from '../common/RemovedScreen';
+import {RecipientBanner} from '../Library/RecipientBanner';
+import {useItemSearch} from '../Library/useItemSearch';
+import {useLibraryRefresh} from '../Library/useLibraryRefresh';
+import {usePendingRecipient} from '../Library/usePendingRecipient';
 import type {ScreenProps} from '../routes';
+import {CategoryActions} from './CategoryActions';
 
 export function CategoryContainer({navigation, route}: ScreenProps<'Category'>): ReactElement {
   const {categoryId} = route.params;
-  const dispatch = useAppDispatch();
   const isLeader = useAppSelector(selectIsLeader);
   const category = useAppSelector(state => selectCategory(state, categoryId));
   const items = useAppSelector(selectItemsByCategory).get(categoryId);
+  const {results, fieldProps} = useItemSearch();
+  const {openItem} = usePendingRecipient();
+  const refresh = useLibraryRefresh();
   const addItem = (): void => navigation.navigate('ItemEditor', {categoryId});
 
   if (!category || !items) {
     return <RemovedScreen title="Category removed" />;
   }
+  // Matches from other categories follow this one's, so that nobody has to type a search twice.
+  const ownRows = results?.filter(item => item.categoryId === categoryId) ?? items;
+  const rows = ownRows.concat(results?.filter(item => item.categoryId !== categoryId) ?? []);
+
+  const emptyState = (
+    <EmptyState
+      {...categoryAppearances[category.icon]}
+      title="Nothing here yet"
+      message={
+        isLeader
+          ? 'Add the message that works best for this moment.'
+          : 'What your leader adds appears here right away.'
+      }>
+      {isLeader && <Button label="Add an item" onPress={addItem} />}
+    </EmptyState>
+  );
+
   return (
     <StackScreen
       title={category.name}
       actions={
-        isLeader && <IconButton icon={Plus} label="New item" color="onBrand" onPress={addItem} />
+        isLeader && (
+          <CategoryActions category={category} itemCount={items.length} onAddItem={addItem} />
+        )
       }>
       <ListBody
-        data={items}
-        onRefresh={() => dispatch(refreshLibrary())}
-        ListEmptyComponent={
-          <EmptyState
-            {...categoryAppearances[category.icon]}
-            title="Nothing here yet"
-            message={
-              isLeader
-                ? 'Add the message that works best for this moment.'
-                : 'What your leader adds appears here right away.'
-            }>
-            {isLeader && <Button label="Add an item" onPress={addItem} />}
-          </EmptyState>
+        data={rows}
+        onRefresh={refresh}
+        ListHeaderComponent={
+          items.length > 0 || results ? (
+            <>
+              <RecipientBanner />
+              <SearchField placeholder="Search this category" {...fieldProps} />
+            </>
+          ) : null
         }
-        renderItem={({item, index}) => (
-          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            <ItemRow item={item} />
-          </CardSegment>
-        )}
+        ListEmptyComponent={results ? <NoSearchResults /> : emptyState}
+        renderItem={({item, index}) => {
+          const isElsewhere = index >= ownRows.length;
+          return (
+            <CardSegment
+              isFirst={index === 0 || index === ownRows.length}
+              isLast={index === rows.length - 1 || index === ownRows.length - 1}
+              heading={
+                isElsewhere ? (
+                  <Text variant="heading" role="heading">
+                    In other categories
+                  </Text>
+                ) : undefined
+              }>
+              <ItemRow item={item} showsCategory={isElsewhere} onOpen={openItem} />
+            </CardSegment>
+          );
+        }}
       />
     </StackScreen>
   );

@@ -10,9 +10,9 @@ import {Sheet} from '../../components/Sheet';
 import {FormTextField} from '../../components/TextField';
 import {Touchable} from '../../components/Touchable';
 import {useForm} from '../../hooks/useForm';
-import type {CategoryIcon} from '../../services/generated/api';
+import type {Category} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
-import {useCreateCategoryMutation} from '../../services/library.api';
+import {useCreateCategoryMutation, useUpdateCategoryMutation} from '../../services/library.api';
 import {createStyles} from '../../theme';
 import {createRequiredTextSchema} from '../../utils/validation';
 import {categoryAppearances} from '../common/appearances';
@@ -21,27 +21,35 @@ const validationSchema = object({
   name: createRequiredTextSchema('The category name', limits.categoryNameLength),
 });
 
-export function CategoryFormSheet({
-  visible,
-  onClose,
-}: {
+interface Props {
+  /** The category to edit. Without it, the form adds one. */
+  category?: Category;
   visible: boolean;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function CategoryFormSheet({category, visible, onClose}: Props): ReactElement {
   const styles = useStyles();
   const [createCategory] = useCreateCategoryMutation();
+  const [updateCategory] = useUpdateCategoryMutation();
   const form = useForm({
-    initialValues: {name: '', icon: 'sparkles' as CategoryIcon},
+    initialValues: {name: category?.name ?? '', icon: category?.icon ?? 'sparkles'},
     validationSchema,
     async onSubmit(values) {
-      await createCategory(values).unwrap();
+      const request = category
+        ? updateCategory({id: category.id, categoryInput: values})
+        : createCategory(values);
+      await request.unwrap();
       form.resetForm();
       onClose();
     },
   });
 
   return (
-    <Sheet visible={visible} title="New category" onRequestClose={onClose}>
+    <Sheet
+      visible={visible}
+      title={category ? 'Edit category' : 'New category'}
+      onRequestClose={onClose}>
       <FormikProvider value={form}>
         <FormTextField
           name="name"

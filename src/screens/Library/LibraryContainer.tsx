@@ -1,61 +1,48 @@
-import LibraryBig from 'lucide-react-native/icons/library-big';
-import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../components/Button';
 import {CardSegment} from '../../components/Card';
-import {EmptyState, ErrorState} from '../../components/EmptyState';
-import {IconButton} from '../../components/IconButton';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {ListBody} from '../../components/ScreenBody';
-import {ListSkeleton} from '../../components/Skeleton';
+import {SearchField} from '../../components/SearchField';
 import {Text} from '../../components/Text';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {refreshLibrary} from '../../services/librarySync';
-import {
-  selectCategories,
-  selectItemsByCategory,
-  selectLibraryError,
-  selectLibraryEtag,
-} from '../../services/slices/library.slice';
+import {useAppSelector} from '../../hooks/useStore';
+import type {Category, Item} from '../../services/generated/api';
+import {selectCategories, selectItemsByCategory} from '../../services/slices/library.slice';
 import {selectIsLeader} from '../../services/slices/session.slice';
 import {formatCount} from '../../utils/text';
 import {categoryAppearances} from '../common/appearances';
 import {TabScreen} from '../common/AppScreen';
+import {ItemRow} from '../common/ItemRow';
+import {NoSearchResults} from '../common/NoSearchResults';
 import type {ScreenProps} from '../routes';
 import {CategoryFormSheet} from './CategoryFormSheet';
+import {ItemShortcuts} from './ItemShortcuts';
+import {LibraryActions} from './LibraryActions';
+import {LibraryPlaceholder} from './LibraryPlaceholder';
+import {RecipientBanner} from './RecipientBanner';
+import {useItemSearch} from './useItemSearch';
+import {useLibraryRefresh} from './useLibraryRefresh';
+import {usePendingRecipient} from './usePendingRecipient';
 
 export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactElement {
-  const dispatch = useAppDispatch();
   const isLeader = useAppSelector(selectIsLeader);
-  const isLoaded = useAppSelector(selectLibraryEtag) !== null;
-  const errorMessage = useAppSelector(selectLibraryError);
   const categories = useAppSelector(selectCategories);
   const itemsByCategory = useAppSelector(selectItemsByCategory);
+  const {results, fieldProps} = useItemSearch();
+  const {openItem} = usePendingRecipient();
+  const refresh = useLibraryRefresh();
   const [isAddingCategory, setIsAddingCategory] = useState(false);
-  const refresh = (): Promise<void> => dispatch(refreshLibrary());
   const addCategory = (): void => setIsAddingCategory(true);
+  // Results and categories share one list, so that the search field stays mounted and focused.
+  const rows: (Item | Category)[] = results ?? categories;
 
-  function renderPlaceholder(): ReactElement {
-    if (!isLoaded) {
-      return errorMessage ? (
-        <ErrorState message={errorMessage} onRetry={refresh} />
-      ) : (
-        <ListSkeleton />
-      );
-    }
-    return isLeader ? (
-      <EmptyState
-        icon={LibraryBig}
-        title="Build your library"
-        message="Start with a category for what people need, then add your best messages.">
-        <Button label="Add a category" onPress={addCategory} />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon={LibraryBig}
-        title="Nothing here yet"
-        message="What your leader adds appears here right away."
+  function renderCategory(category: Category): ReactElement {
+    return (
+      <ListRow
+        title={category.name}
+        subtitle={formatCount(itemsByCategory.get(category.id)?.length ?? 0, 'item')}
+        leading={<IconTile {...categoryAppearances[category.icon]} />}
+        onPress={() => navigation.navigate('Category', {categoryId: category.id})}
       />
     );
   }
@@ -64,29 +51,41 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
     <TabScreen
       title="Library"
       actions={
-        isLeader && (
-          <IconButton icon={Plus} label="New category" color="onBrand" onPress={addCategory} />
-        )
+        isLeader && <LibraryActions categoryCount={categories.length} onAddCategory={addCategory} />
       }>
       <ListBody
-        data={categories}
+        data={rows}
         onRefresh={refresh}
-        ListEmptyComponent={renderPlaceholder()}
-        renderItem={({item: category, index}) => (
+        ListHeaderComponent={
+          categories.length > 0 || results ? (
+            <>
+              <RecipientBanner />
+              <SearchField placeholder="Search scripts, videos and guides" {...fieldProps} />
+              {!results && <ItemShortcuts onOpenItem={openItem} />}
+            </>
+          ) : null
+        }
+        ListEmptyComponent={
+          results ? (
+            <NoSearchResults />
+          ) : (
+            <LibraryPlaceholder onRetry={refresh} onAddCategory={addCategory} />
+          )
+        }
+        renderItem={({item: row, index}) => (
           <CardSegment
             isFirst={index === 0}
-            isLast={index === categories.length - 1}
+            isLast={index === rows.length - 1}
             heading={
-              <Text variant="heading" role="heading">
-                What do they need?
+              <Text variant="heading" role="heading" aria-live="polite">
+                {results ? formatCount(results.length, 'match', 'matches') : 'What do they need?'}
               </Text>
             }>
-            <ListRow
-              title={category.name}
-              subtitle={formatCount(itemsByCategory.get(category.id)?.length ?? 0, 'item')}
-              leading={<IconTile {...categoryAppearances[category.icon]} />}
-              onPress={() => navigation.navigate('Category', {categoryId: category.id})}
-            />
+            {'type' in row ? (
+              <ItemRow item={row} showsCategory onOpen={openItem} />
+            ) : (
+              renderCategory(row)
+            )}
           </CardSegment>
         )}
       />

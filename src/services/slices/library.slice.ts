@@ -6,6 +6,7 @@ import {
   type EntityState,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import {buildSearchIndex} from '../../utils/search';
 import {sessionEnded, teamAccessEnded} from '../actions';
 import type {Category, Item, Library, LibraryChange} from '../generated/api';
 import {libraryApi} from '../library.api';
@@ -123,4 +124,10 @@ export const selectItemsByCategory = createSelector(
       .forEach(item => itemsByCategory.get(item.categoryId)?.push(item));
     return itemsByCategory;
   },
+);
+
+export const selectSearchIndex = createSelector(
+  [selectCategories, selectItemsByCategory],
+  (categories, itemsByCategory) =>
+    buildSearchIndex(categories, [...itemsByCategory.values()].flat()),
 );

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState, type ReactElement} from 'react';
+import {useDialogs, type MenuAction} from '../../components/DialogProvider';
+import {IconButton} from '../../components/IconButton';
+import type {Category} from '../../services/generated/api';
+import {CategoryFormSheet} from '../Library/CategoryFormSheet';
+import {useCategoryDeletion} from './useCategoryDeletion';
+
+interface Props {
+  category: Category;
+  itemCount: number;
+  onAddItem: () => void;
+}
+
+/** The leader's controls in a category's header. */
+export function CategoryActions({category, itemCount, onAddItem}: Props): ReactElement {
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const startDeletion = useCategoryDeletion(category, itemCount);
+  const [isEditing, setIsEditing] = useState(false);
+
+  const reorderAction: MenuAction = {
+    label: 'Reorder items',
+    icon: ArrowUpDown,
+    tone: 'accent',
+    onPress: () => navigation.navigate('Reorder', {categoryId: category.id}),
+  };
+  const menuActions: MenuAction[] = [
+    {label: 'Change name or icon', icon: Pencil, tone: 'info', onPress: () => setIsEditing(true)},
+    ...(itemCount > 1 ? [reorderAction] : []),
+    {label: 'Delete', icon: Trash, tone: 'danger', onPress: startDeletion},
+  ];
+
+  return (
+    <>
+      <IconButton icon={Plus} label="New item" color="onBrand" onPress={onAddItem} />
+      <IconButton
+        icon={Ellipsis}
+        label="Category options"
+        color="onBrand"
+        onPress={() => dialogs.showMenu(category.name, menuActions)}
+      />
+      <CategoryFormSheet
+        key={`${category.icon} ${category.name}`}
+        category={category}
+        visible={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
+import {useDialogs, type MenuAction} from '../../components/DialogProvider';
+import {IconButton} from '../../components/IconButton';
+
+interface Props {
+  categoryCount: number;
+  onAddCategory: () => void;
+}
+
+/** The leader's controls in the Library's header. */
+export function LibraryActions({categoryCount, onAddCategory}: Props): ReactElement {
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+
+  const newItemAction: MenuAction = {
+    label: 'New item',
+    description: 'A script, video, guide, PDF or link',
+    icon: FilePlus,
+    tone: 'info',
+    onPress: () => navigation.navigate('ItemEditor', {}),
+  };
+  const menuActions: MenuAction[] = [
+    ...(categoryCount > 0 ? [newItemAction] : []),
+    {
+      label: 'New category',
+      description: 'Group items by what people need',
+      icon: FolderPlus,
+      tone: 'accent',
+      onPress: onAddCategory,
+    },
+  ];
+
+  return (
+    <>
+      {categoryCount > 1 && (
+        <IconButton
+          icon={ArrowUpDown}
+          label="Reorder categories"
+          color="onBrand"
+          onPress={() => navigation.navigate('Reorder', {})}
+        />
+      )}
+      <IconButton
+        icon={Plus}
+        label="Add to library"
+        color="onBrand"
+        onPress={() => dialogs.showMenu('Add to your library', menuActions)}
+      />
+    </>
+  );
+}

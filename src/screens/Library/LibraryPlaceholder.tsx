@@ -1,0 +1,42 @@
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {ListSkeleton} from '../../components/Skeleton';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectLibraryError, selectLibraryEtag} from '../../services/slices/library.slice';
+import {selectIsLeader} from '../../services/slices/session.slice';
+
+interface Props {
+  onRetry: () => void;
+  onAddCategory: () => void;
+}
+
+/** The loading, error and empty states of a library without categories. */
+export function LibraryPlaceholder({onRetry, onAddCategory}: Props): ReactElement {
+  const isLeader = useAppSelector(selectIsLeader);
+  const isLoaded = useAppSelector(selectLibraryEtag) !== null;
+  const errorMessage = useAppSelector(selectLibraryError);
+
+  if (!isLoaded) {
+    return errorMessage ? (
+      <ErrorState message={errorMessage} onRetry={onRetry} />
+    ) : (
+      <ListSkeleton />
+    );
+  }
+  return isLeader ? (
+    <EmptyState
+      icon={LibraryBig}
+      title="Build your library"
+      message="Start with a category for what people need, then add your best messages.">
+      <Button label="Add a category" onPress={onAddCategory} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon={LibraryBig}
+      title="Nothing here yet"
+      message="What your leader adds appears here right away."
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import {appStopped} from '../actions';
+import {refreshLibrary} from '../librarySync';
+import {getErrorMessage, hasProblemCode} from '../problem';
+import {selectIsOnline} from '../slices/connectivity.slice';
+import {selectAccessState} from '../slices/session.slice';
+import {
+  selectUploadJobs,
+  selectUploadPercent,
+  uploadChanged,
+  uploadProgressed,
+  uploadRemoved,
+  type UploadJob,
+} from '../slices/uploads.slice';
+import type {AppThunk, RootState, StartListening} from '../state';
+import {deleteUpload, uploadFile, type UploadRequest} from './uploadFile';
+
+/** Jobs run one at a time, so that one chunk is in memory at most. */
+function selectRunnableJob(state: RootState): UploadJob | undefined {
+  const canRun = selectIsOnline(state) && selectAccessState(state) === 'active';
+  return canRun ? selectUploadJobs(state).find(job => !job.failure) : undefined;
+}
+
+function runUploadJob(job: UploadJob, signal: UploadRequest['signal']): AppThunk<Promise<void>> {
+  const {uri, name: filename} = job.file;
+  return async (dispatch, getState) => {
+    function reportProgress(fraction: number): void {
+      const percent = Math.floor(fraction * 100);
+      if (percent !== selectUploadPercent(getState(), uri)) {
+        dispatch(uploadProgressed({uri, percent}));
+      }
+    }
+    try {
+      await dispatch(
+        uploadFile({
+          ...job,
+          uri,
+          filename,
+          signal,
+          onUploadId: uploadId => dispatch(uploadChanged({uri, uploadId})),
+          onProgress: reportProgress,
+        }),
+      );
+      // The item's own upload state replaces the job's, and the socket may be down.
+      await dispatch(refreshLibrary());
+      dispatch(uploadRemoved(uri));
+    } catch (error) {
+      if (!signal?.aborted) {
+        const isNetworkError = hasProblemCode(error, 'network_error');
+        dispatch(uploadChanged({uri, failure: {message: getErrorMessage(error), isNetworkError}}));
+      }
+    }
+  };
+}
+
+export function cancelUploadJob({file, uploadId}: UploadJob): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(uploadRemoved(file.uri));
+    if (uploadId) {
+      await dispatch(deleteUpload(uploadId));
+      await dispatch(refreshLibrary());
+    }
+  };
+}
+
+export function registerUploadListeners(startListening: StartListening): void {
+  // Covers a new job, a retry, a cancellation, a restart, and losing or regaining the connection.
+  startListening({
+    predicate: (action, state, previousState) =>
+      appStopped.match(action) ||
+      selectRunnableJob(state)?.file.uri !== selectRunnableJob(previousState)?.file.uri,
+    async effect(action, {cancelActiveListeners, dispatch, getState, signal}) {
+      cancelActiveListeners();
+      const job = selectRunnableJob(getState());
+      if (job && !appStopped.match(action)) {
+        await dispatch(runUploadJob(job, signal));
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectUploadJobs(state) !== selectUploadJobs(previousState),
+    async effect(_action, {extra, getOriginalState, getState}) {
+      const currentUris = selectUploadJobs(getState()).map(job => job.file.uri);
+      const previousUris = selectUploadJobs(getOriginalState()).map(job => job.file.uri);
+      for (const uri of previousUris.filter(previousUri => !currentUris.includes(previousUri))) {
+        await extra.platform.fileSystem.deleteFile(uri);
+      }
+    },
+  });
+}
