@@ -8,7 +8,10 @@ import {rooms} from '../../realtime/rooms.ts';
 import {formatLibraryEtag} from './queries.ts';
 import type {LibraryChange} from './schemas.ts';
 
-export type LibraryEdit = Partial<Omit<LibraryChange, 'etag' | 'previousEtag'>>;
+export interface LibraryEdit extends Partial<Omit<LibraryChange, 'etag' | 'previousEtag'>> {
+  /** For an edit too large for an event. No client holds its `previousEtag`, so each refetches. */
+  requiresRefetch?: boolean;
+}
 
 /**
  * Runs `applyEdit` in a transaction that holds the team's row lock and increments the library
@@ -34,7 +37,7 @@ export async function editLibrary<Edit extends LibraryEdit>(
   const {categories, items = [], itemPositions = [], deletedItemIds = []} = edit;
   for (const role of membershipRole.enumValues) {
     publisher.publishEvent(rooms.forRole(teamId, role), 'item:updated', {
-      previousEtag: formatLibraryEtag(teamId, revision - 1, role),
+      previousEtag: edit.requiresRefetch ? '' : formatLibraryEtag(teamId, revision - 1, role),
       etag: formatLibraryEtag(teamId, revision, role),
       categories,
       items: items.filter(item => role === 'leader' || item.status === 'published'),
