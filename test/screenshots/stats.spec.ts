@@ -1,0 +1,60 @@
+import {createItem, createLeader, createMember, createShare, getDemoUser} from '../e2e/support/api';
+import {expect, getVisibleText, openTab, pressButton, test} from '../e2e/support/app';
+import {captureScreen, failRequests, stallRequests} from './support/capture';
+
+test('stats of a member', async ({openApp}) => {
+  const app = await openApp(await getDemoUser('member'));
+  await openTab(app, 'Stats');
+  await expect(getVisibleText(app, 'This week')).toBeVisible();
+  await captureScreen(app, 'stats');
+
+  await stallRequests(app, /\/stats\/week/);
+  await pressButton(app, 'Previous week');
+  await captureScreen(app, 'stats-loading');
+
+  await pressButton(app, 'Next week');
+  await app.context().setOffline(true);
+  await expect(app.getByRole('alert')).toContainText("You're offline");
+  await captureScreen(app, 'stats-offline');
+});
+
+test('stats of the team', async ({openApp}) => {
+  const app = await openApp(await getDemoUser('leader'));
+  await openTab(app, 'Stats');
+  await openTab(app, 'Team');
+  await expect(getVisibleText(app, 'This week')).toBeVisible();
+  await captureScreen(app, 'stats-team');
+  await getVisibleText(app, 'Most shared').evaluate(element =>
+    element.scrollIntoView({block: 'center'}),
+  );
+  await captureScreen(app, 'stats-team-tables');
+
+  await pressButton(app, 'See all members');
+  await captureScreen(app, 'stats-members');
+  await pressButton(app, 'Back');
+  await pressButton(app, 'See all items');
+  await captureScreen(app, 'stats-items');
+});
+
+test('stats without activity, after an error and with long names', async ({openApp}) => {
+  const leader = await createLeader();
+  const app = await openApp(leader);
+  await openTab(app, 'Stats');
+  await expect(getVisibleText(app, 'A quiet week')).toBeVisible();
+  await captureScreen(app, 'stats-empty');
+
+  await failRequests(app, /\/stats\/team/);
+  await openTab(app, 'Team');
+  await expect(getVisibleText(app, "That didn't load")).toBeVisible();
+  await captureScreen(app, 'stats-error');
+
+  const member = await createMember(
+    leader,
+    'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz',
+  );
+  await createShare(member, await createItem(leader));
+  await app.unrouteAll();
+  await pressButton(app, 'Try again');
+  await pressButton(app, 'See all members');
+  await captureScreen(app, 'stats-long-names');
+});
