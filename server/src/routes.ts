@@ -1,7 +1,9 @@
 import type {Route} from './http/route.ts';
 import {accountRoutes} from './modules/accounts/routes.ts';
 import {authRoutes} from './modules/auth/routes.ts';
+import {exportRoutes} from './modules/exports/routes.ts';
 import {healthRoutes} from './modules/health/routes.ts';
+import {importRoutes} from './modules/imports/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
 import {notificationRoutes} from './modules/notifications/routes.ts';
 import {mediaRoutes} from './modules/media/routes.ts';
@@ -16,7 +18,9 @@ export const apiRoutes: Route[] = [
   ...libraryRoutes,
   ...accountRoutes,
   ...authRoutes,
+  ...exportRoutes,
   ...healthRoutes,
+  ...importRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
   ...statsRoutes,

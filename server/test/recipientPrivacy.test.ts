@@ -30,7 +30,7 @@ async function readResponses(user, path) {
     [share.id, item.id, users.sender.userId].map(id =>
       user.client
         .get(path.replace(/:\w+/g, id))
-        .query({timeZone: 'UTC', recipientName: RECIPIENT_NAME}),
+        .query({timeZone: 'UTC', table: 'members', recipientName: RECIPIENT_NAME}),
     ),
   );
   return responses.map(response => response.text).join('\n');

@@ -209,8 +209,47 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/auth/session`, method: "DELETE" }),
     }),
+    exportLibrary: build.query<ExportLibraryApiResponse, ExportLibraryApiArg>({
+      query: () => ({ url: `/library/export` }),
+    }),
+    exportTeamStats: build.query<
+      ExportTeamStatsApiResponse,
+      ExportTeamStatsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/stats/team/export`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+          table: queryArg.table,
+        },
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
+    }),
+    previewImport: build.mutation<
+      PreviewImportApiResponse,
+      PreviewImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/library/imports/preview`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    importFile: build.mutation<ImportFileApiResponse, ImportFileApiArg>({
+      query: (queryArg) => ({
+        url: `/library/imports`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    addStarterLibrary: build.mutation<
+      AddStarterLibraryApiResponse,
+      AddStarterLibraryApiArg
+    >({
+      query: () => ({ url: `/library/starter`, method: "POST" }),
     }),
     createMediaUrl: build.mutation<
       CreateMediaUrlApiResponse,
@@ -481,10 +520,27 @@ export type VerifyCodeApiResponse = /** status 200 Success */ Session;
 export type VerifyCodeApiArg = CodeVerification;
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
+export type ExportLibraryApiResponse = /** status 200 Success */ CsvFile;
+export type ExportLibraryApiArg = void;
+export type ExportTeamStatsApiResponse = /** status 200 Success */ CsvFile;
+export type ExportTeamStatsApiArg = {
+  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+  table: "members" | "items";
+};
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
 export type GetHealthApiArg = void;
+export type PreviewImportApiResponse = /** status 200 Success */ ImportPreview;
+export type PreviewImportApiArg = Blob;
+export type ImportFileApiResponse = /** status 200 Success */ ImportResult;
+export type ImportFileApiArg = Blob;
+export type AddStarterLibraryApiResponse =
+  /** status 200 Success */ ImportResult;
+export type AddStarterLibraryApiArg = void;
 export type CreateMediaUrlApiResponse = /** status 200 Success */ MediaUrl;
 export type CreateMediaUrlApiArg = MediaUrlRequest;
 export type SaveDeviceTokenApiResponse = unknown;
@@ -816,6 +872,48 @@ export type Session = {
 export type CodeVerification = {
   email: string;
   code: string;
+};
+export type CsvFile = {
+  fileName: string;
+  /** CSV with a byte-order mark and CRLF, to be saved as UTF-8 */
+  content: string;
+};
+export type ImportItem = {
+  /** Null unless several sheets are imported */
+  sheetName: string | null;
+  rowNumber: number;
+  /** `extended` is an existing item that gains versions */
+  status: "new" | "extended" | "existing";
+  category: string;
+  title: string;
+  type: ItemType;
+  recipientTitle: string | null;
+  url: string | null;
+  guideBody: string | null;
+  versions: {
+    label: string;
+    body: string;
+    isNew: boolean;
+  }[];
+};
+export type RowProblem = {
+  /** Null unless several sheets are imported */
+  sheetName: string | null;
+  rowNumber: number;
+  message: string;
+};
+export type ImportPreview = {
+  items: ImportItem[];
+  newCategoryNames: string[];
+  /** An import skips these rows */
+  validationErrors: RowProblem[];
+  /** Sheets with content but no header */
+  skippedSheetNames: string[];
+};
+export type ImportResult = {
+  addedCategoryCount: number;
+  addedItemCount: number;
+  extendedItemCount: number;
 };
 export type MediaUrl = {
   url: string;

@@ -1,0 +1,18 @@
+import {stringify} from 'csv-stringify/sync';
+import {escapeFormula} from '../imports/formulaEscaping.ts';
+
+/** `headers` maps each exported property of `rows` to its column header. */
+export function formatCsv<Row extends object>(
+  rows: Row[],
+  headers: Partial<Record<keyof Row, string>>,
+): string {
+  return stringify(rows, {
+    // Excel reads a file without a byte-order mark in the system's legacy encoding.
+    bom: true,
+    header: true,
+    columns: headers as Record<string, string>,
+    record_delimiter: 'windows',
+    quoted_string: true,
+    cast: {string: escapeFormula},
+  });
+}

@@ -1,0 +1,134 @@
+import {limits} from '../../limits.ts';
+import type {Item} from '../library/schemas.ts';
+import {convertCellToText} from './cells.ts';
+import {columnHeaders, normalizeKeyword, type RowValues} from './columns.ts';
+import {getNameKey} from './matching.ts';
+import type {ImportRow} from './readImportFile.ts';
+import type {ImportItem} from './schemas.ts';
+import {normalizeMessage, validateRow, type ItemFields} from './validateRow.ts';
+
+/** These describe the item, so one of its rows may fill them in for the others. */
+const ITEM_COLUMNS = ['type', 'url', 'recipientTitle', 'guideText'] as const;
+
+type VersionText = {label: string; body: string};
+
+export interface PlannedItem extends ImportItem {
+  existingItem: Item | undefined;
+}
+
+export interface ItemPlan {
+  /** Undefined if every row has a problem. */
+  item: PlannedItem | undefined;
+  problems: Map<ImportRow, string>;
+}
+
+/** Compares stored text with imported text, after the same normalization. */
+function isSameText(first: string | null, second: string | null): boolean {
+  const normalizeText = (text: string | null): string => normalizeMessage(convertCellToText(text));
+  return first === second || normalizeText(first) === normalizeText(second);
+}
+
+function mergeItemColumns(rows: ImportRow[]): Partial<RowValues> {
+  return Object.fromEntries(
+    ITEM_COLUMNS.map(column => [
+      column,
+      rows.find(row => row.values[column])?.values[column] ?? '',
+    ]),
+  );
+}
+
+function findRowConflict(values: RowValues, itemValues: Partial<RowValues>): string | undefined {
+  const column = ITEM_COLUMNS.find(name => {
+    const normalizeValue = name === 'type' ? normalizeKeyword : String;
+    return values[name] && normalizeValue(values[name]) !== normalizeValue(itemValues[name] ?? '');
+  });
+  return (
+    column &&
+    `An earlier row with this category and title has a different ${columnHeaders[column]}. Give this row its own title.`
+  );
+}
+
+function findLibraryConflict(
+  fields: ItemFields,
+  existingItem: Item | undefined,
+): string | undefined {
+  const isCompatible =
+    !existingItem ||
+    (existingItem.type === fields.type &&
+      existingItem.url === fields.url &&
+      isSameText(existingItem.guideBody, fields.guideBody));
+  return isCompatible
+    ? undefined
+    : `Your library has a different ${existingItem.type === 'pdf' ? 'PDF' : existingItem.type} with this title. Edit it there, or give this row its own title.`;
+}
+
+function generateLabel(versions: VersionText[]): string {
+  let versionNumber = versions.length + 1;
+  const labels = new Set(versions.map(version => version.label));
+  while (labels.has(`Version ${versionNumber}`)) {
+    versionNumber += 1;
+  }
+  return `Version ${versionNumber}`;
+}
+
+/** Adds the version to `item.versions`, or returns why it cannot. An empty label is generated. */
+function addVersion(item: PlannedItem, {label, body}: VersionText): string | undefined {
+  const hasLabel = (version: VersionText): boolean =>
+    getNameKey(version.label) === getNameKey(label);
+  const isMatch = (version: VersionText): boolean =>
+    (!label || hasLabel(version)) && isSameText(version.body, body);
+  if (item.versions.some(isMatch)) {
+    return undefined;
+  }
+  const storedVersions = item.existingItem?.versions ?? [];
+  const storedVersion =
+    storedVersions.find(isMatch) ?? storedVersions.find(version => isSameText(version.body, body));
+  if (storedVersion) {
+    item.versions.push({label: storedVersion.label, body, isNew: false});
+    return undefined;
+  }
+  if (storedVersions.some(hasLabel)) {
+    return `The version "${label}" is in your library with other text. Edit it there, or give this version another name.`;
+  }
+  const allVersions = [...storedVersions, ...item.versions.filter(version => version.isNew)];
+  if (allVersions.length >= limits.versionsPerItem) {
+    return `An item can have at most ${limits.versionsPerItem} versions.`;
+  }
+  item.versions.push({label: label || generateLabel(allVersions), body, isNew: true});
+  item.status = item.existingItem ? 'extended' : 'new';
+  return undefined;
+}
+
+/** Combines `rows`, which have one category and title, into an item. It never edits stored text. */
+export function planItem(rows: ImportRow[], existingItem: Item | undefined): ItemPlan {
+  const itemValues = mergeItemColumns(rows);
+  const plan: ItemPlan = {item: undefined, problems: new Map()};
+
+  function addRow({location, values}: ImportRow): string | undefined {
+    const result = validateRow({...values, ...itemValues});
+    if ('problem' in result) {
+      return result.problem;
+    }
+    const libraryConflict = findLibraryConflict(result.fields, existingItem);
+    if (libraryConflict) {
+      return libraryConflict;
+    }
+    plan.item ??= {
+      ...location,
+      ...result.fields,
+      status: existingItem ? 'existing' : 'new',
+      category: values.category,
+      versions: [],
+      existingItem,
+    };
+    return result.body && addVersion(plan.item, {label: values.version, body: result.body});
+  }
+
+  for (const row of rows) {
+    const problem = findRowConflict(row.values, itemValues) ?? addRow(row);
+    if (problem) {
+      plan.problems.set(row, problem);
+    }
+  }
+  return plan;
+}

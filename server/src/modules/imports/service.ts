@@ -1,0 +1,77 @@
+import {eq, sql} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {teams} from '../../db/schema/teams.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {assertLibraryCapacity} from '../library/capacity.ts';
+import {editLibrary} from '../library/editLibrary.ts';
+import {listCategories, listItems} from '../library/queries.ts';
+import {planImport, type ImportPlan} from './planImport.ts';
+import {readImportFile, type ImportRow} from './readImportFile.ts';
+import type {ImportPreview, ImportResult} from './schemas.ts';
+import {starterCategoryIcons, starterRows} from './starterLibrary.ts';
+import {writePlan, type CategoryIcons} from './writePlan.ts';
+
+/** The caller holds a lock on the team's row, so the library cannot change meanwhile. */
+async function writeRows(
+  transaction: Database,
+  teamId: string,
+  rows: ImportRow[],
+  icons?: CategoryIcons,
+): Promise<ImportPlan> {
+  const categories = await listCategories(transaction, teamId);
+  const items = await listItems(transaction, teamId);
+  const plan = planImport(rows, categories, items);
+  await writePlan(transaction, {teamId, categories, items}, plan, icons);
+  await assertLibraryCapacity(transaction, teamId);
+  return plan;
+}
+
+/** Runs the import and rolls it back, so that a preview fails whenever the import would. */
+export async function previewImport(
+  database: Database,
+  teamId: string,
+  bytes: Buffer,
+): Promise<ImportPreview> {
+  const {rows, skippedSheetNames} = await readImportFile(bytes);
+  return database.transaction(async transaction => {
+    await transaction.select({id: teams.id}).from(teams).where(eq(teams.id, teamId)).for('share');
+    await transaction.execute(sql`savepoint preview`);
+    const plan = await writeRows(transaction, teamId, rows);
+    await transaction.execute(sql`rollback to savepoint preview`);
+    return {...plan, skippedSheetNames};
+  });
+}
+
+async function importRows(
+  dependencies: Dependencies,
+  teamId: string,
+  rows: ImportRow[],
+  icons?: CategoryIcons,
+): Promise<ImportResult> {
+  const {plan} = await editLibrary(dependencies, teamId, async transaction => {
+    const writtenPlan = await writeRows(transaction, teamId, rows, icons);
+    const requiresRefetch = writtenPlan.items.some(item => item.status !== 'existing');
+    return {plan: writtenPlan, requiresRefetch};
+  });
+  return {
+    addedCategoryCount: plan.newCategoryNames.length,
+    addedItemCount: plan.items.filter(item => item.status === 'new').length,
+    extendedItemCount: plan.items.filter(item => item.status === 'extended').length,
+  };
+}
+
+/** Adds what the library lacks in one transaction, and skips the rows that have a problem. */
+export async function importFile(
+  dependencies: Dependencies,
+  teamId: string,
+  bytes: Buffer,
+): Promise<ImportResult> {
+  return importRows(dependencies, teamId, (await readImportFile(bytes)).rows);
+}
+
+export function addStarterLibrary(
+  dependencies: Dependencies,
+  teamId: string,
+): Promise<ImportResult> {
+  return importRows(dependencies, teamId, starterRows, starterCategoryIcons);
+}

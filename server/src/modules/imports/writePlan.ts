@@ -1,0 +1,87 @@
+import {randomUUID} from 'node:crypto';
+import {inArray, sql} from 'drizzle-orm';
+import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
+import type {Database} from '../../db/client.ts';
+import {categories, items, versions} from '../../db/schema/library.ts';
+import type {Category, Item} from '../library/schemas.ts';
+import type {ImportPlan} from './planImport.ts';
+
+/** PostgreSQL allows 65,535 parameters in a statement. */
+const BATCH_SIZE = 500;
+
+export interface ImportTarget {
+  teamId: string;
+  categories: Category[];
+  items: Item[];
+}
+
+export type CategoryIcons = ReadonlyMap<string, Category['icon']>;
+
+async function insertInBatches<Table extends PgTable>(
+  transaction: Database,
+  table: Table,
+  rows: PgInsertValue<Table>[],
+): Promise<void> {
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
+    await transaction.insert(table).values(rows.slice(startIndex, startIndex + BATCH_SIZE));
+  }
+}
+
+function getNextSortIndex(rows: {sortIndex: number}[]): number {
+  return Math.max(-1, ...rows.map(row => row.sortIndex)) + 1;
+}
+
+/** Appends the plan's new categories, items and versions after the existing ones. */
+export async function writePlan(
+  transaction: Database,
+  target: ImportTarget,
+  plan: ImportPlan,
+  icons?: CategoryIcons,
+): Promise<void> {
+  const {teamId} = target;
+  const firstCategoryIndex = getNextSortIndex(target.categories);
+  const categoryRows = plan.newCategoryNames.map((name, index) => {
+    const icon = icons?.get(name) ?? 'message';
+    return {id: randomUUID(), teamId, name, icon, sortIndex: firstCategoryIndex + index};
+  });
+  const categoryIds = new Map(
+    [...target.categories, ...categoryRows].map(row => [row.name, row.id]),
+  );
+
+  const firstItemIndex = getNextSortIndex(target.items);
+  const changedItems = plan.items
+    .filter(item => item.status !== 'existing')
+    .map(item => ({...item, id: item.existingItem?.id ?? randomUUID()}));
+  const itemRows = changedItems
+    .filter(item => item.status === 'new')
+    .map(({id, category, type, title, recipientTitle, url, guideBody}, index) => ({
+      id,
+      teamId,
+      categoryId: categoryIds.get(category) as string,
+      type,
+      status: 'published' as const,
+      title,
+      recipientTitle,
+      url,
+      guideBody,
+      sortIndex: firstItemIndex + index,
+    }));
+  const versionRows = changedItems.flatMap(item =>
+    item.versions
+      .filter(version => version.isNew)
+      .map(({label, body}, index) => {
+        const sortIndex = (item.existingItem?.versions.length ?? 0) + index;
+        return {itemId: item.id, label, body, sortIndex};
+      }),
+  );
+
+  await insertInBatches(transaction, categories, categoryRows);
+  await insertInBatches(transaction, items, itemRows);
+  await insertInBatches(transaction, versions, versionRows);
+  // A new revision makes an open editor report a conflict, instead of deleting the added versions.
+  const extendedIds = changedItems.filter(item => item.status === 'extended').map(item => item.id);
+  await transaction
+    .update(items)
+    .set({revision: sql`${items.revision} + 1`, updatedAt: new Date()})
+    .where(inArray(items.id, extendedIds));
+}
