@@ -1,13 +1,17 @@
 import {registerLibraryListeners} from '../services/librarySync';
+import {registerPurchaseListeners} from '../services/purchases';
 import {registerRealtimeListeners} from '../services/realtime';
 import {registerSessionListeners} from '../services/session';
 import {registerShareQueueListeners} from '../services/shareQueue';
 import {registerShareListeners} from '../services/shareSync';
 import type {StartListening} from '../services/state';
+import {registerTeamListeners} from '../services/teamSync';
 import {registerUploadListeners} from '../services/uploads/uploadJobs';
 
 export function registerListeners(startListening: StartListening): void {
   registerSessionListeners(startListening);
+  registerPurchaseListeners(startListening);
+  registerTeamListeners(startListening);
   registerRealtimeListeners(startListening);
   registerLibraryListeners(startListening);
   registerShareListeners(startListening);

@@ -24,6 +24,7 @@ export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<Roo
   return combineReducers({
     ...reducers,
     library: persistFields('library', reducers.library, ['etag', 'categories', 'items']),
+    onboarding: persistFields('onboarding', reducers.onboarding, ['pendingInvite']),
     session: persistFields('session', reducers.session, ['account']),
     uploads: persistFields('uploads', reducers.uploads, ['jobs']),
   });

@@ -8,16 +8,27 @@ import {CreateTeamContainer} from '../screens/CreateTeam/CreateTeamContainer';
 import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
 import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
 import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
+import {JoinTeamContainer} from '../screens/JoinTeam/JoinTeamContainer';
+import {ProfileContainer} from '../screens/Profile/ProfileContainer';
 import type {RootStackRoutes} from '../screens/routes';
 import {DisplayNameContainer} from '../screens/SignIn/DisplayNameContainer';
 import {SignInContainer} from '../screens/SignIn/SignInContainer';
 import {ItemStatsContainer} from '../screens/Stats/ItemStatsContainer';
 import {MemberStatsContainer} from '../screens/Stats/MemberStatsContainer';
-import {RenewContainer, SubscribeContainer} from '../screens/Subscribe/SubscribeContainer';
+import {
+  RenewContainer,
+  SubscribeToCreateContainer,
+  SubscribeToJoinContainer,
+} from '../screens/Subscribe/SubscribeContainer';
+import {MembersContainer} from '../screens/TeamSettings/MembersContainer';
+import {TeamSettingsContainer} from '../screens/TeamSettings/TeamSettingsContainer';
+import {TransferTeamContainer} from '../screens/TeamSettings/TransferTeamContainer';
+import {WelcomeContainer} from '../screens/Welcome/WelcomeContainer';
 import {useGetAccountQuery} from '../services/account.api';
-import {selectAccessState, selectToken} from '../services/slices/session.slice';
+import {selectAccessState, selectIsLeader, selectToken} from '../services/slices/session.slice';
 import {useColors} from '../theme';
 import {TabNavigator} from './TabNavigator';
+import {useInviteLinks} from './useInviteLinks';
 
 const Stack = createNativeStackNavigator<RootStackRoutes>();
 
@@ -25,7 +36,9 @@ const Stack = createNativeStackNavigator<RootStackRoutes>();
 export function RootNavigator(): ReactElement {
   const colors = useColors();
   const accessState = useAppSelector(selectAccessState);
+  const isLeader = useAppSelector(selectIsLeader);
   const accountQuery = useGetAccountQuery(undefined, {skip: useAppSelector(selectToken) === null});
+  useInviteLinks();
 
   if (accessState === 'restoring') {
     return <LaunchView />;
@@ -49,8 +62,11 @@ export function RootNavigator(): ReactElement {
         )}
         {accessState === 'noTeam' && (
           <Stack.Group>
+            <Stack.Screen name="Welcome" component={WelcomeContainer} />
+            <Stack.Screen name="JoinTeam" component={JoinTeamContainer} />
             <Stack.Screen name="CreateTeam" component={CreateTeamContainer} />
-            <Stack.Screen name="Subscribe" component={SubscribeContainer} />
+            <Stack.Screen name="SubscribeToJoin" component={SubscribeToJoinContainer} />
+            <Stack.Screen name="SubscribeToCreate" component={SubscribeToCreateContainer} />
           </Stack.Group>
         )}
         {accessState === 'expired' && <Stack.Screen name="Renew" component={RenewContainer} />}
@@ -66,6 +82,17 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ItemStats" component={ItemStatsContainer} />
           </Stack.Group>
         )}
+        {/* These exist in several states. The key closes them when the state changes. */}
+        <Stack.Group navigationKey={accessState}>
+          <Stack.Screen name="Profile" component={ProfileContainer} />
+          {isLeader && (
+            <>
+              <Stack.Screen name="TeamSettings" component={TeamSettingsContainer} />
+              <Stack.Screen name="Members" component={MembersContainer} />
+              <Stack.Screen name="TransferTeam" component={TransferTeamContainer} />
+            </>
+          )}
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

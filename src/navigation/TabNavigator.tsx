@@ -9,9 +9,11 @@ import Send from 'lucide-react-native/icons/send';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAppSelector} from '../hooks/useStore';
 import type {TabRoutes} from '../screens/routes';
 import {SharesContainer} from '../screens/Shares/SharesContainer';
 import {StatsContainer} from '../screens/Stats/StatsContainer';
+import {selectIsTeamCreator} from '../services/slices/onboarding.slice';
 import {createStyles, radius, typography, useColors} from '../theme';
 import {LibraryStack} from './LibraryStack';
 
@@ -47,8 +49,10 @@ export function TabNavigator(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isTeamCreator = useAppSelector(selectIsTeamCreator);
   return (
     <Tabs.Navigator
+      initialRouteName={isTeamCreator ? 'LibraryTab' : undefined}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.link,

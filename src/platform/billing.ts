@@ -8,16 +8,36 @@ export interface Plan {
 }
 
 export interface StorePurchase {
+  transactionId: string;
   productId: string;
   purchaseToken: string;
 }
 
-/** A refusal whose `message` is the store's own text for the user. */
+/** `pending` means that the purchase awaits approval, and arrives later as an update. */
+export type PurchaseResult =
+  {outcome: 'purchased'; purchase: StorePurchase} | {outcome: 'pending'} | {outcome: 'cancelled'};
+
+export type RestoreResult =
+  {outcome: 'purchased'; purchase: StorePurchase} | {outcome: 'notFound'} | {outcome: 'cancelled'};
+
+export interface BillingStatus {
+  /** False if this device has no store that the app can buy through. */
+  canPurchase: boolean;
+  /** Paid for, but not yet passed to `finishPurchase`. The store keeps them across launches. */
+  unfinishedPurchases: StorePurchase[];
+}
+
+/** A refusal or timeout whose `message` is the store's own text for the user. */
 export class BillingError extends Error {}
 
 export interface BillingService {
+  getStatus(): Promise<BillingStatus>;
   getPlans(): Promise<Plan[]>;
-  purchase(planId: string): Promise<StorePurchase>;
-  /** Resolves to null if the store account owns no subscription. */
-  restore(): Promise<StorePurchase | null>;
+  /** The store signs `userId` into the purchase, which ties it to that account. */
+  purchase(planId: string, userId: string): Promise<PurchaseResult>;
+  restore(): Promise<RestoreResult>;
+  /** Call this only after the server has accepted `purchase`. */
+  finishPurchase(purchase: StorePurchase): Promise<void>;
+  /** Reports renewals, approvals and refunds. Returns the function that unsubscribes. */
+  subscribeToUpdates(listener: (purchase: StorePurchase) => void): () => void;
 }

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Invite, InvitePreview} from '../services/generated/api';
 
 /** Carried through the library when a follow-up has no chosen script. */
 export type RecipientParams = {recipientName?: string; followUpShareId?: string};
@@ -19,9 +20,17 @@ export type RootStackRoutes = {
   SignIn: undefined;
   DisplayName: undefined;
 
+  Welcome: undefined;
+  JoinTeam: undefined;
   CreateTeam: undefined;
-  Subscribe: {teamName: string};
+  SubscribeToJoin: {invite: Invite; preview: InvitePreview};
+  SubscribeToCreate: {teamName: string};
   Renew: undefined;
+
+  Profile: undefined;
+  TeamSettings: undefined;
+  Members: undefined;
+  TransferTeam: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 

@@ -6,14 +6,12 @@ export const accountApi = generatedApi.enhanceEndpoints({
     getAccount: {providesTags: ['Account']},
     updateAccount: {invalidatesTags: ['Account']},
     verifyPurchase: {invalidatesTags: ['Account']},
-    createTeam: {invalidatesTags: ['Account']},
   },
 });
 
 export const {
-  useCreateTeamMutation,
   useGetAccountQuery,
+  useLazyGetAccountQuery,
   useRequestCodeMutation,
   useUpdateAccountMutation,
-  useVerifyPurchaseMutation,
 } = accountApi;

@@ -25,6 +25,14 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
+/** Rejects with a problem if the server refuses or cannot be reached. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(accountApi.endpoints.deleteAccount.initiate(undefined, {track: false})).unwrap();
+    dispatch(sessionEnded());
+  };
+}
+
 export function registerSessionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,

@@ -9,6 +9,8 @@ import {baseApi} from './baseApi';
 import type {AppEnvironment} from './environment';
 import {connectivitySlice} from './slices/connectivity.slice';
 import {librarySlice} from './slices/library.slice';
+import {onboardingSlice} from './slices/onboarding.slice';
+import {purchasesSlice} from './slices/purchases.slice';
 import {sessionSlice} from './slices/session.slice';
 import {shareQueueSlice} from './slices/shareQueue.slice';
 import {uploadsSlice} from './slices/uploads.slice';
@@ -18,6 +20,8 @@ export const reducers = {
   api: baseApi.reducer,
   connectivity: connectivitySlice.reducer,
   library: librarySlice.reducer,
+  onboarding: onboardingSlice.reducer,
+  purchases: purchasesSlice.reducer,
   session: sessionSlice.reducer,
   shareQueue: shareQueueSlice.reducer,
   uploads: uploadsSlice.reducer,

@@ -48,6 +48,7 @@ test('a new leader goes from sign-in to an opened link', async ({openApp, page: 
   await getField(app, 'Code').fill(await getLatestCode(email));
   await getField(app, 'Your name').fill('Jordan Okafor');
   await pressButton(app, 'Continue');
+  await pressButton(app, 'Create a team');
   await getField(app, 'Team name').fill('Team Summit');
   await pressButton(app, 'Continue');
   await pressButton(app, 'Subscribe and create');

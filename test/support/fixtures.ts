@@ -13,6 +13,7 @@ export function buildAccount(role = 'member', overrides = {}) {
     membership: {id: 'membership-1', teamId: 'team-1', userId: 'user-1', role, status: 'active'},
     subscription: {
       status: 'active',
+      source: 'store',
       productId: 'pitchkey.monthly',
       expiresAt: '2099-01-01T00:00:00Z',
     },

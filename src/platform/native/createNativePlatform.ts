@@ -1,16 +1,17 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import type {Platform} from '../Platform';
-import {billing} from './billing';
+import {createBilling} from './billing';
 import {filePicker} from './filePicker';
 import {fileSystem} from './fileSystem';
 import {networkStatus} from './networkStatus';
 import {shareSheet} from './shareSheet';
+import NativeStoreKit from './specs/NativeStoreKit';
 import {tokenStorage} from './tokenStorage';
 
 export function createNativePlatform(): Platform {
   return {
-    billing,
+    billing: createBilling(NativeStoreKit),
     clipboard: {setText: text => Clipboard.setString(text)},
     filePicker,
     fileSystem,

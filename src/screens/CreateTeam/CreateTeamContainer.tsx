@@ -1,7 +1,6 @@
 import {FormikProvider} from 'formik';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
-import {object} from 'yup';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -10,35 +9,29 @@ import {ScrollBody} from '../../components/ScreenBody';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {useAppSelector} from '../../hooks/useStore';
-import {useCreateTeamMutation} from '../../services/account.api';
-import {limits} from '../../services/generated/limits';
 import {isSubscribed, selectAccount} from '../../services/slices/session.slice';
-import {createRequiredTextSchema} from '../../utils/validation';
-import {AccountButton} from '../common/AccountButton';
+import {useCreateTeamMutation} from '../../services/teams.api';
 import {StackScreen} from '../common/AppScreen';
+import {teamNameFormSchema} from '../common/nameSchemas';
 import type {ScreenProps} from '../routes';
-
-const validationSchema = object({
-  name: createRequiredTextSchema('The team name', limits.nameLength),
-});
 
 export function CreateTeamContainer({navigation}: ScreenProps<'CreateTeam'>): ReactElement {
   const account = useAppSelector(selectAccount);
   const [createTeam] = useCreateTeamMutation();
   const form = useForm({
     initialValues: {name: ''},
-    validationSchema,
+    validationSchema: teamNameFormSchema,
     async onSubmit({name}) {
       if (account && isSubscribed(account)) {
         await createTeam({name}).unwrap();
       } else {
-        navigation.navigate('Subscribe', {teamName: name.trim()});
+        navigation.navigate('SubscribeToCreate', {teamName: name.trim()});
       }
     },
   });
 
   return (
-    <StackScreen title="Create a team" actions={<AccountButton />}>
+    <StackScreen title="Create a team">
       <ScrollBody>
         <PageHeading
           title="Name your team"

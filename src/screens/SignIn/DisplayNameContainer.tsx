@@ -1,25 +1,19 @@
 import {FormikProvider} from 'formik';
 import User from 'lucide-react-native/icons/user';
 import type {ReactElement} from 'react';
-import {object} from 'yup';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {useUpdateAccountMutation} from '../../services/account.api';
-import {limits} from '../../services/generated/limits';
-import {createRequiredTextSchema} from '../../utils/validation';
+import {displayNameFormSchema} from '../common/nameSchemas';
 import {SignInLayout} from './SignInLayout';
-
-const validationSchema = object({
-  displayName: createRequiredTextSchema('Your name', limits.nameLength),
-});
 
 export function DisplayNameContainer(): ReactElement {
   const [updateAccount] = useUpdateAccountMutation();
   const form = useForm({
     initialValues: {displayName: ''},
-    validationSchema,
+    validationSchema: displayNameFormSchema,
     onSubmit: values => updateAccount(values).unwrap(),
   });
   return (

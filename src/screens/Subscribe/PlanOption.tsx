@@ -16,10 +16,11 @@ interface Props {
   plan: Plan;
   allPlans: Plan[];
   selected: boolean;
+  disabled: boolean;
   onSelect: () => void;
 }
 
-export function PlanOption({plan, allPlans, selected, onSelect}: Props): ReactElement {
+export function PlanOption({plan, allPlans, selected, disabled, onSelect}: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const highestPrice = Math.max(...allPlans.map(getYearlyPrice));
@@ -28,6 +29,7 @@ export function PlanOption({plan, allPlans, selected, onSelect}: Props): ReactEl
     <Touchable
       role="radio"
       aria-checked={selected}
+      disabled={disabled}
       onPress={onSelect}
       style={[styles.option, selected && styles.selectedOption]}>
       {selected ? <CircleCheck color={colors.link} /> : <Circle color={colors.textMuted} />}

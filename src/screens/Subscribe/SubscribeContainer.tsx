@@ -1,10 +1,42 @@
 import type {ReactElement} from 'react';
-import {useCreateTeamMutation} from '../../services/account.api';
+import {useAppSelector} from '../../hooks/useStore';
+import {hasProblemCode} from '../../services/problem';
+import {selectAccount} from '../../services/slices/session.slice';
+import {useCreateTeamMutation, useJoinTeamMutation} from '../../services/teams.api';
 import type {ScreenProps} from '../routes';
 import {SubscribeView} from './SubscribeView';
 import {useCheckout} from './useCheckout';
 
-export function SubscribeContainer({route}: ScreenProps<'Subscribe'>): ReactElement {
+/** Join Team explains these refusals, and asks for another code. */
+const INVITE_PROBLEM_CODES = ['invite_not_found', 'removed_from_team', 'team_full'];
+
+export function SubscribeToJoinContainer({
+  navigation,
+  route,
+}: ScreenProps<'SubscribeToJoin'>): ReactElement {
+  const {invite, preview} = route.params;
+  const [joinTeam] = useJoinTeamMutation();
+  const checkout = useCheckout(async () => {
+    const {error} = await joinTeam(invite);
+    if (INVITE_PROBLEM_CODES.some(code => hasProblemCode(error, code))) {
+      navigation.popTo('JoinTeam');
+    } else if (error) {
+      throw error;
+    }
+  });
+  return (
+    <SubscribeView
+      title={`Join ${preview.teamName}`}
+      subtitle={`Led by ${preview.leaderName ?? 'your leader'}`}
+      actionLabel="Subscribe and join"
+      checkout={checkout}
+    />
+  );
+}
+
+export function SubscribeToCreateContainer({
+  route,
+}: ScreenProps<'SubscribeToCreate'>): ReactElement {
   const {teamName} = route.params;
   const [createTeam] = useCreateTeamMutation();
   const checkout = useCheckout(() => createTeam({name: teamName}).unwrap());
@@ -19,11 +51,12 @@ export function SubscribeContainer({route}: ScreenProps<'Subscribe'>): ReactElem
 }
 
 export function RenewContainer(): ReactElement {
+  const teamName = useAppSelector(selectAccount)?.team?.name ?? 'your team';
   return (
     <SubscribeView
-      title="Welcome back"
-      subtitle="Your subscription has ended."
-      actionLabel="Subscribe"
+      title="Your subscription has ended"
+      subtitle={`Renew to get back to ${teamName}.`}
+      actionLabel="Renew subscription"
       checkout={useCheckout()}
     />
   );

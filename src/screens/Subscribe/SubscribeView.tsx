@@ -1,29 +1,18 @@
-import Eye from 'lucide-react-native/icons/eye';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import LibraryBig from 'lucide-react-native/icons/library-big';
-import {useState, type ReactElement} from 'react';
-import {Rect} from 'react-content-loader/native';
-import {StyleSheet, View} from 'react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Store from 'lucide-react-native/icons/store';
+import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
+import {EmptyState} from '../../components/EmptyState';
 import {PageHeading} from '../../components/PageHeading';
 import {ScrollBody} from '../../components/ScreenBody';
-import {Skeleton} from '../../components/Skeleton';
-import {Text} from '../../components/Text';
-import {radius} from '../../theme';
 import {AccountButton} from '../common/AccountButton';
 import {StackScreen} from '../common/AppScreen';
 import {LegalLinks} from '../common/LegalLinks';
-import {PlanOption} from './PlanOption';
+import {OperatorContact} from '../common/OperatorContact';
+import {OfferCard, PlanPicker, PlanSkeleton} from './OfferCard';
 import type {Checkout} from './useCheckout';
-
-const BENEFITS = [
-  {icon: LibraryBig, tone: 'info', label: "Your team's whole library"},
-  {icon: Keyboard, tone: 'accent', label: 'Send from any app with the keyboard'},
-  {icon: Eye, tone: 'success', label: 'See who opened and watched'},
-] as const;
 
 interface Props {
   title: string;
@@ -32,58 +21,84 @@ interface Props {
   checkout: Checkout;
 }
 
-export function SubscribeView({title, subtitle, actionLabel, checkout}: Props): ReactElement {
-  const {plans, errorMessage, isBusy} = checkout;
-  const [chosenPlanId, setChosenPlanId] = useState<string>();
-  const planId = chosenPlanId ?? plans?.[0]?.id;
+function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>): ReactElement {
+  const {step, notice, isBusy} = checkout;
+  const banner = notice && <Banner {...notice} />;
+
+  switch (step.name) {
+    case 'loading':
+      return (
+        <OfferCard>
+          <PlanSkeleton />
+        </OfferCard>
+      );
+    case 'loadFailed':
+      return (
+        <OfferCard>
+          {banner}
+          <Button label="Try again" onPress={step.retry} />
+        </OfferCard>
+      );
+    case 'choosing':
+      return (
+        <>
+          <OfferCard>
+            <PlanPicker
+              plans={step.plans}
+              banner={banner}
+              actionLabel={actionLabel}
+              isBusy={isBusy}
+              onPurchase={step.purchasePlan}
+              onRestore={step.restore}
+            />
+          </OfferCard>
+          <LegalLinks introduction="Renews automatically until you cancel in the store. See the" />
+        </>
+      );
+    case 'unavailable':
+      return (
+        <EmptyState
+          icon={Store}
+          title="Purchases aren't available on Android"
+          message="Write to us to arrange a subscription for yourself or your whole team. Then check again here.">
+          {banner}
+          <Button label="Check again" busy={isBusy} onPress={step.retry} />
+          <OperatorContact />
+        </EmptyState>
+      );
+    case 'unconfirmed':
+      return (
+        <EmptyState
+          icon={Hourglass}
+          tone="warning"
+          title="Confirming your purchase"
+          message="The store has your payment, so you won't pay again. We'll keep trying, even after you close the app and come back.">
+          {banner}
+          <Button label={isBusy ? 'Confirming' : 'Try again'} busy={isBusy} onPress={step.retry} />
+          <OperatorContact />
+        </EmptyState>
+      );
+    case 'subscribed':
+      return (
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title="You're subscribed"
+          message="There's nothing more to pay. One last step takes you to your team.">
+          {banner}
+          <Button label={notice ? 'Try again' : 'Continue'} busy={isBusy} onPress={step.retry} />
+        </EmptyState>
+      );
+  }
+}
+
+export function SubscribeView({title, subtitle, ...props}: Props): ReactElement {
   return (
     <StackScreen title="Subscribe" actions={<AccountButton />}>
       <ScrollBody>
         <PageHeading title={title} subtitle={subtitle} />
-        <Card>
-          {BENEFITS.map(({label, ...appearance}) => (
-            <View key={label} style={styles.benefit}>
-              <IconTile {...appearance} size={38} />
-              <Text variant="control">{label}</Text>
-            </View>
-          ))}
-          {plans?.map(plan => (
-            <PlanOption
-              key={plan.id}
-              plan={plan}
-              allPlans={plans}
-              selected={plan.id === planId}
-              onSelect={() => setChosenPlanId(plan.id)}
-            />
-          ))}
-          {!plans && !errorMessage && (
-            <Skeleton height={160}>
-              <Rect width="100%" height={74} rx={radius.panel} />
-              <Rect y={86} width="100%" height={74} rx={radius.panel} />
-            </Skeleton>
-          )}
-          {errorMessage && <Banner message={errorMessage} />}
-          {!plans && errorMessage && <Button label="Try again" onPress={checkout.loadPlans} />}
-          {planId && (
-            <>
-              <Button
-                label={actionLabel}
-                busy={isBusy}
-                onPress={() => checkout.purchasePlan(planId)}
-              />
-              <Button
-                label="Restore purchase"
-                variant="plain"
-                disabled={isBusy}
-                onPress={checkout.restorePurchase}
-              />
-            </>
-          )}
-        </Card>
-        <LegalLinks introduction="Renews automatically until you cancel in the store. See the" />
+        <StepContent {...props} />
       </ScrollBody>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({benefit: {flexDirection: 'row', alignItems: 'center', gap: 12}});

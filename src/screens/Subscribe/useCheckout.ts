@@ -1,58 +1,130 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {usePlatform} from '../../hooks/useEnvironment';
-import {BillingError, type Plan, type StorePurchase} from '../../platform/billing';
-import {useVerifyPurchaseMutation} from '../../services/account.api';
-import {getErrorMessage} from '../../services/problem';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {
+  BillingError,
+  type Plan,
+  type PurchaseResult,
+  type RestoreResult,
+} from '../../platform/billing';
+import {useLazyGetAccountQuery} from '../../services/account.api';
+import {getErrorMessage, hasProblemCode} from '../../services/problem';
+import {confirmPurchase} from '../../services/purchases';
+import {selectUnconfirmedPurchase} from '../../services/slices/purchases.slice';
+import {isSubscribed, selectAccount} from '../../services/slices/session.slice';
+
+/** Only the `choosing` step can start a payment. */
+export type CheckoutStep =
+  | {name: 'loading'}
+  | {name: 'loadFailed'; retry: () => void}
+  | {name: 'unavailable'; retry: () => void}
+  | {name: 'choosing'; plans: Plan[]; purchasePlan: (planId: string) => void; restore: () => void}
+  | {name: 'unconfirmed'; retry: () => void}
+  | {name: 'subscribed'; retry: () => void};
+
+export interface Notice {
+  tone: 'danger' | 'warning';
+  message: string;
+}
 
 export interface Checkout {
-  plans: Plan[] | undefined;
-  errorMessage: string | undefined;
+  step: CheckoutStep;
+  notice: Notice | undefined;
   isBusy: boolean;
-  loadPlans(): void;
-  purchasePlan(planId: string): void;
-  restorePurchase(): void;
 }
 
-function describeFailure(error: unknown): string {
-  return error instanceof BillingError ? error.message : getErrorMessage(error);
+const NOTICES = {
+  pending: {
+    tone: 'warning',
+    message: "Your purchase is waiting for approval. We'll continue as soon as it's approved.",
+  },
+  notFound: {tone: 'warning', message: 'We found no active subscription to restore.'},
+  notGranted: {tone: 'warning', message: "You don't have a subscription yet."},
+  cancelled: undefined,
+} as const;
+
+function describeFailure(error: unknown): Notice {
+  if (hasProblemCode(error, 'subscription_required')) {
+    return NOTICES.notGranted;
+  }
+  const message = error instanceof BillingError ? error.message : getErrorMessage(error);
+  return {tone: 'danger', message};
 }
 
-export function useCheckout(onSubscribed?: () => Promise<unknown>): Checkout {
+/** `enterTeam` joins or creates the team. It runs as soon as the user is subscribed, by any means. */
+export function useCheckout(enterTeam?: () => Promise<unknown>): Checkout {
   const {billing} = usePlatform();
-  const [verifyPurchase] = useVerifyPurchaseMutation();
-  const [plans, setPlans] = useState<Plan[]>();
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const [isBusy, setIsBusy] = useState(false);
+  const dispatch = useAppDispatch();
+  const account = useAppSelector(selectAccount);
+  const unconfirmedPurchase = useAppSelector(selectUnconfirmedPurchase);
+  const hasSubscription = account !== null && isSubscribed(account);
+  const [fetchAccount] = useLazyGetAccountQuery();
+  const [offer, setOffer] = useState<Plan[] | 'unavailable'>();
+  const [notice, setNotice] = useState<Notice>();
+  const [runningTaskCount, setRunningTaskCount] = useState(0);
 
-  const loadPlans = useCallback(() => {
-    setErrorMessage(undefined);
-    billing.getPlans().then(setPlans, error => setErrorMessage(describeFailure(error)));
-  }, [billing]);
-  useEffect(loadPlans, [loadPlans]);
-
-  async function completePurchase(storeRequest: Promise<StorePurchase | null>): Promise<void> {
-    setIsBusy(true);
-    setErrorMessage(undefined);
+  async function runTask(task: () => Promise<unknown>): Promise<void> {
+    setNotice(undefined);
+    setRunningTaskCount(count => count + 1);
     try {
-      const purchase = await storeRequest;
-      if (!purchase) {
-        throw new BillingError('We found no purchase to restore.');
-      }
-      await verifyPurchase(purchase).unwrap();
-      await onSubscribed?.();
+      await task();
     } catch (error) {
-      setErrorMessage(describeFailure(error));
+      setNotice(describeFailure(error));
     } finally {
-      setIsBusy(false);
+      setRunningTaskCount(count => count - 1);
     }
   }
 
-  return {
-    plans,
-    errorMessage,
-    isBusy,
-    loadPlans,
-    purchasePlan: planId => completePurchase(billing.purchase(planId)),
-    restorePurchase: () => completePurchase(billing.restore()),
-  };
+  async function loadOffer(): Promise<void> {
+    const {canPurchase} = await billing.getStatus();
+    setOffer(canPurchase ? await billing.getPlans() : 'unavailable');
+  }
+
+  async function handleStoreResult(result: PurchaseResult | RestoreResult): Promise<void> {
+    if (result.outcome === 'purchased') {
+      await dispatch(confirmPurchase(result.purchase));
+    } else {
+      setNotice(NOTICES[result.outcome]);
+    }
+  }
+
+  /** Entering the team is the check, because a grant to the whole team shows only then. */
+  async function checkAccess(): Promise<void> {
+    if (enterTeam) {
+      await enterTeam();
+    } else if (!isSubscribed(await fetchAccount().unwrap())) {
+      setNotice(NOTICES.notGranted);
+    }
+  }
+
+  const startNextTask = useEffectEvent(() => runTask(hasSubscription ? checkAccess : loadOffer));
+  useEffect(() => {
+    startNextTask();
+  }, [hasSubscription]);
+
+  function getStep(): CheckoutStep {
+    if (hasSubscription) {
+      return {name: 'subscribed', retry: () => runTask(checkAccess)};
+    }
+    if (unconfirmedPurchase) {
+      const retry = (): Promise<void> =>
+        runTask(() => dispatch(confirmPurchase(unconfirmedPurchase)));
+      return {name: 'unconfirmed', retry};
+    }
+    if (offer === 'unavailable') {
+      return {name: 'unavailable', retry: () => runTask(checkAccess)};
+    }
+    if (offer && account) {
+      return {
+        name: 'choosing',
+        plans: offer,
+        purchasePlan: planId =>
+          runTask(() => billing.purchase(planId, account.user.id).then(handleStoreResult)),
+        restore: () => runTask(() => billing.restore().then(handleStoreResult)),
+      };
+    }
+    return notice ? {name: 'loadFailed', retry: () => runTask(loadOffer)} : {name: 'loading'};
+  }
+
+  return {step: getStep(), notice, isBusy: runningTaskCount > 0};
 }

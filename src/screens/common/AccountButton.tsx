@@ -1,26 +1,19 @@
-import LogOut from 'lucide-react-native/icons/log-out';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Avatar} from '../../components/Avatar';
-import {useDialogs} from '../../components/DialogProvider';
 import {Touchable} from '../../components/Touchable';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {signOut} from '../../services/session';
+import {useAppSelector} from '../../hooks/useStore';
 import {selectAccount} from '../../services/slices/session.slice';
 
 export function AccountButton(): ReactElement {
-  const dialogs = useDialogs();
-  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const displayName = useAppSelector(selectAccount)?.user.displayName ?? null;
-
-  function openMenu(): void {
-    dialogs.showMenu(displayName ?? 'Profile', [
-      {label: 'Sign out', icon: LogOut, tone: 'neutral', onPress: () => dispatch(signOut())},
-    ]);
-  }
-
   return (
-    <Touchable aria-label="Profile" onPress={openMenu} style={styles.button}>
+    <Touchable
+      aria-label="Profile"
+      onPress={() => navigation.navigate('Profile')}
+      style={styles.button}>
       <Avatar name={displayName} size={36} tone="info" />
     </Touchable>
   );

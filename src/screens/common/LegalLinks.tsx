@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {Linking} from 'react-native';
 import {Text} from '../../components/Text';
 import {useEnvironment} from '../../hooks/useEnvironment';
+import {openUrl} from './openUrl';
 
 function PageLink({label, path}: {label: string; path: string}): ReactElement {
   const {apiBaseUrl} = useEnvironment();
@@ -10,7 +10,7 @@ function PageLink({label, path}: {label: string; path: string}): ReactElement {
       variant="captionStrong"
       color="link"
       role="link"
-      onPress={() => Linking.openURL(apiBaseUrl + path)}>
+      onPress={() => openUrl(apiBaseUrl + path)}>
       {label}
     </Text>
   );

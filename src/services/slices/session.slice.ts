@@ -39,7 +39,8 @@ function getAccessState({isRestored, token, account}: SessionState): AccessState
   return isSubscribed(account) ? 'active' : 'expired';
 }
 
-const {getAccount, updateAccount} = accountApi.endpoints;
+const {getAccount, regenerateInvite, updateAccount, updateTeam, verifyPurchase} =
+  accountApi.endpoints;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -53,6 +54,19 @@ export const sessionSlice = createSlice({
         isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
         (state, {payload}) => {
           state.account = state.token ? payload : null;
+        },
+      )
+      .addMatcher(verifyPurchase.matchFulfilled, ({account}, {payload}) => {
+        if (account) {
+          account.subscription = payload;
+        }
+      })
+      .addMatcher(
+        isAnyOf(updateTeam.matchFulfilled, regenerateInvite.matchFulfilled),
+        ({account}, {payload}) => {
+          if (account?.team) {
+            account.team = payload;
+          }
         },
       ),
   selectors: {

@@ -1,0 +1,62 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import User from 'lucide-react-native/icons/user';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {FormTextField} from '../../components/TextField';
+import {useUpdateAccountMutation} from '../../services/account.api';
+import type {Account} from '../../services/generated/api';
+import {FormSheet} from '../common/FormSheet';
+import {displayNameFormSchema} from '../common/nameSchemas';
+
+export function IdentityCard({user}: {user: Account['user']}): ReactElement {
+  const [updateAccount] = useUpdateAccountMutation();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Card style={styles.card}>
+        <Avatar name={user.displayName} size={64} tone="info" />
+        <View style={styles.texts}>
+          <Text variant="header" role="heading" numberOfLines={3}>
+            {user.displayName}
+          </Text>
+          <Text color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </Text>
+        </View>
+        <IconButton
+          icon={Pencil}
+          label="Edit your name"
+          color="link"
+          onPress={() => setIsEditing(true)}
+        />
+      </Card>
+      <FormSheet
+        visible={isEditing}
+        title="Edit your name"
+        savedValues={{displayName: user.displayName ?? ''}}
+        validationSchema={displayNameFormSchema}
+        onSave={values => updateAccount(values).unwrap()}
+        onClose={() => setIsEditing(false)}>
+        <FormTextField
+          name="displayName"
+          label="Your name"
+          hint="Your team and the people you message see it."
+          icon={User}
+          autoComplete="name"
+          autoCapitalize="words"
+          autoFocus
+          enterKeyHint="done"
+        />
+      </FormSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', paddingRight: 8},
+  texts: {flex: 1},
+});

@@ -1,0 +1,60 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Store from 'lucide-react-native/icons/store';
+import moment from 'moment';
+import type {ReactElement} from 'react';
+import {Badge} from '../../components/Badge';
+import type {Subscription} from '../../services/generated/api';
+import {openUrl} from '../common/openUrl';
+import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
+
+/** Every store purchase is the App Store's, whichever phone the user holds now. */
+const MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
+
+const PLAN_NAMES: Record<string, string> = {
+  'pitchkey.monthly': 'Monthly plan',
+  'pitchkey.yearly': 'Yearly plan',
+};
+
+const BADGES = {
+  active: {label: 'Active', tone: 'success'},
+  grace: {label: 'Payment due', tone: 'warning'},
+  expired: {label: 'Ended', tone: 'danger'},
+  none: {label: 'None', tone: 'neutral'},
+} as const;
+
+function getPlanName({source, productId}: Subscription): string {
+  return source === 'team_grant' ? 'Team plan' : (PLAN_NAMES[productId ?? ''] ?? 'Subscription');
+}
+
+function describePeriod({status, expiresAt}: Subscription): string {
+  const date = moment(expiresAt).format('ll');
+  return {
+    active: `Paid until ${date}`,
+    grace: `Update your payment by ${date}`,
+    expired: `Ended on ${date}`,
+    none: 'It starts when you join or create a team',
+  }[status];
+}
+
+export function SubscriptionGroup({subscription}: {subscription: Subscription}): ReactElement {
+  return (
+    <SettingsGroup>
+      <SettingsRow
+        icon={CreditCard}
+        tone="success"
+        title={getPlanName(subscription)}
+        subtitle={describePeriod(subscription)}
+        trailing={<Badge {...BADGES[subscription.status]} />}
+      />
+      {subscription.source === 'store' && (
+        <SettingsRow
+          icon={Store}
+          tone="neutral"
+          title="Manage subscription"
+          subtitle="Change or cancel in the App Store"
+          onPress={() => openUrl(MANAGEMENT_URL)}
+        />
+      )}
+    </SettingsGroup>
+  );
+}

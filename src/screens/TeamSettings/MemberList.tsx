@@ -1,0 +1,94 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {CardSegment} from '../../components/Card';
+import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {ListBody} from '../../components/ScreenBody';
+import {SearchField} from '../../components/SearchField';
+import {ListSkeleton} from '../../components/Skeleton';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import type {Member, MemberPage} from '../../services/generated/api';
+import {limits} from '../../services/generated/limits';
+import {getErrorMessage} from '../../services/problem';
+import {useListMemberPagesInfiniteQuery} from '../../services/teams.api';
+
+interface Props {
+  status: Member['status'];
+  /** Shown below the search field. `page` holds the team's counts once they are loaded. */
+  renderHeader: (page: MemberPage | undefined) => ReactNode;
+  renderMember: (member: Member) => ReactElement;
+  /** Shown if there is no search and nobody but the leader is listed. */
+  emptyState: ReactElement;
+}
+
+/** A searchable list that loads the team a page at a time. */
+export function MemberList({status, renderHeader, renderMember, emptyState}: Props): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim().slice(0, limits.nameLength));
+  const {data, currentData, error, isFetching, refetch, fetchNextPage, hasNextPage} =
+    useListMemberPagesInfiniteQuery({status, search});
+  const members = currentData?.pages.flatMap(page => page.members) ?? [];
+  const isEmpty = search === '' && members.every(member => member.role === 'leader');
+  const errorMessage = error && !isFetching ? getErrorMessage(error) : undefined;
+
+  function renderPlaceholder(): ReactElement {
+    if (!currentData) {
+      return errorMessage ? (
+        <ErrorState message={errorMessage} onRetry={refetch} />
+      ) : (
+        <ListSkeleton />
+      );
+    }
+    return isEmpty ? (
+      emptyState
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="Nobody by that name"
+        message="Check the spelling, or try part of the name."
+      />
+    );
+  }
+
+  function renderFooter(): ReactElement | undefined {
+    if (!hasNextPage) {
+      return undefined;
+    }
+    return errorMessage ? (
+      <Banner
+        message={errorMessage}
+        action={<Button label="Retry" variant="plain" onPress={() => fetchNextPage()} />}
+      />
+    ) : (
+      <ListSkeleton rowCount={2} />
+    );
+  }
+
+  return (
+    <ListBody
+      data={isEmpty ? [] : members}
+      keyExtractor={member => member.userId}
+      onRefresh={refetch}
+      onEndReached={() => hasNextPage && !error && fetchNextPage()}
+      ListHeaderComponent={
+        <>
+          <SearchField
+            placeholder="Search by name"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          {renderHeader(data?.pages[0])}
+        </>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={renderFooter()}
+      renderItem={({item: member, index}) => (
+        <CardSegment isFirst={index === 0} isLast={index === members.length - 1}>
+          {renderMember(member)}
+        </CardSegment>
+      )}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import Crown from 'lucide-react-native/icons/crown';
+import Info from 'lucide-react-native/icons/info';
+import Ticket from 'lucide-react-native/icons/ticket';
+import {useEffect, type ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {PageHeading} from '../../components/PageHeading';
+import {ScrollBody} from '../../components/ScreenBody';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectFormerTeamName, selectPendingInvite} from '../../services/slices/onboarding.slice';
+import {selectAccount} from '../../services/slices/session.slice';
+import {TabScreen} from '../common/AppScreen';
+import type {ScreenProps} from '../routes';
+import {ChoiceCard} from './ChoiceCard';
+
+export function WelcomeContainer({navigation}: ScreenProps<'Welcome'>): ReactElement {
+  const firstName = useAppSelector(selectAccount)?.user.displayName?.split(' ')[0] ?? '';
+  const formerTeamName = useAppSelector(selectFormerTeamName);
+  const pendingInvite = useAppSelector(selectPendingInvite);
+
+  useEffect(() => {
+    if (pendingInvite) {
+      navigation.navigate('JoinTeam', undefined, {pop: true});
+    }
+  }, [navigation, pendingInvite]);
+
+  return (
+    <TabScreen title="Pitchkey">
+      <ScrollBody>
+        <PageHeading title={`Welcome, ${firstName}`} subtitle="Everything starts with a team." />
+        {formerTeamName !== null && (
+          <Banner tone="info" icon={Info} message={`You're no longer on ${formerTeamName}.`} />
+        )}
+        <ChoiceCard
+          icon={Ticket}
+          tone="info"
+          title="I was invited"
+          message="Use the code or link from your leader to get the team's scripts, videos and guides.">
+          <Button label="Join a team" onPress={() => navigation.navigate('JoinTeam')} />
+        </ChoiceCard>
+        <ChoiceCard
+          icon={Crown}
+          tone="accent"
+          title="I lead a team"
+          message="Build the library once, invite everyone, and see what gets opened and watched.">
+          <Button
+            label="Create a team"
+            variant="tinted"
+            onPress={() => navigation.navigate('CreateTeam')}
+          />
+        </ChoiceCard>
+      </ScrollBody>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import {Children, Fragment, type ReactElement, type ReactNode} from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {Card, Divider} from '../../components/Card';
+import {IconTile, type IconAppearance} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {useColors} from '../../theme';
+
+interface SettingsRowProps extends IconAppearance {
+  title: string;
+  subtitle?: string;
+  /** Defaults to a chevron if the row is pressable. Null shows nothing. */
+  trailing?: ReactNode;
+  busy?: boolean;
+  onPress?: () => void;
+}
+
+export function SettingsRow({
+  icon,
+  tone,
+  trailing,
+  busy,
+  onPress,
+  ...texts
+}: SettingsRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...texts}
+      titleTone={tone === 'danger' ? tone : undefined}
+      leading={<IconTile icon={icon} tone={tone} size={40} />}
+      trailing={busy ? <ActivityIndicator aria-label="Working" color={colors.link} /> : trailing}
+      onPress={busy ? undefined : onPress}
+    />
+  );
+}
+
+/** A card of rows with dividers between them. */
+export function SettingsGroup({children}: {children: ReactNode}): ReactElement {
+  return (
+    <Card style={styles.group}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({group: {gap: 0, paddingVertical: 6}});

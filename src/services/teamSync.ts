@@ -1,0 +1,39 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+import {realtimeConnected, teamChangeReceived} from './realtimeEvents';
+import {membershipEnded, onboardingReset} from './slices/onboarding.slice';
+import {selectAccount, selectToken} from './slices/session.slice';
+import type {RootState, StartListening} from './state';
+import {teamsApi} from './teams.api';
+
+function selectTeamId(state: RootState): string | undefined {
+  return selectAccount(state)?.team?.id;
+}
+
+export function registerTeamListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(teamChangeReceived, realtimeConnected),
+    effect(_action, {dispatch}) {
+      dispatch(teamsApi.util.invalidateTags(['Members']));
+    },
+  });
+
+  // `sessionEnded` also fires at a signed-out launch, which must keep the invite.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectToken(previousState) !== null && selectToken(state) === null,
+    effect(_action, {dispatch}) {
+      dispatch(onboardingReset());
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectToken(state) !== null && selectTeamId(state) !== selectTeamId(previousState),
+    effect(_action, {dispatch, getOriginalState}) {
+      const formerTeam = selectAccount(getOriginalState())?.team;
+      if (formerTeam) {
+        dispatch(membershipEnded({teamName: formerTeam.name}));
+      }
+    },
+  });
+}
