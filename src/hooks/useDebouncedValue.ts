@@ -1,0 +1,13 @@
+import {useEffect, useState} from 'react';
+
+const DEBOUNCE_MS = 250;
+
+/** Follows `value` once it has stopped changing, as for a search that the server runs. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}
