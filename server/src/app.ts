@@ -6,7 +6,8 @@ import {createSecurityHeaders} from './http/securityHeaders.ts';
 import {createSiteRouter} from './modules/site/router.ts';
 import {createFileRouter} from './modules/media/fileRouter.ts';
 import {createUploadRouter} from './modules/media/uploads/router.ts';
-import {createTrackingRouter} from './modules/tracking/router.ts';
+import {createCardRouter} from './modules/tracking/cards/router.ts';
+import {createPreviewRouter, createTrackingRouter} from './modules/tracking/router.ts';
 import {apiRoutes} from './routes.ts';
 import {createAssetRouter} from './web/assets.ts';
 
@@ -19,6 +20,8 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
 
   app.use(...middleware, createSecurityHeaders());
   app.use('/s', createTrackingRouter(dependencies));
+  app.use('/previews', createPreviewRouter(dependencies));
+  app.use('/cards', createCardRouter(dependencies));
   app.use('/assets', createAssetRouter());
   app.use(createSiteRouter(dependencies));
   app.use('/media', createUploadRouter(dependencies));

@@ -12,8 +12,10 @@ import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
 import {suggestionRoutes} from './modules/suggestions/routes.ts';
 import {teamRoutes} from './modules/teams/routes.ts';
+import {trackingRoutes} from './modules/tracking/routes.ts';
 
 export const apiRoutes: Route[] = [
+  ...trackingRoutes,
   ...shareRoutes,
   ...libraryRoutes,
   ...accountRoutes,

@@ -1,7 +1,9 @@
 import type {Dependencies} from '../../src/dependencies.ts';
 import {createCategory} from '../../src/modules/library/categories.ts';
 import {createItem} from '../../src/modules/library/items.ts';
+import {listItems} from '../../src/modules/library/queries.ts';
 import type {CategoryInput, Item, ItemInput} from '../../src/modules/library/schemas.ts';
+import {attachDemoPdf, attachDemoVideo} from './files.ts';
 
 type DemoItem = Omit<ItemInput, 'categoryId'>;
 
@@ -44,6 +46,16 @@ const demoCategories: (CategoryInput & {items: DemoItem[]})[] = [
         Honest:
           'Fair question, {first_name}. If you brew most days, I think so. If not, I would skip it.',
       }),
+      {
+        type: 'video',
+        title: 'Customer story',
+        versions: [
+          {
+            label: 'Standard',
+            body: "Hi {first_name}, this is the story I mentioned. It's short, and it answers the question you had about getting started.",
+          },
+        ],
+      },
     ],
   },
   {
@@ -62,6 +74,13 @@ const demoCategories: (CategoryInput & {items: DemoItem[]})[] = [
         url: 'https://example.com/starter',
         versions: [
           {label: 'Standard', body: 'Hi {first_name}, this is the plan most people start with.'},
+        ],
+      },
+      {
+        type: 'pdf',
+        title: 'Price guide',
+        versions: [
+          {label: 'Standard', body: 'Hi {first_name}, here are all the plans in one place.'},
         ],
       },
     ],
@@ -92,12 +111,16 @@ export async function createDemoLibrary(
   dependencies: Dependencies,
   teamId: string,
 ): Promise<Item[]> {
-  const createdItems: Item[] = [];
   for (const {items, ...categoryInput} of demoCategories) {
     const category = await createCategory(dependencies, teamId, categoryInput);
     for (const item of items) {
-      createdItems.push(await createItem(dependencies, teamId, {...item, categoryId: category.id}));
+      const {id} = await createItem(dependencies, teamId, {...item, categoryId: category.id});
+      if (item.type === 'video') {
+        await attachDemoVideo(dependencies, teamId, id);
+      } else if (item.type === 'pdf') {
+        await attachDemoPdf(dependencies, teamId, id);
+      }
     }
   }
-  return createdItems;
+  return listItems(dependencies.database, teamId);
 }

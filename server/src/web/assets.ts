@@ -1,10 +1,41 @@
+import {hash} from 'node:crypto';
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
 import express, {type Router} from 'express';
 import {resolvePackagePath} from '../paths.ts';
 
+const staticDirectory = resolvePackagePath('web/static');
+const pdfjsDirectory = resolvePackagePath('node_modules/pdfjs-dist');
+const PDFJS_SUBDIRECTORIES = ['legacy/build', 'cmaps', 'iccs', 'standard_fonts', 'wasm'];
+
+/** Changes whenever a file in `web/static` or the pdf.js release changes. */
+const assetVersion = hash(
+  'sha256',
+  Buffer.concat([
+    ...readdirSync(staticDirectory).map(name => readFileSync(path.join(staticDirectory, name))),
+    readFileSync(path.join(pdfjsDirectory, 'package.json')),
+  ]),
+).slice(0, 10);
+
+/** Files under this path are cached for a year. Templates receive it as `it.assetPath`. */
+export const assetPath = `/assets/${assetVersion}`;
+
 export function createAssetRouter(): Router {
   const fontDirectory = resolvePackagePath('node_modules/@fontsource/poppins/files');
-  return express
-    .Router()
-    .use('/fonts', express.static(fontDirectory, {maxAge: '1y', immutable: true}))
-    .use(express.static(resolvePackagePath('web/static'), {maxAge: '1h'}));
+  const permanentCaching = {maxAge: '1y', immutable: true};
+  const router = express.Router();
+  router.use('/fonts', express.static(fontDirectory, permanentCaching));
+  // The pdf.js worker has its own policy, and decodes scanned pages with WebAssembly.
+  router.use(`/${assetVersion}/pdfjs`, (_request, response, next) => {
+    response.setHeader('Content-Security-Policy', "default-src 'self' 'wasm-unsafe-eval'");
+    next();
+  });
+  for (const name of PDFJS_SUBDIRECTORIES) {
+    const directory = path.join(pdfjsDirectory, name);
+    router.use(`/${assetVersion}/pdfjs/${name}`, express.static(directory, permanentCaching));
+  }
+  router.use(`/${assetVersion}`, express.static(staticDirectory, permanentCaching));
+  // No version, or that of another release during a deployment: revalidated on every use.
+  router.use(/^(\/[0-9a-f]{10})?(?=\/)/, express.static(staticDirectory));
+  return router;
 }

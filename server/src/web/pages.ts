@@ -1,6 +1,8 @@
 import {Eta} from 'eta';
 import type {Response} from 'express';
 import {resolvePackagePath} from '../paths.ts';
+import {assetPath} from './assets.ts';
+import {iconPaths} from './icons.ts';
 
 /** `<%= %>` escapes its value, so users' text stays text. */
 const templates = new Eta({views: resolvePackagePath('web/templates'), cache: true});
@@ -9,10 +11,16 @@ export function sendPage(response: Response, templateName: string, data: object)
   response.setHeader('Content-Type', 'text/html; charset=utf-8');
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader('X-Robots-Tag', 'noindex');
-  response.end(templates.render(templateName, data));
+  response.end(templates.render(templateName, {...data, assetPath, iconPaths}));
 }
 
-export function sendNoticePage(response: Response, notice: {title: string; message: string}): void {
+export interface Notice {
+  icon: keyof typeof iconPaths;
+  title: string;
+  message: string;
+}
+
+export function sendNoticePage(response: Response, notice: Notice): void {
   sendPage(response, 'notice', notice);
 }
 

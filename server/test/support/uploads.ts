@@ -1,4 +1,4 @@
-import {expect} from 'vitest';
+import {expect, vi} from 'vitest';
 import {createItem} from './factories.ts';
 import {generateVideo} from './mediaFiles.ts';
 import {anonymousClient} from './testServer.ts';
@@ -8,14 +8,14 @@ export async function getLibraryItem(user, {id}) {
   return (await user.client.get('/library')).body.items.find(item => item.id === id);
 }
 
-export async function waitUntilProcessed(leader, item) {
-  await expect
-    .poll(async () => (await getLibraryItem(leader, item)).upload?.status, {
-      interval: 100,
-      timeout: 50_000,
-    })
-    .not.toBe('processing');
-  return getLibraryItem(leader, item);
+export function waitUntilProcessed(leader, {id}) {
+  return vi.waitUntil(
+    async () => {
+      const item = await getLibraryItem(leader, {id});
+      return item.upload?.status !== 'processing' && item;
+    },
+    {interval: 100, timeout: 50_000},
+  );
 }
 
 /** Uploads `content` as the item's file, and returns the item after processing. */

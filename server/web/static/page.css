@@ -10,12 +10,27 @@
   font-display: swap;
   src: url(/assets/fonts/poppins-latin-600-normal.woff2) format('woff2');
 }
+@font-face {
+  font-family: Poppins;
+  font-weight: 400;
+  font-display: swap;
+  src: url(/assets/fonts/poppins-latin-ext-400-normal.woff2) format('woff2');
+  unicode-range: U+0100-0130, U+0132-0151, U+0154-024F, U+1E00-1EFF;
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url(/assets/fonts/poppins-latin-ext-600-normal.woff2) format('woff2');
+  unicode-range: U+0100-0130, U+0132-0151, U+0154-024F, U+1E00-1EFF;
+}
 
 :root {
   color-scheme: light dark;
   --background: #eef3f8;
   --surface: #fff;
   --surface-muted: #f3f6fa;
+  --border: #e3e9f1;
   --text: #141922;
   --text-muted: #5b6678;
   --primary: #1463d6;
@@ -30,6 +45,7 @@
     --background: #0c1017;
     --surface: #181f2b;
     --surface-muted: #212a39;
+    --border: #273142;
     --text: #f2f5fa;
     --text-muted: #9aa6b8;
     --link: #6aaeff;
@@ -73,57 +89,7 @@ a {
   font-weight: 600;
 }
 
-.sender {
-  display: flex;
-  align-items: center;
-  padding: 0 8px 18px;
-  color: #fff;
-  font-size: 0.875rem;
-}
-.sender p {
-  min-width: 0;
-}
-.sender strong {
-  display: block;
-  font-size: 1rem;
-}
-
-.avatar {
-  flex: none;
-  width: 44px;
-  margin-right: 12px;
-  border-radius: 50%;
-  background: var(--tint);
-  color: var(--on-tint);
-  font-weight: 600;
-  line-height: 44px;
-  text-align: center;
-}
-
-.card {
-  padding: 24px 22px;
-  border-radius: 28px;
-  background: var(--surface);
-}
-.message {
-  margin-top: 8px;
-  white-space: pre-wrap;
-}
-.notice {
-  margin-top: 56px;
-  padding: 48px 24px;
-  text-align: center;
-}
-.notice p {
-  margin-top: 8px;
-  color: var(--text-muted);
-}
-.footnote {
-  margin-top: 12px;
-  padding: 12px 24px;
-  border-radius: 20px;
-  background: var(--background);
-  color: var(--text-muted);
-  font-size: 0.75rem;
-  text-align: center;
+:focus-visible {
+  outline: 3px solid var(--link);
+  outline-offset: 2px;
 }

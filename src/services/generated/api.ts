@@ -1,6 +1,16 @@
 import { baseApi as api } from "../baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    reportProgress: build.mutation<
+      ReportProgressApiResponse,
+      ReportProgressApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/s/${encodeURIComponent(String(queryArg.slug))}/progress`,
+        method: "POST",
+        body: queryArg.progressReport,
+      }),
+    }),
     createShare: build.mutation<CreateShareApiResponse, CreateShareApiArg>({
       query: (queryArg) => ({ url: `/shares`, method: "POST", body: queryArg }),
     }),
@@ -437,6 +447,11 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type ReportProgressApiResponse = unknown;
+export type ReportProgressApiArg = {
+  slug: string;
+  progressReport: ProgressReport;
+};
 export type CreateShareApiResponse = /** status 201 Success */ Share;
 export type CreateShareApiArg = NewShare;
 export type ListSharesApiResponse = /** status 200 Success */ SharePage;
@@ -621,6 +636,25 @@ export type ReceiveEventsApiResponse =
     "team:updated": TeamChange;
   };
 export type ReceiveEventsApiArg = void;
+export type Problem = {
+  status: number;
+  /** Stable identifier for programs */
+  code: string;
+  /** Text to show to the user */
+  title: string;
+  /** Technical cause */
+  detail: string;
+  fieldErrors?: {
+    field: string;
+    message: string;
+  }[];
+  retryAfterSec?: number;
+};
+export type ProgressReport = {
+  /** The distinct seconds played in this page load */
+  watchedSec: number;
+  openId?: string;
+};
 export type ItemType = "script" | "video" | "guide" | "pdf" | "link";
 export type ShareChannel = "app" | "keyboard";
 export type Share = {
@@ -648,20 +682,6 @@ export type Share = {
   createdAt: string;
   followedUpAt: string | null;
   convertedAt: string | null;
-};
-export type Problem = {
-  status: number;
-  /** Stable identifier for programs */
-  code: string;
-  /** Text to show to the user */
-  title: string;
-  /** Technical cause */
-  detail: string;
-  fieldErrors?: {
-    field: string;
-    message: string;
-  }[];
-  retryAfterSec?: number;
 };
 export type NewShare = {
   /** Chosen by the client, so that a retry returns the same share */

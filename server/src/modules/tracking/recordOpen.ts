@@ -1,22 +1,17 @@
-import type {ItemType} from '../../db/schema/library.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {rooms} from '../../realtime/rooms.ts';
 import {schedulePush} from '../notifications/pushOpens.ts';
 import {presentProgress, type ProgressColumns} from '../shares/progress.ts';
 import {SHARE_BODY_SQL} from '../shares/queries.ts';
 import type {UserAgentClass} from './classifyRequest.ts';
+import {PAGE_COLUMNS_SQL, type PageContent} from './pageContent.ts';
 
-/** A share after an open, with what its page shows. Item columns are null if it was deleted. */
-export interface OpenedShare extends ProgressColumns {
+/** A share after an open, with what its page shows. `itemType` is null if the item was deleted. */
+export type OpenedShare = ProgressColumns & {
   userId: string;
   openId: string;
   recipientName: string | null;
-  senderName: string | null;
-  teamName: string | null;
-  itemType: ItemType | null;
-  title: string | null;
-  body: string | null;
-}
+} & (PageContent | {itemType: null});
 
 const RECORD_OPEN_SQL = `
   with opened as (
@@ -35,9 +30,7 @@ const RECORD_OPEN_SQL = `
     shares.id, shares.user_id as "userId", event.id as "openId",
     open_count as "openCount", max_watch_pct as "maxWatchPct", followed_up_at as "followedUpAt",
     first_opened_at as "firstOpenedAt", last_opened_at as "lastOpenedAt",
-    recipient_name as "recipientName", users.display_name as "senderName", teams.name as "teamName",
-    items.type as "itemType", coalesce(items.recipient_title, items.title) as title,
-    ${SHARE_BODY_SQL} as body
+    recipient_name as "recipientName", ${SHARE_BODY_SQL} as body, ${PAGE_COLUMNS_SQL}
   from opened as shares
   cross join event
   join users on users.id = shares.user_id

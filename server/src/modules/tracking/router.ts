@@ -1,20 +1,44 @@
-import express, {type Router} from 'express';
+import express, {type ErrorRequestHandler, type Response, type Router} from 'express';
+import type {Logger} from 'pino';
 import type {Dependencies} from '../../dependencies.ts';
-import type {RateLimit} from '../../http/rateLimiter.ts';
-import {getInitials, sendNoticePage, sendPage} from '../../web/pages.ts';
-import {personalizeBody} from '../shares/shareText.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import {sendNoticePage} from '../../web/pages.ts';
+import {hasValidSignature} from '../media/signedUrls.ts';
 import {classifyRequest} from './classifyRequest.ts';
+import {sendItemPage} from './itemPage.ts';
+import {findPageContent} from './pageContent.ts';
+import {unknownSlugsPerIpAddress} from './rateLimits.ts';
 import {recordOpen} from './recordOpen.ts';
+import {notices} from './wording.ts';
 
 /** Messaging apps can include the punctuation that follows a link. */
 const SLUG_PATH = /^\/([A-Za-z0-9]{8})[.,)!/]*$/;
 
-const unknownSlugsPerIpAddress: RateLimit = {
-  name: 'unknown_slugs_per_ip_address',
-  maxCount: 600,
-  windowSec: 60,
-  title: 'This network opened 600 unknown links in a minute. Please try again shortly.',
-};
+/** A cached redirect would hide later opens and later edits of the link. */
+function redirectToLink(response: Response, linkUrl: string): void {
+  response
+    .writeHead(302, {Location: linkUrl, 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex'})
+    .end();
+}
+
+/** A recipient gets a page where the API would send a problem document. */
+function createPageErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error, _request, response, next) => {
+    if (error instanceof URIError) {
+      next(error);
+    } else if (error instanceof ApiError && error.problem.retryAfterSec) {
+      response.status(429).set('Retry-After', String(error.problem.retryAfterSec));
+      sendNoticePage(response, {
+        icon: 'clock',
+        title: 'Too many tries',
+        message: error.problem.title,
+      });
+    } else {
+      logger.error({error}, 'Recipient page failed');
+      sendNoticePage(response.status(500), notices.serverError);
+    }
+  };
+}
 
 export function createTrackingRouter(dependencies: Dependencies): Router {
   const router = express.Router();
@@ -22,32 +46,54 @@ export function createTrackingRouter(dependencies: Dependencies): Router {
   router.get(/^\/.*/, async (request, response) => {
     const slug = SLUG_PATH.exec(request.path)?.[1];
     const userAgentClass = classifyRequest(request.method, request.headers);
+    const isHuman = userAgentClass === 'human';
     const share = slug && (await recordOpen(dependencies, slug, userAgentClass));
     if (!share) {
       await dependencies.rateLimiter.consume(unknownSlugsPerIpAddress, request.ip ?? '');
-      sendNoticePage(response.status(404), {
-        title: 'Link not found',
-        message: 'Check that you have the whole link, or ask the sender for a new one.',
-      });
+      sendNoticePage(response.status(404), notices.linkNotFound);
     } else if (!share.itemType) {
-      sendNoticePage(response, {
-        title: 'Item removed',
-        message: 'This is no longer available. Ask the sender for something newer.',
-      });
+      sendNoticePage(response, notices.itemRemoved);
+    } else if (share.linkUrl && isHuman) {
+      redirectToLink(response, share.linkUrl);
     } else {
       // A preview fetcher may cache or index what it reads, so it receives no name.
-      const recipientName = userAgentClass === 'human' ? share.recipientName : null;
-      sendPage(response, 'share', {
-        title: share.title,
-        description: 'Tap to read your message.',
-        url: `${dependencies.config.PUBLIC_URL}/s/${slug}`,
-        senderName: share.senderName,
-        senderInitials: getInitials(share.senderName ?? ''),
-        teamName: share.teamName,
-        message: personalizeBody(share.body ?? '', recipientName),
+      const recipientName = isHuman ? share.recipientName : null;
+      sendItemPage(response, dependencies.config, share, {
+        slug,
+        openId: share.openId,
+        recipientName,
       });
     }
   });
 
-  return router;
+  return router.use(createPageErrorHandler(dependencies.logger));
+}
+
+/** Serves the URLs from `GET /items/:id/preview-url`, and records nothing. */
+export function createPreviewRouter(dependencies: Dependencies): Router {
+  const {config} = dependencies;
+  const router = express.Router();
+
+  router.get('/:itemId/:senderId', async (request, response) => {
+    if (!hasValidSignature(config.SECRET_KEY, request.baseUrl + request.path, request.query)) {
+      sendNoticePage(response.status(403), notices.previewExpired);
+      return;
+    }
+    const content = await findPageContent(
+      dependencies,
+      request.params.itemId,
+      request.params.senderId,
+    );
+    if (!content) {
+      sendNoticePage(response, notices.itemRemoved);
+    } else if (!content.isSenderOnTeam) {
+      sendNoticePage(response.status(403), notices.previewExpired);
+    } else if (content.linkUrl) {
+      redirectToLink(response, content.linkUrl);
+    } else {
+      sendItemPage(response, config, content);
+    }
+  });
+
+  return router.use(createPageErrorHandler(dependencies.logger));
 }

@@ -1,0 +1,68 @@
+import {randomUUID} from 'node:crypto';
+import {rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {eq} from 'drizzle-orm';
+import {getOnlyRow} from '../../src/db/rows.ts';
+import {teams} from '../../src/db/schema/teams.ts';
+import {uploads, type UploadRow} from '../../src/db/schema/uploads.ts';
+import type {Dependencies} from '../../src/dependencies.ts';
+import {getOutputKey, getSourceKey} from '../../src/modules/media/keys.ts';
+import {processUpload} from '../../src/modules/media/processing/processUpload.ts';
+import {publishUpload} from '../../src/modules/media/processing/publishUpload.ts';
+import {composePdf} from './composePdf.ts';
+
+const priceGuide = composePdf([
+  {
+    heading: 'Price guide',
+    lines: [
+      'Starter: 1 bag a month, $18',
+      'Regular: 2 bags a month, $34',
+      'Household: 4 bags a month, $62',
+    ],
+  },
+  {
+    heading: 'Always included',
+    lines: ['Free delivery', 'Roasted the day before it ships', 'Skip or stop at any time'],
+  },
+]);
+
+async function insertUpload(
+  {database}: Dependencies,
+  target: Pick<UploadRow, 'teamId' | 'itemId' | 'kind'>,
+): Promise<UploadRow> {
+  const team = getOnlyRow(await database.select().from(teams).where(eq(teams.id, target.teamId)));
+  const values = {...target, userId: team.leaderId, sizeBytes: 0};
+  return getOnlyRow(await database.insert(uploads).values(values).returning());
+}
+
+/** The clip is already in the published format, so the demo needs no ffmpeg. */
+export async function attachDemoVideo(
+  dependencies: Dependencies,
+  teamId: string,
+  itemId: string,
+): Promise<void> {
+  const {mediaStore} = dependencies;
+  const upload = await insertUpload(dependencies, {teamId, itemId, kind: 'video'});
+  const basePath = path.join(import.meta.dirname, 'media/customerStory');
+  await mediaStore.writeFile(getOutputKey(upload, 'video.mp4'), `${basePath}.mp4`);
+  await mediaStore.writeFile(getOutputKey(upload, 'image.jpg'), `${basePath}.jpg`);
+  await publishUpload(dependencies, upload, {
+    outputPaths: {},
+    video: {durationSec: 100, videoWidth: 640, videoHeight: 360},
+  });
+}
+
+export async function attachDemoPdf(
+  dependencies: Dependencies,
+  teamId: string,
+  itemId: string,
+): Promise<void> {
+  const upload = await insertUpload(dependencies, {teamId, itemId, kind: 'pdf'});
+  const sourcePath = path.join(tmpdir(), `pitchkey-demo-${randomUUID()}.pdf`);
+  await writeFile(sourcePath, priceGuide);
+  await dependencies.mediaStore
+    .writeFile(getSourceKey(upload), sourcePath)
+    .finally(() => rm(sourcePath));
+  await processUpload(dependencies, upload, new AbortController().signal);
+}

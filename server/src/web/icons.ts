@@ -1,0 +1,12 @@
+/** Stroke paths on a 24×24 grid, for the pages and the preview cards. */
+export const iconPaths = {
+  script: 'M6 4h12a3 3 0 0 1 3 3v7a3 3 0 0 1-3 3H8l-5 4V7a3 3 0 0 1 3-3zM8 8.5h8M8 12.5h5',
+  video: 'M8 4.5l12 7.5-12 7.5z',
+  guide: 'M12 7c-1.5-2-5-2.5-9-2.5v13c4 0 7.5.5 9 2.5 1.5-2 5-2.5 9-2.5v-13c-4 0-7.5.5-9 2.5v13',
+  pdf: 'M7 3h7l5 5v11a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2V5a2 2 0 0 1 2-2zM14 3v5h5M9 13h6M9 17h4',
+  link: 'M10 5H7a3 3 0 0 0-3 3v9a3 3 0 0 0 3 3h9a3 3 0 0 0 3-3v-3M15 4h5v5M20 4l-9 9',
+  archive: 'M3 4h18v5H3zM5 9v9a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V9M10 13h4',
+  clock: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM12 7v5l3 2',
+  search: 'M11 4a7 7 0 1 0 0 14 7 7 0 0 0 0-14zM16 16l5 5',
+  warning: 'M12 3l10 17H2zM12 10v4M12 17v.1',
+} as const;
