@@ -49,6 +49,7 @@ describe('delimited text', () => {
     ['an unknown column', stringify(table.map(row => ['notes', ...row]))],
     ['empty rows', `${stringify([header, [], dataRows[0], ['', '', ''], dataRows[1]])}  \n\n`],
     ['a title above the header', `Scripts, 2027; "final"\n\n${stringify(table, {delimiter: ';'})}`],
+    ['a code fence', `\`\`\`csv\n${cleanCsv}\`\`\`\n`],
     ['a separator line', `sep=;\n${stringify(table, {delimiter: ';'})}`],
     ['a repeated header', stringify([header, dataRows[0], header, dataRows[1]])],
     ['a trailing comma on data rows', stringify([header, ...dataRows.map(row => [...row, ''])])],

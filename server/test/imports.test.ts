@@ -54,6 +54,11 @@ describe('rows', () => {
     },
   );
 
+  test('no-break spaces in and before a name token are replaced', async () => {
+    const {items} = await previewFile(leader, buildCsv('A,B,Hi\u00A0[first\u00A0name]!'));
+    expect(items[0].versions[0].body).toBe('Hi {first_name}!');
+  });
+
   test("a script's title is hidden from recipients by default", async () => {
     await importFile(leader, buildCsv('Price,It costs too much,Hi'));
     expect(await listLibraryContent(leader)).toMatchObject([{recipientTitle: 'A message for you'}]);

@@ -11,6 +11,8 @@ const DELIMITERS = ['\t', ';', ','];
 /** The column count of an Excel sheet. */
 const MAX_COLUMN_COUNT = 16_384;
 const MAX_RECORD_COUNT = 100_000;
+/** Ends a table that was copied from a chat. The opening fence is skipped like a title. */
+const CLOSING_CODE_FENCE = /\n```\s*$/;
 
 interface RawRecord {
   record: string[];
@@ -76,7 +78,7 @@ function parseRecords(text: string, delimiter: string): RawRecord[] {
 
 /** Reads CSV, TSV or pasted cells. */
 export function readDelimitedText(bytes: Buffer): Sheet {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n').replace(CLOSING_CODE_FENCE, '');
   const records = parseRecords(text, findDelimiter(text));
   const brokenIndex = records.findIndex(hasUnclosedQuote);
   if (brokenIndex >= 0) {

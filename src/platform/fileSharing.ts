@@ -1,0 +1,4 @@
+export interface FileSharing {
+  /** Opens the share sheet with `content` as a UTF-8 file. Resolves even if the user cancels. */
+  shareCsvFile(fileName: string, content: string): Promise<void>;
+}

@@ -1,0 +1,105 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import {useMemo, useState, type ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card, CardSegment} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {ListBody} from '../../components/ScreenBody';
+import {Text} from '../../components/Text';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
+import type {ImportItem, RowProblem} from '../../services/generated/api';
+import {formatCount} from '../../utils/text';
+import {ImportItemRow, ProblemRow} from './PreviewRows';
+import {
+  describeOutcome,
+  getInitialSection,
+  splitPreview,
+  type SectionName,
+} from './previewSections';
+import {SectionTabs} from './SectionTabs';
+import type {ImportDraft} from './useImportDraft';
+
+const sectionTexts: Record<SectionName, {heading: string; emptyMessage: string}> = {
+  additions: {heading: 'To add', emptyMessage: 'There is nothing new to add.'},
+  existing: {heading: 'Already in your library', emptyMessage: 'None of these is there yet.'},
+  problems: {heading: 'Rows to fix', emptyMessage: 'None. Every row looks good.'},
+};
+
+interface Props {
+  draft: ImportDraft;
+  isOnline: boolean;
+  isImporting: boolean;
+  errorMessage: string | undefined;
+  onConfirm: () => void;
+  onBack: () => void;
+}
+
+export function PreviewList({
+  draft: {name, preview},
+  isOnline,
+  isImporting,
+  errorMessage,
+  onConfirm,
+  onBack,
+}: Props): ReactElement {
+  const sections = useMemo(() => splitPreview(preview), [preview]);
+  const [sectionName, setSectionName] = useState(getInitialSection(sections));
+  const rows: (ImportItem | RowProblem)[] = sections[sectionName];
+  const {heading, emptyMessage} = sectionTexts[sectionName];
+  const {items, newCategoryNames, skippedSheetNames} = preview;
+  useAndroidBack(onBack);
+
+  const summary = (
+    <Card>
+      <ListRow
+        title={name}
+        subtitle={`${formatCount(items.length, 'item')} · ${formatCount(newCategoryNames.length, 'new category', 'new categories')}`}
+        leading={<IconTile icon={FileSpreadsheet} tone="success" />}
+      />
+      <SectionTabs sections={sections} selectedName={sectionName} onSelect={setSectionName} />
+      <Text color="textMuted">{describeOutcome(sections)}</Text>
+      {skippedSheetNames.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`Sheets without category, title and message columns are skipped: ${skippedSheetNames.join(', ')}`}
+        />
+      )}
+      {errorMessage !== undefined && <Banner message={errorMessage} />}
+      {sections.additions.length > 0 ? (
+        <Button
+          label={`Import ${formatCount(sections.additions.length, 'item')}`}
+          busy={isImporting}
+          disabled={!isOnline}
+          onPress={onConfirm}
+        />
+      ) : (
+        <Button label="Start over" variant="tinted" onPress={onBack} />
+      )}
+    </Card>
+  );
+
+  return (
+    <ListBody
+      data={rows}
+      ListHeaderComponent={summary}
+      ListEmptyComponent={
+        <Card title={heading}>
+          <Text color="textMuted">{emptyMessage}</Text>
+        </Card>
+      }
+      renderItem={({item: row, index}) => (
+        <CardSegment
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          heading={
+            <Text variant="heading" role="heading">
+              {heading}
+            </Text>
+          }>
+          {'status' in row ? <ImportItemRow item={row} /> : <ProblemRow problem={row} />}
+        </CardSegment>
+      )}
+    />
+  );
+}

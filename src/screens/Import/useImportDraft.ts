@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {usePlatform} from '../../hooks/useEnvironment';
+import type {LocalFile} from '../../platform/files';
+import type {ImportPreview} from '../../services/generated/api';
+import {limits} from '../../services/generated/limits';
+import {usePreviewContentMutation, type ImportContent} from '../../services/imports.api';
+import {getErrorMessage} from '../../services/problem';
+
+export type ImportSource = 'file' | 'paste';
+
+export interface ImportDraft {
+  name: string;
+  content: ImportContent;
+  preview: ImportPreview;
+}
+
+export type DraftState =
+  | {status: 'empty'}
+  | {status: 'loading'; source: ImportSource}
+  | {status: 'failed'; source: ImportSource; message: string}
+  | {status: 'ready'; draft: ImportDraft};
+
+interface DraftControls {
+  state: DraftState;
+  chooseFile(): Promise<void>;
+  previewText(text: string): Promise<void>;
+  clearDraft(): void;
+}
+
+/** Reads a picked file or pasted cells, and holds the server's preview of them. */
+export function useImportDraft(): DraftControls {
+  const {filePicker, fileSystem} = usePlatform();
+  const [previewContent] = usePreviewContentMutation();
+  const [state, setState] = useState<DraftState>({status: 'empty'});
+
+  async function loadDraft(
+    source: ImportSource,
+    name: string,
+    content: ImportContent,
+  ): Promise<void> {
+    setState({status: 'loading', source});
+    try {
+      const preview = await previewContent(content).unwrap();
+      setState({status: 'ready', draft: {name, content, preview}});
+    } catch (error) {
+      setState({status: 'failed', source, message: getErrorMessage(error)});
+    }
+  }
+
+  /** Resolves to null if the file is too large. Deletes the picker's copy either way. */
+  async function readFile({uri, size}: LocalFile): Promise<ArrayBuffer | null> {
+    try {
+      return size > limits.importBytes ? null : await fileSystem.readBytes(uri);
+    } finally {
+      await fileSystem.deleteFile(uri);
+    }
+  }
+
+  async function chooseFile(): Promise<void> {
+    const showError = (message: string): void =>
+      setState({status: 'failed', source: 'file', message});
+    setState({status: 'loading', source: 'file'});
+    try {
+      const file = await filePicker.pickFile('spreadsheet');
+      if (!file) {
+        setState({status: 'empty'});
+        return;
+      }
+      const content = await readFile(file);
+      if (content) {
+        await loadDraft('file', file.name, content);
+      } else {
+        showError('That file is over 5 MB. Remove its pictures, or split it into smaller files.');
+      }
+    } catch {
+      showError("We couldn't open that file. Save a copy on this phone and try again.");
+    }
+  }
+
+  return {
+    state,
+    chooseFile,
+    previewText: text => loadDraft('paste', 'Pasted cells', text),
+    clearDraft: () => setState({status: 'empty'}),
+  };
+}
