@@ -1,6 +1,7 @@
 import type {KeyValueStorage, NetworkStatus, Platform} from '../../src/platform/Platform';
 import {FakeBilling} from '../FakeBilling';
 import {filePicker, fileSystem} from './files';
+import {fileSharing} from './fileSharing';
 import {shareSheet} from './shareSheet';
 
 const TOKEN_KEY = 'token';
@@ -27,6 +28,7 @@ export function createPreviewPlatform(): Platform {
     billing: new FakeBilling(),
     clipboard: {setText: text => navigator.clipboard.writeText(text)},
     filePicker,
+    fileSharing,
     fileSystem,
     keyValueStorage,
     networkStatus,

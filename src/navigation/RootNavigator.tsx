@@ -5,6 +5,7 @@ import {LaunchView} from '../components/LaunchView';
 import {useAppSelector} from '../hooks/useStore';
 import {AccountLoader} from '../screens/common/AccountLoader';
 import {CreateTeamContainer} from '../screens/CreateTeam/CreateTeamContainer';
+import {ImportContainer} from '../screens/Import/ImportContainer';
 import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
 import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
 import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
@@ -76,6 +77,7 @@ export function RootNavigator(): ReactElement {
 
             <Stack.Screen name="ItemDetail" component={ItemDetailContainer} />
             <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
+            <Stack.Screen name="Import" component={ImportContainer} />
             <Stack.Screen name="Reorder" component={ReorderContainer} />
 
             <Stack.Screen name="MemberStats" component={MemberStatsContainer} />

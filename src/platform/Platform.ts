@@ -1,5 +1,6 @@
 import type {BillingService} from './billing';
 import type {FilePicker, FileSystem} from './files';
+import type {FileSharing} from './fileSharing';
 
 export interface TokenStorage {
   getToken(): Promise<string | null>;
@@ -32,6 +33,7 @@ export interface Platform {
   billing: BillingService;
   clipboard: Clipboard;
   filePicker: FilePicker;
+  fileSharing: FileSharing;
   fileSystem: FileSystem;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;

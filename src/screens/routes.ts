@@ -36,6 +36,7 @@ export type RootStackRoutes = {
 
   ItemDetail: {itemId: string} & RecipientParams;
   ItemEditor: {itemId: string} | {categoryId?: string};
+  Import: undefined;
   Reorder: {categoryId?: string};
 
   MemberStats: {weekStart: string};

@@ -38,6 +38,7 @@ export function createFakePlatform(token: string | null = 'test-token') {
     billing: new FakeBilling(),
     clipboard: {setText: jest.fn()},
     filePicker: {pickFile: jest.fn(async () => null)},
+    fileSharing: {shareCsvFile: jest.fn(async () => undefined)},
     fileSystem: createFakeFileSystem(),
     keyValueStorage: createMemoryStorage(),
     networkStatus: createFakeNetworkStatus(),

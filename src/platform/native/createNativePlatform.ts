@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import type {Platform} from '../Platform';
 import {createBilling} from './billing';
 import {filePicker} from './filePicker';
+import {fileSharing} from './fileSharing';
 import {fileSystem} from './fileSystem';
 import {networkStatus} from './networkStatus';
 import {shareSheet} from './shareSheet';
@@ -14,6 +15,7 @@ export function createNativePlatform(): Platform {
     billing: createBilling(NativeStoreKit),
     clipboard: {setText: text => Clipboard.setString(text)},
     filePicker,
+    fileSharing,
     fileSystem,
     keyValueStorage: createAsyncStorage('pitchkey'),
     networkStatus,

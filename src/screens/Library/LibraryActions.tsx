@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
@@ -32,6 +33,13 @@ export function LibraryActions({categoryCount, onAddCategory}: Props): ReactElem
       icon: FolderPlus,
       tone: 'accent',
       onPress: onAddCategory,
+    },
+    {
+      label: 'Import or export',
+      description: 'Bring in a spreadsheet, or save a copy',
+      icon: FileSpreadsheet,
+      tone: 'success',
+      onPress: () => navigation.navigate('Import'),
     },
   ];
 

@@ -6,6 +6,7 @@ import {ListSkeleton} from '../../components/Skeleton';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectLibraryError, selectLibraryEtag} from '../../services/slices/library.slice';
 import {selectIsLeader} from '../../services/slices/session.slice';
+import {QuickStartButtons} from '../Import/QuickStartButtons';
 
 interface Props {
   onRetry: () => void;
@@ -29,8 +30,9 @@ export function LibraryPlaceholder({onRetry, onAddCategory}: Props): ReactElemen
     <EmptyState
       icon={LibraryBig}
       title="Build your library"
-      message="Start with a category for what people need, then add your best messages.">
-      <Button label="Add a category" onPress={onAddCategory} />
+      message="Start with ready-made scripts that you can edit, or bring your own.">
+      <QuickStartButtons />
+      <Button label="Add a category" variant="plain" onPress={onAddCategory} />
     </EmptyState>
   ) : (
     <EmptyState

@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import type {TeamStats} from '../../services/generated/api';
+import {ExportStatsButton} from '../Import/ExportStatsButton';
 import {hasActivity} from './activityMetrics';
 import {DayChart} from './DayChart';
 import {ItemStatsRow} from './ItemStatsRow';
@@ -77,6 +78,7 @@ export function TeamWeek({stats, onOpenMembers, onOpenItems}: Props): ReactEleme
           ))}
         </PreviewCard>
       )}
+      <ExportStatsButton weekStart={stats.weekStart} />
     </>
   );
 }
