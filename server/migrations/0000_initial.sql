@@ -93,6 +93,18 @@ CREATE TABLE "push_messages" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"team_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text,
+	"audio_key" text,
+	"audio_sec" integer,
+	"waveform" real[],
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "posts_content_check" CHECK ("posts"."text" is not null or "posts"."audio_key" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -211,6 +223,8 @@ ALTER TABLE "items" ADD CONSTRAINT "items_follow_up_item_id_items_id_fk" FOREIGN
 ALTER TABLE "versions" ADD CONSTRAINT "versions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -235,6 +249,8 @@ CREATE INDEX "items_category_index" ON "items" USING btree ("category_id");--> s
 CREATE INDEX "items_follow_up_index" ON "items" USING btree ("follow_up_item_id");--> statement-breakpoint
 CREATE INDEX "versions_item_index" ON "versions" USING btree ("item_id","sort_index");--> statement-breakpoint
 CREATE INDEX "push_messages_user_index" ON "push_messages" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "posts_team_index" ON "posts" USING btree ("team_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "activities_share_kind_unique" ON "activities" USING btree ("share_id","kind");--> statement-breakpoint
 CREATE INDEX "activities_user_index" ON "activities" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "activities_team_index" ON "activities" USING btree ("team_id","at");--> statement-breakpoint

@@ -2,6 +2,7 @@ import type {Route} from './http/route.ts';
 import {accountRoutes} from './modules/accounts/routes.ts';
 import {authRoutes} from './modules/auth/routes.ts';
 import {exportRoutes} from './modules/exports/routes.ts';
+import {feedRoutes} from './modules/feed/routes.ts';
 import {healthRoutes} from './modules/health/routes.ts';
 import {importRoutes} from './modules/imports/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
@@ -21,6 +22,7 @@ export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...exportRoutes,
+  ...feedRoutes,
   ...healthRoutes,
   ...importRoutes,
   ...mediaRoutes,

@@ -4,6 +4,7 @@ import {createTeam, insertMembership} from '../../src/modules/teams/service.ts';
 import {createSubscribedAccount} from '../accounts.ts';
 import {createDemoLibrary} from './library.ts';
 import {demoLeader, demoMember, otherDemoMembers} from './people.ts';
+import {createDemoPosts} from './posts.ts';
 import {createDemoShares} from './shares.ts';
 
 /** Creates the demo team, unless the database already has users. */
@@ -19,5 +20,6 @@ export async function loadDemoData(dependencies: Dependencies): Promise<void> {
     await insertMembership(database, {teamId: team.id, userId, role: 'member'});
   }
   await createDemoLibrary(dependencies, team.id);
+  await createDemoPosts(dependencies, team.id, leader.userId);
   await createDemoShares(database, team.id);
 }

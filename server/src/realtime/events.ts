@@ -1,10 +1,13 @@
 import {z} from 'zod';
+import {postDeletionSchema, postSchema} from '../modules/feed/schemas.ts';
 import {libraryChangeSchema} from '../modules/library/schemas.ts';
 import {pushMessageSchema} from '../modules/notifications/schemas.ts';
 import {shareProgressSchema} from '../modules/shares/schemas.ts';
 
 /** Socket.IO events and their payloads. `openapi.json` publishes each payload as a component. */
 export const serverEventSchemas = {
+  'feed:deleted': postDeletionSchema,
+  'feed:post': postSchema,
   'item:updated': libraryChangeSchema,
   'push:message': pushMessageSchema,
   'share:opened': shareProgressSchema,

@@ -10,6 +10,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import type {Caller} from '../../http/caller.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
 import {rooms} from '../../realtime/rooms.ts';
+import {deleteAuthorPosts} from '../feed/service.ts';
 import {deleteMembership, publishRosterChange} from '../teams/members.ts';
 import {lockAccount} from './lockAccount.ts';
 
@@ -20,6 +21,7 @@ const SECOND_ERASURE_DELAY_MS = 10 * 60 * 1000;
 async function erasePersonalData(transaction: Database, userId: string): Promise<void> {
   await transaction.delete(sessions).where(eq(sessions.userId, userId));
   await transaction.delete(memberships).where(eq(memberships.userId, userId));
+  await deleteAuthorPosts(transaction, userId);
   await transaction
     .update(shares)
     .set({recipientName: null})

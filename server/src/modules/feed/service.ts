@@ -1,0 +1,137 @@
+import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {users} from '../../db/schema/accounts.ts';
+import {posts} from '../../db/schema/posts.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import type {MemberCaller} from '../../http/caller.ts';
+import {filterByCursor, splitPage} from '../../http/cursor.ts';
+import {rooms} from '../../realtime/rooms.ts';
+import {claimVoiceNote, deleteMedia, getMediaPath} from '../media/service.ts';
+import {runAsLeader} from '../teams/lockTeam.ts';
+import type {NewPost, Post, PostPage} from './schemas.ts';
+
+const PAGE_SIZE = 30;
+
+/** Returns the team's posts that match `filter`, newest first. */
+async function selectPosts(
+  database: Database,
+  teamId: string,
+  filter: SQL | undefined,
+  limit: number,
+): Promise<Post[]> {
+  const rows = await database
+    .select({
+      id: posts.id,
+      authorId: posts.authorId,
+      authorName: sql<string>`coalesce(${users.displayName}, 'Team leader')`,
+      text: posts.text,
+      audioKey: posts.audioKey,
+      audioSec: posts.audioSec,
+      waveform: posts.waveform,
+      createdAt: posts.createdAt,
+    })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .where(and(eq(posts.teamId, teamId), filter))
+    .orderBy(desc(posts.createdAt), desc(posts.id))
+    .limit(limit);
+  return rows.map(({audioKey, ...post}) => ({
+    ...post,
+    audioPath: audioKey && getMediaPath(audioKey),
+  }));
+}
+
+export async function listPosts(
+  database: Database,
+  teamId: string,
+  cursor: string | undefined,
+): Promise<PostPage> {
+  const rows = await selectPosts(database, teamId, filterByCursor(posts, cursor), PAGE_SIZE + 1);
+  const {page, nextCursor} = splitPage(rows, PAGE_SIZE);
+  return {posts: page, nextCursor};
+}
+
+async function insertPost(
+  transaction: Database,
+  caller: MemberCaller,
+  {id, text, uploadId}: NewPost,
+): Promise<void> {
+  const voiceNote = uploadId ? await claimVoiceNote(transaction, caller, uploadId) : undefined;
+  await transaction
+    .insert(posts)
+    .values({
+      id,
+      teamId: caller.team.id,
+      authorId: caller.user.id,
+      text: text || null,
+      ...voiceNote,
+    })
+    .onConflictDoNothing();
+}
+
+/** Creates and announces the post once: a repeated `input.id` returns the existing post. */
+export async function createPost(
+  {database, publisher}: Dependencies,
+  caller: MemberCaller,
+  input: NewPost,
+): Promise<Post> {
+  const teamId = caller.team.id;
+  const hasInputId = eq(posts.id, input.id);
+  // The team's lock makes simultaneous retries take turns, so only the first claims the upload.
+  const {post, isNew} = await runAsLeader(database, caller, async transaction => {
+    const isUnusedId = (await transaction.$count(posts, hasInputId)) === 0;
+    if (isUnusedId) {
+      await insertPost(transaction, caller, input);
+    }
+    const [storedPost] = await selectPosts(transaction, teamId, hasInputId, 1);
+    if (storedPost?.authorId !== caller.user.id) {
+      throw new ApiError({
+        status: 409,
+        code: 'post_id_taken',
+        title: "We couldn't post that. Please try again.",
+        detail: `body.id ${input.id} belongs to a post of another user or team`,
+      });
+    }
+    return {post: storedPost, isNew: isUnusedId};
+  });
+  if (isNew) {
+    publisher.publishEvent(rooms.forTeam(teamId), 'feed:post', post);
+  }
+  return post;
+}
+
+/** Deletes the posts that match `filter` with their recordings, and returns how many there were. */
+async function deletePosts(transaction: Database, filter: SQL | undefined): Promise<number> {
+  const rows = await transaction.delete(posts).where(filter).returning({audioKey: posts.audioKey});
+  for (const {audioKey} of rows) {
+    if (audioKey) {
+      await deleteMedia(transaction, audioKey);
+    }
+  }
+  return rows.length;
+}
+
+export async function deletePost(
+  {database, publisher}: Dependencies,
+  teamId: string,
+  postId: string,
+): Promise<void> {
+  const deletedCount = await database.transaction(transaction =>
+    deletePosts(transaction, and(eq(posts.teamId, teamId), eq(posts.id, postId))),
+  );
+  if (deletedCount === 0) {
+    throw new ApiError({
+      status: 404,
+      code: 'post_not_found',
+      title: 'That post is no longer in the feed.',
+      detail: `The team has no post with id ${postId}`,
+    });
+  }
+  publisher.publishEvent(rooms.forTeam(teamId), 'feed:deleted', {postId});
+}
+
+/** A former leader's words and voice are personal data, so account deletion erases them. */
+export async function deleteAuthorPosts(transaction: Database, authorId: string): Promise<void> {
+  await deletePosts(transaction, eq(posts.authorId, authorId));
+}
