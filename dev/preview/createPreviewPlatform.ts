@@ -1,5 +1,7 @@
 import type {KeyValueStorage, NetworkStatus, Platform} from '../../src/platform/Platform';
 import {FakeBilling} from '../FakeBilling';
+import {AudioPlayer} from './AudioPlayer';
+import {audioRecorder} from './audioRecorder';
 import {filePicker, fileSystem} from './files';
 import {fileSharing} from './fileSharing';
 import {shareSheet} from './shareSheet';
@@ -25,6 +27,8 @@ const networkStatus: NetworkStatus = {
 
 export function createPreviewPlatform(): Platform {
   return {
+    AudioPlayer,
+    audioRecorder,
     billing: new FakeBilling(),
     clipboard: {setText: text => navigator.clipboard.writeText(text)},
     filePicker,

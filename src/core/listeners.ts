@@ -1,3 +1,4 @@
+import {registerFeedListeners} from '../services/feedSync';
 import {registerLibraryListeners} from '../services/librarySync';
 import {registerPurchaseListeners} from '../services/purchases';
 import {registerRealtimeListeners} from '../services/realtime';
@@ -14,6 +15,7 @@ export function registerListeners(startListening: StartListening): void {
   registerTeamListeners(startListening);
   registerRealtimeListeners(startListening);
   registerLibraryListeners(startListening);
+  registerFeedListeners(startListening);
   registerShareListeners(startListening);
   registerShareQueueListeners(startListening);
   registerUploadListeners(startListening);

@@ -23,6 +23,7 @@ export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<Roo
 
   return combineReducers({
     ...reducers,
+    feed: persistFields('feed', reducers.feed, ['recentPosts']),
     library: persistFields('library', reducers.library, ['etag', 'categories', 'items']),
     onboarding: persistFields('onboarding', reducers.onboarding, ['pendingInvite']),
     session: persistFields('session', reducers.session, ['account']),

@@ -6,6 +6,7 @@ import {useAppSelector} from '../hooks/useStore';
 import {AccountLoader} from '../screens/common/AccountLoader';
 import {CreateTeamContainer} from '../screens/CreateTeam/CreateTeamContainer';
 import {ImportContainer} from '../screens/Import/ImportContainer';
+import {PostComposerContainer} from '../screens/Feed/PostComposerContainer';
 import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
 import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
 import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
@@ -80,6 +81,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Import" component={ImportContainer} />
             <Stack.Screen name="Reorder" component={ReorderContainer} />
 
+            <Stack.Screen name="PostComposer" component={PostComposerContainer} />
             <Stack.Screen name="MemberStats" component={MemberStatsContainer} />
             <Stack.Screen name="ItemStats" component={ItemStatsContainer} />
           </Stack.Group>

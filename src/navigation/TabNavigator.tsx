@@ -5,11 +5,13 @@ import {
 import type {LucideIcon} from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Send from 'lucide-react-native/icons/send';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppSelector} from '../hooks/useStore';
+import {FeedContainer} from '../screens/Feed/FeedContainer';
 import type {TabRoutes} from '../screens/routes';
 import {SharesContainer} from '../screens/Shares/SharesContainer';
 import {StatsContainer} from '../screens/Stats/StatsContainer';
@@ -72,6 +74,11 @@ export function TabNavigator(): ReactElement {
         name="SharesTab"
         component={SharesContainer}
         options={describeTab('Shares', Send)}
+      />
+      <Tabs.Screen
+        name="FeedTab"
+        component={FeedContainer}
+        options={describeTab('Feed', Megaphone)}
       />
       <Tabs.Screen
         name="StatsTab"

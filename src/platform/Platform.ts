@@ -1,3 +1,5 @@
+import type {ComponentType} from 'react';
+import type {AudioPlayerProps, AudioRecorder} from './audio';
 import type {BillingService} from './billing';
 import type {FilePicker, FileSystem} from './files';
 import type {FileSharing} from './fileSharing';
@@ -30,6 +32,8 @@ export interface ShareSheet {
 
 /** The device's capabilities. The entry point builds them and passes them to `App`. */
 export interface Platform {
+  AudioPlayer: ComponentType<AudioPlayerProps>;
+  audioRecorder: AudioRecorder;
   billing: BillingService;
   clipboard: Clipboard;
   filePicker: FilePicker;

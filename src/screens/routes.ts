@@ -13,6 +13,7 @@ export type LibraryStackRoutes = {
 export type TabRoutes = {
   LibraryTab: NavigatorScreenParams<LibraryStackRoutes> | undefined;
   SharesTab: undefined;
+  FeedTab: undefined;
   StatsTab: undefined;
 };
 
@@ -39,6 +40,7 @@ export type RootStackRoutes = {
   Import: undefined;
   Reorder: {categoryId?: string};
 
+  PostComposer: {startsRecording: boolean};
   MemberStats: {weekStart: string};
   ItemStats: {weekStart: string};
 };

@@ -1,15 +1,19 @@
 import {createAction} from '@reduxjs/toolkit';
-import type {LibraryChange, ShareProgress, TeamChange} from './generated/api';
+import type {LibraryChange, Post, PostDeletion, ShareProgress, TeamChange} from './generated/api';
 
 /** The socket connected. Events sent before that are lost, so listeners refetch. */
 export const realtimeConnected = createAction('realtime/connected');
 
 export const libraryChangeReceived = createAction<LibraryChange>('realtime/libraryChangeReceived');
+export const postReceived = createAction<Post>('realtime/postReceived');
+export const postDeletionReceived = createAction<PostDeletion>('realtime/postDeletionReceived');
 export const shareProgressReceived = createAction<ShareProgress>('realtime/shareProgressReceived');
 export const teamChangeReceived = createAction<TeamChange>('realtime/teamChangeReceived');
 
 /** The action that each Socket.IO event is dispatched as. */
 export const actionsByEventName = {
+  'feed:deleted': postDeletionReceived,
+  'feed:post': postReceived,
   'item:updated': libraryChangeReceived,
   'share:opened': shareProgressReceived,
   'team:updated': teamChangeReceived,

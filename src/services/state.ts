@@ -8,8 +8,10 @@ import {
 import {baseApi} from './baseApi';
 import type {AppEnvironment} from './environment';
 import {connectivitySlice} from './slices/connectivity.slice';
+import {feedSlice} from './slices/feed.slice';
 import {librarySlice} from './slices/library.slice';
 import {onboardingSlice} from './slices/onboarding.slice';
+import {playbackSlice} from './slices/playback.slice';
 import {purchasesSlice} from './slices/purchases.slice';
 import {sessionSlice} from './slices/session.slice';
 import {shareQueueSlice} from './slices/shareQueue.slice';
@@ -19,8 +21,10 @@ import {uploadsSlice} from './slices/uploads.slice';
 export const reducers = {
   api: baseApi.reducer,
   connectivity: connectivitySlice.reducer,
+  feed: feedSlice.reducer,
   library: librarySlice.reducer,
   onboarding: onboardingSlice.reducer,
+  playback: playbackSlice.reducer,
   purchases: purchasesSlice.reducer,
   session: sessionSlice.reducer,
   shareQueue: shareQueueSlice.reducer,

@@ -1,5 +1,6 @@
 import {FakeBilling} from '../../dev/FakeBilling';
 import {createFakeFileSystem} from './createFakeFileSystem';
+import {createFakeAudioRecorder, FakeAudioPlayer} from './fakeAudio';
 
 export function createMemoryStorage() {
   const rows = new Map();
@@ -34,12 +35,16 @@ function createFakeNetworkStatus() {
 /** Pass the same platform to a second `renderApp` to simulate a restart. */
 export function createFakePlatform(token: string | null = 'test-token') {
   let storedToken = token;
+  const fileSystem = createFakeFileSystem();
   return {
+    AudioPlayer: FakeAudioPlayer,
+    audioRecorder: createFakeAudioRecorder(fileSystem),
     billing: new FakeBilling(),
     clipboard: {setText: jest.fn()},
     filePicker: {pickFile: jest.fn(async () => null)},
     fileSharing: {shareCsvFile: jest.fn(async () => undefined)},
     fileSystem: createFakeFileSystem(),
+    fileSystem,
     keyValueStorage: createMemoryStorage(),
     networkStatus: createFakeNetworkStatus(),
     shareSheet: {shareText: jest.fn(async () => undefined)},

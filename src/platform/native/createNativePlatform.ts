@@ -1,6 +1,8 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import type {Platform} from '../Platform';
+import {AudioPlayer} from './AudioPlayer';
+import {audioRecorder} from './audioRecorder';
 import {createBilling} from './billing';
 import {filePicker} from './filePicker';
 import {fileSharing} from './fileSharing';
@@ -12,6 +14,8 @@ import {tokenStorage} from './tokenStorage';
 
 export function createNativePlatform(): Platform {
   return {
+    AudioPlayer,
+    audioRecorder,
     billing: createBilling(NativeStoreKit),
     clipboard: {setText: text => Clipboard.setString(text)},
     filePicker,

@@ -235,6 +235,23 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+      query: (queryArg) => ({
+        url: `/posts`,
+        params: {
+          cursor: queryArg,
+        },
+      }),
+    }),
+    createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+      query: (queryArg) => ({ url: `/posts`, method: "POST", body: queryArg }),
+    }),
+    deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+      query: (queryArg) => ({
+        url: `/posts/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -545,6 +562,12 @@ export type ExportTeamStatsApiArg = {
   weekStart?: string;
   table: "members" | "items";
 };
+export type ListPostsApiResponse = /** status 200 Success */ PostPage;
+export type ListPostsApiArg = string | undefined;
+export type CreatePostApiResponse = /** status 201 Success */ Post;
+export type CreatePostApiArg = NewPost;
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = string;
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
@@ -630,6 +653,8 @@ export type TransferTeamApiArg = {
 };
 export type ReceiveEventsApiResponse =
   /** status 200 The payload of each event, by event name */ {
+    "feed:deleted": PostDeletion;
+    "feed:post": Post;
     "item:updated": LibraryChange;
     "push:message": PushMessage;
     "share:opened": ShareProgress;
@@ -898,6 +923,29 @@ export type CsvFile = {
   /** CSV with a byte-order mark and CRLF, to be saved as UTF-8 */
   content: string;
 };
+export type Post = {
+  id: string;
+  authorId: string;
+  authorName: string;
+  text: string | null;
+  /** Exchange it for a URL at POST /media-urls */
+  audioPath: string | null;
+  audioSec: number | null;
+  /** Loudness over time, each from 0 to 1 */
+  waveform: number[] | null;
+  createdAt: string;
+};
+export type PostPage = {
+  posts: Post[];
+  nextCursor: string | null;
+};
+export type NewPost = {
+  /** Chosen by the client, so that a retry returns the same post */
+  id: string;
+  text?: string | null;
+  /** The caller's finished voice_note upload */
+  uploadId?: string | null;
+};
 export type ImportItem = {
   /** Null unless several sheets are imported */
   sheetName: string | null;
@@ -1111,6 +1159,9 @@ export type MemberPage = {
   /** Of the whole team, whatever the search */
   activeCount: number;
   removedCount: number;
+};
+export type PostDeletion = {
+  postId: string;
 };
 export type ItemPosition = {
   id: string;

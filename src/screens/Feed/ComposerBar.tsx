@@ -1,0 +1,44 @@
+import Mic from 'lucide-react-native/icons/mic';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {createStyles, metrics, radius} from '../../theme';
+
+interface Props {
+  onWrite: () => void;
+  onRecord: () => void;
+}
+
+export function ComposerBar({onWrite, onRecord}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <Touchable style={styles.prompt} onPress={onWrite}>
+        <Text color="textMuted" numberOfLines={1}>
+          Share an update with your team
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={Mic}
+        label="Record a voice note"
+        color="link"
+        style={styles.recordButton}
+        onPress={onRecord}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 4,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+  prompt: {flex: 1, minHeight: metrics.controlHeight, justifyContent: 'center', paddingLeft: 18},
+  recordButton: {backgroundColor: colors.tones.info.fill},
+}));

@@ -1,0 +1,132 @@
+import {useNavigation} from '@react-navigation/native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import {useState, type ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {useDialogs} from '../../components/DialogProvider';
+import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {ListBody} from '../../components/ScreenBody';
+import {showErrorToast} from '../../components/toast';
+import {useNow} from '../../hooks/useNow';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useDeletePostMutation} from '../../services/feed.api';
+import {loadOlderPosts, refreshFeed} from '../../services/feedSync';
+import {getErrorMessage, hasProblemCode} from '../../services/problem';
+import {selectIsOnline} from '../../services/slices/connectivity.slice';
+import {selectFeedError, selectHasOlderPosts, selectPosts} from '../../services/slices/feed.slice';
+import {selectAccount, selectIsLeader} from '../../services/slices/session.slice';
+import {TabScreen} from '../common/AppScreen';
+import {ComposerBar} from './ComposerBar';
+import {PostCard} from './PostCard';
+import {PostSkeleton} from './PostSkeleton';
+
+export function FeedContainer(): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
+  const now = useNow();
+  const posts = useAppSelector(selectPosts);
+  const error = useAppSelector(selectFeedError);
+  const hasOlderPosts = useAppSelector(selectHasOlderPosts);
+  const isOnline = useAppSelector(selectIsOnline);
+  const isLeader = useAppSelector(selectIsLeader);
+  const leaderId = useAppSelector(selectAccount)?.team?.leaderId;
+  const [deletePost] = useDeletePostMutation();
+  const [deletingPostId, setDeletingPostId] = useState<string>();
+
+  const handleRefresh = (): Promise<void> => dispatch(refreshFeed());
+  const handleLoadOlder = (): Promise<void> => dispatch(loadOlderPosts());
+  const openComposer = (startsRecording: boolean): void =>
+    navigation.navigate('PostComposer', {startsRecording});
+
+  async function handleDelete(postId: string): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Delete this post?',
+      message: "It disappears from everyone's feed. You can't undo this.",
+      confirmLabel: 'Delete',
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    setDeletingPostId(postId);
+    const result = await deletePost(postId);
+    setDeletingPostId(undefined);
+    if (hasProblemCode(result.error, 'post_not_found')) {
+      await handleRefresh();
+    } else if (result.error) {
+      showErrorToast(getErrorMessage(result.error));
+    }
+  }
+
+  function renderHeader(): ReactElement | null {
+    const showsError = posts !== null && error !== null && !error.isForOlderPosts && isOnline;
+    return isLeader || showsError ? (
+      <>
+        {isLeader && (
+          <ComposerBar onWrite={() => openComposer(false)} onRecord={() => openComposer(true)} />
+        )}
+        {showsError && <Banner message={error.message} />}
+      </>
+    ) : null;
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (!posts) {
+      return error ? (
+        <ErrorState message={error.message} onRetry={handleRefresh} />
+      ) : (
+        <PostSkeleton count={3} />
+      );
+    }
+    return (
+      <EmptyState
+        icon={Megaphone}
+        title="No posts yet"
+        message={
+          isLeader
+            ? 'Welcome your team with a few words or a voice note.'
+            : 'Updates and voice notes from your leader appear here. Check back soon.'
+        }>
+        {isLeader && <Button label="Write the first post" onPress={() => openComposer(false)} />}
+      </EmptyState>
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!hasOlderPosts) {
+      return null;
+    }
+    return error ? (
+      <Banner
+        message="Older posts didn't load."
+        action={
+          <Button label="Try again" variant="plain" tone="danger" onPress={handleLoadOlder} />
+        }
+      />
+    ) : (
+      <PostSkeleton count={1} />
+    );
+  }
+
+  return (
+    <TabScreen title="Feed">
+      <ListBody
+        data={posts}
+        onRefresh={handleRefresh}
+        onEndReached={error ? undefined : handleLoadOlder}
+        ListHeaderComponent={renderHeader()}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderFooter()}
+        renderItem={({item: post}) => (
+          <PostCard
+            post={post}
+            now={now}
+            isByLeader={post.authorId === leaderId}
+            isDeleting={post.id === deletingPostId}
+            onDelete={isLeader ? () => handleDelete(post.id) : undefined}
+          />
+        )}
+      />
+    </TabScreen>
+  );
+}

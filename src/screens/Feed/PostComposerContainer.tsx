@@ -1,0 +1,108 @@
+import {FormikProvider} from 'formik';
+import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {Keyboard} from 'react-native';
+import {object} from 'yup';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {useDialogs} from '../../components/DialogProvider';
+import {ScrollBody} from '../../components/ScreenBody';
+import {FormTextField} from '../../components/TextField';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {usePlatform} from '../../hooks/useEnvironment';
+import {useForm} from '../../hooks/useForm';
+import {limits} from '../../services/generated/limits';
+import {createTextSchema} from '../../utils/validation';
+import {StackScreen} from '../common/AppScreen';
+import type {ScreenProps} from '../routes';
+import {RecorderCard} from './RecorderCard';
+import {useSendPost} from './useSendPost';
+import {useVoiceRecorder} from './useVoiceRecorder';
+
+const postFormSchema = object({text: createTextSchema('A post', limits.postTextLength)});
+
+export function PostComposerContainer({
+  navigation,
+  route,
+}: ScreenProps<'PostComposer'>): ReactElement {
+  const {startsRecording} = route.params;
+  const {audioRecorder} = usePlatform();
+  const dialogs = useDialogs();
+  const recorder = useVoiceRecorder();
+  const sendPost = useSendPost();
+  const recordingUri = recorder.state.status === 'recorded' ? recorder.state.uri : undefined;
+  const isRecording = ['starting', 'recording', 'stopping'].includes(recorder.state.status);
+
+  const form = useForm({
+    initialValues: {text: ''},
+    validationSchema: postFormSchema,
+    async onSubmit({text}) {
+      await sendPost({text: text.trim(), recordingUri});
+      // The leader may have left this screen while the request was in flight.
+      if (navigation.isFocused()) {
+        allowRemoval();
+        navigation.goBack();
+      }
+    },
+  });
+  const textLength = form.values.text.trim().length;
+  const hasContent = textLength > 0 || recordingUri !== undefined;
+  const allowRemoval = useDiscardGuard(hasContent || isRecording);
+
+  function handleStart(): void {
+    Keyboard.dismiss();
+    recorder.startRecording();
+  }
+
+  const handleOpen = useEffectEvent(() => startsRecording && handleStart());
+  useEffect(() => {
+    handleOpen();
+  }, []);
+
+  async function handleDiscard(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Discard this recording?',
+      message: 'You can record a new one afterwards.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep it',
+    });
+    if (isConfirmed) {
+      recorder.discardRecording();
+    }
+  }
+
+  return (
+    <StackScreen title="New post">
+      <ScrollBody>
+        <FormikProvider value={form}>
+          <Card>
+            <FormTextField
+              name="text"
+              label="Your update"
+              placeholder="A tip, a win or a thank-you for the team"
+              hint={`${textLength.toLocaleString('en-US')} / ${limits.postTextLength.toLocaleString('en-US')}`}
+              multiline
+              autoFocus={!startsRecording}
+              readOnly={form.isSubmitting}
+            />
+          </Card>
+        </FormikProvider>
+        <RecorderCard
+          state={recorder.state}
+          disabled={form.isSubmitting}
+          onStart={handleStart}
+          onStop={recorder.stopRecording}
+          onDiscard={handleDiscard}
+          onOpenSettings={() => audioRecorder.openSettings()}
+        />
+        {form.submitError !== undefined && <Banner message={form.submitError} />}
+        <Button
+          label="Post to the team"
+          busy={form.isSubmitting}
+          disabled={!hasContent || isRecording}
+          onPress={() => form.submitForm()}
+        />
+      </ScrollBody>
+    </StackScreen>
+  );
+}

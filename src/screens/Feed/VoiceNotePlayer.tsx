@@ -1,0 +1,105 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useId, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../components/Text';
+import {usePlatform} from '../../hooks/useEnvironment';
+import {useMediaUrl} from '../../hooks/useMediaUrl';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {
+  playbackStopped,
+  playerActivated,
+  selectIsActivePlayer,
+} from '../../services/slices/playback.slice';
+import {PlayBar, type PlaybackStatus} from './PlayBar';
+
+interface Props {
+  /** A post's stable media path, or the URI of a recording on the device. */
+  source: {audioPath: string} | {uri: string};
+  durationSec: number;
+  waveform: number[];
+}
+
+/** Loads nothing until it is played, and keeps its position when another player takes over. */
+export function VoiceNotePlayer({source, durationSec, waveform}: Props): ReactElement {
+  const {AudioPlayer} = usePlatform();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const playerId = useId();
+  const isActive = useAppSelector(state => selectIsActivePlayer(state, playerId));
+  const [requestedStatus, setRequestedStatus] = useState<PlaybackStatus | 'failed'>('paused');
+  const [positionSec, setPositionSec] = useState(0);
+  const [seekTarget, setSeekTarget] = useState({positionSec: 0});
+
+  const mediaUrl = useMediaUrl(isActive && 'audioPath' in source ? source.audioPath : null);
+  const uri = 'uri' in source ? source.uri : mediaUrl.url;
+  const hasFailed = isActive && (requestedStatus === 'failed' || (!uri && Boolean(mediaUrl.error)));
+  const status =
+    isActive && !hasFailed && requestedStatus !== 'failed' ? requestedStatus : 'paused';
+
+  useEffect(
+    () => navigation.addListener('blur', () => isActive && dispatch(playbackStopped())),
+    [navigation, isActive, dispatch],
+  );
+
+  function seekTo(targetSec: number): void {
+    setPositionSec(targetSec);
+    setSeekTarget({positionSec: targetSec});
+  }
+
+  function togglePlayback(): void {
+    if (status !== 'paused') {
+      setRequestedStatus('paused');
+      return;
+    }
+    if (hasFailed) {
+      mediaUrl.refetch();
+    }
+    const isLoaded = isActive && !hasFailed;
+    if (!isLoaded) {
+      seekTo(positionSec < durationSec ? positionSec : 0);
+    }
+    setRequestedStatus(isLoaded ? 'playing' : 'loading');
+    dispatch(playerActivated(playerId));
+  }
+
+  function handleProgress(currentSec: number): void {
+    setPositionSec(currentSec);
+    setRequestedStatus(previous => (previous === 'loading' ? 'playing' : previous));
+  }
+
+  function handleEnd(): void {
+    setPositionSec(0);
+    dispatch(playbackStopped());
+  }
+
+  return (
+    <View>
+      <PlayBar
+        status={status}
+        positionSec={positionSec}
+        durationSec={durationSec}
+        waveform={waveform}
+        onToggle={togglePlayback}
+        onSeek={seekTo}
+      />
+      {hasFailed && (
+        <Text variant="caption" tone="danger" role="alert" style={styles.error}>
+          This voice note didn't play. Check your connection and press play again.
+        </Text>
+      )}
+      {isActive && !hasFailed && uri !== undefined && (
+        <AudioPlayer
+          uri={uri}
+          isPaused={status === 'paused'}
+          seekTarget={seekTarget}
+          onProgress={handleProgress}
+          onEnd={handleEnd}
+          onError={() => setRequestedStatus('failed')}
+          onInterrupt={() => setRequestedStatus('paused')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({error: {marginTop: 6}});
