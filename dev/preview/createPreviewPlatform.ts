@@ -5,6 +5,7 @@ import {audioRecorder} from './audioRecorder';
 import {filePicker, fileSystem} from './files';
 import {fileSharing} from './fileSharing';
 import {shareSheet} from './shareSheet';
+import {PdfViewer, VideoPlayer} from './viewers';
 
 const TOKEN_KEY = 'token';
 
@@ -37,6 +38,8 @@ export function createPreviewPlatform(): Platform {
     keyValueStorage,
     networkStatus,
     shareSheet,
+    PdfViewer,
+    VideoPlayer,
     tokenStorage: {
       getToken: () => keyValueStorage.getItem(TOKEN_KEY),
       setToken: token => keyValueStorage.setItem(TOKEN_KEY, token),

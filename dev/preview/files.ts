@@ -11,7 +11,7 @@ const ACCEPTED_TYPES: Record<FileKind, string> = {
   spreadsheet: '.csv,.tsv,.txt,.xlsx',
 };
 
-/** `uri` is a picked file's, or the `blob:` URL of a recording. */
+/** `uri` is a picked file's, or the `blob:` URL of a recording or a picture. */
 async function openBlob(uri: string): Promise<Blob> {
   if (!uri.startsWith(URI_PREFIX)) {
     return (await fetch(uri)).blob();
@@ -48,6 +48,11 @@ export const filePicker: FilePicker = {
       input.click();
     });
     const file = input.files?.[0];
-    return file ? {uri: await storeCopy(file), name: file.name, size: file.size} : null;
+    if (!file) {
+      return null;
+    }
+    // The editor displays a picture from its URI, which an `<img>` must be able to load.
+    const uri = kind === 'image' ? URL.createObjectURL(file) : await storeCopy(file);
+    return {uri, name: file.name, size: file.size};
   },
 };

@@ -9,6 +9,7 @@ import {ImportContainer} from '../screens/Import/ImportContainer';
 import {PostComposerContainer} from '../screens/Feed/PostComposerContainer';
 import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
 import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
+import {ItemPreviewContainer} from '../screens/ItemPreview/ItemPreviewContainer';
 import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
 import {JoinTeamContainer} from '../screens/JoinTeam/JoinTeamContainer';
 import {ProfileContainer} from '../screens/Profile/ProfileContainer';
@@ -79,6 +80,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ItemDetail" component={ItemDetailContainer} />
             <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
             <Stack.Screen name="Import" component={ImportContainer} />
+            <Stack.Screen name="ItemPreview" component={ItemPreviewContainer} />
             <Stack.Screen name="Reorder" component={ReorderContainer} />
 
             <Stack.Screen name="PostComposer" component={PostComposerContainer} />

@@ -3,6 +3,7 @@ import type {AudioPlayerProps, AudioRecorder} from './audio';
 import type {BillingService} from './billing';
 import type {FilePicker, FileSystem} from './files';
 import type {FileSharing} from './fileSharing';
+import type {ViewerProps} from './viewers';
 
 export interface TokenStorage {
   getToken(): Promise<string | null>;
@@ -43,4 +44,6 @@ export interface Platform {
   networkStatus: NetworkStatus;
   shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
+  PdfViewer: ComponentType<ViewerProps>;
+  VideoPlayer: ComponentType<ViewerProps>;
 }

@@ -38,6 +38,7 @@ export type RootStackRoutes = {
   ItemDetail: {itemId: string} & RecipientParams;
   ItemEditor: {itemId: string} | {categoryId?: string};
   Import: undefined;
+  ItemPreview: {itemId: string};
   Reorder: {categoryId?: string};
 
   PostComposer: {startsRecording: boolean};

@@ -7,9 +7,8 @@ export const {
   useCreateCategoryMutation,
   useDeleteCategoryMutation,
   useDeleteItemMutation,
+  useDeleteItemThumbnailMutation,
   useReorderCategoriesMutation,
   useReorderItemsMutation,
   useUpdateCategoryMutation,
-  useCreateItemMutation,
-  useUpdateItemMutation,
 } = libraryApi;

@@ -21,13 +21,15 @@ function selectLibraryScope(state: RootState): string {
   return [selectAccessState(state), selectActiveTeamId(state), selectIsLeader(state)].join();
 }
 
-const {deleteCategory, reorderCategories, reorderItems, updateCategory} = libraryApi.endpoints;
+const {deleteCategory, deleteItemThumbnail, reorderCategories, reorderItems, updateCategory} =
+  libraryApi.endpoints;
 
 const isRefreshTrigger = isAnyOf(
   realtimeConnected,
   appForegrounded,
   // The leader sees these edits even if the socket is down. Otherwise the response is a 304.
   deleteCategory.matchFulfilled,
+  deleteItemThumbnail.matchFulfilled,
   reorderCategories.matchFulfilled,
   reorderItems.matchFulfilled,
   updateCategory.matchFulfilled,

@@ -48,6 +48,8 @@ export function createFakePlatform(token: string | null = 'test-token') {
     keyValueStorage: createMemoryStorage(),
     networkStatus: createFakeNetworkStatus(),
     shareSheet: {shareText: jest.fn(async () => undefined)},
+    PdfViewer: jest.fn(() => null),
+    VideoPlayer: jest.fn(() => null),
     tokenStorage: {
       getToken: async () => storedToken,
       setToken: async value => (storedToken = value),

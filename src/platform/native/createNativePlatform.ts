@@ -1,9 +1,9 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import Clipboard from '@react-native-clipboard/clipboard';
 import type {Platform} from '../Platform';
 import {AudioPlayer} from './AudioPlayer';
 import {audioRecorder} from './audioRecorder';
 import {createBilling} from './billing';
+import {clipboard} from './clipboard';
 import {filePicker} from './filePicker';
 import {fileSharing} from './fileSharing';
 import {fileSystem} from './fileSystem';
@@ -11,13 +11,14 @@ import {networkStatus} from './networkStatus';
 import {shareSheet} from './shareSheet';
 import NativeStoreKit from './specs/NativeStoreKit';
 import {tokenStorage} from './tokenStorage';
+import {PdfViewer, VideoPlayer} from './viewers';
 
 export function createNativePlatform(): Platform {
   return {
     AudioPlayer,
     audioRecorder,
     billing: createBilling(NativeStoreKit),
-    clipboard: {setText: text => Clipboard.setString(text)},
+    clipboard,
     filePicker,
     fileSharing,
     fileSystem,
@@ -25,5 +26,7 @@ export function createNativePlatform(): Platform {
     networkStatus,
     shareSheet,
     tokenStorage,
+    PdfViewer,
+    VideoPlayer,
   };
 }

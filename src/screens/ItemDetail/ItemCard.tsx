@@ -5,19 +5,33 @@ import {Chip, ChipRow} from '../../components/Chip';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
-import type {Item, Version} from '../../services/generated/api';
+import type {Item, Version, VersionResult} from '../../services/generated/api';
 import {formatDay} from '../../utils/time';
 import {describeItemType, itemTypeAppearances} from '../common/appearances';
+import {UploadStatus} from '../common/UploadStatus';
+import {FavoriteButton} from './FavoriteButton';
 import {MessagePreview} from './MessagePreview';
+import {ContentButton} from './PreviewButtons';
+import {SelectedVersionResult} from './VersionResults';
 
 interface Props {
   item: Item;
   version: Version | undefined;
+  result: VersionResult | undefined;
   recipientName: string;
   onSelectVersion: (versionId: string) => void;
+  onEdit: () => void;
 }
 
-export function ItemCard({item, version, recipientName, onSelectVersion}: Props): ReactElement {
+export function ItemCard({
+  item,
+  version,
+  result,
+  recipientName,
+  onSelectVersion,
+  onEdit,
+}: Props): ReactElement {
+  const isPublished = item.status === 'published';
   const updatedDay = formatDay(item.updatedAt, useNow()).replace(/Today|Yesterday/, day =>
     day.toLowerCase(),
   );
@@ -33,7 +47,16 @@ export function ItemCard({item, version, recipientName, onSelectVersion}: Props)
             {item.title}
           </Text>
         </View>
+        {isPublished && <FavoriteButton itemId={item.id} />}
       </View>
+      <UploadStatus item={item} uploadType="item" onChooseFile={onEdit} />
+      <UploadStatus item={item} uploadType="thumbnail" />
+      {isPublished && <ContentButton item={item} />}
+      {item.url !== null && (
+        <Text color="textMuted" numberOfLines={2}>
+          Opens {item.url}
+        </Text>
+      )}
       {item.versions.length > 1 && (
         <ChipRow>
           {item.versions.map(({id, label}) => (
@@ -46,11 +69,8 @@ export function ItemCard({item, version, recipientName, onSelectVersion}: Props)
           ))}
         </ChipRow>
       )}
-      <MessagePreview
-        body={version?.body}
-        recipientName={recipientName}
-        linkTitle={item.recipientTitle ?? item.title}
-      />
+      <MessagePreview item={item} body={version?.body} recipientName={recipientName} />
+      {result && result.shareCount > 0 && <SelectedVersionResult result={result} />}
     </Card>
   );
 }

@@ -1,47 +1,60 @@
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {FormikProvider} from 'formik';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShareIcon from 'lucide-react-native/icons/share';
-import User from 'lucide-react-native/icons/user';
 import {useState, type ReactElement} from 'react';
 import {object} from 'yup';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {ScrollBody} from '../../components/ScreenBody';
-import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {useSendShare} from '../../hooks/useSendShare';
 import {useAppSelector} from '../../hooks/useStore';
 import {limits} from '../../services/generated/limits';
 import {selectCategory, selectItem} from '../../services/slices/library.slice';
 import {selectIsLeader} from '../../services/slices/session.slice';
+import {useGetItemResultsQuery} from '../../services/suggestions.api';
 import {createTextSchema} from '../../utils/validation';
 import {StackScreen} from '../common/AppScreen';
+import {QueuedShares} from '../common/QueuedShares';
 import {RemovedScreen} from '../common/RemovedScreen';
+import {useLibraryRefresh} from '../Library/useLibraryRefresh';
 import type {ScreenProps} from '../routes';
 import {ItemCard} from './ItemCard';
+import {RecipientPageButton} from './PreviewButtons';
+import {RecipientCard} from './RecipientCard';
+import {VersionResultsCard} from './VersionResults';
 
 const validationSchema = object({recipientName: createTextSchema('The name', limits.nameLength)});
 
 export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail'>): ReactElement {
-  const {itemId} = route.params;
+  const {itemId, followUpShareId, recipientName: initialName = ''} = route.params;
   const isLeader = useAppSelector(selectIsLeader);
   const item = useAppSelector(state => selectItem(state, itemId));
   const category = useAppSelector(state => item && selectCategory(state, item.categoryId));
+  const isPublished = item?.status === 'published';
   const [versionId, setVersionId] = useState<string>();
   const version = item?.versions.find(({id}) => id === versionId) ?? item?.versions[0];
+  const resultsQuery = useGetItemResultsQuery(isPublished ? itemId : skipToken, {
+    // Other members' shares and the leader's edits invalidate nothing on this phone.
+    refetchOnMountOrArgChange: true,
+  });
+  const results = resultsQuery.currentData?.versions ?? [];
+  const refresh = useLibraryRefresh();
   const sendShare = useSendShare();
   const form = useForm({
-    initialValues: {recipientName: ''},
+    initialValues: {recipientName: initialName},
     validationSchema,
     async onSubmit(values) {
-      await sendShare({...values, itemId, versionId: version?.id});
+      await sendShare({...values, itemId, versionId: version?.id, followUpShareId});
       // The next message is probably for someone else.
-      form.resetForm();
+      navigation.setParams({recipientName: undefined, followUpShareId: undefined});
+      form.resetForm({values: {recipientName: ''}});
     },
   });
   const recipientName = form.values.recipientName.trim();
+  const editItem = (): void => navigation.navigate('ItemEditor', {itemId});
 
   if (!item) {
     return <RemovedScreen title="Item removed" />;
@@ -51,43 +64,35 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
       title={category?.name ?? 'Library'}
       actions={
         isLeader && (
-          <IconButton
-            icon={Pencil}
-            label="Edit item"
-            color="onBrand"
-            onPress={() => navigation.navigate('ItemEditor', {itemId})}
-          />
+          <IconButton icon={Pencil} label="Edit item" color="onBrand" onPress={editItem} />
         )
       }>
-      <ScrollBody>
+      <ScrollBody onRefresh={refresh}>
         <ItemCard
           item={item}
           version={version}
+          result={results.find(result => result.versionId === version?.id)}
           recipientName={recipientName}
           onSelectVersion={setVersionId}
+          onEdit={editItem}
         />
-        <Card>
+        {isPublished && (
           <FormikProvider value={form}>
-            <FormTextField
-              name="recipientName"
-              label="Who is it for?"
-              optional
-              icon={User}
-              placeholder="First name"
-              autoCapitalize="words"
-              autoComplete="off"
-              autoCorrect={false}
-              enterKeyHint="done"
+            <RecipientCard itemId={itemId} />
+            {form.submitError && <Banner message={form.submitError} />}
+            <Button
+              label={recipientName ? `Share with ${recipientName}` : 'Share'}
+              icon={ShareIcon}
+              busy={form.isSubmitting}
+              onPress={form.submitForm}
             />
+            <QueuedShares itemId={itemId} />
+            <RecipientPageButton itemId={itemId} />
           </FormikProvider>
-        </Card>
-        {form.submitError && <Banner message={form.submitError} />}
-        <Button
-          label={recipientName ? `Share with ${recipientName}` : 'Share'}
-          icon={ShareIcon}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        )}
+        {results.length > 1 && results.some(result => result.shareCount > 0) && (
+          <VersionResultsCard results={results} />
+        )}
       </ScrollBody>
     </StackScreen>
   );

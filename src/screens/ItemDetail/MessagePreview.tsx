@@ -2,17 +2,19 @@ import {Fragment, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
+import type {Item} from '../../services/generated/api';
 import {createStyles, fonts, radius} from '../../theme';
 import {NAME_TOKEN} from '../../utils/nameToken';
+import {ItemThumbnail} from '../common/ItemThumbnail';
 
 interface Props {
+  item: Item;
   body: string | undefined;
   recipientName: string;
-  linkTitle: string;
 }
 
 /** The message as a chat bubble, with the name highlighted and the link's preview card below. */
-export function MessagePreview({body, recipientName, linkTitle}: Props): ReactElement {
+export function MessagePreview({item, body, recipientName}: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.bubble}>
@@ -31,10 +33,14 @@ export function MessagePreview({body, recipientName, linkTitle}: Props): ReactEl
         </Text>
       )}
       <View style={styles.linkCard}>
-        <Logo size={44} />
+        {item.thumbnailPath ? (
+          <ItemThumbnail type={item.type} path={item.thumbnailPath} width={76} height={48} />
+        ) : (
+          <Logo size={44} />
+        )}
         <View style={styles.linkTexts}>
           <Text variant="captionStrong" numberOfLines={2}>
-            {linkTitle}
+            {item.recipientTitle ?? item.title}
           </Text>
           <Text variant="caption" color="textMuted">
             Your tracked link goes here

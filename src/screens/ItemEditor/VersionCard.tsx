@@ -8,11 +8,12 @@ import {IconButton} from '../../components/IconButton';
 import {FormTextField} from '../../components/TextField';
 import {limits} from '../../services/generated/limits';
 import {NAME_TOKEN} from '../../utils/nameToken';
+import {formatCharacterCount} from './itemForm';
 
 const LONG_MESSAGE_LENGTH = 1_000;
 
 function describeLength(length: number): string {
-  const count = `${length.toLocaleString('en-US')} of ${limits.versionBodyLength.toLocaleString('en-US')} characters`;
+  const count = formatCharacterCount(length, limits.versionBodyLength);
   return length > LONG_MESSAGE_LENGTH
     ? `${count}. Some messaging apps cut messages longer than 1,000.`
     : count;

@@ -40,7 +40,7 @@ export function VersionList(): ReactElement {
       ))}
       {versions.length < limits.versionsPerItem && (
         <Button
-          label="Add a version"
+          label={versions.length > 0 ? 'Add a version' : 'Add a message to go with it'}
           icon={Plus}
           variant="surface"
           onPress={() =>

@@ -1,4 +1,5 @@
 import {memo, type ReactElement} from 'react';
+import {Badge} from '../../components/Badge';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {useAppSelector} from '../../hooks/useStore';
@@ -6,6 +7,8 @@ import type {Item} from '../../services/generated/api';
 import {selectCategory} from '../../services/slices/library.slice';
 import {formatCount} from '../../utils/text';
 import {describeItemType, itemTypeAppearances} from './appearances';
+import {ItemThumbnail} from './ItemThumbnail';
+import {useUploadState} from './uploadState';
 
 interface Props {
   item: Item;
@@ -22,12 +25,22 @@ export const ItemRow = memo(function ItemRowView({
   const categoryName = useAppSelector(state =>
     showsCategory ? selectCategory(state, item.categoryId)?.name : undefined,
   );
+  const fileState = useUploadState(item, 'item');
+  const pictureState = useUploadState(item, 'thumbnail');
+  const uploadState = fileState ?? pictureState;
   const versionCount = item.versions.length > 1 && formatCount(item.versions.length, 'version');
   return (
     <ListRow
       title={item.title}
       subtitle={[describeItemType(item), categoryName ?? versionCount].filter(Boolean).join(' · ')}
-      leading={<IconTile {...itemTypeAppearances[item.type]} />}
+      leading={
+        item.thumbnailPath ? (
+          <ItemThumbnail type={item.type} path={item.thumbnailPath} width={44} height={44} />
+        ) : (
+          <IconTile {...itemTypeAppearances[item.type]} />
+        )
+      }
+      trailing={uploadState && <Badge label={uploadState.label} tone={uploadState.tone} />}
       onPress={() => onOpen(item.id)}
     />
   );

@@ -2,8 +2,10 @@ import {appStopped} from '../actions';
 import {refreshLibrary} from '../librarySync';
 import {getErrorMessage, hasProblemCode} from '../problem';
 import {selectIsOnline} from '../slices/connectivity.slice';
+import {selectItem} from '../slices/library.slice';
 import {selectAccessState} from '../slices/session.slice';
 import {
+  selectUploadJob,
   selectUploadJobs,
   selectUploadPercent,
   uploadChanged,
@@ -52,9 +54,18 @@ function runUploadJob(job: UploadJob, signal: UploadRequest['signal']): AppThunk
   };
 }
 
-export function cancelUploadJob({file, uploadId}: UploadJob): AppThunk<Promise<void>> {
-  return async dispatch => {
-    dispatch(uploadRemoved(file.uri));
+/** Stops this phone's job for the item, and discards the server's unpublished upload. */
+export function cancelItemUpload(
+  itemId: string,
+  uploadType: UploadJob['uploadType'],
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const job = selectUploadJob(getState(), itemId, uploadType);
+    const serverUpload = uploadType === 'item' ? selectItem(getState(), itemId)?.upload : null;
+    const uploadId = job?.uploadId ?? serverUpload?.id;
+    if (job) {
+      dispatch(uploadRemoved(job.file.uri));
+    }
     if (uploadId) {
       await dispatch(deleteUpload(uploadId));
       await dispatch(refreshLibrary());

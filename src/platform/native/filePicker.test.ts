@@ -1,0 +1,57 @@
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {filePicker} from './filePicker';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({stat: async () => ({size: 42})}));
+jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+  isErrorWithCode: error => 'code' in error,
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+  types: {},
+}));
+
+beforeEach(() => {
+  pick.mockResolvedValue([{uri: 'content://files/1', name: 'Łódź #1.mp4'}]);
+  keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///cache/copy'}]);
+});
+
+test("a document is the app's own copy under its original name", async () => {
+  expect(await filePicker.pickFile('video')).toEqual({
+    uri: 'file:///cache/copy',
+    name: 'Łódź #1.mp4',
+    size: 42,
+  });
+});
+
+test('cancelling the file browser gives null', async () => {
+  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+  expect(await filePicker.pickFile('pdf')).toBeNull();
+});
+
+test('a failed copy rejects', async () => {
+  keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'No space'}]);
+  await expect(filePicker.pickFile('pdf')).rejects.toThrow('No space');
+});
+
+test('cancelling the photo library gives null', async () => {
+  launchImageLibrary.mockResolvedValue({didCancel: true});
+  expect(await filePicker.pickFile('image')).toBeNull();
+});
+
+test('a photo is requested at a quality that converts HEIC', async () => {
+  launchImageLibrary.mockResolvedValue({assets: [{uri: 'file:///tmp/photo.jpg'}]});
+  await filePicker.pickFile('image');
+  expect(launchImageLibrary.mock.lastCall[0].quality).toBeLessThan(1);
+});
+
+test('a gallery video with a content URI is copied', async () => {
+  launchImageLibrary.mockResolvedValue({assets: [{uri: 'content://media/1', fileName: 'a.mp4'}]});
+  expect(await filePicker.pickFile('galleryVideo')).toMatchObject({uri: 'file:///cache/copy'});
+});
+
+test('a photo library error rejects', async () => {
+  launchImageLibrary.mockResolvedValue({errorCode: 'permission'});
+  await expect(filePicker.pickFile('image')).rejects.toThrow('permission');
+});

@@ -1,0 +1,34 @@
+import {act, render, screen} from '@testing-library/react-native';
+import Pdf from 'react-native-pdf';
+import Video from 'react-native-video';
+import {PdfViewer, VideoPlayer} from './viewers';
+
+jest.mock('react-native-pdf', () => jest.fn(() => null));
+jest.mock('react-native-video', () => jest.fn(() => null));
+
+const props = {url: 'https://pitchkey.example/file', label: 'Customer story', onError: jest.fn()};
+
+test('the video player has controls and reports errors', () => {
+  render(<VideoPlayer {...props} />);
+  expect(Video.mock.lastCall[0]).toMatchObject({
+    source: {uri: props.url},
+    controls: true,
+    onError: props.onError,
+  });
+});
+
+test('the video player shows a spinner only until the video loads', () => {
+  render(<VideoPlayer {...props} />);
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  act(() => Video.mock.lastCall[0].onLoad());
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+});
+
+test('the PDF viewer checks certificates and reports errors', () => {
+  render(<PdfViewer {...props} />);
+  expect(Pdf.mock.lastCall[0]).toMatchObject({
+    source: {uri: props.url},
+    trustAllCerts: false,
+    onError: props.onError,
+  });
+});

@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import type {ReactElement} from 'react';
+import {Linking} from 'react-native';
+import {Button} from '../../components/Button';
+import {showErrorToast} from '../../components/toast';
+import type {Item, ItemType} from '../../services/generated/api';
+import {useLazyGetItemPreviewUrlQuery} from '../../services/media.api';
+import {getErrorMessage} from '../../services/problem';
+import {itemTypeAppearances} from '../common/appearances';
+
+const CONTENT_LABELS: Partial<Record<ItemType, string>> = {
+  video: 'Watch the video',
+  pdf: 'Read the PDF',
+  guide: 'Read the guide',
+};
+
+/** Opens the item's video, PDF or guide inside the app. */
+export function ContentButton({item}: {item: Item}): ReactElement | null {
+  const navigation = useNavigation();
+  const label = CONTENT_LABELS[item.type];
+  const {icon, tone} = itemTypeAppearances[item.type];
+  return label ? (
+    <Button
+      label={label}
+      icon={icon}
+      tone={tone}
+      variant="tinted"
+      compact
+      onPress={() => navigation.navigate('ItemPreview', {itemId: item.id})}
+    />
+  ) : null;
+}
+
+/** Opens the recipient's page in the browser. That does not count as an open. */
+export function RecipientPageButton({itemId}: {itemId: string}): ReactElement {
+  const [getPreviewUrl, {isFetching}] = useLazyGetItemPreviewUrlQuery();
+
+  async function openPage(): Promise<void> {
+    try {
+      const {url} = await getPreviewUrl(itemId).unwrap();
+      await Linking.openURL(url);
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Button
+      label="Preview their page"
+      icon={Eye}
+      variant="surface"
+      busy={isFetching}
+      onPress={openPage}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
+import type {VersionResult} from '../../services/generated/api';
+import {createStyles} from '../../theme';
+import {formatCount} from '../../utils/text';
+
+function describeResult({shareCount, openedCount, conversionCount}: VersionResult): string {
+  if (shareCount === 0) {
+    return 'Not sent yet';
+  }
+  const opens = `${openedCount.toLocaleString('en-US')} of ${shareCount.toLocaleString('en-US')}`;
+  return `${opens} opened · ${formatCount(conversionCount, 'conversion')}`;
+}
+
+function BestBadge(): ReactElement {
+  return <Badge label="Works best" tone="success" icon={TrendingUp} />;
+}
+
+/** One line for the version that the user is looking at. */
+export function SelectedVersionResult({result}: {result: VersionResult}): ReactElement {
+  return (
+    <View style={useStyles().line}>
+      {result.isBest && <BestBadge />}
+      <Text variant="caption" color="textMuted">
+        {describeResult(result)}
+      </Text>
+    </View>
+  );
+}
+
+export function VersionResultsCard({results}: {results: VersionResult[]}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card title="Results across your team">
+      {results.map(result => {
+        const openPercent = (100 * result.openedCount) / Math.max(result.shareCount, 1);
+        return (
+          <View key={result.versionId} style={styles.result}>
+            <View style={styles.line}>
+              <Text variant="label">{result.label}</Text>
+              {result.isBest && <BestBadge />}
+            </View>
+            <View aria-hidden style={styles.track}>
+              <View style={[styles.bar, {width: `${openPercent}%`}]} />
+            </View>
+            <Text variant="caption" color="textMuted">
+              {describeResult(result)}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
+  result: {gap: 6},
+  track: {height: 8, overflow: 'hidden', borderRadius: 4, backgroundColor: colors.border},
+  bar: {height: 8, borderRadius: 4, backgroundColor: colors.link},
+}));

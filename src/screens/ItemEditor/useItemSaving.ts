@@ -1,0 +1,71 @@
+import {useRef, useState} from 'react';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import type {Item} from '../../services/generated/api';
+import {useDeleteItemThumbnailMutation} from '../../services/library.api';
+import {refreshLibrary} from '../../services/librarySync';
+import {hasProblemCode} from '../../services/problem';
+import {saveExistingItem, saveNewItem, type ItemFields} from '../../services/saveItem';
+import {selectItem} from '../../services/slices/library.slice';
+import {uploadQueued} from '../../services/slices/uploads.slice';
+import {cancelItemUpload} from '../../services/uploads/uploadJobs';
+import type {ItemFormValues} from './itemForm';
+
+interface ItemSaving {
+  /** The item was changed elsewhere, so saving fails until `resolveConflict`. */
+  hasConflict: boolean;
+  /** Bases the next save on the item's latest revision, and returns that item. */
+  resolveConflict: () => Item | undefined;
+  saveItem: (values: ItemFormValues) => Promise<void>;
+}
+
+/** `openedItem` is the item as the editor first showed it, or undefined for a new one. */
+export function useItemSaving(itemId: string, openedItem: Item | undefined): ItemSaving {
+  const dispatch = useAppDispatch();
+  const latestItem = useAppSelector(state => selectItem(state, itemId));
+  const [deleteThumbnail] = useDeleteItemThumbnailMutation();
+  const [hasConflict, setHasConflict] = useState(false);
+  const baseRevision = useRef(openedItem?.revision);
+  const creationCount = useRef(0);
+
+  async function saveFields(fields: ItemFields): Promise<Item> {
+    if (baseRevision.current === undefined) {
+      creationCount.current += 1;
+      return dispatch(saveNewItem(itemId, fields, creationCount.current > 1));
+    }
+    try {
+      return await dispatch(saveExistingItem(itemId, fields, baseRevision.current));
+    } catch (error) {
+      if (hasProblemCode(error, 'item_changed')) {
+        await dispatch(refreshLibrary());
+        setHasConflict(true);
+      }
+      throw error;
+    }
+  }
+
+  return {
+    hasConflict,
+    resolveConflict() {
+      baseRevision.current = latestItem?.revision ?? baseRevision.current;
+      setHasConflict(false);
+      return latestItem;
+    },
+    async saveItem({file, thumbnail, removesThumbnail, url, guideBody, ...fields}) {
+      const item = await saveFields({
+        ...fields,
+        url: fields.type === 'link' ? url : null,
+        guideBody: fields.type === 'guide' ? guideBody : null,
+      });
+      baseRevision.current = item.revision;
+      if (thumbnail) {
+        dispatch(uploadQueued({itemId, uploadType: 'thumbnail', file: thumbnail}));
+      } else if (removesThumbnail) {
+        await dispatch(cancelItemUpload(itemId, 'thumbnail'));
+        await deleteThumbnail(itemId).unwrap();
+      }
+      if (file) {
+        dispatch(uploadQueued({itemId, uploadType: 'item', file}));
+      }
+    },
+  };
+}

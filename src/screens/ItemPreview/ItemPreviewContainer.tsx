@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {Card} from '../../components/Card';
+import {Markdown} from '../../components/Markdown';
+import {ScrollBody} from '../../components/ScreenBody';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectItem} from '../../services/slices/library.slice';
+import {StackScreen} from '../common/AppScreen';
+import {RemovedScreen} from '../common/RemovedScreen';
+import {useLibraryRefresh} from '../Library/useLibraryRefresh';
+import type {ScreenProps} from '../routes';
+import {MediaViewer} from './MediaViewer';
+
+/** An item's video, PDF or guide. */
+export function ItemPreviewContainer({route}: ScreenProps<'ItemPreview'>): ReactElement {
+  const item = useAppSelector(state => selectItem(state, route.params.itemId));
+  const refresh = useLibraryRefresh();
+
+  if (!item) {
+    return <RemovedScreen title="Item removed" />;
+  }
+  return (
+    <StackScreen title={item.title}>
+      {item.guideBody === null ? (
+        <MediaViewer item={item} />
+      ) : (
+        <ScrollBody onRefresh={refresh}>
+          <Card>
+            <Markdown source={item.guideBody} />
+          </Card>
+        </ScrollBody>
+      )}
+    </StackScreen>
+  );
+}

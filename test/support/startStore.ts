@@ -1,0 +1,26 @@
+import {waitFor} from '@testing-library/react-native';
+import {createStore} from '../../src/core/createStore';
+import {accountApi} from '../../src/services/account.api';
+import {createFakePlatform} from './createFakePlatform';
+
+const stopFunctions = [];
+
+afterEach(() => Promise.all(stopFunctions.splice(0).map(stopStore => stopStore())));
+
+/** The app's store and services without its screens. Reuse `platform` to simulate a restart. */
+export async function startStore(server, platform = createFakePlatform()) {
+  const {store, persistor, startServices} = createStore({platform, apiBaseUrl: server.url});
+  await waitFor(() => expect(persistor.getState().bootstrapped).toBe(true));
+  const stopServices = startServices();
+  await waitFor(() => expect(store.getState().session.isRestored).toBe(true));
+  // The root navigator does this in the app.
+  store.dispatch(accountApi.endpoints.getAccount.initiate());
+  await waitFor(() => expect(store.getState().library.etag).not.toBeNull());
+
+  async function stopStore() {
+    stopServices();
+    await persistor.flush();
+  }
+  stopFunctions.push(stopStore);
+  return {...store, platform, stopStore};
+}
