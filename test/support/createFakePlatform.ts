@@ -43,7 +43,6 @@ export function createFakePlatform(token: string | null = 'test-token') {
     clipboard: {setText: jest.fn()},
     filePicker: {pickFile: jest.fn(async () => null)},
     fileSharing: {shareCsvFile: jest.fn(async () => undefined)},
-    fileSystem: createFakeFileSystem(),
     fileSystem,
     keyValueStorage: createMemoryStorage(),
     networkStatus: createFakeNetworkStatus(),
