@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {computeHmac} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
 import {sessions, signInCodes, users} from '../../db/schema/accounts.ts';
+import {pushMessages} from '../../db/schema/notifications.ts';
 import {shares} from '../../db/schema/shares.ts';
 import {subscriptions} from '../../db/schema/subscriptions.ts';
 import {isActiveMembership, memberships} from '../../db/schema/teams.ts';
@@ -19,9 +20,11 @@ const SECOND_ERASURE_DELAY_MS = 10 * 60 * 1000;
 
 /** Shares and activities stay, without names, so that links work and team totals hold. */
 async function erasePersonalData(transaction: Database, userId: string): Promise<void> {
+  // Foreign keys extend these two to device tokens, favorites and streaks.
   await transaction.delete(sessions).where(eq(sessions.userId, userId));
   await transaction.delete(memberships).where(eq(memberships.userId, userId));
   await deleteAuthorPosts(transaction, userId);
+  await transaction.delete(pushMessages).where(eq(pushMessages.userId, userId));
   await transaction
     .update(shares)
     .set({recipientName: null})

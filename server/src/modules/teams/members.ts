@@ -1,13 +1,15 @@
-import {and, desc, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, desc, eq, inArray, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {subscriptions} from '../../db/schema/subscriptions.ts';
 import {memberships, teams, type MembershipRow, type TeamRow} from '../../db/schema/teams.ts';
+import {uploads} from '../../db/schema/uploads.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {filterByCursor, splitPage} from '../../http/cursor.ts';
 import {rooms} from '../../realtime/rooms.ts';
+import {discardUploads} from '../media/service.ts';
 import {
   evaluateSubscription,
   getSubscription,
@@ -181,7 +183,15 @@ export async function transferTeam(
       .set({role: 'member'})
       .where(eq(memberships.id, caller.membership.id));
     await transaction.update(memberships).set({role: 'leader'}).where(isSuccessor);
-    await transaction.update(teams).set({leaderId: successorId}).where(eq(teams.id, teamId));
+    // Only the previous leader could finish these. Items report them, hence the new revision.
+    await discardUploads(
+      transaction,
+      and(eq(uploads.teamId, teamId), inArray(uploads.status, ['uploading', 'ready'])),
+    );
+    await transaction
+      .update(teams)
+      .set({leaderId: successorId, libraryRevision: sql`${teams.libraryRevision} + 1`})
+      .where(eq(teams.id, teamId));
   });
   publisher.disconnectRoom(rooms.forAccount(caller.user.id));
   publisher.disconnectRoom(rooms.forAccount(successorId));

@@ -8,6 +8,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {rooms} from '../../realtime/rooms.ts';
 import {lockAccount} from '../accounts/lockAccount.ts';
+import {deleteTeamMedia} from '../media/service.ts';
 import {createAlreadyOnTeamError} from './errors.ts';
 import {generateJoinCode} from './joinCode.ts';
 import {runAsLeader} from './lockTeam.ts';
@@ -90,6 +91,7 @@ export async function deleteTeam(
   const teamId = caller.team.id;
   await runAsLeader(database, caller, async transaction => {
     await transaction.delete(teams).where(eq(teams.id, teamId));
+    await deleteTeamMedia(transaction, teamId);
   });
   publisher.disconnectRoom(rooms.forRoster(teamId));
 }
