@@ -112,9 +112,9 @@ export async function createDemoLibrary(
   teamId: string,
 ): Promise<Item[]> {
   for (const {items, ...categoryInput} of demoCategories) {
-    const category = await createCategory(dependencies, teamId, categoryInput);
+    const category = await createCategory(dependencies, {teamId}, categoryInput);
     for (const item of items) {
-      const {id} = await createItem(dependencies, teamId, {...item, categoryId: category.id});
+      const {id} = await createItem(dependencies, {teamId}, {...item, categoryId: category.id});
       if (item.type === 'video') {
         await attachDemoVideo(dependencies, teamId, id);
       } else if (item.type === 'pdf') {

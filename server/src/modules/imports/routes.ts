@@ -32,7 +32,7 @@ export const importRoutes = [
     body: importBodySchema,
     bodyParser,
     result: importResultSchema,
-    handle: ({dependencies, caller, body}) => importFile(dependencies, caller.team.id, body),
+    handle: ({dependencies, caller, body}) => importFile(dependencies, caller.membership, body),
   }),
   defineRoute({
     operationId: 'addStarterLibrary',
@@ -41,6 +41,6 @@ export const importRoutes = [
     path: '/library/starter',
     access: 'subscribedLeader',
     result: importResultSchema,
-    handle: ({dependencies, caller}) => addStarterLibrary(dependencies, caller.team.id),
+    handle: ({dependencies, caller}) => addStarterLibrary(dependencies, caller.membership),
   }),
 ];

@@ -3,7 +3,7 @@ import type {Database} from '../../db/client.ts';
 import {teams} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {assertLibraryCapacity} from '../library/capacity.ts';
-import {editLibrary} from '../library/editLibrary.ts';
+import {editLibrary, type LibraryEditor} from '../library/editLibrary.ts';
 import {listCategories, listItems} from '../library/queries.ts';
 import {planImport, type ImportPlan} from './planImport.ts';
 import {readImportFile, type ImportRow} from './readImportFile.ts';
@@ -44,11 +44,12 @@ export async function previewImport(
 
 async function importRows(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   rows: ImportRow[],
   icons?: CategoryIcons,
 ): Promise<ImportResult> {
-  const {plan} = await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  const {plan} = await editLibrary(dependencies, editor, async transaction => {
     const writtenPlan = await writeRows(transaction, teamId, rows, icons);
     const requiresRefetch = writtenPlan.items.some(item => item.status !== 'existing');
     return {plan: writtenPlan, requiresRefetch};
@@ -63,15 +64,15 @@ async function importRows(
 /** Adds what the library lacks in one transaction, and skips the rows that have a problem. */
 export async function importFile(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   bytes: Buffer,
 ): Promise<ImportResult> {
-  return importRows(dependencies, teamId, (await readImportFile(bytes)).rows);
+  return importRows(dependencies, editor, (await readImportFile(bytes)).rows);
 }
 
 export function addStarterLibrary(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
 ): Promise<ImportResult> {
-  return importRows(dependencies, teamId, starterRows, starterCategoryIcons);
+  return importRows(dependencies, editor, starterRows, starterCategoryIcons);
 }

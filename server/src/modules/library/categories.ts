@@ -5,7 +5,7 @@ import {categories, items} from '../../db/schema/library.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {assertLibraryCapacity} from './capacity.ts';
-import {editLibrary} from './editLibrary.ts';
+import {editLibrary, type LibraryEditor} from './editLibrary.ts';
 import {createCategoryNotFoundError} from './errors.ts';
 import {listCategories} from './queries.ts';
 import type {Category, CategoryInput, ItemPosition} from './schemas.ts';
@@ -58,10 +58,11 @@ async function positionItems(
 
 export async function createCategory(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   {name, icon = 'message'}: CategoryInput,
 ): Promise<Category> {
-  const {category} = await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  const {category} = await editLibrary(dependencies, editor, async transaction => {
     const existingCategories = await listCategories(transaction, teamId);
     assertNameIsFree(existingCategories, name);
     const sortIndex = (existingCategories.at(-1)?.sortIndex ?? -1) + 1;
@@ -77,11 +78,12 @@ export async function createCategory(
 
 export async function updateCategory(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   categoryId: string,
   input: CategoryInput,
 ): Promise<Category> {
-  const {category} = await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  const {category} = await editLibrary(dependencies, editor, async transaction => {
     await assertCategoryExists(transaction, teamId, categoryId);
     const existingCategories = await listCategories(transaction, teamId);
     assertNameIsFree(
@@ -100,11 +102,12 @@ export async function updateCategory(
 
 export async function deleteCategory(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   categoryId: string,
   targetCategoryId: string | undefined,
 ): Promise<void> {
-  await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  await editLibrary(dependencies, editor, async transaction => {
     await assertCategoryExists(transaction, teamId, categoryId);
     const itemIds = await listItemIds(transaction, categoryId);
     let itemPositions: ItemPosition[] = [];
@@ -131,10 +134,11 @@ export async function deleteCategory(
 
 export async function reorderCategories(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   requestedIds: string[],
 ): Promise<void> {
-  await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  await editLibrary(dependencies, editor, async transaction => {
     const currentIds = (await listCategories(transaction, teamId)).map(category => category.id);
     const orderedIds = sql.param(mergeSortOrder(currentIds, requestedIds));
     await transaction
@@ -147,11 +151,12 @@ export async function reorderCategories(
 
 export async function reorderItems(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   categoryId: string,
   requestedIds: string[],
 ): Promise<void> {
-  await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  await editLibrary(dependencies, editor, async transaction => {
     await assertCategoryExists(transaction, teamId, categoryId);
     const orderedIds = mergeSortOrder(await listItemIds(transaction, categoryId), requestedIds);
     return {itemPositions: await positionItems(transaction, categoryId, orderedIds)};

@@ -8,6 +8,12 @@ import {rooms} from '../../realtime/rooms.ts';
 import {formatLibraryEtag} from './queries.ts';
 import type {LibraryChange} from './schemas.ts';
 
+export interface LibraryEditor {
+  teamId: string;
+  /** The leader who requests the edit. Omitted for the server's own edits, such as a job's. */
+  userId?: string;
+}
+
 export interface LibraryEdit extends Partial<Omit<LibraryChange, 'etag' | 'previousEtag'>> {
   /** For an edit too large for an event. No client holds its `previousEtag`, so each refetches. */
   requiresRefetch?: boolean;
@@ -19,7 +25,7 @@ export interface LibraryEdit extends Partial<Omit<LibraryChange, 'etag' | 'previ
  */
 export async function editLibrary<Edit extends LibraryEdit>(
   {database, publisher}: Dependencies,
-  teamId: string,
+  {teamId, userId}: LibraryEditor,
   applyEdit: (transaction: Database) => Promise<Edit>,
 ): Promise<Edit> {
   const {revision, edit} = await database.transaction(async transaction => {
@@ -27,9 +33,13 @@ export async function editLibrary<Edit extends LibraryEdit>(
       .update(teams)
       .set({libraryRevision: sql`${teams.libraryRevision} + 1`})
       .where(eq(teams.id, teamId))
-      .returning({revision: teams.libraryRevision});
+      .returning({revision: teams.libraryRevision, leaderId: teams.leaderId});
     if (!team) {
       throw new ApiError(accessProblems.membership);
+    }
+    // The team may have been transferred since the request's access check.
+    if (userId !== undefined && userId !== team.leaderId) {
+      throw new ApiError(accessProblems.leadership);
     }
     return {revision: team.revision, edit: await applyEdit(transaction)};
   });

@@ -9,7 +9,7 @@ import {ApiError} from '../../http/ApiError.ts';
 import {deleteMedia, discardUploads} from '../media/service.ts';
 import {assertLibraryCapacity} from './capacity.ts';
 import {assertCategoryExists} from './categories.ts';
-import {editLibrary} from './editLibrary.ts';
+import {editLibrary, type LibraryEditor} from './editLibrary.ts';
 import {normalizeLinkUrl} from './linkUrl.ts';
 import {getItem, listItems} from './queries.ts';
 import type {Item, ItemInput, ItemUpdate, NewItem} from './schemas.ts';
@@ -83,10 +83,11 @@ async function saveVersions(
 
 export async function createItem(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   input: NewItem,
 ): Promise<Item> {
-  const edit = await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  const edit = await editLibrary(dependencies, editor, async transaction => {
     await assertReferencesExist(transaction, teamId, input);
     const id = input.id ?? randomUUID();
     const needsFile = input.type === 'video' || input.type === 'pdf';
@@ -131,11 +132,12 @@ function assertItemIsEditable(item: Item, update: ItemUpdate): void {
 
 export async function updateItem(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   itemId: string,
   update: ItemUpdate,
 ): Promise<Item> {
-  const edit = await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  const edit = await editLibrary(dependencies, editor, async transaction => {
     const item = await getItem(transaction, teamId, itemId);
     assertItemIsEditable(item, update);
     await assertReferencesExist(transaction, teamId, update);
@@ -158,10 +160,11 @@ export async function updateItem(
 
 export async function deleteItem(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   itemId: string,
 ): Promise<void> {
-  await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  await editLibrary(dependencies, editor, async transaction => {
     await getItem(transaction, teamId, itemId);
     const referringRows = await transaction
       .select({id: items.id})

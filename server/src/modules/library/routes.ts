@@ -52,7 +52,7 @@ export const libraryRoutes = [
     body: categoryInputSchema,
     result: categorySchema,
     successStatus: 201,
-    handle: ({dependencies, caller, body}) => createCategory(dependencies, caller.team.id, body),
+    handle: ({dependencies, caller, body}) => createCategory(dependencies, caller.membership, body),
   }),
   defineRoute({
     operationId: 'updateCategory',
@@ -64,7 +64,7 @@ export const libraryRoutes = [
     body: categoryInputSchema,
     result: categorySchema,
     handle: ({dependencies, caller, params, body}) =>
-      updateCategory(dependencies, caller.team.id, params.id, body),
+      updateCategory(dependencies, caller.membership, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteCategory',
@@ -75,7 +75,7 @@ export const libraryRoutes = [
     params: idParamsSchema,
     query: z.object({moveItemsTo: idSchema.optional()}),
     handle: ({dependencies, caller, params, query}) =>
-      deleteCategory(dependencies, caller.team.id, params.id, query.moveItemsTo),
+      deleteCategory(dependencies, caller.membership, params.id, query.moveItemsTo),
   }),
   defineRoute({
     operationId: 'reorderCategories',
@@ -85,7 +85,7 @@ export const libraryRoutes = [
     access: 'subscribedLeader',
     body: sortOrderSchema,
     handle: ({dependencies, caller, body}) =>
-      reorderCategories(dependencies, caller.team.id, body.ids),
+      reorderCategories(dependencies, caller.membership, body.ids),
   }),
   defineRoute({
     operationId: 'reorderItems',
@@ -96,7 +96,7 @@ export const libraryRoutes = [
     params: idParamsSchema,
     body: sortOrderSchema,
     handle: ({dependencies, caller, params, body}) =>
-      reorderItems(dependencies, caller.team.id, params.id, body.ids),
+      reorderItems(dependencies, caller.membership, params.id, body.ids),
   }),
   defineRoute({
     operationId: 'createItem',
@@ -107,7 +107,7 @@ export const libraryRoutes = [
     body: newItemSchema,
     result: itemSchema,
     successStatus: 201,
-    handle: ({dependencies, caller, body}) => createItem(dependencies, caller.team.id, body),
+    handle: ({dependencies, caller, body}) => createItem(dependencies, caller.membership, body),
   }),
   defineRoute({
     operationId: 'updateItem',
@@ -119,7 +119,7 @@ export const libraryRoutes = [
     body: itemUpdateSchema,
     result: itemSchema,
     handle: ({dependencies, caller, params, body}) =>
-      updateItem(dependencies, caller.team.id, params.id, body),
+      updateItem(dependencies, caller.membership, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteItem',
@@ -128,7 +128,8 @@ export const libraryRoutes = [
     path: '/items/:id',
     access: 'subscribedLeader',
     params: idParamsSchema,
-    handle: ({dependencies, caller, params}) => deleteItem(dependencies, caller.team.id, params.id),
+    handle: ({dependencies, caller, params}) =>
+      deleteItem(dependencies, caller.membership, params.id),
   }),
   defineRoute({
     operationId: 'deleteItemThumbnail',
@@ -139,7 +140,7 @@ export const libraryRoutes = [
     params: idParamsSchema,
     result: itemSchema,
     handle: ({dependencies, caller, params}) =>
-      deleteThumbnail(dependencies, caller.team.id, params.id),
+      deleteThumbnail(dependencies, caller.membership, params.id),
   }),
   defineRoute({
     operationId: 'getItemPreviewUrl',

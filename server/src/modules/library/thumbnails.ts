@@ -4,17 +4,18 @@ import {items} from '../../db/schema/library.ts';
 import {uploads} from '../../db/schema/uploads.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {deleteMedia, discardUploads} from '../media/service.ts';
-import {editLibrary} from './editLibrary.ts';
+import {editLibrary, type LibraryEditor} from './editLibrary.ts';
 import {createItemNotFoundError} from './errors.ts';
 import {getItem} from './queries.ts';
 import type {Item} from './schemas.ts';
 
 export async function deleteThumbnail(
   dependencies: Dependencies,
-  teamId: string,
+  editor: LibraryEditor,
   itemId: string,
 ): Promise<Item> {
-  const edit = await editLibrary(dependencies, teamId, async transaction => {
+  const {teamId} = editor;
+  const edit = await editLibrary(dependencies, editor, async transaction => {
     const filter = and(eq(items.teamId, teamId), eq(items.id, itemId));
     const [item] = await transaction.select().from(items).where(filter);
     if (!item) {

@@ -28,7 +28,7 @@ export async function changeUpload(
   if (!itemId) {
     return dependencies.database.transaction(applyChange);
   }
-  await editLibrary(dependencies, teamId, async transaction => {
+  await editLibrary(dependencies, {teamId}, async transaction => {
     await applyChange(transaction);
     return {items: await listItems(transaction, teamId, eq(items.id, itemId))};
   });
