@@ -3,6 +3,7 @@ import {NativeModules} from 'react-native';
 import {registerApp} from '../registerApp';
 import {createNativePlatform} from '../src/platform/native/createNativePlatform';
 import {FakeBilling} from './FakeBilling';
+import {FakePush} from './FakePush';
 
 const SERVER_PORT = 3000;
 
@@ -12,7 +13,13 @@ function getMetroHost(): string {
   return /^https?:\/\/([^:/]+)/.exec(scriptURL)?.[1] ?? 'localhost';
 }
 
+const nativePlatform = createNativePlatform();
+
 registerApp({
-  platform: {...createNativePlatform(), billing: new FakeBilling()},
+  platform: {
+    ...nativePlatform,
+    billing: new FakeBilling(),
+    push: new FakePush(nativePlatform.push),
+  },
   apiBaseUrl: `http://${getMetroHost()}:${SERVER_PORT}`,
 });

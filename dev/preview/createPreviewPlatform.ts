@@ -1,9 +1,12 @@
+import {createPushService} from '../../src/platform/createPushService';
 import type {KeyValueStorage, NetworkStatus, Platform} from '../../src/platform/Platform';
 import {FakeBilling} from '../FakeBilling';
+import {FakePush} from '../FakePush';
 import {AudioPlayer} from './AudioPlayer';
 import {audioRecorder} from './audioRecorder';
 import {filePicker, fileSystem} from './files';
 import {fileSharing} from './fileSharing';
+import {backgroundFetch, createNotifications} from './notifications';
 import {shareSheet} from './shareSheet';
 import {PdfViewer, VideoPlayer} from './viewers';
 
@@ -30,6 +33,7 @@ export function createPreviewPlatform(): Platform {
   return {
     AudioPlayer,
     audioRecorder,
+    backgroundFetch,
     billing: new FakeBilling(),
     clipboard: {setText: text => navigator.clipboard.writeText(text)},
     filePicker,
@@ -37,6 +41,8 @@ export function createPreviewPlatform(): Platform {
     fileSystem,
     keyValueStorage,
     networkStatus,
+    notifications: createNotifications(),
+    push: new FakePush(createPushService(keyValueStorage, 'android')),
     shareSheet,
     PdfViewer,
     VideoPlayer,

@@ -36,3 +36,15 @@ dialog {
   font: 14px Poppins-Regular;
   white-space: pre-wrap;
 }
+.notification {
+  position: fixed;
+  inset: 8px 0 auto;
+  width: min(406px, 100% - 24px);
+  margin: 0 auto;
+  padding: 16px 20px;
+  border: 0;
+  border-radius: 20px;
+  box-shadow: 0 6px 20px #05070b66;
+  font: 14px Poppins-SemiBold;
+  text-align: left;
+}

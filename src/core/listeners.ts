@@ -1,6 +1,7 @@
 import {registerFeedListeners} from '../services/feedSync';
 import {registerLibraryListeners} from '../services/librarySync';
 import {registerPurchaseListeners} from '../services/purchases';
+import {registerPushListeners} from '../services/push';
 import {registerRealtimeListeners} from '../services/realtime';
 import {registerSessionListeners} from '../services/session';
 import {registerShareQueueListeners} from '../services/shareQueue';
@@ -16,6 +17,7 @@ export function registerListeners(startListening: StartListening): void {
   registerRealtimeListeners(startListening);
   registerLibraryListeners(startListening);
   registerFeedListeners(startListening);
+  registerPushListeners(startListening);
   registerShareListeners(startListening);
   registerShareQueueListeners(startListening);
   registerUploadListeners(startListening);

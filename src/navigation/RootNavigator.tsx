@@ -14,6 +14,7 @@ import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
 import {JoinTeamContainer} from '../screens/JoinTeam/JoinTeamContainer';
 import {ProfileContainer} from '../screens/Profile/ProfileContainer';
 import type {RootStackRoutes} from '../screens/routes';
+import {ShareDetailContainer} from '../screens/ShareDetail/ShareDetailContainer';
 import {DisplayNameContainer} from '../screens/SignIn/DisplayNameContainer';
 import {SignInContainer} from '../screens/SignIn/SignInContainer';
 import {ItemStatsContainer} from '../screens/Stats/ItemStatsContainer';
@@ -84,6 +85,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Reorder" component={ReorderContainer} />
 
             <Stack.Screen name="PostComposer" component={PostComposerContainer} />
+            <Stack.Screen name="ShareDetail" component={ShareDetailContainer} />
+
             <Stack.Screen name="MemberStats" component={MemberStatsContainer} />
             <Stack.Screen name="ItemStats" component={ItemStatsContainer} />
           </Stack.Group>

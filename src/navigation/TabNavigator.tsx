@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {LucideIcon} from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Send from 'lucide-react-native/icons/send';
@@ -12,12 +13,14 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppSelector} from '../hooks/useStore';
 import {FeedContainer} from '../screens/Feed/FeedContainer';
+import {HomeContainer} from '../screens/Home/HomeContainer';
 import type {TabRoutes} from '../screens/routes';
 import {SharesContainer} from '../screens/Shares/SharesContainer';
 import {StatsContainer} from '../screens/Stats/StatsContainer';
 import {selectIsTeamCreator} from '../services/slices/onboarding.slice';
 import {createStyles, radius, typography, useColors} from '../theme';
 import {LibraryStack} from './LibraryStack';
+import {useNotificationNavigation} from './useNotificationNavigation';
 
 const TAB_BAR_HEIGHT = 68;
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -52,6 +55,7 @@ export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTeamCreator = useAppSelector(selectIsTeamCreator);
+  useNotificationNavigation();
   return (
     <Tabs.Navigator
       initialRouteName={isTeamCreator ? 'LibraryTab' : undefined}
@@ -65,6 +69,7 @@ export function TabNavigator(): ReactElement {
         tabBarIconStyle: styles.pill,
         tabBarStyle: [styles.bar, {height: TAB_BAR_HEIGHT + insets.bottom}],
       }}>
+      <Tabs.Screen name="HomeTab" component={HomeContainer} options={describeTab('Home', House)} />
       <Tabs.Screen
         name="LibraryTab"
         component={LibraryStack}

@@ -3,6 +3,7 @@ import type {AudioPlayerProps, AudioRecorder} from './audio';
 import type {BillingService} from './billing';
 import type {FilePicker, FileSystem} from './files';
 import type {FileSharing} from './fileSharing';
+import type {BackgroundFetch, Notifications, PushService} from './push';
 import type {ViewerProps} from './viewers';
 
 export interface TokenStorage {
@@ -35,6 +36,7 @@ export interface ShareSheet {
 export interface Platform {
   AudioPlayer: ComponentType<AudioPlayerProps>;
   audioRecorder: AudioRecorder;
+  backgroundFetch: BackgroundFetch;
   billing: BillingService;
   clipboard: Clipboard;
   filePicker: FilePicker;
@@ -42,6 +44,8 @@ export interface Platform {
   fileSystem: FileSystem;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
+  notifications: Notifications;
+  push: PushService;
   shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
   PdfViewer: ComponentType<ViewerProps>;

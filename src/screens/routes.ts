@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Invite, InvitePreview} from '../services/generated/api';
+import type {ShareFilter} from '../services/shareList';
 
 /** Carried through the library when a follow-up has no chosen script. */
 export type RecipientParams = {recipientName?: string; followUpShareId?: string};
@@ -11,8 +12,9 @@ export type LibraryStackRoutes = {
 };
 
 export type TabRoutes = {
+  HomeTab: undefined;
   LibraryTab: NavigatorScreenParams<LibraryStackRoutes> | undefined;
-  SharesTab: undefined;
+  SharesTab: {filter: ShareFilter} | undefined;
   FeedTab: undefined;
   StatsTab: undefined;
 };
@@ -42,6 +44,8 @@ export type RootStackRoutes = {
   Reorder: {categoryId?: string};
 
   PostComposer: {startsRecording: boolean};
+  ShareDetail: {shareId: string};
+
   MemberStats: {weekStart: string};
   ItemStats: {weekStart: string};
 };

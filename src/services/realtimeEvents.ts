@@ -1,5 +1,12 @@
 import {createAction} from '@reduxjs/toolkit';
-import type {LibraryChange, Post, PostDeletion, ShareProgress, TeamChange} from './generated/api';
+import type {
+  LibraryChange,
+  Post,
+  PostDeletion,
+  PushMessage,
+  ShareProgress,
+  TeamChange,
+} from './generated/api';
 
 /** The socket connected. Events sent before that are lost, so listeners refetch. */
 export const realtimeConnected = createAction('realtime/connected');
@@ -7,6 +14,7 @@ export const realtimeConnected = createAction('realtime/connected');
 export const libraryChangeReceived = createAction<LibraryChange>('realtime/libraryChangeReceived');
 export const postReceived = createAction<Post>('realtime/postReceived');
 export const postDeletionReceived = createAction<PostDeletion>('realtime/postDeletionReceived');
+export const pushMessageReceived = createAction<PushMessage>('realtime/pushMessageReceived');
 export const shareProgressReceived = createAction<ShareProgress>('realtime/shareProgressReceived');
 export const teamChangeReceived = createAction<TeamChange>('realtime/teamChangeReceived');
 
@@ -15,6 +23,7 @@ export const actionsByEventName = {
   'feed:deleted': postDeletionReceived,
   'feed:post': postReceived,
   'item:updated': libraryChangeReceived,
+  'push:message': pushMessageReceived,
   'share:opened': shareProgressReceived,
   'team:updated': teamChangeReceived,
 };

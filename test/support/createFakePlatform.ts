@@ -1,6 +1,7 @@
 import {FakeBilling} from '../../dev/FakeBilling';
 import {createFakeFileSystem} from './createFakeFileSystem';
 import {createFakeAudioRecorder, FakeAudioPlayer} from './fakeAudio';
+import {createFakePushCapabilities} from './fakePush';
 
 export function createMemoryStorage() {
   const rows = new Map();
@@ -36,6 +37,7 @@ function createFakeNetworkStatus() {
 export function createFakePlatform(token: string | null = 'test-token') {
   let storedToken = token;
   const fileSystem = createFakeFileSystem();
+  const keyValueStorage = createMemoryStorage();
   return {
     AudioPlayer: FakeAudioPlayer,
     audioRecorder: createFakeAudioRecorder(fileSystem),
@@ -44,7 +46,8 @@ export function createFakePlatform(token: string | null = 'test-token') {
     filePicker: {pickFile: jest.fn(async () => null)},
     fileSharing: {shareCsvFile: jest.fn(async () => undefined)},
     fileSystem,
-    keyValueStorage: createMemoryStorage(),
+    keyValueStorage,
+    ...createFakePushCapabilities(keyValueStorage),
     networkStatus: createFakeNetworkStatus(),
     shareSheet: {shareText: jest.fn(async () => undefined)},
     PdfViewer: jest.fn(() => null),

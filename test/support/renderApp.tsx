@@ -3,6 +3,7 @@ import {App} from '../../App';
 import {createFakePlatform} from './createFakePlatform';
 import {FakeServer} from './FakeServer';
 import {buildAccount, buildLibrary} from './fixtures';
+import {buildSuggestions, buildTodayStats} from './shareFixtures';
 
 /** A new server for each test, with a subscribed member and a library of one script. */
 export let server: FakeServer;
@@ -12,6 +13,9 @@ beforeEach(async () => {
   await server.start();
   server.setReply('GET /me', buildAccount());
   server.setReply('GET /library', buildLibrary());
+  server.setReply('GET /stats/today', buildTodayStats());
+  server.setReply('GET /share-summary', {recentOpens: [], needsFollowUpCount: 0});
+  server.setReply('GET /suggestions', buildSuggestions());
 });
 
 afterEach(async () => {

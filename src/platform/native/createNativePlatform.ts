@@ -1,29 +1,37 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Platform as System} from 'react-native';
+import {createPushService} from '../createPushService';
 import type {Platform} from '../Platform';
 import {AudioPlayer} from './AudioPlayer';
 import {audioRecorder} from './audioRecorder';
+import {backgroundFetch} from './backgroundFetch';
 import {createBilling} from './billing';
 import {clipboard} from './clipboard';
 import {filePicker} from './filePicker';
 import {fileSharing} from './fileSharing';
 import {fileSystem} from './fileSystem';
 import {networkStatus} from './networkStatus';
+import {createNotifications} from './notifications';
 import {shareSheet} from './shareSheet';
 import NativeStoreKit from './specs/NativeStoreKit';
 import {tokenStorage} from './tokenStorage';
 import {PdfViewer, VideoPlayer} from './viewers';
 
 export function createNativePlatform(): Platform {
+  const keyValueStorage = createAsyncStorage('pitchkey');
   return {
     AudioPlayer,
     audioRecorder,
+    backgroundFetch,
     billing: createBilling(NativeStoreKit),
     clipboard,
     filePicker,
     fileSharing,
     fileSystem,
-    keyValueStorage: createAsyncStorage('pitchkey'),
+    keyValueStorage,
     networkStatus,
+    notifications: createNotifications(),
+    push: createPushService(keyValueStorage, System.OS === 'ios' ? 'ios' : 'android'),
     shareSheet,
     tokenStorage,
     PdfViewer,

@@ -1,95 +1,122 @@
-import Send from 'lucide-react-native/icons/send';
-import {useNavigation} from '@react-navigation/native';
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {CardSegment} from '../../components/Card';
-import {Chip, ChipRow} from '../../components/Chip';
-import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {ErrorState} from '../../components/EmptyState';
+import {IconButton} from '../../components/IconButton';
 import {ListBody} from '../../components/ScreenBody';
+import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
-import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
+import {useAppDispatch} from '../../hooks/useStore';
 import {getErrorMessage} from '../../services/problem';
-import {useListSharePagesInfiniteQuery, type ShareListArguments} from '../../services/shares.api';
-import {formatClockTime, formatDay, formatTimeAgo} from '../../utils/time';
+import {useGetShareSummaryQuery} from '../../services/shares.api';
+import {refreshShares} from '../../services/shareSync';
+import {useColors} from '../../theme';
 import {TabScreen} from '../common/AppScreen';
-import {ShareRow} from '../common/ShareRow';
+import {QueuedShares} from '../common/QueuedShares';
+import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
+import type {TabRoutes} from '../routes';
+import {EmptyShares} from './EmptyShares';
+import {FilterChips} from './FilterChips';
+import {ShareListRow} from './ShareListRow';
+import {useShareList} from './useShareList';
 
-const FILTERS = [
-  {filter: 'all', label: 'All'},
-  {filter: 'opened', label: 'Opened'},
-  {filter: 'needs_follow_up', label: 'Needs follow-up'},
-] as const;
-
-export function SharesContainer(): ReactElement {
-  const navigation = useNavigation();
+export function SharesContainer({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabRoutes, 'SharesTab'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const colors = useColors();
   const now = useNow();
-  const [filter, setFilter] = useState<ShareListArguments['filter']>('all');
-  const {currentData, error, isFetching, refetch, fetchNextPage, hasNextPage} =
-    useListSharePagesInfiniteQuery({filter});
-  const shares = currentData?.pages.flatMap(page => page.shares) ?? [];
-  const days = shares.map(share => formatDay(share.createdAt, now));
+  const filter = route.params?.filter ?? 'all';
+  // Undefined while the search field is closed.
+  const [searchText, setSearchText] = useState<string>();
+  const {shares, search, error, olderPageStatus, loadOlderPage} = useShareList(
+    filter,
+    searchText ?? '',
+  );
+  const {data: summary} = useGetShareSummaryQuery();
+  const isSearchOpen = searchText !== undefined;
+  const refreshList = (): Promise<unknown> => dispatch(refreshShares());
 
   function renderPlaceholder(): ReactElement {
-    if (!currentData) {
-      return error && !isFetching ? (
-        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
-      ) : (
-        <ListSkeleton />
+    if (shares) {
+      return (
+        <EmptyShares
+          filter={filter}
+          search={search}
+          onOpenLibrary={() => navigation.navigate('LibraryTab')}
+        />
       );
     }
-    return (
-      <EmptyState
-        icon={Send}
-        title="No shares yet"
-        message="Send something from your library and you'll see here when it's opened.">
-        <Button
-          label="Open the library"
-          onPress={() => navigation.navigate('Tabs', {screen: 'LibraryTab'})}
-        />
-      </EmptyState>
+    return error ? (
+      <ErrorState message={getErrorMessage(error)} onRetry={refreshList} />
+    ) : (
+      <ListSkeleton />
     );
   }
 
+  function renderFooter(): ReactElement | null {
+    if (olderPageStatus === 'failed') {
+      const retryButton = (
+        <Button label="Try again" variant="plain" tone="danger" onPress={loadOlderPage} />
+      );
+      return <Banner message="Older shares didn't load." action={retryButton} />;
+    }
+    return olderPageStatus === 'loading' ? (
+      <ActivityIndicator aria-label="Loading older shares" color={colors.link} />
+    ) : null;
+  }
+
   return (
-    <TabScreen title="Shares">
+    <TabScreen
+      title="Shares"
+      actions={
+        <IconButton
+          icon={isSearchOpen ? X : Search}
+          label={isSearchOpen ? 'Close search' : 'Search shares'}
+          color="onBrand"
+          onPress={() => setSearchText(isSearchOpen ? undefined : '')}
+        />
+      }>
       <ListBody
+        // Opening the search returns to the top, where its field is.
+        key={String(isSearchOpen)}
         data={shares}
-        onRefresh={refetch}
-        onEndReached={() => hasNextPage && fetchNextPage()}
+        onRefresh={refreshList}
+        onEndReached={loadOlderPage}
         ListHeaderComponent={
-          <ChipRow>
-            {FILTERS.map(option => (
-              <Chip
-                key={option.filter}
-                label={option.label}
-                selected={option.filter === filter}
-                onGradient
-                onPress={() => setFilter(option.filter)}
+          <>
+            {isSearchOpen && (
+              <SearchField
+                placeholder="Search by name"
+                value={searchText}
+                onChangeText={setSearchText}
+                autoFocus
               />
-            ))}
-          </ChipRow>
+            )}
+            <FilterChips
+              filter={filter}
+              needsFollowUpCount={summary?.needsFollowUpCount ?? 0}
+              onChange={value => navigation.setParams({filter: value})}
+            />
+            <QueuedShares />
+            {shares && error !== undefined && <RefreshErrorBanner onRetry={refreshList} />}
+          </>
         }
         ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderFooter()}
         renderItem={({item: share, index}) => (
-          <CardSegment
-            isFirst={days[index] !== days[index - 1]}
-            isLast={days[index] !== days[index + 1]}
-            heading={
-              <Text variant="captionStrong" color="textMuted" role="heading">
-                {days[index]}
-              </Text>
-            }>
-            <ShareRow
-              share={share}
-              subtitle={share.item?.title ?? 'Item removed'}
-              note={
-                days[index] === 'Today'
-                  ? formatTimeAgo(share.createdAt, now)
-                  : formatClockTime(share.createdAt)
-              }
-            />
-          </CardSegment>
+          <ShareListRow
+            share={share}
+            previousCreatedAt={shares?.[index - 1]?.createdAt}
+            nextCreatedAt={shares?.[index + 1]?.createdAt}
+            now={now}
+          />
         )}
       />
     </TabScreen>

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -8,7 +9,13 @@ import {Text} from '../../components/Text';
 import type {Share} from '../../services/generated/api';
 import {useColors} from '../../theme';
 
-function StatusBadge({share}: {share: Share}): ReactElement {
+function StatusBadge({
+  share,
+  showsConversion,
+}: Pick<Props, 'share' | 'showsConversion'>): ReactElement {
+  if (showsConversion && share.convertedAt) {
+    return <Badge label="Converted" tone="success" />;
+  }
   switch (share.status) {
     case 'watched':
       return <Badge label={`Watched ${share.maxWatchPct}%`} tone="accent" />;
@@ -24,14 +31,25 @@ interface Props {
   subtitle: string;
   /** Shown below the status. */
   note: string;
-  onPress?: () => void;
+  /** A converted share shows "Converted" in place of its status. */
+  showsConversion?: boolean;
 }
 
-export function ShareRow({share, subtitle, note, onPress}: Props): ReactElement {
+export function getRecipientLabel({recipientName}: Pick<Share, 'recipientName'>): string {
+  return recipientName ?? 'No name';
+}
+
+export function getItemTitle({item}: Share): string {
+  return item?.title ?? 'Item removed';
+}
+
+/** Opens Share Detail when pressed. */
+export function ShareRow({share, subtitle, note, showsConversion}: Props): ReactElement {
+  const navigation = useNavigation();
   const {tones} = useColors();
   return (
     <ListRow
-      title={share.recipientName ?? 'No name'}
+      title={getRecipientLabel(share)}
       titleAccessory={
         share.needsFollowUp && (
           <View accessible role="img" aria-label="Needs follow-up">
@@ -43,15 +61,15 @@ export function ShareRow({share, subtitle, note, onPress}: Props): ReactElement 
       leading={<Avatar name={share.recipientName} />}
       trailing={
         <View style={styles.status}>
-          <StatusBadge share={share} />
+          <StatusBadge share={share} showsConversion={showsConversion} />
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {note}
           </Text>
         </View>
       }
-      onPress={onPress}
+      onPress={() => navigation.navigate('ShareDetail', {shareId: share.id})}
     />
   );
 }
 
-const styles = StyleSheet.create({status: {maxWidth: '45%', alignItems: 'flex-end', gap: 2}});
+const styles = StyleSheet.create({status: {maxWidth: '42%', alignItems: 'flex-end', gap: 2}});

@@ -36,7 +36,8 @@ export function getField(page: Page, name: string) {
 
 /** Ignores the screens that stay mounted behind the current one. */
 export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, {exact: true}).filter({visible: true});
+  const outsideInactiveTabs = page.locator(':not([aria-hidden="true"] *)');
+  return page.getByText(text, {exact: true}).filter({visible: true}).and(outsideInactiveTabs);
 }
 
 export function openTab(page: Page, name: string) {

@@ -6,7 +6,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {listFilters, selectShares} from './queries.ts';
 import type {Share, ShareSummary} from './schemas.ts';
 
-const RECENT_OPEN_COUNT = 5;
+const RECENT_OPEN_COUNT = 3;
 const CANDIDATE_COUNT = 100;
 const MAX_NEEDS_FOLLOW_UP_COUNT = 100;
 

@@ -1,0 +1,67 @@
+import Send from 'lucide-react-native/icons/send';
+import X from 'lucide-react-native/icons/x';
+import {useState, type ReactElement} from 'react';
+import {ActivityIndicator, View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {IconButton} from '../../components/IconButton';
+import {ListRow} from '../../components/ListRow';
+import type {FollowUp} from '../../services/generated/api';
+import {createStyles, metrics, radius, useColors} from '../../theme';
+import {getRecipientLabel} from '../common/ShareRow';
+
+interface Props {
+  followUp: FollowUp;
+  onPress: () => void;
+  onSend: () => Promise<void>;
+  onDismiss: () => void;
+}
+
+export function FollowUpRow({followUp, onPress, onSend, onDismiss}: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isSending, setIsSending] = useState(false);
+  const name = followUp.recipientName ?? `the person you sent ${followUp.itemTitle}`;
+
+  async function sendFollowUp(): Promise<void> {
+    setIsSending(true);
+    await onSend();
+    setIsSending(false);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.person}>
+        <ListRow
+          title={getRecipientLabel(followUp)}
+          subtitle={followUp.reason}
+          leading={<Avatar name={followUp.recipientName} />}
+          trailing={null}
+          onPress={onPress}
+        />
+      </View>
+      {isSending ? (
+        <ActivityIndicator aria-label="Sending" color={colors.onBrand} style={styles.send} />
+      ) : (
+        <IconButton
+          icon={Send}
+          label={`Follow up with ${name}`}
+          color="onBrand"
+          style={styles.send}
+          onPress={sendFollowUp}
+        />
+      )}
+      <IconButton icon={X} label={`Dismiss ${name}`} disabled={isSending} onPress={onDismiss} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  row: {flexDirection: 'row', alignItems: 'center', marginRight: -12},
+  person: {flex: 1, marginRight: 8},
+  send: {
+    width: metrics.touchTarget,
+    height: metrics.touchTarget,
+    borderRadius: radius.full,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ErrorState} from '../../components/EmptyState';
+import {Logo} from '../../components/Logo';
+import {ScrollBody} from '../../components/ScreenBody';
+import {ListSkeleton} from '../../components/Skeleton';
+import {useNow} from '../../hooks/useNow';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {getErrorMessage} from '../../services/problem';
+import {useGetShareSummaryQuery} from '../../services/shares.api';
+import {refreshShares} from '../../services/shareSync';
+import {selectAccount} from '../../services/slices/session.slice';
+import {useGetSuggestionsQuery} from '../../services/suggestions.api';
+import {TabScreen} from '../common/AppScreen';
+import {NotificationPrompt} from '../common/NotificationPrompt';
+import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
+import {LatestPostCard} from '../Feed/LatestPostCard';
+import {FollowUpsCard} from './FollowUpsCard';
+import {GoalsCard, GoalsSkeleton} from './GoalsCard';
+import {RecentOpensCard} from './RecentOpensCard';
+import {useTodayStats} from './useTodayStats';
+
+export function HomeContainer(): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const account = useAppSelector(selectAccount);
+  const today = useTodayStats(now);
+  const summary = useGetShareSummaryQuery();
+  const suggestions = useGetSuggestionsQuery();
+  const hasShared = Boolean(today.stats?.shareCount || summary.data?.recentOpens.length);
+  const refreshHome = (): Promise<unknown> => dispatch(refreshShares());
+
+  function renderContent(): ReactElement {
+    const error = [today, summary, suggestions].find(
+      query => query.error && !query.isFetching,
+    )?.error;
+    if (!today.stats || !summary.data) {
+      return error ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={refreshHome} />
+      ) : (
+        <>
+          <GoalsSkeleton />
+          <ListSkeleton rowCount={3} />
+        </>
+      );
+    }
+    return (
+      <>
+        {error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
+        <GoalsCard stats={today.stats} displayName={account?.user.displayName ?? ''} />
+        <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
+        <RecentOpensCard
+          shares={summary.data.recentOpens}
+          now={now}
+          onSeeAll={() =>
+            navigation.navigate('Tabs', {screen: 'SharesTab', params: {filter: 'opened'}})
+          }
+          onOpenLibrary={() => navigation.navigate('Tabs', {screen: 'LibraryTab'})}
+        />
+      </>
+    );
+  }
+
+  return (
+    <TabScreen
+      title={account?.team?.name ?? 'Home'}
+      leading={
+        <View style={styles.logo}>
+          <Logo size={30} />
+        </View>
+      }>
+      <ScrollBody onRefresh={refreshHome}>
+        {renderContent()}
+        <LatestPostCard />
+        {hasShared && <NotificationPrompt dismissible />}
+      </ScrollBody>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({logo: {paddingLeft: 12, paddingRight: 8}});

@@ -1,0 +1,91 @@
+import Unlink from 'lucide-react-native/icons/unlink';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {useDialogs} from '../../components/DialogProvider';
+import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {ScrollBody} from '../../components/ScreenBody';
+import {ListSkeleton} from '../../components/Skeleton';
+import {useNow} from '../../hooks/useNow';
+import {getErrorMessage, hasProblemCode} from '../../services/problem';
+import {useDeleteOpenEventMutation, useGetShareQuery} from '../../services/shares.api';
+import {StackScreen} from '../common/AppScreen';
+import {NotificationPrompt} from '../common/NotificationPrompt';
+import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
+import {reportFailure} from '../common/reportFailure';
+import {getRecipientLabel} from '../common/ShareRow';
+import type {ScreenProps} from '../routes';
+import {MarkButtons} from './MarkButtons';
+import {ShareMenuButton} from './ShareMenuButton';
+import {SummaryCard, SummarySkeleton} from './SummaryCard';
+import {TimelineCard} from './TimelineCard';
+import {listTimelineEntries} from './timelineEntries';
+
+export function ShareDetailContainer({
+  navigation,
+  route,
+}: ScreenProps<'ShareDetail'>): ReactElement {
+  const {shareId} = route.params;
+  const dialogs = useDialogs();
+  const now = useNow();
+  const {currentData, error, isFetching, refetch} = useGetShareQuery(shareId);
+  const [deleteOpenEvent] = useDeleteOpenEventMutation();
+  const isRemoved = hasProblemCode(error, 'share_not_found');
+  const hasFailed = error !== undefined && !isFetching;
+  const share = isRemoved ? undefined : currentData;
+
+  async function confirmOwnOpen(eventId: string): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Did you open it yourself?',
+      message: "This open and anything watched during it won't count anymore.",
+      confirmLabel: 'That was me',
+    });
+    if (isConfirmed) {
+      await reportFailure(deleteOpenEvent({id: shareId, eventId}));
+    }
+  }
+
+  function renderContent(): ReactElement {
+    if (share) {
+      return (
+        <>
+          {hasFailed && <RefreshErrorBanner onRetry={refetch} />}
+          <SummaryCard share={share} />
+          <TimelineCard
+            entries={listTimelineEntries(share)}
+            now={now}
+            onPressOpen={confirmOwnOpen}
+          />
+          <MarkButtons share={share} now={now} />
+          {share.status === 'sent' && <NotificationPrompt />}
+        </>
+      );
+    }
+    if (isRemoved) {
+      return (
+        <EmptyState
+          icon={Unlink}
+          tone="neutral"
+          title="Share removed"
+          message="This share is no longer in your list.">
+          <Button label="Go back" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      );
+    }
+    return hasFailed ? (
+      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+    ) : (
+      <>
+        <SummarySkeleton />
+        <ListSkeleton rowCount={3} />
+      </>
+    );
+  }
+
+  return (
+    <StackScreen
+      title={share ? getRecipientLabel(share) : 'Share'}
+      actions={share && <ShareMenuButton share={share} />}>
+      <ScrollBody onRefresh={refetch}>{renderContent()}</ScrollBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import type {ShareDetail} from '../../services/generated/api';
+import {formatCount} from '../../utils/text';
+
+export interface TimelineEntry {
+  kind: 'sent' | 'opened' | 'watched' | 'followedUp' | 'converted';
+  title: string;
+  time: string;
+  /** Set on a single open, which the user can remove. */
+  eventId?: string;
+}
+
+function listOpenEntries({events, openCount, firstOpenedAt}: ShareDetail): TimelineEntry[] {
+  const omittedCount = openCount - events.length;
+  const entries: TimelineEntry[] = [];
+  events.forEach(({id, openedAt, watchPct}, index) => {
+    if (watchPct) {
+      entries.push({kind: 'watched', title: `Watched ${watchPct}%`, time: openedAt});
+    }
+    const isFirstOpen = index === events.length - 1 && omittedCount <= 0;
+    entries.push({
+      kind: 'opened',
+      title: isFirstOpen ? 'Opened' : 'Opened again',
+      time: openedAt,
+      eventId: id,
+    });
+  });
+  if (omittedCount > 0 && firstOpenedAt) {
+    entries.push({
+      kind: 'opened',
+      title: formatCount(omittedCount, 'earlier open'),
+      time: firstOpenedAt,
+    });
+  }
+  return entries;
+}
+
+/** Newest first. */
+export function listTimelineEntries(share: ShareDetail): TimelineEntry[] {
+  const entries: TimelineEntry[] = [];
+  if (share.convertedAt) {
+    entries.push({kind: 'converted', title: 'Converted', time: share.convertedAt});
+  }
+  if (share.followedUpAt) {
+    entries.push({kind: 'followedUp', title: 'You followed up', time: share.followedUpAt});
+  }
+  entries.push(...listOpenEntries(share), {
+    kind: 'sent',
+    title: 'You sent it',
+    time: share.createdAt,
+  });
+  return entries.sort((first, second) => Date.parse(second.time) - Date.parse(first.time));
+}

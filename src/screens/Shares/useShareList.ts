@@ -1,0 +1,59 @@
+import {useEffect, useState} from 'react';
+import type {Share} from '../../services/generated/api';
+import type {ShareFilter} from '../../services/shareList';
+import {useGetShareListQuery, useLoadOlderSharesMutation} from '../../services/shares.api';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+interface ShareListState {
+  /** Undefined until the first page of this filter and search has loaded. */
+  shares: Share[] | undefined;
+  /** The search that `shares` belongs to, which trails the typed text. */
+  search: string | undefined;
+  error: unknown;
+  olderPageStatus: 'none' | 'available' | 'loading' | 'failed';
+  loadOlderPage(): void;
+}
+
+function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}
+
+export function useShareList(filter: ShareFilter, searchText: string): ShareListState {
+  const search = useDebouncedText(searchText.trim()) || undefined;
+  const {currentData: list, error, isFetching} = useGetShareListQuery({filter, search});
+  const [loadOlderShares, olderPage] = useLoadOlderSharesMutation();
+  const cursor = list?.nextCursor;
+
+  function getOlderPageStatus(): ShareListState['olderPageStatus'] {
+    if (!cursor) {
+      return 'none';
+    }
+    const request = olderPage.originalArgs;
+    if (request?.cursor !== cursor || request.filter !== filter || request.search !== search) {
+      return 'available';
+    }
+    if (olderPage.isLoading) {
+      return 'loading';
+    }
+    return olderPage.isError ? 'failed' : 'available';
+  }
+
+  const olderPageStatus = getOlderPageStatus();
+  return {
+    shares: list?.shares,
+    search,
+    error: isFetching ? undefined : error,
+    olderPageStatus,
+    loadOlderPage() {
+      if (cursor && olderPageStatus !== 'loading') {
+        loadOlderShares({filter, search, cursor});
+      }
+    },
+  };
+}
