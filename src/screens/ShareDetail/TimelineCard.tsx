@@ -41,10 +41,10 @@ interface RowData extends TimelineEntry {
   onPress?: () => void;
 }
 
-function renderDetail({title, timeText, onPress}: RowData): ReactElement {
+function renderEntry({title, timeText, onPress}: RowData): ReactElement {
   const Container = onPress ? Touchable : View;
   return (
-    <Container accessible style={styles.detail} onPress={onPress}>
+    <Container accessible style={styles.entry} onPress={onPress}>
       <Text variant="control">{title}</Text>
       <Text variant="caption" color="textMuted">
         {timeText}
@@ -80,12 +80,15 @@ export function TimelineCard({entries, now, onPressOpen}: Props): ReactElement {
 
   return (
     <Card title="Timeline" style={styles.card}>
+      {/* Timeline wraps each detail in a disabled button, which would hide the entry's own button
+          from screen readers. So the detail column only draws the line, beside the entry. */}
       <Timeline
         data={rows}
         isUsingFlatlist={false}
-        showTime={false}
+        columnFormat="single-column-right"
         lineColor={colors.border}
-        renderDetail={renderDetail}
+        renderDetail={() => null}
+        renderTime={renderEntry}
         renderCircle={renderCircle}
         style={styles.timeline}
         rowContainerStyle={styles.timeline}
@@ -107,9 +110,16 @@ export function TimelineCard({entries, now, onPressOpen}: Props): ReactElement {
 const styles = StyleSheet.create({
   card: {paddingBottom: 16},
   timeline: {flex: 0, flexBasis: 'auto'},
-  event: {marginLeft: ICON_SIZE / 2 - 1, paddingLeft: ICON_SIZE / 2 + 11},
+  event: {
+    flex: 0,
+    flexBasis: 'auto',
+    width: ICON_SIZE / 2 + 1,
+    marginRight: ICON_SIZE / 2 + 11,
+    paddingRight: 0,
+  },
   eventDetail: {paddingTop: 0, paddingBottom: 0},
-  detail: {
+  entry: {
+    flex: 1,
     minHeight: metrics.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
