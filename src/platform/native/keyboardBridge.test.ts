@@ -1,0 +1,36 @@
+import {writeFile} from '@dr.pogodin/react-native-fs';
+import cache from '../../../test/vectors/keyboardCache.json';
+import {keyboardBridge} from './keyboardBridge';
+import NativeKeyboardBridge from './specs/NativeKeyboardBridge';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
+  writeFile: jest.fn(),
+}));
+jest.mock('./specs/NativeKeyboardBridge', () => ({
+  setSession: jest.fn(),
+  commitLibraryCache: jest.fn(),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+test('the session is passed in the order of the native parameters', async () => {
+  await keyboardBridge.setSession({token: 'token', userId: 'user', serverUrl: 'url'});
+
+  expect(NativeKeyboardBridge.setSession).toHaveBeenCalledWith('url', 'user', 'token');
+});
+
+test('the cache is staged as JSON and then committed', async () => {
+  await keyboardBridge.writeLibraryCache(cache);
+
+  const [stagedPath, content] = writeFile.mock.calls[0];
+  expect(JSON.parse(content)).toEqual(cache);
+  expect(NativeKeyboardBridge.commitLibraryCache).toHaveBeenCalledWith(stagedPath);
+});
+
+test('a cache that could not be staged is not committed', async () => {
+  writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await expect(keyboardBridge.writeLibraryCache(cache)).rejects.toThrow('ENOSPC');
+  expect(NativeKeyboardBridge.commitLibraryCache).not.toHaveBeenCalled();
+});
