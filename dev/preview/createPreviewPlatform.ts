@@ -1,6 +1,7 @@
 import {createPushService} from '../../src/platform/createPushService';
 import type {KeyValueStorage, NetworkStatus, Platform} from '../../src/platform/Platform';
 import {FakeBilling} from '../FakeBilling';
+import {FakeKeyboardBridge} from '../FakeKeyboardBridge';
 import {FakePush} from '../FakePush';
 import {AudioPlayer} from './AudioPlayer';
 import {audioRecorder} from './audioRecorder';
@@ -39,6 +40,7 @@ export function createPreviewPlatform(): Platform {
     filePicker,
     fileSharing,
     fileSystem,
+    keyboardBridge: new FakeKeyboardBridge(),
     keyValueStorage,
     networkStatus,
     notifications: createNotifications(),

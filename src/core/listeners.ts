@@ -1,4 +1,5 @@
 import {registerFeedListeners} from '../services/feedSync';
+import {registerKeyboardListeners} from '../services/keyboardSync';
 import {registerLibraryListeners} from '../services/librarySync';
 import {registerPurchaseListeners} from '../services/purchases';
 import {registerPushListeners} from '../services/push';
@@ -16,6 +17,7 @@ export function registerListeners(startListening: StartListening): void {
   registerTeamListeners(startListening);
   registerRealtimeListeners(startListening);
   registerLibraryListeners(startListening);
+  registerKeyboardListeners(startListening);
   registerFeedListeners(startListening);
   registerPushListeners(startListening);
   registerShareListeners(startListening);

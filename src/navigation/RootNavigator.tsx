@@ -12,6 +12,7 @@ import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
 import {ItemPreviewContainer} from '../screens/ItemPreview/ItemPreviewContainer';
 import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
 import {JoinTeamContainer} from '../screens/JoinTeam/JoinTeamContainer';
+import {KeyboardSetupContainer} from '../screens/KeyboardSetup/KeyboardSetupContainer';
 import {ProfileContainer} from '../screens/Profile/ProfileContainer';
 import type {RootStackRoutes} from '../screens/routes';
 import {ShareDetailContainer} from '../screens/ShareDetail/ShareDetailContainer';
@@ -94,6 +95,7 @@ export function RootNavigator(): ReactElement {
         {/* These exist in several states. The key closes them when the state changes. */}
         <Stack.Group navigationKey={accessState}>
           <Stack.Screen name="Profile" component={ProfileContainer} />
+          <Stack.Screen name="KeyboardSetup" component={KeyboardSetupContainer} />
           {isLeader && (
             <>
               <Stack.Screen name="TeamSettings" component={TeamSettingsContainer} />

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import type {AudioPlayerProps, AudioRecorder} from './audio';
 import type {BillingService} from './billing';
 import type {FilePicker, FileSystem} from './files';
+import type {KeyboardBridge} from './keyboard';
 import type {FileSharing} from './fileSharing';
 import type {BackgroundFetch, Notifications, PushService} from './push';
 import type {ViewerProps} from './viewers';
@@ -42,6 +43,7 @@ export interface Platform {
   filePicker: FilePicker;
   fileSharing: FileSharing;
   fileSystem: FileSystem;
+  keyboardBridge: KeyboardBridge;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
   notifications: Notifications;

@@ -31,6 +31,7 @@ export type RootStackRoutes = {
   Renew: undefined;
 
   Profile: undefined;
+  KeyboardSetup: undefined;
   TeamSettings: undefined;
   Members: undefined;
   TransferTeam: undefined;

@@ -75,7 +75,9 @@ describe('sources', () => {
     const declarationPattern = /^(?:data |enum |sealed |const )?(?:class|interface|val) (\w+)/gm;
     const importedNames = findCaptures(sourceText, /import app\.pitchkey\.keyboard\.core\.(\w+)/g);
 
-    expect(findCaptures(coreText, declarationPattern)).toEqual(expect.arrayContaining(importedNames));
+    expect(findCaptures(coreText, declarationPattern)).toEqual(
+      expect.arrayContaining(importedNames),
+    );
   });
 
   test('the keyboard core is a Gradle project that the app depends on', () => {

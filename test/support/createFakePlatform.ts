@@ -1,4 +1,5 @@
 import {FakeBilling} from '../../dev/FakeBilling';
+import {FakeKeyboardBridge} from '../../dev/FakeKeyboardBridge';
 import {createFakeFileSystem} from './createFakeFileSystem';
 import {createFakeAudioRecorder, FakeAudioPlayer} from './fakeAudio';
 import {createFakePushCapabilities} from './fakePush';
@@ -46,6 +47,7 @@ export function createFakePlatform(token: string | null = 'test-token') {
     filePicker: {pickFile: jest.fn(async () => null)},
     fileSharing: {shareCsvFile: jest.fn(async () => undefined)},
     fileSystem,
+    keyboardBridge: new FakeKeyboardBridge(),
     keyValueStorage,
     ...createFakePushCapabilities(keyValueStorage),
     networkStatus: createFakeNetworkStatus(),

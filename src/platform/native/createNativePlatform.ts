@@ -10,6 +10,7 @@ import {clipboard} from './clipboard';
 import {filePicker} from './filePicker';
 import {fileSharing} from './fileSharing';
 import {fileSystem} from './fileSystem';
+import {keyboardBridge} from './keyboardBridge';
 import {networkStatus} from './networkStatus';
 import {createNotifications} from './notifications';
 import {shareSheet} from './shareSheet';
@@ -28,6 +29,7 @@ export function createNativePlatform(): Platform {
     filePicker,
     fileSharing,
     fileSystem,
+    keyboardBridge,
     keyValueStorage,
     networkStatus,
     notifications: createNotifications(),

@@ -35,11 +35,13 @@ export function KeyboardSetupContainer(): ReactElement {
   }
 
   function renderSteps(): ReactElement {
-    if (status) {
-      return <StepsCard guide={guide} status={status} onOpenSettings={openSettings} />;
+    if (error) {
+      return (
+        <ErrorState message="We couldn't check whether the keyboard is on." onRetry={refetch} />
+      );
     }
-    return error ? (
-      <ErrorState message="We couldn't check whether the keyboard is on." onRetry={refetch} />
+    return status ? (
+      <StepsCard guide={guide} status={status} onOpenSettings={openSettings} />
     ) : (
       <ListSkeleton rowCount={guide.steps.length + 1} />
     );

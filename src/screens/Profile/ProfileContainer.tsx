@@ -10,6 +10,7 @@ import {StackScreen} from '../common/AppScreen';
 import {openUrl} from '../common/openUrl';
 import {OperatorContact} from '../common/OperatorContact';
 import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
+import {KeyboardSettingsRow} from '../KeyboardSetup/KeyboardSettingsRow';
 import {DeleteAccountRow, LeaveTeamRow, SignOutRow} from './ExitRows';
 import {IdentityCard} from './IdentityCard';
 import {SubscriptionGroup} from './SubscriptionGroup';
@@ -32,6 +33,7 @@ export function ProfileContainer(): ReactElement | null {
         {team && (
           <SettingsGroup>
             <TeamRow team={team} isLeader={isLeader} />
+            <KeyboardSettingsRow />
           </SettingsGroup>
         )}
         <SubscriptionGroup subscription={subscription} />
