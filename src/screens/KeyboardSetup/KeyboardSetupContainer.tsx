@@ -1,6 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
 import {ErrorState} from '../../components/EmptyState';
 import {PageHeading} from '../../components/PageHeading';
 import {ScrollBody} from '../../components/ScreenBody';
@@ -10,6 +8,7 @@ import {usePlatform} from '../../hooks/useEnvironment';
 import {isKeyboardReady, useGetKeyboardStatusQuery} from '../../services/keyboard.api';
 import {StackScreen} from '../common/AppScreen';
 import {guides} from './guides';
+import {PrivacyCard} from './PrivacyCard';
 import {StepsCard} from './StepsCard';
 import {TryItCard} from './TryItCard';
 
@@ -36,9 +35,7 @@ export function KeyboardSetupContainer(): ReactElement {
 
   function renderSteps(): ReactElement {
     if (error) {
-      return (
-        <ErrorState message="We couldn't check whether the keyboard is on." onRetry={refetch} />
-      );
+      return <ErrorState message="We couldn't check your keyboard." onRetry={refetch} />;
     }
     return status ? (
       <StepsCard guide={guide} status={status} onOpenSettings={openSettings} />
@@ -52,15 +49,11 @@ export function KeyboardSetupContainer(): ReactElement {
       <ScrollBody onRefresh={refetch}>
         <PageHeading
           title={status && isKeyboardReady(status) ? "You're all set" : 'Send from any chat'}
-          subtitle="Find a script, add a name and send it without leaving the conversation."
+          subtitle="Your library, one tap away."
         />
         {renderSteps()}
         <TryItCard instruction={guide.switchInstruction} />
-        <Banner
-          tone="info"
-          icon={ShieldCheck}
-          message="Pitchkey never stores or sends what you type in other apps. It only records the item you share and the name you add."
-        />
+        <PrivacyCard />
       </ScrollBody>
     </StackScreen>
   );
