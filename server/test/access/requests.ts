@@ -1,0 +1,88 @@
+import {randomUUID} from 'node:crypto';
+import {getMediaPath} from '../../src/modules/media/service.ts';
+import {createCategory, createMember, generateEmail} from '../support/factories.ts';
+import {removeMember} from '../support/teams.ts';
+import {anonymousClient, server} from '../support/testServer.ts';
+
+const timeZone = 'Europe/Lisbon';
+const csvFile = Buffer.from('category,title,message\nPrice,Hello,Hi there');
+
+/** For each route that needs them: a valid `body`, `query` and path `params`. */
+const requestBuilders = {
+  'POST /auth/code': () => ({body: {email: generateEmail()}}),
+  'POST /auth/verify': async () => {
+    const email = generateEmail();
+    await anonymousClient.post('/auth/code').send({email}).expect(204);
+    return {body: {email, code: server.inbox.listEmails(email)[0].text.match(/\d{6}/)[0]}};
+  },
+  'PATCH /me': () => ({body: {displayName: 'Maya'}}),
+  'PUT /device-token': () => ({body: {token: randomUUID(), platform: 'ios'}}),
+  'POST /subscription/verify': () => ({
+    body: {
+      productId: 'pitchkey.monthly',
+      purchaseToken: `fake.pitchkey.monthly.active.${randomUUID()}`,
+    },
+  }),
+  'POST /subscription/notifications': () => ({body: {signedPayload: 'unsigned'}}),
+
+  'POST /teams': () => ({body: {name: 'North Star'}}),
+  'POST /invites/lookup': ({leader}) => ({body: {joinCode: leader.team.joinCode}}),
+  'POST /memberships': ({leader}) => ({body: {joinCode: leader.team.joinCode}}),
+  'PATCH /team': () => ({body: {name: 'North Star'}}),
+  'DELETE /team/members/{userId}': async ({leader}) => ({params: await createMember(leader)}),
+  'DELETE /team/removals/{userId}': async ({leader}) => {
+    const member = await createMember(leader);
+    await removeMember(leader, member).expect(204);
+    return {params: member};
+  },
+  'PUT /team/leader': async ({leader}) => ({body: {userId: (await createMember(leader)).userId}}),
+
+  'PUT /library/category-order': ({item}) => ({body: {ids: [item.categoryId]}}),
+  'POST /library/imports/preview': () => ({body: csvFile}),
+  'POST /library/imports': () => ({body: csvFile}),
+  'POST /categories': () => ({body: {name: 'Skeptical'}}),
+  'PATCH /categories/{id}': () => ({body: {name: 'Skeptical'}}),
+  'DELETE /categories/{id}': async ({leader}) => ({params: await createCategory(leader)}),
+  'PUT /categories/{id}/item-order': ({item}) => ({body: {ids: [item.id]}}),
+  'POST /items': ({item}) => ({
+    body: {categoryId: item.categoryId, type: 'link', title: 'Shop', url: 'example.com'},
+  }),
+  'PUT /items/{id}': ({item: {categoryId, type, revision, versions}}) => ({
+    body: {categoryId, type, revision, versions, title: 'Renamed'},
+  }),
+  'GET /items/{id}/last-share': ({share}) => ({query: {recipientName: share.recipientName}}),
+  'POST /media-urls': ({leader}) => ({
+    body: {path: getMediaPath(`${leader.team.id}/${randomUUID()}/video.mp4`)},
+  }),
+
+  'POST /shares': ({item}) => ({body: {id: randomUUID(), itemId: item.id, channel: 'app'}}),
+  'PATCH /shares/{id}': () => ({body: {recipientName: 'Sam'}}),
+  'DELETE /shares/{id}/events/{eventId}': () => ({params: {eventId: randomUUID()}}),
+  'DELETE /shares/{id}/conversion': () => ({query: {timeZone}}),
+  'POST /s/{slug}/progress': () => ({body: {watchedSec: 1}}),
+
+  'POST /posts': () => ({body: {id: randomUUID(), text: 'Good morning'}}),
+  'DELETE /posts/{id}': async ({leader}) => {
+    const post = {id: randomUUID(), text: 'Good morning'};
+    await leader.client.post('/posts').send(post).expect(201);
+    return {params: post};
+  },
+  'GET /stats/today': () => ({query: {timeZone}}),
+  'GET /stats/week': () => ({query: {timeZone}}),
+  'GET /stats/team': () => ({query: {timeZone}}),
+  'GET /stats/team/export': () => ({query: {timeZone, table: 'members'}}),
+};
+
+function getDefaultParams(pathTemplate, {item, share}) {
+  const idsByCollection = {categories: item.categoryId, items: item.id, shares: share.id};
+  return {id: idsByCollection[pathTemplate.split('/')[1]], itemId: item.id, slug: share.slug};
+}
+
+/** Returns a function that sends `route` as the scenario's caller. */
+export async function prepareRequest(route, scenario) {
+  const [method, pathTemplate] = route.split(' ');
+  const {params, query = {}, body} = (await requestBuilders[route]?.(scenario)) ?? {};
+  const pathValues = {...getDefaultParams(pathTemplate, scenario), ...params};
+  const path = pathTemplate.replace(/{(\w+)}/g, (_match, name) => pathValues[name]);
+  return () => scenario.caller.client[method.toLowerCase()](path).query(query).send(body);
+}
