@@ -16,6 +16,7 @@ import {TabScreen} from '../common/AppScreen';
 import {NotificationPrompt} from '../common/NotificationPrompt';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {LatestPostCard} from '../Feed/LatestPostCard';
+import {KeyboardInvitationCard} from '../KeyboardSetup/KeyboardInvitationCard';
 import {FollowUpsCard} from './FollowUpsCard';
 import {GoalsCard, GoalsSkeleton} from './GoalsCard';
 import {RecentOpensCard} from './RecentOpensCard';
@@ -50,6 +51,7 @@ export function HomeContainer(): ReactElement {
       <>
         {error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
         <GoalsCard stats={today.stats} displayName={account?.user.displayName ?? ''} />
+        <KeyboardInvitationCard />
         <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
         <RecentOpensCard
           shares={summary.data.recentOpens}
