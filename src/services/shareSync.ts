@@ -68,10 +68,11 @@ function patchProgress(progress: ShareProgress): AppThunk {
   };
 }
 
-function isFetchingShares(state: RootState): boolean {
-  return util
-    .selectInvalidatedBy(state, ['Shares'])
-    .some(({queryCacheKey}) => state.api.queries[queryCacheKey]?.status === 'pending');
+function isFetchingRows({api}: RootState): boolean {
+  const endpointNames: unknown[] = [endpoints.getShareList.name, endpoints.getShareSummary.name];
+  return Object.values(api.queries).some(
+    query => query?.status === 'pending' && endpointNames.includes(query.endpointName),
+  );
 }
 
 /** Refetches the first page of each list, and drops the older pages when it arrives. */
@@ -84,19 +85,19 @@ export function refreshShares(): AppThunk<Promise<unknown>> {
 }
 
 function registerProgressListener(startListening: StartListening): void {
-  const openCountByShareId = new Map<string, number>();
+  const lastOpenByShareId = new Map<string, string | null>();
   const pendingTags: Tags = [];
 
   startListening({
     actionCreator: shareProgressReceived,
     async effect({payload: progress}, {delay, dispatch, getState}) {
-      const isNewOpen = openCountByShareId.get(progress.id) !== progress.openCount;
-      openCountByShareId.set(progress.id, progress.openCount);
+      const isNewOpen = lastOpenByShareId.get(progress.id) !== progress.lastOpenedAt;
+      lastOpenByShareId.set(progress.id, progress.lastOpenedAt);
       dispatch(patchProgress(progress));
 
       // Watch progress moves no row. A response in flight may overwrite the patch, though.
       const tags: Tags =
-        isNewOpen || isFetchingShares(getState())
+        isNewOpen || isFetchingRows(getState())
           ? ['Shares']
           : ['Suggestions', {type: 'Shares', id: progress.id}];
       const isRefetchScheduled = pendingTags.length > 0;
@@ -139,6 +140,19 @@ export function registerShareListeners(startListening: StartListening): void {
     matcher: endpoints.getShareSummary.matchFulfilled,
     effect({payload}, {dispatch}) {
       dispatch(upsertShares(payload.recentOpens));
+    },
+  });
+
+  // The followed-up share may be on an older page, which no tag refetches.
+  startListening({
+    matcher: endpoints.createShare.matchFulfilled,
+    effect({meta}, {dispatch}) {
+      const {followUpShareId} = meta.arg.originalArgs;
+      if (followUpShareId) {
+        dispatch(
+          endpoints.getShare.initiate(followUpShareId, {subscribe: false, forceRefetch: true}),
+        );
+      }
     },
   });
 

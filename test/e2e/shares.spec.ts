@@ -80,7 +80,7 @@ test('scrolling loads the older shares', async ({openApp}) => {
   await expect(async () => {
     await app.mouse.wheel(0, 600);
     await expect(getVisibleText(app, 'Dana')).toBeInViewport({timeout: 200});
-  }).toPass({intervals: [50]});
+  }).toPass({intervals: [50], timeout: 20_000});
 });
 
 test('a follow-up takes the share out of "Needs follow-up"', async ({

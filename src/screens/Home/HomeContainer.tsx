@@ -7,6 +7,7 @@ import {ScrollBody} from '../../components/ScreenBody';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {refreshFeed} from '../../services/feedSync';
 import {getErrorMessage} from '../../services/problem';
 import {useGetShareSummaryQuery} from '../../services/shares.api';
 import {refreshShares} from '../../services/shareSync';
@@ -31,7 +32,8 @@ export function HomeContainer(): ReactElement {
   const summary = useGetShareSummaryQuery();
   const suggestions = useGetSuggestionsQuery();
   const hasShared = Boolean(today.stats?.shareCount || summary.data?.recentOpens.length);
-  const refreshHome = (): Promise<unknown> => dispatch(refreshShares());
+  const refreshHome = (): Promise<unknown> =>
+    Promise.all([dispatch(refreshShares()), dispatch(refreshFeed())]);
 
   function renderContent(): ReactElement {
     const error = [today, summary, suggestions].find(

@@ -1,0 +1,81 @@
+import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
+import {Platform} from 'react-native';
+import {createNotifications} from './notifications';
+
+jest.mock('@notifee/react-native', () => ({
+  __esModule: true,
+  ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
+  ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+  default: {
+    createChannel: jest.fn(async channel => channel.id),
+    displayNotification: jest.fn(),
+    getInitialNotification: jest.fn(async () => null),
+    getNotificationSettings: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+    onForegroundEvent: jest.fn(),
+  },
+}));
+
+const notification = {data: {shareId: 'share-1'}};
+const pressEvent = {type: EventType.PRESS, detail: {notification}};
+
+let notifications;
+let listener;
+beforeEach(() => {
+  notifications = createNotifications();
+  notifications.registerHandlers();
+  listener = jest.fn();
+});
+
+test.each([
+  ['android', '&lt;b>A &amp; B opened your video'],
+  ['ios', '<b>A & B opened your video'],
+])('markup in a name stays text on %s', async (system, expectedTitle) => {
+  const replacement = jest.replaceProperty(Platform, 'OS', system);
+  await notifications.showMessage({
+    shareId: 'share-1',
+    title: '<b>A & B opened your video',
+    body: '',
+  });
+  replacement.restore();
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+    ...notification,
+    title: expectedTitle,
+  });
+});
+
+test.each([
+  ['NOT_DETERMINED', false],
+  ['DENIED', false],
+  ['AUTHORIZED', true],
+  ['PROVISIONAL', true],
+])('status %s means permission is %s', async (status, expectedResult) => {
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+  expect(await notifications.hasPermission()).toBe(expectedResult);
+});
+
+test('a tap in the foreground is reported', async () => {
+  notifications.onPress(listener);
+  await notifee.onForegroundEvent.mock.lastCall[0](pressEvent);
+  expect(listener.mock.calls).toEqual([['share-1']]);
+});
+
+test('a dismissal is not reported', async () => {
+  notifications.onPress(listener);
+  await notifee.onForegroundEvent.mock.lastCall[0]({...pressEvent, type: EventType.DISMISSED});
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('a tap before any listener exists is reported once, later', async () => {
+  await notifee.onBackgroundEvent.mock.lastCall[0](pressEvent);
+  notifications.onPress(listener)();
+  notifications.onPress(listener);
+  expect(listener.mock.calls).toEqual([['share-1']]);
+});
+
+test('the notification that started the app is reported', async () => {
+  notifee.getInitialNotification.mockResolvedValueOnce({notification});
+  expect(await new Promise(resolve => notifications.onPress(resolve))).toBe('share-1');
+});

@@ -1,0 +1,132 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {createFakePlatform} from '../../../test/support/createFakePlatform';
+import {pressLabel, renderApp, server} from '../../../test/support/renderApp';
+import {
+  buildOpenedShare,
+  buildSuggestions,
+  buildTodayStats,
+} from '../../../test/support/shareFixtures';
+
+afterEach(() => jest.useRealTimers());
+
+/** The fake clock keeps running, so that requests still complete. */
+function setClock(now: Date) {
+  jest.useFakeTimers({
+    now,
+    advanceTimers: true,
+    doNotFake: ['setImmediate', 'clearImmediate', 'nextTick'],
+  });
+}
+
+function serveFollowUp() {
+  const followUp = {
+    shareId: 'share-1',
+    recipientName: 'Dana',
+    itemTitle: 'Offer',
+    reason: 'Opened twice',
+    followUpItemId: 'item-1',
+  };
+  server.setReply('GET /suggestions', buildSuggestions({followUps: [followUp]}));
+}
+
+test('a goal of 0 shows the count in a full ring', async () => {
+  server.setReply('GET /stats/today', buildTodayStats({dailyFollowUpGoal: 0}));
+  renderApp();
+  expect(await screen.findByLabelText('Follow-ups today')).toHaveAccessibilityValue({
+    now: 100,
+    text: '0, no goal',
+  });
+});
+
+test("an open's time keeps updating", async () => {
+  setClock(new Date('2027-01-04T13:04:45Z'));
+  server.setReply('GET /share-summary', {recentOpens: [buildOpenedShare()], needsFollowUpCount: 1});
+  renderApp();
+  await screen.findByText('Opened 4 min ago');
+
+  act(() => jest.advanceTimersByTime(30_000));
+
+  expect(screen.getByText('Opened 5 min ago')).toBeOnTheScreen();
+});
+
+test('the rings roll over at local midnight', async () => {
+  setClock(new Date(2027, 0, 4, 23, 59, 35));
+  server.setReply('GET /stats/today', () =>
+    buildTodayStats({shareCount: new Date().getDate() === 4 ? 4 : 0}),
+  );
+  renderApp();
+  await screen.findByText('One more share to go, Maya');
+
+  act(() => jest.advanceTimersByTime(30_000));
+
+  expect(await screen.findByText('5 shares to go, Maya')).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  server.setReply('GET /stats/today', undefined, 502);
+  renderApp();
+  await screen.findByText("That didn't load");
+  server.setReply('GET /stats/today', buildTodayStats());
+
+  await pressLabel('Try again');
+
+  expect(await screen.findByText('5 shares to go, Maya')).toBeOnTheScreen();
+});
+
+test('a follow-up whose script is gone opens the library', async () => {
+  serveFollowUp();
+  server.setProblem(
+    'POST /shares',
+    404,
+    'item_not_found',
+    'That item is no longer in the library.',
+  );
+  renderApp();
+
+  await pressLabel('Follow up with Dana');
+
+  expect(await screen.findByText('Just curious')).toBeOnTheScreen();
+});
+
+test('a failed dismissal says so and keeps the person', async () => {
+  serveFollowUp();
+  renderApp();
+
+  await pressLabel('Dismiss Dana');
+
+  await screen.findByText(/can't reach Pitchkey/);
+  expect(screen.getByText('Opened twice')).toBeOnTheScreen();
+});
+
+describe('the notification prompt', () => {
+  function renderWithoutPermission(shareCount) {
+    server.setReply('GET /stats/today', buildTodayStats({shareCount}));
+    const platform = createFakePlatform();
+    platform.notifications.hasPermission.mockResolvedValue(false);
+    platform.notifications.requestPermission.mockResolvedValue(false);
+    return renderApp(platform);
+  }
+
+  test('waits for the first share', async () => {
+    const {notifications} = renderWithoutPermission(0);
+    await screen.findByText('No opens yet');
+    expect(notifications.hasPermission).not.toHaveBeenCalled();
+  });
+
+  test('points to the settings after a refusal', async () => {
+    renderWithoutPermission(1);
+    await pressLabel('Notify me');
+    expect(await screen.findByLabelText('Open settings')).toBeOnTheScreen();
+  });
+
+  test('disappears when the user returns with permission', async () => {
+    const {notifications} = renderWithoutPermission(1);
+    await screen.findByLabelText('Notify me');
+    notifications.hasPermission.mockResolvedValue(true);
+
+    act(() => AppState.addEventListener.mock.lastCall[1]('active'));
+
+    await waitFor(() => expect(screen.queryByLabelText('Notify me')).toBeNull());
+  });
+});

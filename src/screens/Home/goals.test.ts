@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import {buildTodayStats} from '../../../test/support/shareFixtures';
+import {describeGoalProgress, describeStreak, getGoalPercent} from './goals';
+
+const noGoals = {dailyShareGoal: 0, dailyFollowUpGoal: 0};
+
+test.each([
+  [4, 5, 80],
+  [7, 5, 100],
+  [0, 0, 100],
+  [499, 500, 99],
+])('%i of %i is %i%%', (count, goal, expectedPercent) => {
+  expect(getGoalPercent(count, goal)).toBe(expectedPercent);
+});
+
+test('a ring is full exactly when its goal is met', () => {
+  fc.assert(
+    fc.property(fc.nat(600), fc.nat(500), (count, goal) => {
+      expect(getGoalPercent(count, goal) === 100).toBe(count >= goal);
+    }),
+  );
+});
+
+test.each([
+  [{}, '5 shares to go'],
+  [{shareCount: 4}, 'One more share to go'],
+  [{shareCount: 6, followUpCount: 1}, '2 more follow-ups to go'],
+  [{shareCount: 5, followUpCount: 3}, 'Goals met for today'],
+  [noGoals, 'Go at your own pace'],
+])('progress %j reads "%s"', (stats, expectedText) => {
+  expect(describeGoalProgress(buildTodayStats(stats))).toBe(expectedText);
+});
+
+test.each([
+  [{}, "Meet today's goals to start a streak"],
+  [{streakDays: 6}, "You've met your goals 6 days in a row"],
+  [{...noGoals, streakDays: 2}, "You've reached out 2 days in a row"],
+])('streak %j reads "%s"', (stats, expectedText) => {
+  expect(describeStreak(buildTodayStats(stats))).toBe(expectedText);
+});

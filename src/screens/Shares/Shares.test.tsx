@@ -1,0 +1,163 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AppState, FlatList} from 'react-native';
+import {pressLabel, renderApp, server} from '../../../test/support/renderApp';
+import {buildShares, buildSuggestions} from '../../../test/support/shareFixtures';
+
+function buildProgress(id, maxWatchPct) {
+  const lastOpenedAt = '2027-01-04T13:00:00.000Z';
+  return {id, status: 'watched', needsFollowUp: true, openCount: 1, maxWatchPct, lastOpenedAt};
+}
+
+/** Serves `shares` in pages of `pageSize`. The cursor is an index. */
+function serveShares(shares, pageSize = 30) {
+  server.setReply('GET /shares', ({query}) => {
+    const start = Number(query.cursor ?? 0);
+    const end = start + pageSize;
+    return {shares: shares.slice(start, end), nextCursor: end < shares.length ? String(end) : null};
+  });
+}
+
+async function openShares() {
+  renderApp();
+  // The socket's first connection refetches everything, so the tests start after it.
+  await waitFor(() => expect(server.getRequests('GET /push-messages')).toHaveLength(1));
+  await pressLabel('Shares');
+  await screen.findByText('Person 0');
+}
+
+function scrollToEnd() {
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+}
+
+function countRequests(route) {
+  return server.getRequests(route).length;
+}
+
+/** Sends `share:opened`, and resolves once the refetch that follows it has started. */
+async function emitProgress(progress) {
+  const previousCount = countRequests('GET /suggestions');
+  await server.emitEvent('share:opened', progress);
+  await waitFor(() => expect(countRequests('GET /suggestions')).toBeGreaterThan(previousCount));
+}
+
+function listMountedRows() {
+  return screen.getAllByText(/^Person \d+$/);
+}
+
+/** Reports the layout that a phone would, then scrolls to the last mounted row. */
+function scrollPastMountedRows() {
+  const viewport = {width: 390, height: 844};
+  const rowHeight = 69;
+  const scrollView = screen.UNSAFE_getByType(FlatList).findByType('RCTScrollView');
+  fireEvent(scrollView, 'layout', {nativeEvent: {layout: viewport}});
+  let rowOffset = 0;
+  for (const row of listMountedRows()) {
+    rowOffset = Number(row.props.children.split(' ')[1]) * rowHeight;
+    fireEvent(row, 'layout', {nativeEvent: {layout: {y: rowOffset, height: rowHeight}}});
+  }
+  const contentSize = {width: viewport.width, height: 10_000 * rowHeight};
+  fireEvent(scrollView, 'contentSizeChange', contentSize.width, contentSize.height);
+  fireEvent.scroll(scrollView, {
+    nativeEvent: {contentOffset: {y: rowOffset}, contentSize, layoutMeasurement: viewport},
+  });
+}
+
+test('scrolling through 10,000 loaded shares keeps the mounted rows bounded', async () => {
+  serveShares(buildShares(10_000), 10_000);
+  await openShares();
+
+  await waitFor(() => {
+    scrollPastMountedRows();
+    expect(screen.getByText('Person 150')).toBeOnTheScreen();
+  });
+
+  expect(listMountedRows().length).toBeLessThan(100);
+});
+
+test('an open updates a row on an older page and refetches only the first page', async () => {
+  serveShares(buildShares(4), 2);
+  await openShares();
+  scrollToEnd();
+  await screen.findByText('Person 3');
+
+  await emitProgress(buildProgress('share-3', 42));
+
+  await waitFor(() => expect(countRequests('GET /shares')).toBe(3));
+  expect(server.getRequests('GET /shares').map(request => request.query.cursor)).toEqual([
+    undefined,
+    '2',
+    undefined,
+  ]);
+  expect(screen.getByText('Watched 42%')).toBeOnTheScreen();
+});
+
+test('watch progress updates the row without a list request', async () => {
+  const shares = buildShares(1);
+  serveShares(shares);
+  await openShares();
+  Object.assign(shares[0], buildProgress('share-0', 10), {recipientName: 'Refetched'});
+  await emitProgress(buildProgress('share-0', 10));
+  await screen.findByText('Refetched');
+
+  await emitProgress(buildProgress('share-0', 20));
+
+  expect(screen.getByText('Watched 20%')).toBeOnTheScreen();
+  expect(countRequests('GET /shares')).toBe(2);
+});
+
+test('a share made in the keyboard appears when the app returns to the foreground', async () => {
+  AppState.addEventListener.mockClear();
+  const shares = buildShares(1);
+  serveShares(shares);
+  await openShares();
+  shares.unshift({...shares[0], id: 'new', recipientName: 'Priya', channel: 'keyboard'});
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByText('Priya')).toBeOnTheScreen();
+});
+
+test('a failed older page can be retried', async () => {
+  const shares = buildShares(4);
+  serveShares(shares, 2);
+  await openShares();
+  server.setReply('GET /shares', undefined, 502);
+  scrollToEnd();
+  await screen.findByText("Older shares didn't load.");
+  serveShares(shares, 2);
+
+  await pressLabel('Try again');
+
+  expect(await screen.findByText('Person 3')).toBeOnTheScreen();
+});
+
+test('a failed first page can be retried', async () => {
+  renderApp();
+  await pressLabel('Shares');
+  await screen.findByText("That didn't load");
+  serveShares(buildShares(1));
+
+  await pressLabel('Try again');
+
+  expect(await screen.findByText('Person 0')).toBeOnTheScreen();
+});
+
+test('a follow-up sent from Home clears the flag on an older page', async () => {
+  const shares = buildShares(4);
+  shares[3].needsFollowUp = true;
+  serveShares(shares, 2);
+  const followUps = [{shareId: 'share-3', recipientName: 'Dana', followUpItemId: 'item-1'}];
+  server.setReply('GET /suggestions', buildSuggestions({followUps}));
+  server.setReply('POST /shares', shares[0]);
+  server.setReply('GET /shares/share-3', {...shares[3], needsFollowUp: false});
+  await openShares();
+  scrollToEnd();
+  await screen.findByLabelText('Needs follow-up');
+
+  await pressLabel('Home');
+  await pressLabel('Follow up with Dana');
+  await pressLabel('Shares');
+
+  await waitFor(() => expect(screen.queryByLabelText('Needs follow-up')).toBeNull());
+  expect(screen.getByText('Person 3')).toBeOnTheScreen();
+});
