@@ -69,6 +69,13 @@ svg {
   background: var(--surface-muted);
   object-fit: cover;
 }
+.cover-drawing {
+  display: flex;
+  max-height: 220px;
+  background:
+    radial-gradient(circle at 75% 20%, #3cc4f7, rgba(60, 196, 247, 0) 60%),
+    linear-gradient(135deg, #1f2f80, #1463d6);
+}
 .message {
   margin-top: 8px;
   white-space: pre-wrap;
@@ -90,7 +97,7 @@ svg {
   margin-right: 8px;
 }
 .button:active,
-.play-button:active .play-icon {
+.play-button:active .badge {
   opacity: 0.7;
 }
 .media-status {
@@ -140,7 +147,7 @@ svg {
   font: inherit;
   cursor: pointer;
 }
-.play-icon {
+.badge {
   display: flex;
   align-items: center;
   justify-content: center;
@@ -152,7 +159,7 @@ svg {
   color: #1463d6;
   box-shadow: 0 4px 20px rgba(5, 7, 11, 0.25);
 }
-.play-icon svg {
+.badge svg {
   width: 28px;
   height: 28px;
 }
@@ -244,7 +251,7 @@ svg {
 }
 
 .notice {
-  margin-top: 72px;
+  margin-top: 104px;
   padding: 40px 24px;
   text-align: center;
 }
