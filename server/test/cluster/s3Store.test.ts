@@ -1,5 +1,6 @@
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import path from 'node:path';
+import {S3} from '@aws-sdk/client-s3';
 import supertest from 'supertest';
 import {afterAll, beforeEach, expect, onTestFinished, test, vi} from 'vitest';
 import {createSubscribedAccount} from '../../dev/accounts.ts';
@@ -18,7 +19,7 @@ import {startSeaweedFs} from './seaweedfs.ts';
 const MEGABYTE = 1024 * 1024;
 
 /** Larger than two multipart parts. */
-const largePdf = generatePdf({trailerEntries: `/Padding(${'0123456789'.repeat(2 * MEGABYTE)})`});
+const largePdf = generatePdf({trailerEntries: `%${randomBytes(9 * MEGABYTE).toString('hex')}\n`});
 
 const store = await startSeaweedFs();
 const server = await startTemporaryServer(store.environment);
@@ -89,6 +90,15 @@ test('a finished upload reports its full offset', async () => {
   const pdf = generatePdf();
   const {location} = await sendFile(leader, await createDraft(leader), pdf);
   expect(await getUploadOffset(leader, location)).toBe(pdf.length);
+});
+
+test('a resume completes an upload whose parts were stored but not joined', async () => {
+  const pdf = generatePdf();
+  vi.spyOn(S3.prototype, 'completeMultipartUpload').mockRejectedValueOnce(new Error('Timeout'));
+  const {location, response} = await sendFile(leader, await createDraft(leader), pdf);
+  expect(response.status).toBe(503);
+  await getUploadOffset(leader, location);
+  expect((await downloadPublishedFile()).equals(pdf)).toBe(true);
 });
 
 test('a video is transcoded and served by range', async () => {

@@ -1,7 +1,12 @@
+import {Readable} from 'node:stream';
+import {ERRORS} from '@tus/utils';
+import type {UploadRow} from '../../../db/schema/uploads.ts';
 import type {Dependencies} from '../../../dependencies.ts';
 import {createUploadNotFoundError} from '../errors.ts';
 import {enqueueProcessing} from '../jobQueue.ts';
+import {getSourceKey} from '../keys.ts';
 import {processUpload} from '../processing/processUpload.ts';
+import type {MediaStore} from '../store/MediaStore.ts';
 import {advanceUpload, findUpload, isAbandoned} from './lifecycle.ts';
 
 const INLINE_PROCESSING_TIMEOUT_MS = 45_000;
@@ -25,4 +30,40 @@ export async function finishUpload(dependencies: Dependencies, uploadId: string)
   } else {
     await processUpload(dependencies, upload, AbortSignal.timeout(INLINE_PROCESSING_TIMEOUT_MS));
   }
+}
+
+/** Returns whether every byte is stored. Call this with the upload's lock. */
+async function completeSource(mediaStore: MediaStore, upload: UploadRow): Promise<boolean> {
+  const key = getSourceKey(upload);
+  if ((await mediaStore.getSize(key)) === upload.sizeBytes) {
+    return true;
+  }
+  const {offset} = await mediaStore.uploadStore.getUpload(key).catch((error: unknown) => {
+    throw error === ERRORS.FILE_NOT_FOUND ? createUploadNotFoundError(upload.id) : error;
+  });
+  if (offset !== upload.sizeBytes) {
+    return false;
+  }
+  // The S3 store has every part but has not joined them. An empty write makes it do so.
+  await mediaStore.uploadStore.write(Readable.from([]), key, offset);
+  return true;
+}
+
+/**
+ * Finishes an upload whose request failed after its last byte was stored, and returns whether it
+ * was one. Its client would otherwise see the full offset and send nothing more.
+ */
+export async function recoverFinishedUpload(
+  dependencies: Dependencies,
+  upload: UploadRow,
+): Promise<boolean> {
+  const lock = dependencies.uploadLocker.newLock(getSourceKey(upload));
+  await lock.lock(new AbortController().signal, () => undefined);
+  const isComplete = await completeSource(dependencies.mediaStore, upload).finally(() =>
+    lock.unlock(),
+  );
+  if (isComplete) {
+    await finishUpload(dependencies, upload.id);
+  }
+  return isComplete;
 }

@@ -7,14 +7,13 @@ import {authorizeCaller} from '../../../http/access.ts';
 import type {MemberCaller} from '../../../http/caller.ts';
 import {idParamsSchema, parseInput} from '../../../http/validation.ts';
 import {createUploadNotFoundError} from '../errors.ts';
-import {getSourceKey} from '../keys.ts';
-import {finishUpload} from './finishUpload.ts';
+import {recoverFinishedUpload} from './finishUpload.ts';
 import {cancelUpload, findUpload, isAbandoned} from './lifecycle.ts';
 import {createTusServer} from './tusServer.ts';
 
 /** The tus 1.0 endpoint, with the creation and termination extensions. */
 export function createUploadRouter(dependencies: Dependencies): Router {
-  const {config, database, mediaStore} = dependencies;
+  const {config, database} = dependencies;
 
   function authorizeLeader(request: Request): Promise<MemberCaller> {
     return authorizeCaller(database, request.headers.authorization, 'subscribedLeader');
@@ -30,25 +29,16 @@ export function createUploadRouter(dependencies: Dependencies): Router {
     return upload;
   }
 
-  /** The database decides, because an S3 store can report offset 0 for a finished upload. */
-  async function isFinished(upload: UploadRow): Promise<boolean> {
+  async function continueUpload(request: Request, response: Response): Promise<void> {
+    const upload = await getOwnUpload(request);
     if (isAbandoned(upload)) {
       throw createUploadNotFoundError(upload.id);
     }
-    if (upload.status !== 'uploading') {
-      return true;
-    }
-    if ((await mediaStore.getSize(getSourceKey(upload))) !== upload.sizeBytes) {
-      return false;
-    }
-    // An earlier request stored the last byte, but failed before it recorded that.
-    await finishUpload(dependencies, upload.id);
-    return true;
-  }
-
-  async function continueUpload(request: Request, response: Response): Promise<void> {
-    const upload = await getOwnUpload(request);
-    if (await isFinished(upload)) {
+    // The database decides, because an S3 store can report offset 0 for a finished upload.
+    const isFinished =
+      upload.status !== 'uploading' ||
+      (request.method === 'HEAD' && (await recoverFinishedUpload(dependencies, upload)));
+    if (isFinished) {
       response.set({'Upload-Offset': upload.sizeBytes, 'Upload-Length': upload.sizeBytes});
       response.status(request.method === 'HEAD' ? 200 : 204).end();
     } else {
