@@ -27,7 +27,7 @@ async function findFreePorts(count: number) {
   return ports;
 }
 
-/** Starts `weed` from PATH on loopback, with one empty bucket. Closing it deletes its data. */
+/** Starts `weed` from PATH on loopback, with one bucket. Closing it deletes its data. */
 export async function startSeaweedFs() {
   const directory = await mkdtemp(path.join(tmpdir(), 'pitchkey-seaweedfs-'));
   await writeFile(path.join(directory, 's3.json'), JSON.stringify({identities}));
@@ -73,7 +73,13 @@ export async function startSeaweedFs() {
   }
 
   try {
-    await vi.waitFor(() => client.createBucket({Bucket: BUCKET}), {timeout: 90_000, interval: 500});
+    const waitOptions = {timeout: 90_000, interval: 500};
+    await vi.waitFor(() => client.createBucket({Bucket: BUCKET}), waitOptions);
+    // The gateway answers before the volume server accepts data.
+    await vi.waitFor(
+      () => client.putObject({Bucket: BUCKET, Key: 'ready', Body: Buffer.alloc(1024 * 1024)}),
+      waitOptions,
+    );
   } catch (error) {
     await close();
     throw error;
