@@ -10,6 +10,15 @@ async function openGuide(openApp, configureBridge = () => undefined) {
   return app;
 }
 
+test('keyboard invitation and row', async ({openApp}) => {
+  const app = await openApp(await getDemoUser('member'));
+  await expect(getVisibleText(app, 'Set up your keyboard')).toBeVisible();
+  await captureScreen(app, 'keyboard-invitation');
+
+  await pressButton(app, 'Profile');
+  await captureScreen(app, 'keyboard-profile-row');
+});
+
 test('keyboard set-up on iOS', async ({openApp}) => {
   const app = await openGuide(openApp);
   await captureScreen(app, 'keyboard-setup-ios');
