@@ -10,12 +10,12 @@ import {
 
 afterEach(() => jest.useRealTimers());
 
-/** The fake clock keeps running, so that requests still complete. */
+/** Fakes the date and intervals. Timeouts stay real, so that requests still complete. */
 function setClock(now: Date) {
   jest.useFakeTimers({
     now,
     advanceTimers: true,
-    doNotFake: ['setImmediate', 'clearImmediate', 'nextTick'],
+    doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'setTimeout', 'clearTimeout'],
   });
 }
 
@@ -40,7 +40,7 @@ test('a goal of 0 shows the count in a full ring', async () => {
 });
 
 test("an open's time keeps updating", async () => {
-  setClock(new Date('2027-01-04T13:04:45Z'));
+  setClock(new Date('2027-01-04T13:04:30Z'));
   server.setReply('GET /share-summary', {recentOpens: [buildOpenedShare()], needsFollowUpCount: 1});
   renderApp();
   await screen.findByText('Opened 4 min ago');
@@ -51,7 +51,7 @@ test("an open's time keeps updating", async () => {
 });
 
 test('the rings roll over at local midnight', async () => {
-  setClock(new Date(2027, 0, 4, 23, 59, 35));
+  setClock(new Date(2027, 0, 4, 23, 59, 30));
   server.setReply('GET /stats/today', () =>
     buildTodayStats({shareCount: new Date().getDate() === 4 ? 4 : 0}),
   );

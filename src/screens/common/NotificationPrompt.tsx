@@ -52,7 +52,7 @@ export function NotificationPrompt({dismissible}: {dismissible?: boolean}): Reac
           <Text variant="caption" color="textMuted">
             {wasRefused
               ? "Notifications are off. Allow them for Pitchkey in your phone's settings."
-              : "Get a notification, and follow up while it's fresh."}
+              : "Get notified and follow up while it's fresh."}
           </Text>
         </View>
       </View>
