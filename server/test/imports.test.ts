@@ -124,6 +124,14 @@ describe('a library with content', () => {
     });
   });
 
+  test('a stored message under other version names is listed once', async () => {
+    const {items} = await previewFile(
+      leader,
+      generateCsv(3, index => `Price,Hello,Hi [Name],V${index}`),
+    );
+    expect(items[0].versions).toEqual([{label: 'Warm', body: 'Hi {first_name}', isNew: false}]);
+  });
+
   test('a preview changes nothing', async () => {
     const library = (await leader.client.get('/library')).body;
     await previewFile(leader, buildCsv('Price,Hello,Another', 'Time,Later,Bye'));
@@ -182,6 +190,12 @@ describe('confirming', () => {
       expect(await listLibraryContent(leader)).toEqual([]);
     },
   );
+
+  test('a file with more items than a library holds is refused with its item count', async () => {
+    const file = generateCsv(limits.itemsPerTeam + 1, index => `A,Title ${index},Hi`);
+    const response = await postFile(leader, '/library/imports', file);
+    expect(response.body.title).toContain('5,001 items');
+  });
 
   test('a file over 5 MB is refused', async () => {
     const response = await postFile(leader, '/library/imports', 'x'.repeat(limits.importBytes + 1));

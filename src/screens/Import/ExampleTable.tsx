@@ -5,8 +5,8 @@ import {createStyles, radius} from '../../theme';
 
 const HEADER = ['category', 'title', 'message'];
 const ROWS = [
-  ['Curious', 'Hello', 'Hi [Name], glad you asked!'],
-  ['Price', 'Too much', 'I hear you, [Name].'],
+  ['Curious', 'Hello', 'Hi [Name]!'],
+  ['Price', 'Too much', 'I hear you.'],
 ];
 
 /** A picture of a spreadsheet with the required columns. */

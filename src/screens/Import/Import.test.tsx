@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {buildAccount} from '../../../test/support/fixtures';
 import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
 import {limits} from '../../services/generated/limits';
@@ -22,7 +23,10 @@ async function openImport() {
   const platform = renderApp();
   await pressLabel('Library');
   await pressLabel('Add to library');
+  const menu = screen.UNSAFE_getAllByType(Modal).find(modal => modal.props.visible);
   await pressText('Import or export');
+  // iOS reports the end of the dismissal, which the Modal mock does not.
+  act(() => menu.props.onDismiss());
   await screen.findByText('Import a spreadsheet');
   return platform;
 }

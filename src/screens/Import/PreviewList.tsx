@@ -1,5 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import {useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card, CardSegment} from '../../components/Card';
@@ -12,6 +13,7 @@ import type {ImportItem, RowProblem} from '../../services/generated/api';
 import {formatCount} from '../../utils/text';
 import {ImportItemRow, ProblemRow} from './PreviewRows';
 import {
+  describeContents,
   describeOutcome,
   getInitialSection,
   splitPreview,
@@ -47,14 +49,14 @@ export function PreviewList({
   const [sectionName, setSectionName] = useState(getInitialSection(sections));
   const rows: (ImportItem | RowProblem)[] = sections[sectionName];
   const {heading, emptyMessage} = sectionTexts[sectionName];
-  const {items, newCategoryNames, skippedSheetNames} = preview;
+  const {skippedSheetNames} = preview;
   useAndroidBack(onBack);
 
   const summary = (
-    <Card>
+    <Card style={styles.summary}>
       <ListRow
         title={name}
-        subtitle={`${formatCount(items.length, 'item')} · ${formatCount(newCategoryNames.length, 'new category', 'new categories')}`}
+        subtitle={describeContents(preview)}
         leading={<IconTile icon={FileSpreadsheet} tone="success" />}
       />
       <SectionTabs sections={sections} selectedName={sectionName} onSelect={setSectionName} />
@@ -103,3 +105,5 @@ export function PreviewList({
     />
   );
 }
+
+const styles = StyleSheet.create({summary: {paddingTop: 8}});

@@ -24,6 +24,14 @@ export function getInitialSection({additions, problems}: PreviewSections): Secti
   return problems.length > 0 ? 'problems' : 'existing';
 }
 
+/** "4 items", or "4 items · 2 new categories". */
+export function describeContents({items, newCategoryNames}: ImportPreview): string {
+  const itemCount = formatCount(items.length, 'item');
+  return newCategoryNames.length > 0
+    ? `${itemCount} · ${formatCount(newCategoryNames.length, 'new category', 'new categories')}`
+    : itemCount;
+}
+
 /** What confirming the import does, in a sentence or two. */
 export function describeOutcome({additions, problems}: PreviewSections): string {
   if (additions.length === 0) {
@@ -32,6 +40,6 @@ export function describeOutcome({additions, problems}: PreviewSections): string 
       : 'Everything here is already in your library.';
   }
   return problems.length > 0
-    ? `We'll skip ${formatCount(problems.length, 'row')} with a problem. Fix and import again any time: nothing is added twice.`
+    ? `We'll skip ${formatCount(problems.length, 'row')}. You can fix the sheet and import it again: nothing is added twice.`
     : 'Your team sees these right away. Nothing in your library is replaced.';
 }

@@ -10,6 +10,10 @@ import {normalizeMessage, validateRow, type ItemFields} from './validateRow.ts';
 /** These describe the item, so one of its rows may fill them in for the others. */
 const ITEM_COLUMNS = ['type', 'url', 'recipientTitle', 'guideText'] as const;
 
+/** Each row is validated with the item's cells, so this bounds the work for one item. */
+const MAX_ROWS_PER_ITEM = 50;
+const TOO_MANY_VERSIONS = `An item can have at most ${limits.versionsPerItem} versions.`;
+
 type VersionText = {label: string; body: string};
 
 export interface PlannedItem extends ImportItem {
@@ -84,7 +88,9 @@ function addVersion(item: PlannedItem, {label, body}: VersionText): string | und
   const storedVersion =
     storedVersions.find(isMatch) ?? storedVersions.find(version => isSameText(version.body, body));
   if (storedVersion) {
-    item.versions.push({label: storedVersion.label, body, isNew: false});
+    if (!item.versions.some(version => isSameText(version.body, body))) {
+      item.versions.push({label: storedVersion.label, body, isNew: false});
+    }
     return undefined;
   }
   if (storedVersions.some(hasLabel)) {
@@ -92,7 +98,7 @@ function addVersion(item: PlannedItem, {label, body}: VersionText): string | und
   }
   const allVersions = [...storedVersions, ...item.versions.filter(version => version.isNew)];
   if (allVersions.length >= limits.versionsPerItem) {
-    return `An item can have at most ${limits.versionsPerItem} versions.`;
+    return TOO_MANY_VERSIONS;
   }
   item.versions.push({label: label || generateLabel(allVersions), body, isNew: true});
   item.status = item.existingItem ? 'extended' : 'new';
@@ -124,8 +130,11 @@ export function planItem(rows: ImportRow[], existingItem: Item | undefined): Ite
     return result.body && addVersion(plan.item, {label: values.version, body: result.body});
   }
 
-  for (const row of rows) {
-    const problem = findRowConflict(row.values, itemValues) ?? addRow(row);
+  for (const [index, row] of rows.entries()) {
+    const problem =
+      index < MAX_ROWS_PER_ITEM
+        ? (findRowConflict(row.values, itemValues) ?? addRow(row))
+        : TOO_MANY_VERSIONS;
     if (problem) {
       plan.problems.set(row, problem);
     }

@@ -10,7 +10,7 @@ import type {Sheet} from './sheet.ts';
 const DELIMITERS = ['\t', ';', ','];
 /** The column count of an Excel sheet. */
 const MAX_COLUMN_COUNT = 16_384;
-const MAX_RECORD_COUNT = 100_000;
+const MAX_RECORD_COUNT = 30_000;
 /** Ends a table that was copied from a chat. The opening fence is skipped like a title. */
 const CLOSING_CODE_FENCE = /\n```\s*$/;
 
@@ -86,7 +86,7 @@ export function readDelimitedText(bytes: Buffer): Sheet {
   }
   if (records.length > MAX_RECORD_COUNT) {
     throw createImportTooLargeError(
-      'This file has more than 100,000 rows. Copy only the filled rows to a new sheet.',
+      'This file has more than 30,000 rows. Copy only the filled rows to a new sheet.',
       `The record count exceeds ${MAX_RECORD_COUNT}`,
     );
   }

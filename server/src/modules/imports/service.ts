@@ -2,14 +2,26 @@ import {eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {teams} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {limits} from '../../limits.ts';
 import {assertLibraryCapacity} from '../library/capacity.ts';
 import {editLibrary, type LibraryEditor} from '../library/editLibrary.ts';
+import {createLibraryFullError} from '../library/errors.ts';
 import {listCategories, listItems} from '../library/queries.ts';
 import {planImport, type ImportPlan} from './planImport.ts';
 import {readImportFile, type ImportRow} from './readImportFile.ts';
 import type {ImportPreview, ImportResult} from './schemas.ts';
 import {starterCategoryIcons, starterRows} from './starterLibrary.ts';
 import {writePlan, type CategoryIcons} from './writePlan.ts';
+
+/** Refuses an oversized plan at once. `assertLibraryCapacity` would only after all of its writes. */
+function assertItemCount({items}: ImportPlan): void {
+  if (items.length > limits.itemsPerTeam) {
+    throw createLibraryFullError(
+      `This file has ${items.length.toLocaleString('en-US')} items. A library can have at most 5,000.`,
+      `The file's itemCount is ${items.length}; the limit is ${limits.itemsPerTeam}`,
+    );
+  }
+}
 
 /** The caller holds a lock on the team's row, so the library cannot change meanwhile. */
 async function writeRows(
@@ -21,6 +33,7 @@ async function writeRows(
   const categories = await listCategories(transaction, teamId);
   const items = await listItems(transaction, teamId);
   const plan = planImport(rows, categories, items);
+  assertItemCount(plan);
   await writePlan(transaction, {teamId, categories, items}, plan, icons);
   await assertLibraryCapacity(transaction, teamId);
   return plan;
