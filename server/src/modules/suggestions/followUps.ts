@@ -2,8 +2,8 @@ import {and, desc, eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {items} from '../../db/schema/library.ts';
 import {shares} from '../../db/schema/shares.ts';
-import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
+import {createShareNotFoundError} from '../shares/errors.ts';
 import {rankFollowUps} from './rankFollowUps.ts';
 import type {FollowUp} from './schemas.ts';
 
@@ -54,11 +54,6 @@ export async function dismissFollowUp(
     .set({dismissedAt: sql`now()`})
     .where(and(eq(shares.id, shareId), eq(shares.userId, userId)));
   if (update.rowCount === 0) {
-    throw new ApiError({
-      status: 404,
-      code: 'share_not_found',
-      title: 'That share no longer exists.',
-      detail: `The user has no share with id ${shareId}`,
-    });
+    throw createShareNotFoundError(shareId);
   }
 }
