@@ -76,6 +76,13 @@ svg {
     radial-gradient(circle at 75% 20%, #3cc4f7, rgba(60, 196, 247, 0) 60%),
     linear-gradient(135deg, #1f2f80, #1463d6);
 }
+.cover-drawing svg {
+  width: 84px;
+  height: 84px;
+  margin: auto;
+  color: #fff;
+  stroke-width: 1.25;
+}
 .message {
   margin-top: 8px;
   white-space: pre-wrap;
@@ -97,7 +104,7 @@ svg {
   margin-right: 8px;
 }
 .button:active,
-.play-button:active .badge {
+.play-button:active .play-icon {
   opacity: 0.7;
 }
 .media-status {
@@ -147,7 +154,7 @@ svg {
   font: inherit;
   cursor: pointer;
 }
-.badge {
+.play-icon {
   display: flex;
   align-items: center;
   justify-content: center;
@@ -159,7 +166,7 @@ svg {
   color: #1463d6;
   box-shadow: 0 4px 20px rgba(5, 7, 11, 0.25);
 }
-.badge svg {
+.play-icon svg {
   width: 28px;
   height: 28px;
 }
