@@ -7,7 +7,9 @@ import {
 } from 'react-native-keychain';
 import type {TokenStorage} from '../Platform';
 
-const keychainOptions = {service: 'app.pitchkey.session'};
+// The iOS keyboard reads the token through the App Group, which is also a keychain access group.
+// Android ignores `accessGroup`.
+const keychainOptions = {service: 'app.pitchkey.session', accessGroup: 'group.app.pitchkey'};
 
 export const tokenStorage: TokenStorage = {
   async getToken() {
