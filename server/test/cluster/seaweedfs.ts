@@ -73,13 +73,8 @@ export async function startSeaweedFs() {
   }
 
   try {
-    const waitOptions = {timeout: 90_000, interval: 500};
-    await vi.waitFor(() => client.createBucket({Bucket: BUCKET}), waitOptions);
-    // The gateway answers before the volume server accepts data.
-    await vi.waitFor(
-      () => client.putObject({Bucket: BUCKET, Key: 'ready', Body: Buffer.alloc(1024 * 1024)}),
-      waitOptions,
-    );
+    // A write in the next 15 seconds stalls, while the master waits for more volume servers.
+    await vi.waitFor(() => client.createBucket({Bucket: BUCKET}), {timeout: 90_000, interval: 500});
   } catch (error) {
     await close();
     throw error;
