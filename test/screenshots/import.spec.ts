@@ -81,9 +81,11 @@ test('stats export', async ({openApp}) => {
   const app = await openApp(await createLeader());
   await openTab(app, 'Stats');
   await openTab(app, 'Team');
-  await getVisibleText(app, 'Export this week').evaluate(element => element.scrollIntoView());
-  await captureScreen(app, 'stats-export');
   await pressButton(app, 'Export this week');
   await expect(getVisibleText(app, 'By member')).toBeVisible();
   await captureScreen(app, 'stats-export-menu');
+  await app.keyboard.press('Escape');
+  await expect(getVisibleText(app, 'By member')).toBeHidden();
+  await getVisibleText(app, 'Export this week').evaluate(element => element.scrollIntoView());
+  await captureScreen(app, 'stats-export');
 });
