@@ -22,8 +22,15 @@ test('only web, mail and phone links can be opened', () => {
   expect(screen.getByRole('link')).toHaveTextContent('web');
 });
 
-// The renderer throws if a string is outside a Text, as a phone would.
-test('any markup renders', () => {
+/** A phone crashes on a string that is not inside a Text. */
+function findStrayStrings(node) {
+  if (typeof node === 'string') {
+    return [node];
+  }
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findStrayStrings);
+}
+
+test('no markup puts a string outside a Text', () => {
   const fragments = [
     'a',
     ' ',
@@ -44,11 +51,8 @@ test('any markup renders', () => {
   ];
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...fragments), {maxLength: 20}), parts => {
-      expect(() =>
-        render(<Markdown source={parts.join('')} />, {
-          unstable_validateStringsRenderedWithinText: true,
-        }),
-      ).not.toThrow();
+      const tree = render(<Markdown source={parts.join('')} />).toJSON();
+      expect(findStrayStrings(tree)).toEqual([]);
     }),
   );
 });
