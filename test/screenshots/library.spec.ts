@@ -1,38 +1,146 @@
-import {getDemoUser} from '../e2e/support/api';
+import {callApi, createItem, createLeader, getDemoUser} from '../e2e/support/api';
+import {getField, getVisibleText, openItem, openTab, pressButton, test} from '../e2e/support/app';
 import {
-  expect,
-  getField,
-  getVisibleText,
-  openTab,
-  pressButton,
-  readShareSheet,
-  test,
-} from '../e2e/support/app';
-import {captureScreen} from './support/capture';
+  chooseFile,
+  generatePdf,
+  openCategory,
+  stallAfterFirstChunk,
+  startNewItem,
+} from '../e2e/support/library';
+import {captureScreen, failRequests, stallRequests} from './support/capture';
 
-test('library', async ({openApp}) => {
+async function captureScrolledScreen(app, name, text) {
+  await getVisibleText(app, text)
+    .last()
+    .evaluate(element => element.scrollIntoView());
+  await captureScreen(app, name);
+}
+
+test('browsing', async ({openApp}) => {
+  const app = await openApp(await getDemoUser('member'));
+  await openTab(app, 'Library');
+  await app
+    .getByRole('button', {name: /^Recent:/})
+    .first()
+    .waitFor();
+  await captureScreen(app, 'library');
+  await app.getByRole('searchbox').fill('price');
+  await captureScreen(app, 'library-search');
+  await app.getByRole('searchbox').fill('zebra');
+  await captureScreen(app, 'library-search-empty');
+  await pressButton(app, 'Clear search');
+
+  await openCategory(app, 'Asking about price');
+  await captureScreen(app, 'category');
+  await pressButton(app, /It costs too much/);
+  await getVisibleText(app, 'Results across your team').waitFor();
+  await captureScreen(app, 'item-detail');
+  await captureScrolledScreen(app, 'item-detail-results', 'Results across your team');
+});
+
+test('previews', async ({openApp}) => {
+  const app = await openApp(await getDemoUser('member'));
+  await openItem(app, 'Skeptical', 'Customer story');
+  await captureScreen(app, 'item-detail-video');
+  await pressButton(app, 'Watch the video');
+  await app.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+  await captureScreen(app, 'item-preview-video');
+
+  await app.reload();
+  await openItem(app, 'Just curious', 'How it works');
+  await pressButton(app, 'Read the guide');
+  await captureScreen(app, 'item-preview-guide');
+
+  await failRequests(app, /\/media-urls/);
+  await app.reload();
+  await openItem(app, 'Asking about price', 'Price guide');
+  await pressButton(app, 'Read the PDF');
+  await getVisibleText(app, "That didn't load").waitFor();
+  await captureScreen(app, 'item-preview-error');
+});
+
+test('organizing', async ({openApp}) => {
   const app = await openApp(await getDemoUser('leader'));
   await openTab(app, 'Library');
-  await expect(getVisibleText(app, 'Skeptical')).toBeVisible();
-  await captureScreen(app, 'library');
+  await pressButton(app, 'Add to library');
+  await captureScreen(app, 'library-menu');
+  await app.getByRole('button', {name: 'Close'}).click({position: {x: 9, y: 9}});
+  await pressButton(app, 'Reorder categories');
+  await captureScreen(app, 'reorder');
+  await pressButton(app, 'Back');
 
-  await pressButton(app, /Asking about price/);
-  await captureScreen(app, 'category');
-
-  await pressButton(app, /It costs too much/);
-  await getField(app, 'Who is it for?').fill('Dana');
-  await captureScreen(app, 'item-detail');
-  await pressButton(app, 'Share with Dana');
-  await readShareSheet(app);
-
+  await openItem(app, 'Asking about price', 'It costs too much');
   await pressButton(app, 'Edit item');
   await captureScreen(app, 'item-editor');
-  await pressButton(app, 'Delete');
-  await captureScreen(app, 'item-editor-delete');
-  await pressButton(app, 'Cancel');
+  await captureScrolledScreen(app, 'item-editor-end', 'Link preview');
   await pressButton(app, 'Back');
+  await pressButton(app, 'Back');
+  await pressButton(app, 'Category options');
+  await pressButton(app, 'Delete');
+  await getVisibleText(app, /Where should/).waitFor();
+  await captureScreen(app, 'category-delete');
+});
+
+test('uploading', async ({openApp, page}) => {
+  const leader = await createLeader();
+  await createItem(leader);
+  const app = await openApp(leader);
+  await stallAfterFirstChunk(app);
+  await startNewItem(app, 'PDF', 'Price guide');
+  const pdf = await generatePdf(page, 9 * 1024 * 1024);
+  await chooseFile(app, 'Choose a PDF', 'Prices for spring and summer, final version.pdf', pdf);
+  await getVisibleText(app, /Uploads when you save/).waitFor();
+  await captureScreen(app, 'item-editor-file');
+  await pressButton(app, 'Save');
+  await getVisibleText(app, 'Uploading 44%').waitFor();
+  await captureScreen(app, 'item-detail-uploading');
+  await pressButton(app, 'Back');
+  await captureScreen(app, 'category-uploading');
+});
+
+test('long names, a conflict and offline', async ({openApp}) => {
+  const leader = await createLeader();
+  const name = 'People who asked a friend of a friend';
+  const title = '“I would need to talk it over with my partner and my accountant before deciding”';
+  const category = await callApi(leader, 'POST', '/categories', {name});
+  const item = await createItem(leader, {categoryId: category.id, title});
+  const app = await openApp(leader);
+  await openItem(app, name, title);
+  await pressButton(app, 'Edit item');
+  await pressButton(app, 'Choose a script');
+  await captureScreen(app, 'item-editor-follow-up');
+  await app.getByRole('button', {name: 'Close'}).click({position: {x: 9, y: 9}});
+  await callApi(leader, 'PUT', `/items/${item.id}`, item);
+  await pressButton(app, 'Save');
+  await captureScrolledScreen(app, 'item-editor-conflict', 'Save mine over it');
+  await pressButton(app, 'Back');
+
+  await app.context().setOffline(true);
+  await getField(app, 'Who is it for?').fill('Maximiliana Featherstonehaugh-Cholmondeley');
+  await captureScreen(app, 'item-detail-long-offline');
+  await pressButton(app, /^Share with/);
   await pressButton(app, 'Back');
   await openTab(app, 'Shares');
-  await expect(getVisibleText(app, 'Dana')).toBeVisible();
-  await captureScreen(app, 'shares');
+  await captureScreen(app, 'shares-queued');
+  await app.context().setOffline(false);
+  await getVisibleText(app, 'Send now').waitFor();
+  await captureScreen(app, 'shares-queued-ready');
+});
+
+test('loading, error and empty', async ({openApp}) => {
+  const app = await openApp(await createLeader());
+  await openTab(app, 'Library');
+  await getVisibleText(app, 'Build your library').waitFor();
+  await captureScreen(app, 'library-empty');
+
+  for (const [state, interceptRequests] of Object.entries({
+    loading: stallRequests,
+    error: failRequests,
+  })) {
+    await interceptRequests(app, /\/library$/);
+    await app.evaluate(() => localStorage.removeItem('persist:library'));
+    await app.reload();
+    await openTab(app, 'Library');
+    await captureScreen(app, `library-${state}`);
+  }
 });

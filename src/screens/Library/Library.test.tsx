@@ -1,4 +1,4 @@
-import {cleanup, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {buildLargeLibrary} from '../../../test/support/largeLibrary';
 import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
 import {ListRow} from '../../components/ListRow';
@@ -45,7 +45,7 @@ test('acceptance 10: after a restart offline, the library still lists items', as
   await waitFor(() =>
     expect([...platform.keyValueStorage.rows.values()].join()).toContain('First hello'),
   );
-  cleanup();
+  await screen.unmountAsync();
   server.setReply('GET /me', undefined, 502);
   server.setReply('GET /library', undefined, 502);
   platform.networkStatus.setOnline(false);

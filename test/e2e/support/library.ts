@@ -1,0 +1,67 @@
+import type {Page} from '@playwright/test';
+import {execFile} from 'node:child_process';
+import {mkdtemp, readFile, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import {callApi} from './api';
+import {getField, getVisibleText, openTab, pressButton} from './app';
+
+/** Returns the file that ffmpeg writes for the space-separated `options`. */
+export async function generateMedia(options: string, extension: string) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'pitchkey-media-'));
+  const outputPath = path.join(directory, `output.${extension}`);
+  try {
+    await promisify(execFile)('ffmpeg', ['-v', 'error', ...options.split(' '), outputPath]);
+    return await readFile(outputPath);
+  } finally {
+    await rm(directory, {recursive: true});
+  }
+}
+
+/** A one-page PDF as Chromium prints it, with `paddingBytes` of comment before its end marker. */
+export async function generatePdf(page: Page, paddingBytes = 0) {
+  await page.setContent('<h1>Price guide</h1>');
+  const pdf = await page.pdf();
+  const trailerIndex = pdf.lastIndexOf('startxref');
+  const padding = Array.from({length: paddingBytes / 16}, (_, index) =>
+    `%${index}`.padEnd(15, '-'),
+  );
+  return Buffer.concat([
+    pdf.subarray(0, trailerIndex),
+    Buffer.from(padding.map(line => `${line}\n`).join('')),
+    pdf.subarray(trailerIndex),
+  ]);
+}
+
+export async function chooseFile(page: Page, buttonName: string, name: string, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles({name, mimeType: 'application/octet-stream', buffer});
+}
+
+export async function openCategory(page: Page, name = 'Just curious') {
+  await openTab(page, 'Library');
+  await page.getByRole('button', {name}).click();
+}
+
+/** Opens the editor for a new item in the category "Just curious". */
+export async function startNewItem(page: Page, type: string, title: string) {
+  await openCategory(page);
+  await pressButton(page, 'New item');
+  await page.getByLabel('Type', {exact: true}).click();
+  await getVisibleText(page, type).last().click();
+  await getField(page, 'Title').fill(title);
+}
+
+export async function getItemByTitle(user, title: string) {
+  return (await callApi(user, 'GET', '/library')).items.find(item => item.title === title);
+}
+
+/** Lets the first chunk of an upload through, and leaves every later one pending. */
+export async function stallAfterFirstChunk(page: Page) {
+  await page.route(/\/media\/[^/]+$/, route => {
+    const isLaterChunk = Number(route.request().headers()['upload-offset']) > 0;
+    return isLaterChunk ? undefined : route.continue();
+  });
+}
