@@ -18,6 +18,7 @@ import type {TabRoutes} from '../screens/routes';
 import {SharesContainer} from '../screens/Shares/SharesContainer';
 import {StatsContainer} from '../screens/Stats/StatsContainer';
 import {selectIsTeamCreator} from '../services/slices/onboarding.slice';
+import {selectReadyShareCount} from '../services/slices/shareQueue.slice';
 import {createStyles, radius, typography, useColors} from '../theme';
 import {LibraryStack} from './LibraryStack';
 import {useNotificationNavigation} from './useNotificationNavigation';
@@ -54,6 +55,7 @@ export function TabNavigator(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const readyShareCount = useAppSelector(selectReadyShareCount);
   const isTeamCreator = useAppSelector(selectIsTeamCreator);
   useNotificationNavigation();
   return (
@@ -78,7 +80,11 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="SharesTab"
         component={SharesContainer}
-        options={describeTab('Shares', Send)}
+        options={{
+          ...describeTab('Shares', Send),
+          tabBarBadge: readyShareCount || undefined,
+          tabBarBadgeStyle: styles.badge,
+        }}
       />
       <Tabs.Screen
         name="FeedTab"
@@ -106,6 +112,7 @@ const useStyles = createStyles(colors => ({
     boxShadow: `0 -2px 16px ${colors.shadow}`,
   },
   pill: {width: 52, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: 16},
+  badge: {color: colors.onBrand, backgroundColor: colors.primary},
   focusedPill: {backgroundColor: colors.tones.info.fill},
   label: {...typography.caption, fontFamily: typography.control.fontFamily, marginTop: 2},
 }));

@@ -37,10 +37,14 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
   const [versionId, setVersionId] = useState<string>();
   const version = item?.versions.find(({id}) => id === versionId) ?? item?.versions[0];
   const resultsQuery = useGetItemResultsQuery(isPublished ? itemId : skipToken, {
-    // Other members' shares and the leader's edits invalidate nothing on this phone.
+    // Other members' shares invalidate nothing on this phone.
     refetchOnMountOrArgChange: true,
   });
-  const results = resultsQuery.currentData?.versions ?? [];
+  // The item may have been edited since the results were fetched.
+  const results = (item?.versions ?? []).flatMap(({id, label}) => {
+    const result = resultsQuery.currentData?.versions.find(other => other.versionId === id);
+    return result ? {...result, label} : [];
+  });
   const refresh = useLibraryRefresh();
   const sendShare = useSendShare();
   const form = useForm({

@@ -1,11 +1,11 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import type {VersionResult} from '../../services/generated/api';
-import {createStyles} from '../../theme';
 import {formatCount} from '../../utils/text';
 
 function describeResult({shareCount, openedCount, conversionCount}: VersionResult): string {
@@ -23,7 +23,7 @@ function BestBadge(): ReactElement {
 /** One line for the version that the user is looking at. */
 export function SelectedVersionResult({result}: {result: VersionResult}): ReactElement {
   return (
-    <View style={useStyles().line}>
+    <View style={styles.line}>
       {result.isBest && <BestBadge />}
       <Text variant="caption" color="textMuted">
         {describeResult(result)}
@@ -33,7 +33,6 @@ export function SelectedVersionResult({result}: {result: VersionResult}): ReactE
 }
 
 export function VersionResultsCard({results}: {results: VersionResult[]}): ReactElement {
-  const styles = useStyles();
   return (
     <Card title="Results across your team">
       {results.map(result => {
@@ -44,9 +43,7 @@ export function VersionResultsCard({results}: {results: VersionResult[]}): React
               <Text variant="label">{result.label}</Text>
               {result.isBest && <BestBadge />}
             </View>
-            <View aria-hidden style={styles.track}>
-              <View style={[styles.bar, {width: `${openPercent}%`}]} />
-            </View>
+            <ProgressBar label={`${result.label} open rate`} percent={openPercent} />
             <Text variant="caption" color="textMuted">
               {describeResult(result)}
             </Text>
@@ -57,9 +54,7 @@ export function VersionResultsCard({results}: {results: VersionResult[]}): React
   );
 }
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
   result: {gap: 6},
-  track: {height: 8, overflow: 'hidden', borderRadius: 4, backgroundColor: colors.border},
-  bar: {height: 8, borderRadius: 4, backgroundColor: colors.link},
-}));
+});

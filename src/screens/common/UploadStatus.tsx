@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/DialogProvider';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import {useAppDispatch} from '../../hooks/useStore';
 import type {Item} from '../../services/generated/api';
@@ -53,18 +54,7 @@ export function UploadStatus({item, uploadType, onChooseFile}: Props): ReactElem
           </Text>
         )}
       </View>
-      {percent !== undefined && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Upload"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}>
-          <View style={[styles.bar, {width: `${percent}%`}]} />
-        </View>
-      )}
+      {percent !== undefined && <ProgressBar label="Upload" percent={percent} />}
       <Text tone={hasFailed ? tone : undefined} color="textMuted" aria-live="polite">
         {message}
       </Text>
@@ -90,6 +80,4 @@ export function UploadStatus({item, uploadType, onChooseFile}: Props): ReactElem
 const useStyles = createStyles(colors => ({
   panel: {gap: 10, padding: 16, borderRadius: radius.panel, backgroundColor: colors.surfaceMuted},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  track: {height: 8, overflow: 'hidden', borderRadius: 4, backgroundColor: colors.border},
-  bar: {height: 8, borderRadius: 4, backgroundColor: colors.link},
 }));

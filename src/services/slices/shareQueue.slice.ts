@@ -48,10 +48,12 @@ export const shareQueueSlice = createSlice({
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
   selectors: {
     selectQueuedShares: state => state.shares,
+    selectReadyShareCount: state => state.shares.filter(({status}) => status === 'ready').length,
     selectNextWaitingShare: state => state.shares.find(({status}) => status === 'waiting'),
   },
 });
 
 export const {queuedShareRemoved, queuedShareSettled, shareQueued, shareQueueLoaded} =
   shareQueueSlice.actions;
-export const {selectNextWaitingShare, selectQueuedShares} = shareQueueSlice.selectors;
+export const {selectNextWaitingShare, selectQueuedShares, selectReadyShareCount} =
+  shareQueueSlice.selectors;
