@@ -4,6 +4,7 @@ import path from 'node:path';
 import {eq, sql} from 'drizzle-orm';
 import {describe, expect, test, vi} from 'vitest';
 import {shares} from '../src/db/schema/shares.ts';
+import {runDeleteAccountCommand} from '../src/modules/accounts/command.ts';
 import {createSession} from '../src/modules/auth/service.ts';
 import {runSubscriptionCommand} from '../src/modules/subscriptions/command.ts';
 import {findTablesContaining} from './support/databaseScan.ts';
@@ -139,6 +140,25 @@ describe('account deletion', () => {
     const {body: account} = await leader.client.get('/me');
     await leader.client.delete('/me').expect(409);
     expect((await leader.client.get('/me')).body).toEqual(account);
+  });
+});
+
+describe("the operator's command", () => {
+  test('it deletes the account of an email', async () => {
+    const member = await createMember(await createLeader());
+    await runDeleteAccountCommand(database, [member.email]);
+    await expect.poll(() => findTablesContaining(member.email)).toEqual([]);
+  });
+
+  test('it refuses a leader', async () => {
+    const {email} = await createLeader();
+    await expect(runDeleteAccountCommand(database, [email])).rejects.toThrow('leads a team');
+  });
+
+  test('it refuses an unknown email', async () => {
+    await expect(runDeleteAccountCommand(database, ['nobody@example.com'])).rejects.toThrow(
+      'no account',
+    );
   });
 });
 

@@ -35,7 +35,7 @@ test('the command grants a subscription through the end of the day', async () =>
     [
       '--import',
       'tsx',
-      'src/subscriptionCommand.ts',
+      'src/commands/subscription.ts',
       'grant',
       '--email',
       user.email,

@@ -1,6 +1,7 @@
 import {Logger, run, type Runner, type RunnerOptions, type TaskList} from 'graphile-worker';
 import type {Dependencies} from '../dependencies.ts';
 import {createMediaMaintenanceTasks, createMediaProcessingTasks} from '../modules/media/jobs.ts';
+import {runDeleteAccountJob} from '../modules/accounts/command.ts';
 import {runErasePersonalDataJob} from '../modules/accounts/deletion.ts';
 import {runDisconnectRoomJob} from '../modules/subscriptions/grants.ts';
 import {deleteExpiredRows} from './deleteExpiredRows.ts';
@@ -15,6 +16,7 @@ function createTaskList(dependencies: Dependencies): TaskList {
   return {
     deleteExpiredRows: () => deleteExpiredRows(dependencies),
     ...createMediaMaintenanceTasks(dependencies),
+    deleteAccount: payload => runDeleteAccountJob(dependencies, payload),
     disconnectRoom: payload => runDisconnectRoomJob(dependencies, payload),
     erasePersonalData: payload => runErasePersonalDataJob(dependencies, payload),
   };

@@ -1,0 +1,101 @@
+import {cleanup, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+import {buildTeamlessAccount} from '../../../test/support/accounts';
+import {createFakePlatform} from '../../../test/support/createFakePlatform';
+import {buildAccount} from '../../../test/support/fixtures';
+import {fillField, pressLabel, renderApp, server} from '../../../test/support/renderApp';
+
+const preview = {
+  teamName: 'Team Summit',
+  leaderName: 'Jordan Okafor',
+  memberCount: 12,
+  isSubscriptionRequired: true,
+};
+
+function launchWithInvite(platform = createFakePlatform()) {
+  Linking.getInitialURL.mockResolvedValueOnce('pitchkey://join/token-1');
+  return renderApp(platform);
+}
+
+async function submitCode() {
+  renderApp();
+  await pressLabel('Join a team');
+  await fillField('Team code', 'k7m-2qx');
+  await pressLabel('Find my team');
+}
+
+beforeEach(() => {
+  server.setReply('GET /me', buildTeamlessAccount());
+  server.setReply('POST /invites/lookup', preview);
+});
+
+test('a code shows the team before Subscribe', async () => {
+  await submitCode();
+  await screen.findByText('12 members');
+  await pressLabel('Continue');
+  expect(await screen.findByText('Join Team Summit')).toBeOnTheScreen();
+});
+
+test('a user who needs no subscription skips Subscribe', async () => {
+  server.setReply('POST /invites/lookup', {...preview, isSubscriptionRequired: false});
+  server.setReply('POST /memberships', () => {
+    server.setReply('GET /me', buildAccount());
+    return buildAccount().membership;
+  });
+  await submitCode();
+  await pressLabel('Join team');
+  expect(await screen.findByLabelText('Library')).toBeOnTheScreen();
+});
+
+test('a refusal keeps the typed code', async () => {
+  server.setProblem('POST /invites/lookup', 403, 'removed_from_team', 'You were removed.');
+  await submitCode();
+  await screen.findByText('You were removed.');
+  expect(screen.getByLabelText('Team code')).toHaveDisplayValue('k7m-2qx');
+});
+
+test('an invite link opens the team', async () => {
+  launchWithInvite();
+  await screen.findByText('Led by Jordan Okafor');
+  expect(server.getRequests('POST /invites/lookup')[0].body).toEqual({inviteToken: 'token-1'});
+});
+
+test('an invite that arrives while signed out survives a restart', async () => {
+  const platform = launchWithInvite(createFakePlatform(null));
+  await waitFor(() =>
+    expect([...platform.keyValueStorage.rows.values()].join()).toContain('token-1'),
+  );
+  cleanup();
+  await platform.tokenStorage.setToken('test-token');
+  renderApp(platform);
+  expect(await screen.findByText('Led by Jordan Okafor')).toBeOnTheScreen();
+});
+
+test('an outdated invite link asks for the new code', async () => {
+  server.setProblem('POST /invites/lookup', 404, 'invite_not_found', 'Code not found');
+  launchWithInvite();
+  expect(await screen.findByText(/Ask your leader for the new code/)).toBeOnTheScreen();
+});
+
+test('an invite link that fails to load can be retried', async () => {
+  server.setProblem('POST /invites/lookup', 500, 'internal_error', 'Server trouble.');
+  launchWithInvite();
+  await screen.findByText('Server trouble.');
+  server.setReply('POST /invites/lookup', preview);
+  await pressLabel('Try again');
+  expect(await screen.findByText('Led by Jordan Okafor')).toBeOnTheScreen();
+});
+
+test('going back discards the invite', async () => {
+  launchWithInvite();
+  await screen.findByText('Led by Jordan Okafor');
+  await pressLabel('Back');
+  await pressLabel('Join a team');
+  expect(await screen.findByLabelText('Team code')).toBeOnTheScreen();
+});
+
+test('an invite link tells a member that they already have a team', async () => {
+  server.setReply('GET /me', buildAccount());
+  launchWithInvite();
+  expect(await screen.findByText(/You're already on Team Summit/)).toBeOnTheScreen();
+});

@@ -1,0 +1,134 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  buildExpiredAccount,
+  buildLeaderAccount,
+  buildTeamlessAccount,
+} from '../../../test/support/accounts';
+import {answerDialog} from '../../../test/support/dialogs';
+import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+
+function buildMember(displayName, overrides = {}) {
+  return {
+    userId: displayName,
+    displayName,
+    role: 'member',
+    status: 'active',
+    joinedAt: '2027-01-04T12:00:00Z',
+    isSubscribed: true,
+    ...overrides,
+  };
+}
+
+function buildPage(members, nextCursor = null) {
+  return {members, nextCursor, activeCount: members.length, removedCount: 0};
+}
+
+async function openTeamSettings(account = buildLeaderAccount()) {
+  server.setReply('GET /me', account);
+  const platform = renderApp();
+  await pressLabel('Profile');
+  await pressText('Team settings');
+  await screen.findByText('Delete team');
+  return platform;
+}
+
+async function openMembers(reply) {
+  server.setReply('GET /team/members', reply);
+  await openTeamSettings();
+  await pressText('Members');
+}
+
+async function saveShareGoal(text) {
+  await openTeamSettings();
+  await pressText('Daily goals');
+  await fillField('Shares a day', text);
+  await pressLabel('Save');
+}
+
+test.each([
+  ['Copy code', 'K7M2QX'],
+  ['Copy link', 'https://pitchkey.example/join/token'],
+])('"%s" copies %s', async (label, expected) => {
+  const {clipboard} = await openTeamSettings();
+  await pressLabel(label);
+  expect(clipboard.setText).toHaveBeenCalledWith(expected);
+});
+
+test('the shared invite holds the code and ends with the link', async () => {
+  const {shareSheet} = await openTeamSettings();
+  await pressLabel('Share invite');
+  expect(shareSheet.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/K7M2QX.*\/join\/token$/s),
+  );
+});
+
+test('a saved goal is shown', async () => {
+  server.setReply('PATCH /team', ({body}) => {
+    server.setReply('GET /me', buildLeaderAccount(body));
+    return buildLeaderAccount(body).team;
+  });
+  await saveShareGoal('8');
+  expect(await screen.findByText('8 shares, 3 follow-ups')).toBeOnTheScreen();
+});
+
+test.each(['', '0', '501', '2.5'])('the goal "%s" shows its error', async text => {
+  await saveShareGoal(text);
+  expect(await screen.findByText('Enter a whole number from 1 to 500.')).toBeOnTheScreen();
+});
+
+test('cancelling the confirmation deletes nothing', async () => {
+  await openTeamSettings();
+  await pressText('Delete team');
+  await answerDialog('Cancel');
+  expect(server.getRequests('DELETE /team')).toEqual([]);
+});
+
+test('an expired leader can delete the team', async () => {
+  server.setReply('DELETE /team', () => server.setReply('GET /me', buildTeamlessAccount()), 204);
+  await openTeamSettings(buildExpiredAccount('leader'));
+  await pressText('Delete team');
+  await answerDialog('Delete the team');
+  expect(await screen.findByLabelText('Create a team')).toBeOnTheScreen();
+});
+
+test('search asks the server, so that it covers members who are not loaded', async () => {
+  await openMembers(({query}) =>
+    buildPage([buildMember(query.search === 'fel' ? 'Felix' : 'Noor')]),
+  );
+  await fillField('Search by name', 'fel');
+  expect(await screen.findByText('Felix')).toBeOnTheScreen();
+});
+
+test('the end of the list loads the next page', async () => {
+  await openMembers(({query}) =>
+    query.cursor ? buildPage([buildMember('Felix')]) : buildPage([buildMember('Noor')], 'next'),
+  );
+  fireEvent(await screen.findByText('Noor'), 'endReached');
+  expect(await screen.findByText('Felix')).toBeOnTheScreen();
+});
+
+test('someone who joins appears without a refresh', async () => {
+  await openMembers(buildPage([]));
+  await screen.findByText("It's just you so far");
+  server.setReply('GET /team/members', buildPage([buildMember('Noor')]));
+  await server.emitEvent('team:updated', {teamId: 'team-1'});
+  expect(await screen.findByText('Noor')).toBeOnTheScreen();
+});
+
+test('a removed member can be allowed to rejoin', async () => {
+  server.setReply('DELETE /team/removals/Noor', undefined, 204);
+  await openMembers(({query}) =>
+    buildPage(query.status === 'removed' ? [buildMember('Noor', {status: 'removed'})] : []),
+  );
+  await pressText(/^Removed/);
+  await pressLabel('Allow Noor to rejoin');
+  await answerDialog('Allow to rejoin');
+  await waitFor(() => expect(server.getRequests('DELETE /team/removals/Noor')).toHaveLength(1));
+});
+
+test('a member without a subscription cannot be chosen as leader', async () => {
+  server.setReply('GET /team/members', buildPage([buildMember('Noor', {isSubscribed: false})]));
+  await openTeamSettings();
+  await pressText('Hand over the team');
+  expect(await screen.findByLabelText('Choose Noor')).toBeDisabled();
+});
