@@ -1,4 +1,4 @@
-import {cleanup, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {buildTeamlessAccount} from '../../../test/support/accounts';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
@@ -65,7 +65,7 @@ test('an invite that arrives while signed out survives a restart', async () => {
   await waitFor(() =>
     expect([...platform.keyValueStorage.rows.values()].join()).toContain('token-1'),
   );
-  cleanup();
+  screen.unmount();
   await platform.tokenStorage.setToken('test-token');
   renderApp(platform);
   expect(await screen.findByText('Led by Jordan Okafor')).toBeOnTheScreen();

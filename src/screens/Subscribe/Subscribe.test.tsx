@@ -1,4 +1,4 @@
-import {act, cleanup, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildExpiredAccount, buildTeamlessAccount} from '../../../test/support/accounts';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
 import {buildAccount} from '../../../test/support/fixtures';
@@ -120,7 +120,7 @@ describe('when the server fails after payment', () => {
 
   test('the next launch confirms the purchase', async () => {
     const platform = await payWhileServerFails();
-    cleanup();
+    screen.unmount();
     acceptPurchases();
     renderApp(platform);
     expect(await findLibraryTab()).toBeOnTheScreen();
