@@ -4,6 +4,11 @@
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
+if ! command -v swift >/dev/null; then
+  echo "swift is not on PATH. See docs/ios.md." >&2
+  exit 1
+fi
+
 swift format lint --strict --recursive --parallel \
   ios/Pitchkey ios/PitchkeyKeyboard ios/Shared \
   ios/KeyboardCore/{Package.swift,Sources,Tests,Benchmarks}

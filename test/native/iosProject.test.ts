@@ -139,6 +139,16 @@ describe('the app', () => {
     expect([app.debug.ENTRY_FILE, app.release.ENTRY_FILE]).toEqual(['dev/index.ts', undefined]);
   });
 
+  test('declares its scene delegate', () => {
+    const {UISceneConfigurations} = app.info.UIApplicationSceneManifest;
+    const [configuration] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const [, className] = configuration.UISceneDelegateClassName.split('.');
+
+    expect(readIosFile(`Pitchkey/${className}.swift`)).toContain(
+      `class ${className}: UIResponder, UIWindowSceneDelegate`,
+    );
+  });
+
   test('opens invite links', () => {
     expect(app.info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['pitchkey']);
     expect(app.entitlements['com.apple.developer.associated-domains']).toEqual([
