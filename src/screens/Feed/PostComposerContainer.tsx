@@ -1,4 +1,5 @@
 import {FormikProvider} from 'formik';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {object} from 'yup';
@@ -6,6 +7,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {useDialogs} from '../../components/DialogProvider';
+import {IconButton} from '../../components/IconButton';
 import {ScrollBody} from '../../components/ScreenBody';
 import {FormTextField} from '../../components/TextField';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -47,11 +49,17 @@ export function PostComposerContainer({
   });
   const textLength = form.values.text.trim().length;
   const hasContent = textLength > 0 || recordingUri !== undefined;
+  const canPost = hasContent && !isRecording;
   const allowRemoval = useDiscardGuard(hasContent || isRecording);
 
   function handleStart(): void {
     Keyboard.dismiss();
     recorder.startRecording();
+  }
+
+  function handlePost(): void {
+    Keyboard.dismiss();
+    form.submitForm();
   }
 
   const handleOpen = useEffectEvent(() => startsRecording && handleStart());
@@ -72,7 +80,18 @@ export function PostComposerContainer({
   }
 
   return (
-    <StackScreen title="New post">
+    <StackScreen
+      title="New post"
+      actions={
+        // The keyboard covers the button below the form.
+        <IconButton
+          icon={SendHorizontal}
+          label="Post"
+          color="onBrand"
+          disabled={!canPost || form.isSubmitting}
+          onPress={handlePost}
+        />
+      }>
       <ScrollBody>
         <FormikProvider value={form}>
           <Card>
@@ -99,8 +118,8 @@ export function PostComposerContainer({
         <Button
           label="Post to the team"
           busy={form.isSubmitting}
-          disabled={!hasContent || isRecording}
-          onPress={() => form.submitForm()}
+          disabled={!canPost}
+          onPress={handlePost}
         />
       </ScrollBody>
     </StackScreen>

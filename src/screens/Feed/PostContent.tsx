@@ -1,13 +1,29 @@
 import type {ReactElement} from 'react';
+import {Linking, StyleSheet} from 'react-native';
 import {Text} from '../../components/Text';
+import {showErrorToast} from '../../components/toast';
 import type {Post} from '../../services/generated/api';
 import {formatClockTime, formatDay} from '../../utils/time';
+import {splitLinks} from './splitLinks';
 import {VoiceNotePlayer} from './VoiceNotePlayer';
 
 /** The time of a post from today, otherwise its day. */
 export function formatPostTime({createdAt}: Post, now: number): string {
   const day = formatDay(createdAt, now);
   return day === 'Today' ? formatClockTime(createdAt) : day;
+}
+
+function PostLink({url}: {url: string}): ReactElement {
+  return (
+    <Text
+      variant="message"
+      color="link"
+      role="link"
+      style={styles.link}
+      onPress={() => Linking.openURL(url).catch(() => showErrorToast("That link didn't open."))}>
+      {url}
+    </Text>
+  );
 }
 
 interface Props {
@@ -22,7 +38,9 @@ export function PostContent({post, numberOfLines}: Props): ReactElement {
     <>
       {text !== null && (
         <Text variant="message" selectable={!numberOfLines} numberOfLines={numberOfLines}>
-          {text}
+          {splitLinks(text).map((part, index) =>
+            part.isLink ? <PostLink key={index} url={part.text} /> : part.text,
+          )}
         </Text>
       )}
       {audioPath !== null && audioSec !== null && (
@@ -31,3 +49,5 @@ export function PostContent({post, numberOfLines}: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({link: {textDecorationLine: 'underline'}});

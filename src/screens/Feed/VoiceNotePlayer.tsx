@@ -29,12 +29,20 @@ export function VoiceNotePlayer({source, durationSec, waveform}: Props): ReactEl
   const [requestedStatus, setRequestedStatus] = useState<PlaybackStatus | 'failed'>('paused');
   const [positionSec, setPositionSec] = useState(0);
   const [seekTarget, setSeekTarget] = useState({positionSec: 0});
+  const [wasPlayed, setWasPlayed] = useState(false);
 
-  const mediaUrl = useMediaUrl(isActive && 'audioPath' in source ? source.audioPath : null);
+  const mediaUrl = useMediaUrl(wasPlayed && 'audioPath' in source ? source.audioPath : null);
   const uri = 'uri' in source ? source.uri : mediaUrl.url;
-  const hasFailed = isActive && (requestedStatus === 'failed' || (!uri && Boolean(mediaUrl.error)));
-  const status =
-    isActive && !hasFailed && requestedStatus !== 'failed' ? requestedStatus : 'paused';
+  const urlError = uri ? undefined : mediaUrl.error;
+  const hasFailed = isActive && requestedStatus === 'failed';
+  const status = isActive && requestedStatus !== 'failed' ? requestedStatus : 'paused';
+
+  // The failure is kept, so that a URL that arrives after a reconnect does not start the note.
+  useEffect(() => {
+    if (urlError) {
+      setRequestedStatus('failed');
+    }
+  }, [urlError]);
 
   useEffect(
     () => navigation.addListener('blur', () => isActive && dispatch(playbackStopped())),
@@ -51,7 +59,8 @@ export function VoiceNotePlayer({source, durationSec, waveform}: Props): ReactEl
       setRequestedStatus('paused');
       return;
     }
-    if (hasFailed) {
+    setWasPlayed(true);
+    if (urlError) {
       mediaUrl.refetch();
     }
     const isLoaded = isActive && !hasFailed;

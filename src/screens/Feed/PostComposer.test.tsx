@@ -1,0 +1,116 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {buildAccount} from '../../../test/support/fixtures';
+import {buildPost, buildPostPage} from '../../../test/support/posts';
+import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+
+let platform;
+beforeEach(async () => {
+  AppState.addEventListener.mockClear();
+  server.setReply('GET /me', buildAccount('leader'));
+  server.setReply('GET /posts', buildPostPage([]));
+  platform = renderApp();
+  await pressLabel('Feed');
+  await screen.findByText('No posts yet');
+});
+
+async function submitText(text) {
+  await pressText('Share an update with your team');
+  await fillField('Your update', text);
+  await pressLabel('Post to the team');
+}
+
+async function recordUntil(durationSec) {
+  await pressLabel('Record a voice note');
+  await screen.findByLabelText('Stop recording');
+  await act(async () => platform.audioRecorder.reportProgress(durationSec));
+}
+
+function changeAppState(appState) {
+  return act(async () => {
+    AppState.addEventListener.mock.calls
+      .filter(([eventName]) => eventName === 'change')
+      .forEach(([, listener]) => listener(appState));
+  });
+}
+
+async function refusePermission() {
+  platform.audioRecorder.isPermitted = false;
+  await pressLabel('Record a voice note');
+  await screen.findByText(/microphone is off/);
+}
+
+test('a post appears in the feed without a socket event', async () => {
+  server.setReply('GET /posts', undefined, 502);
+  server.setReply('POST /posts', ({body}) => buildPost(body), 201);
+  await submitText(' Well done ');
+  expect(await screen.findByText('Well done')).toBeOnTheScreen();
+});
+
+test('text over the limit shows its error', async () => {
+  await submitText('a'.repeat(1001));
+  expect(await screen.findByText(/at most 1,000 characters/)).toBeOnTheScreen();
+});
+
+test('a retry sends the same post ID', async () => {
+  await submitText('Well done');
+  await screen.findByText(/can't reach Pitchkey/);
+  await pressLabel('Post to the team');
+  await waitFor(() => expect(server.getRequests('POST /posts')).toHaveLength(2));
+  const [firstRequest, secondRequest] = server.getRequests('POST /posts');
+  expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+test('posting is disabled while recording', async () => {
+  await recordUntil(5);
+  await fillField('Your update', 'Well done');
+  expect(screen.getByLabelText('Post to the team')).toBeDisabled();
+});
+
+test('recording stops by itself at three minutes', async () => {
+  await recordUntil(180.1);
+  await screen.findByLabelText('Play voice note');
+  expect(screen.getByText('3:00')).toBeOnTheScreen();
+});
+
+test('a recording under a second is refused', async () => {
+  await recordUntil(0.3);
+  await pressLabel('Stop recording');
+  expect(await screen.findByText(/too short/)).toBeOnTheScreen();
+});
+
+test('leaving the app stops the recording and keeps it', async () => {
+  await recordUntil(12);
+  await changeAppState('background');
+  expect(await screen.findByLabelText('Play voice note')).toBeOnTheScreen();
+});
+
+test('discarding a recording deletes its file', async () => {
+  await recordUntil(5);
+  await pressLabel('Stop recording');
+  await pressLabel('Discard recording');
+  await pressLabel('Discard');
+  await screen.findByLabelText('Start recording');
+  expect(platform.fileSystem.files.size).toBe(0);
+});
+
+test('closing the composer releases the microphone', async () => {
+  await recordUntil(5);
+  await pressLabel('Back');
+  await pressLabel('Discard');
+  await waitFor(() => expect(platform.audioRecorder.isRecording).toBe(false));
+});
+
+test('a refused microphone offers Settings instead of recording', async () => {
+  await refusePermission();
+  await pressLabel('Open Settings');
+  expect(platform.audioRecorder.openSettings).toHaveBeenCalled();
+  expect(screen.queryByLabelText('Start recording')).toBeNull();
+});
+
+test('allowing the microphone in Settings enables recording again', async () => {
+  await refusePermission();
+  platform.audioRecorder.isPermitted = true;
+  await changeAppState('active');
+  expect(await screen.findByLabelText('Start recording')).toBeEnabled();
+});
