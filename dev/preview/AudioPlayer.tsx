@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import type {AudioPlayerProps} from '../../src/platform/audio';
 
 export function AudioPlayer({
@@ -10,26 +10,28 @@ export function AudioPlayer({
   onError,
 }: AudioPlayerProps): ReactElement {
   const audio = useRef<HTMLAudioElement>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    if (audio.current) {
+    if (isLoaded && audio.current) {
       audio.current.currentTime = seekTarget.positionSec;
     }
-  }, [seekTarget]);
+  }, [isLoaded, seekTarget]);
 
   useEffect(() => {
-    if (isPaused) {
+    if (isPaused || !isLoaded) {
       audio.current?.pause();
     } else {
       // A pause rejects a pending `play()`, and a load failure arrives through `onError`.
       audio.current?.play().catch(() => undefined);
     }
-  }, [isPaused]);
+  }, [isLoaded, isPaused]);
 
   return (
     <audio
       ref={audio}
       src={uri}
+      onLoadedMetadata={() => setIsLoaded(true)}
       onTimeUpdate={event => onProgress(event.currentTarget.currentTime)}
       onEnded={onEnd}
       onError={onError}

@@ -1,4 +1,4 @@
-import {act, cleanup, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {buildAccount} from '../../../test/support/fixtures';
 import {buildPost, buildPostPage} from '../../../test/support/posts';
@@ -96,9 +96,9 @@ test('a failed page keeps the loaded posts and offers a retry', async () => {
 test('posts can be read offline after a restart', async () => {
   const platform = await openLoadedFeed();
   await waitFor(() => expect(getStoredText(platform)).toContain('Great week!'));
-  cleanup();
+  screen.unmount();
   server.setReply('GET /posts', undefined, 502);
-  act(() => platform.networkStatus.setOnline(false));
+  platform.networkStatus.setOnline(false);
   await openFeed(platform);
   expect(await screen.findByText('Great week!')).toBeOnTheScreen();
 });

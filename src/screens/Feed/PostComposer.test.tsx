@@ -1,5 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
+import {answerDialog} from '../../../test/support/dialogs';
 import {buildAccount} from '../../../test/support/fixtures';
 import {buildPost, buildPostPage} from '../../../test/support/posts';
 import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
@@ -89,7 +90,7 @@ test('discarding a recording deletes its file', async () => {
   await recordUntil(5);
   await pressLabel('Stop recording');
   await pressLabel('Discard recording');
-  await pressLabel('Discard');
+  await answerDialog('Discard');
   await screen.findByLabelText('Start recording');
   expect(platform.fileSystem.files.size).toBe(0);
 });
@@ -97,7 +98,7 @@ test('discarding a recording deletes its file', async () => {
 test('closing the composer releases the microphone', async () => {
   await recordUntil(5);
   await pressLabel('Back');
-  await pressLabel('Discard');
+  await answerDialog('Discard');
   await waitFor(() => expect(platform.audioRecorder.isRecording).toBe(false));
 });
 
