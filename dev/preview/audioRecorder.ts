@@ -1,3 +1,4 @@
+import {showErrorToast} from '../../src/components/toast';
 import type {AudioRecorder} from '../../src/platform/audio';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -27,7 +28,8 @@ export const audioRecorder: AudioRecorder = {
     }
   },
 
-  openSettings: async () => window.alert("Allow the microphone in the browser's site settings."),
+  // A page cannot open the browser's settings.
+  openSettings: async () => showErrorToast("Allow the microphone in the browser's site settings."),
 
   async startRecording(onProgress) {
     const stream = await navigator.mediaDevices.getUserMedia({audio: true});
