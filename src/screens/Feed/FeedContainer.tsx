@@ -16,6 +16,7 @@ import {selectIsOnline} from '../../services/slices/connectivity.slice';
 import {selectFeedError, selectHasOlderPosts, selectPosts} from '../../services/slices/feed.slice';
 import {selectAccount, selectIsLeader} from '../../services/slices/session.slice';
 import {TabScreen} from '../common/AppScreen';
+import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {ComposerBar} from './ComposerBar';
 import {PostCard} from './PostCard';
 import {PostSkeleton} from './PostSkeleton';
@@ -65,7 +66,7 @@ export function FeedContainer(): ReactElement {
         {isLeader && (
           <ComposerBar onWrite={() => openComposer(false)} onRecord={() => openComposer(true)} />
         )}
-        {showsError && <Banner message={error.message} />}
+        {showsError && <RefreshErrorBanner onRetry={handleRefresh} />}
       </>
     ) : null;
   }

@@ -1,18 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Banner} from '../../components/Banner';
 import {Chip} from '../../components/Chip';
 import {ErrorState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
 import {getErrorMessage} from '../../services/problem';
-import {selectIsOnline} from '../../services/slices/connectivity.slice';
 import {selectIsLeader} from '../../services/slices/session.slice';
 import {useGetTeamStatsQuery, useGetWeekStatsQuery} from '../../services/stats.api';
 import {getTimeZone} from '../../utils/timeZone';
 import {TabScreen} from '../common/AppScreen';
+import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {ComparisonCard} from './ComparisonCard';
 import {MyWeek} from './MyWeek';
 import {StatsSkeleton} from './StatsSkeleton';
@@ -23,7 +22,6 @@ import {addWeeks, describeWeek, formatWeekRange, getWeekStart} from './weeks';
 export function StatsContainer(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const isOnline = useAppSelector(selectIsOnline);
   const isLeader = useAppSelector(selectIsLeader);
   const [isTeamSelected, setIsTeamSelected] = useState(false);
   const [weekOffset, setWeekOffset] = useState(0);
@@ -75,7 +73,7 @@ export function StatsContainer(): ReactElement {
           ) : (
             <StatsSkeleton />
           ))}
-        {stats && errorMessage && isOnline && <Banner message={errorMessage} />}
+        {stats && errorMessage && <RefreshErrorBanner onRetry={refetch} />}
         {stats && (
           <ComparisonCard
             {...describeWeek(weekStart, now)}
