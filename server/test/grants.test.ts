@@ -71,6 +71,14 @@ test("a team's grant covers an expired member", async () => {
   expect((await member.client.get('/library')).status).toBe(200);
 });
 
+test("a covered member's store product stays visible, so that they can cancel it", async () => {
+  const member = await createMember(await createInvoicedTeam());
+  expect((await getAccount(member)).subscription).toMatchObject({
+    source: 'team_grant',
+    productId: 'pitchkey.yearly',
+  });
+});
+
 test("a team's grant lets a future member join without paying", async () => {
   expect(await getStatus(await createCoveredMember(await createInvoicedTeam()))).toBe('active');
 });

@@ -46,7 +46,7 @@ export function SubscriptionGroup({subscription}: {subscription: Subscription}):
         subtitle={describePeriod(subscription)}
         trailing={<Badge {...BADGES[subscription.status]} />}
       />
-      {subscription.source === 'store' && (
+      {subscription.productId !== null && (
         <SettingsRow
           icon={Store}
           tone="neutral"

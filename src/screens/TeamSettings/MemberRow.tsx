@@ -16,7 +16,7 @@ function describeMember({status, isSubscribed, joinedAt}: Member): string {
   if (status === 'removed') {
     return 'Removed';
   }
-  return isSubscribed ? `Joined ${moment(joinedAt).format('ll')}` : 'Subscription ended';
+  return isSubscribed ? `Joined ${moment(joinedAt).format('MMM YYYY')}` : 'Subscription ended';
 }
 
 interface Props {

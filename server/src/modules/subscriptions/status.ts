@@ -21,7 +21,9 @@ export function evaluateSubscription(
   const grantExpiresAt = team?.grantExpiresAt;
   if (grantExpiresAt && (!row || grantExpiresAt > row.expiresAt)) {
     const status = grantExpiresAt > now ? 'active' : 'expired';
-    return {status, source: 'team_grant', productId: null, expiresAt: grantExpiresAt};
+    // The product stays, because the store keeps billing a member whom the team covers.
+    const productId = row?.productId ?? null;
+    return {status, source: 'team_grant', productId, expiresAt: grantExpiresAt};
   }
   if (!row) {
     return {status: 'none', source: 'none', productId: null, expiresAt: null};

@@ -38,7 +38,7 @@ function foldText(text: SQLWrapper | string): SQL {
 }
 
 function filterByName(search: string): SQL | undefined {
-  const words = search.split(/\s+/).filter(Boolean);
+  const words = [...new Set(search.split(/\s+/).filter(Boolean))];
   return and(
     ...words.map(word => sql`strpos(${foldText(users.displayName)}, ${foldText(word)}) > 0`),
   );
