@@ -23,5 +23,7 @@ export function openInviteLink(app: Page, inviteUrl: string) {
 }
 
 export function configureBilling(app: Page, settings: object) {
-  return app.evaluate(values => void Object.assign(window.platform.billing, values), settings);
+  return app.evaluate(values => {
+    Object.assign(window.platform.billing, values);
+  }, settings);
 }
