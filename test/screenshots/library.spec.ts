@@ -112,7 +112,8 @@ test('long names, a conflict and offline', async ({openApp}) => {
   await app.getByRole('button', {name: 'Close'}).click({position: {x: 9, y: 9}});
   await callApi(leader, 'PUT', `/items/${item.id}`, item);
   await pressButton(app, 'Save');
-  await captureScrolledScreen(app, 'item-editor-conflict', 'Save mine over it');
+  await getVisibleText(app, 'Save mine over it').waitFor();
+  await captureScreen(app, 'item-editor-conflict');
   await pressButton(app, 'Back');
 
   await app.context().setOffline(true);

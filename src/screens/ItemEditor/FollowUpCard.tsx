@@ -66,7 +66,7 @@ export function FollowUpCard({itemId}: {itemId: string}): ReactElement {
       <Field
         label="Follow-up script"
         optional
-        hint="Your team sends it in one tap to people who opened this."
+        hint="Sent in one tap to people who opened this."
         error={error}>
         {scriptId ? (
           <ListRow

@@ -4,6 +4,7 @@ import {v4 as generateUuid} from 'uuid';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ScrollBody} from '../../components/ScreenBody';
+import {ScreenFooter} from '../../components/ScreenFooter';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import {useAppSelector} from '../../hooks/useStore';
@@ -11,7 +12,7 @@ import {selectItem} from '../../services/slices/library.slice';
 import {StackScreen} from '../common/AppScreen';
 import type {ScreenProps} from '../routes';
 import {BasicsCard} from './BasicsCard';
-import {ConflictCard} from './ConflictCard';
+import {ConflictActions} from './ConflictActions';
 import {DeleteItemButton} from './DeleteItemButton';
 import {FileCard} from './FileCard';
 import {FollowUpCard} from './FollowUpCard';
@@ -77,11 +78,14 @@ export function ItemEditorContainer({
           <VersionList />
           <LinkPreviewCard item={savedItem} />
           <FollowUpCard itemId={itemId} />
+          {openedItem && <DeleteItemButton itemId={itemId} onDeleted={closeAfterDeletion} />}
+        </ScrollBody>
+        <ScreenFooter>
           {form.submitCount > 0 && !form.isValid && (
             <Banner message="Check the marked fields above." />
           )}
           {hasConflict ? (
-            <ConflictCard onOverwrite={overwriteOtherChange} onLoad={loadOtherChange} />
+            <ConflictActions onOverwrite={overwriteOtherChange} onLoad={loadOtherChange} />
           ) : (
             <>
               {form.submitError && <Banner message={form.submitError} />}
@@ -92,8 +96,7 @@ export function ItemEditorContainer({
               />
             </>
           )}
-          {openedItem && <DeleteItemButton itemId={itemId} onDeleted={closeAfterDeletion} />}
-        </ScrollBody>
+        </ScreenFooter>
       </FormikProvider>
     </StackScreen>
   );

@@ -4,7 +4,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import ReorderableList, {reorderItems} from 'react-native-reorderable-list';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {useBodyPadding} from '../../components/ScreenBody';
+import {ScreenFooter} from '../../components/ScreenFooter';
 import {showErrorToast} from '../../components/toast';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useAppSelector} from '../../hooks/useStore';
@@ -36,7 +36,6 @@ function useInitialEntries(categoryId: string | undefined): ReorderEntry[] {
 /** Reorders the items of `categoryId`, or without it the categories. */
 export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): ReactElement {
   const {categoryId} = route.params;
-  const {paddingBottom} = useBodyPadding();
   const initialEntries = useInitialEntries(categoryId);
   const [entries, setEntries] = useState(initialEntries);
   const [saveCategoryOrder, categoryRequest] = useReorderCategoriesMutation();
@@ -64,7 +63,7 @@ export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): R
 
   return (
     <StackScreen title={categoryId ? 'Reorder items' : 'Reorder categories'}>
-      <View style={styles.bar}>
+      <View style={styles.hint}>
         <Banner tone="info" icon={Hand} message="Hold and drag, or use the arrows." />
       </View>
       <ReorderableList
@@ -84,19 +83,19 @@ export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): R
           />
         )}
       />
-      <View style={[styles.bar, {paddingBottom}]}>
+      <ScreenFooter>
         <Button
           label="Save order"
           disabled={!hasChanges}
           busy={categoryRequest.isLoading || itemRequest.isLoading}
           onPress={saveOrder}
         />
-      </View>
+      </ScreenFooter>
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {padding: metrics.gutter},
+  hint: {padding: metrics.gutter},
   list: {paddingHorizontal: metrics.gutter},
 });

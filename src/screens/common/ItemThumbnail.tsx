@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useMediaUrl} from '../../hooks/useMediaUrl';
 import type {ItemType} from '../../services/generated/api';
-import {radius, useColors} from '../../theme';
+import {createStyles, radius, useColors} from '../../theme';
 import {itemTypeAppearances} from './appearances';
 
 interface Props {
@@ -16,6 +16,7 @@ interface Props {
 
 /** The item's picture over its type's icon, which remains if there is none or it cannot load. */
 export function ItemThumbnail({type, path, localUri, width, height}: Props): ReactElement {
+  const styles = useStyles();
   const {icon: Icon, tone} = itemTypeAppearances[type];
   const {text, fill} = useColors().tones[tone];
   const {url} = useMediaUrl(path);
@@ -31,11 +32,14 @@ export function ItemThumbnail({type, path, localUri, width, height}: Props): Rea
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    // Outlines a white page on a white card.
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.tile - 2,
   },
-});
+}));

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {useDialogs} from '../../components/DialogProvider';
 
 interface Props {
@@ -9,7 +8,7 @@ interface Props {
   onLoad: () => void;
 }
 
-export function ConflictCard({onOverwrite, onLoad}: Props): ReactElement {
+export function ConflictActions({onOverwrite, onLoad}: Props): ReactElement {
   const dialogs = useDialogs();
 
   async function confirmLoading(): Promise<void> {
@@ -25,13 +24,13 @@ export function ConflictCard({onOverwrite, onLoad}: Props): ReactElement {
   }
 
   return (
-    <Card>
+    <>
       <Banner
         tone="warning"
         message="This item was changed somewhere else after you opened it. Your text is still here."
       />
       <Button label="Save mine over it" onPress={onOverwrite} />
       <Button label="Load the other change" variant="tinted" onPress={confirmLoading} />
-    </Card>
+    </>
   );
 }
