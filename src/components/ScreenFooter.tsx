@@ -23,6 +23,8 @@ const useStyles = createStyles(colors => ({
     flexGrow: 0,
     flexShrink: 0,
     maxHeight: '50%',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 -2px 16px ${colors.shadow}`,
   },
