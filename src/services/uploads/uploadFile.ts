@@ -67,7 +67,8 @@ export function uploadFile(request: UploadRequest): AppThunk<Promise<string>> {
       }
 
       const upload = new Upload(
-        {uri},
+        // Only `fileReader` receives this, although the library's types expect a Blob.
+        {uri} as unknown as Blob,
         {
           endpoint: `${apiBaseUrl}/media`,
           uploadUrl: uploadId ? `${apiBaseUrl}/media/${uploadId}` : null,
