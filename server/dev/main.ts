@@ -1,4 +1,4 @@
-import {runEntryPoint, waitForShutdownSignal} from '../src/process.ts';
+import {closeOnShutdownSignal, runEntryPoint} from '../src/process.ts';
 import {createDatabaseIfMissing, getDevelopmentDatabaseUrl} from './databases.ts';
 import {demoLeader, demoMember} from './demo/people.ts';
 import {loadDemoData} from './demo/loadDemoData.ts';
@@ -15,6 +15,5 @@ await runEntryPoint(async () => {
   await loadDemoData(server.dependencies);
   console.log(`Server: ${server.dependencies.config.PUBLIC_URL}`);
   console.log(`Sign in as ${demoLeader.email} or ${demoMember.email}. The code is printed here.`);
-  await waitForShutdownSignal();
-  await server.close();
+  await closeOnShutdownSignal(server);
 });

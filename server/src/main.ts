@@ -1,7 +1,7 @@
 import {parseConfig} from './config.ts';
 import {createSocketPushSender} from './modules/notifications/pushSender.ts';
 import {createAppStoreVerifier} from './modules/subscriptions/appStoreVerifier.ts';
-import {runEntryPoint, waitForShutdownSignal} from './process.ts';
+import {closeOnShutdownSignal, runEntryPoint} from './process.ts';
 import {startServer} from './server.ts';
 
 await runEntryPoint(async () => {
@@ -11,7 +11,7 @@ await runEntryPoint(async () => {
     createPushSender: createSocketPushSender,
     purchaseVerifier: createAppStoreVerifier(config),
   });
+  const closed = closeOnShutdownSignal(server);
   server.dependencies.logger.info({port: server.port}, 'Listening');
-  await waitForShutdownSignal();
-  await server.close();
+  await closed;
 });

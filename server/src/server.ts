@@ -4,7 +4,7 @@ import type {AddressInfo} from 'node:net';
 import type {RequestHandler} from 'express';
 import {createApp} from './app.ts';
 import type {Config} from './config.ts';
-import {createDatabase, createPool} from './db/client.ts';
+import {createPool, createPooledDatabase} from './db/client.ts';
 import {migrateDatabase} from './db/migrate.ts';
 import type {Dependencies} from './dependencies.ts';
 import {drainServer} from './http/drainServer.ts';
@@ -19,6 +19,9 @@ import type {PurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts
 import {attachClusterAdapter} from './realtime/clusterAdapter.ts';
 import {createPublisher, type Publisher} from './realtime/publisher.ts';
 import {createSocketServer} from './realtime/socketServer.ts';
+
+/** Above the 60 seconds for which proxies keep an idle connection, so that they close it first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** What differs between the entry points. */
 export interface ServerOptions {
@@ -42,7 +45,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const logger = createLogger(config);
   const pool = createPool(config.DATABASE_URL, logger);
   const uploadLockPool = createPool(config.DATABASE_URL, logger);
-  const database = createDatabase(pool);
+  const database = createPooledDatabase(pool);
   const socketServer = createSocketServer(database, logger);
   const closeClusterAdapter = attachClusterAdapter(socketServer, config.DATABASE_URL, logger);
   const publisher = createPublisher(socketServer);
@@ -60,8 +63,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     purchaseVerifier: options.purchaseVerifier,
   };
 
-  const worker = await startWorker(dependencies);
-  const httpServer = createServer(createApp(dependencies, options.middleware));
+  const worker = startWorker(dependencies);
+  const httpServer = createServer(
+    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+    createApp(dependencies, options.middleware),
+  );
   socketServer.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
 
@@ -70,6 +76,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     dependencies,
     async close() {
       const drained = drainServer(httpServer);
+      // A closing handshake would wait 30 seconds for each phone that has lost its network.
+      socketServer.sockets.sockets.forEach(socket => socket.request.socket.destroySoon());
       socketServer.engine.close();
       await Promise.all([drained, worker.stop()]);
       dependencies.publisher.flushMessages();

@@ -153,5 +153,5 @@ describe('past the limit of unknown slugs', () => {
 test('a database failure gives a page', async () => {
   const share = await shareItem();
   vi.spyOn(dependencies.pool, 'query').mockRejectedValueOnce(new Error('Connection terminated'));
-  expect((await openLink(share).expect(500)).text).toContain('Reload the page');
+  expect((await openLink(share).expect(503)).text).toContain('Reload the page');
 });

@@ -2,16 +2,23 @@ import {drizzle, type NodePgQueryResultHKT} from 'drizzle-orm/node-postgres';
 import type {PgDatabase} from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type {Logger} from 'pino';
+import {findDatabaseError, sqlStates} from './errors.ts';
 
 /** The connection pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const TRANSACTION_ATTEMPT_LIMIT = 3;
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, maxClientCount = 10): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: maxClientCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without it, a connection that only listens never notices that its host is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An unhandled 'error' event ends the process. The pool reports idle clients only.
   const logConnectionError = (error: Error): void =>
@@ -21,6 +28,34 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function createDatabase(client: pg.Pool | pg.Client): Database {
+export function createDatabase(client: pg.Pool | pg.Client | pg.PoolClient): Database {
   return drizzle({client, casing: 'snake_case'});
+}
+
+/**
+ * A database whose transactions start again when PostgreSQL aborts them to end a deadlock, so a
+ * transaction's callback must have no effect outside the database. The client is checked out here
+ * because Drizzle never releases one whose `begin` fails, which would exhaust `pool`.
+ */
+export function createPooledDatabase(pool: pg.Pool): Database {
+  const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+
+  const transaction: Database['transaction'] = async (operation, config) => {
+    for (let attemptCount = 1; ; attemptCount++) {
+      const client = await pool.connect();
+      const database = databasesByClient.get(client) ?? createDatabase(client);
+      databasesByClient.set(client, database);
+      try {
+        return await database.transaction(operation, config);
+      } catch (error) {
+        const isDeadlock = findDatabaseError(error, sqlStates.deadlockDetected);
+        if (!isDeadlock || attemptCount === TRANSACTION_ATTEMPT_LIMIT) {
+          throw error;
+        }
+      } finally {
+        client.release();
+      }
+    }
+  };
+  return Object.assign(createDatabase(pool), {transaction});
 }

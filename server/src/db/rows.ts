@@ -1,7 +1,4 @@
-import {DrizzleQueryError} from 'drizzle-orm';
-import pg from 'pg';
-
-const UNIQUE_VIOLATION = '23505';
+import {findDatabaseError, sqlStates} from './errors.ts';
 
 /** Returns the row of a statement that always yields one, such as `INSERT ... RETURNING`. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
@@ -13,12 +10,7 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return (
-    cause instanceof pg.DatabaseError &&
-    cause.code === UNIQUE_VIOLATION &&
-    cause.constraint === constraintName
-  );
+  return findDatabaseError(error, sqlStates.uniqueViolation)?.constraint === constraintName;
 }
 
 /** Repeats `operation`, which draws a new random value each time, while that value is taken. */

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import type {Server} from 'node:http';
 
-/** Below the 30 seconds that process managers usually wait before SIGKILL. */
+/** Leaves time to close everything else within `SHUTDOWN_TIMEOUT_MS`. */
 const DRAIN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 

@@ -1,5 +1,6 @@
-import type {ErrorRequestHandler, RequestHandler} from 'express';
+import type {ErrorRequestHandler, RequestHandler, Response} from 'express';
 import type {Logger} from 'pino';
+import {findDatabaseError, isUnavailableError, sqlStates} from '../db/errors.ts';
 import {ApiError, type Problem} from './ApiError.ts';
 
 /** The shape of the errors that Express and its body parsers raise. */
@@ -9,10 +10,33 @@ interface HttpError {
   limit?: number;
 }
 
-function convertToProblem(error: unknown): Problem {
+/** Returns the problem for a refusal, an outage or a race with another request. */
+export function findExpectedProblem(error: unknown): Problem | undefined {
   if (error instanceof ApiError) {
     return error.problem;
   }
+  const violation = findDatabaseError(error, sqlStates.foreignKeyViolation);
+  if (violation) {
+    return {
+      status: 409,
+      code: 'reference_deleted',
+      title: 'That was just deleted. Refresh and try again.',
+      detail: `A referenced row was deleted during the request (${violation.constraint})`,
+    };
+  }
+  if (isUnavailableError(error) || findDatabaseError(error, sqlStates.deadlockDetected)) {
+    return {
+      status: 503,
+      code: 'service_unavailable',
+      title: 'Pitchkey is unavailable right now. Please try again.',
+      detail: 'PostgreSQL or the media store is unreachable or busy; see the server log',
+      retryAfterSec: 5,
+    };
+  }
+  return undefined;
+}
+
+function convertToProblem(error: unknown): Problem {
   const {status = 500, type, limit = 0} = error as HttpError;
   if (status === 413) {
     return {
@@ -47,9 +71,16 @@ export const handleUnknownRoute: RequestHandler = request => {
   });
 };
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+function sendProblemDocument(response: Response, problem: Problem): void {
+  response.type('application/problem+json').json(problem);
+}
+
+export function createErrorHandler(
+  logger: Logger,
+  sendProblem = sendProblemDocument,
+): ErrorRequestHandler {
   return (error, request, response, _next) => {
-    const problem = convertToProblem(error);
+    const problem = findExpectedProblem(error) ?? convertToProblem(error);
     if (problem.status >= 500) {
       // The route's pattern is logged, because a URL can hold a token or a search for a name.
       logger.error({error, method: request.method, route: request.route?.path}, 'Request failed');
@@ -61,6 +92,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (problem.retryAfterSec) {
       response.set('Retry-After', String(problem.retryAfterSec));
     }
-    response.status(problem.status).type('application/problem+json').json(problem);
+    sendProblem(response.status(problem.status), problem);
   };
 }

@@ -5,6 +5,7 @@ import {runDeleteAccountJob} from '../modules/accounts/command.ts';
 import {runErasePersonalDataJob} from '../modules/accounts/deletion.ts';
 import {runDisconnectRoomJob} from '../modules/subscriptions/grants.ts';
 import {deleteExpiredRows} from './deleteExpiredRows.ts';
+import {superviseRunner} from './superviseRunner.ts';
 
 const crontab = [
   '17 * * * * deleteExpiredRows',
@@ -27,6 +28,8 @@ function startRunner({pool, logger}: Dependencies, options: RunnerOptions): Prom
     pgPool: pool,
     concurrency: 2,
     noHandleSignals: true,
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     ...options,
     logger: new Logger(
       () => (level, message) => logger[level === 'error' ? 'error' : 'debug'](message),
@@ -34,17 +37,24 @@ function startRunner({pool, logger}: Dependencies, options: RunnerOptions): Prom
   });
 }
 
-export async function startWorker(dependencies: Dependencies): Promise<{stop(): Promise<unknown>}> {
-  const runners = [
-    await startRunner(dependencies, {
-      crontab: crontab.join('\n'),
-      taskList: createTaskList(dependencies),
-    }),
+export function startWorker(dependencies: Dependencies): {stop(): Promise<void>} {
+  const runnerOptions: RunnerOptions[] = [
+    {crontab: crontab.join('\n'), taskList: createTaskList(dependencies)},
     // A transcode takes minutes, so it has its own runner and never delays the other jobs.
-    await startRunner(dependencies, {
-      parsedCronItems: [],
-      taskList: createMediaProcessingTasks(dependencies),
-    }),
+    {parsedCronItems: [], taskList: createMediaProcessingTasks(dependencies)},
   ];
-  return {stop: () => Promise.all(runners.map(runner => runner.stop()))};
+  const controller = new AbortController();
+  const supervisors = runnerOptions.map(options =>
+    superviseRunner(
+      () => startRunner(dependencies, options),
+      controller.signal,
+      dependencies.logger,
+    ),
+  );
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(supervisors);
+    },
+  };
 }

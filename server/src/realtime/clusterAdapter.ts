@@ -1,8 +1,22 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Server} from 'socket.io';
 import {createPool} from '../db/client.ts';
+
+/** One connection listens. The other sends, which keeps the messages in order. */
+const CLIENT_COUNT = 2;
+const CLOSE_TIMEOUT_MS = 1_000;
+const IDLE_CHECK_INTERVAL_MS = 10;
+
+/** `pool.end()` drops the queries that are waiting for a client, such as the last messages. */
+async function waitUntilIdle(pool: pg.Pool): Promise<void> {
+  const deadline = Date.now() + CLOSE_TIMEOUT_MS;
+  while ((pool.waitingCount > 0 || pool.idleCount < pool.totalCount) && Date.now() < deadline) {
+    await delay(IDLE_CHECK_INTERVAL_MS);
+  }
+}
 
 /**
  * Connects `socketServer` to the other server processes through PostgreSQL. Returns the function
@@ -13,7 +27,7 @@ export function attachClusterAdapter(
   databaseUrl: string,
   logger: Logger,
 ): () => Promise<void> {
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger, CLIENT_COUNT);
   const acquiredClients = new Set<pg.PoolClient>();
   let hasMissedEvents = false;
 
@@ -40,5 +54,11 @@ export function attachClusterAdapter(
   socketServer.adapter(
     createAdapter(pool, {errorHandler: error => logger.warn({error}, 'Event relay failed')}),
   );
-  return () => pool.end();
+  return async () => {
+    await waitUntilIdle(pool);
+    // The adapter never releases a listening connection that it was still opening.
+    acquiredClients.forEach(client => void client.end());
+    pool.on('acquire', client => void client.end());
+    await pool.end();
+  };
 }

@@ -44,7 +44,7 @@ export const uploads = pgTable(
     errorMessage: text(),
     audioSec: integer(),
     waveform: real().array(),
-    /** Refreshed while a job processes the upload. A stale value means that its process died. */
+    /** Set when the job is queued and refreshed while it runs. A stale value gets a new job. */
     heartbeatAt: timestamp(timestampOptions),
     createdAt: createdAtColumn,
   },

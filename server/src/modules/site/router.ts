@@ -1,5 +1,6 @@
 import express, {type Router} from 'express';
 import type {Dependencies} from '../../dependencies.ts';
+import {createPageErrorHandler} from '../../web/pageErrorHandler.ts';
 import {getInitials, sendPage} from '../../web/pages.ts';
 import {findInvitingTeam} from '../teams/invites.ts';
 import {createAndroidAssetLinks, createAppleAssociation} from './appLinks.ts';
@@ -11,7 +12,7 @@ const LEGAL_PAGE_TITLES = {
 };
 
 /** The invite page, the legal pages, and the files that let invite links open the app. */
-export function createSiteRouter({config, database}: Dependencies): Router {
+export function createSiteRouter({config, database, logger}: Dependencies): Router {
   const router = express.Router();
 
   router.get('/join/:inviteToken', async (request, response) => {
@@ -51,5 +52,5 @@ export function createSiteRouter({config, database}: Dependencies): Router {
     response.json(createAndroidAssetLinks(config));
   });
 
-  return router;
+  return router.use(createPageErrorHandler(logger));
 }

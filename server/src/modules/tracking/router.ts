@@ -1,7 +1,6 @@
-import express, {type ErrorRequestHandler, type Response, type Router} from 'express';
-import type {Logger} from 'pino';
+import express, {type Response, type Router} from 'express';
 import type {Dependencies} from '../../dependencies.ts';
-import {ApiError} from '../../http/ApiError.ts';
+import {createPageErrorHandler} from '../../web/pageErrorHandler.ts';
 import {sendNoticePage} from '../../web/pages.ts';
 import {hasValidSignature} from '../media/signedUrls.ts';
 import {classifyRequest} from './classifyRequest.ts';
@@ -19,25 +18,6 @@ function redirectToLink(response: Response, linkUrl: string): void {
   response
     .writeHead(302, {Location: linkUrl, 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex'})
     .end();
-}
-
-/** A recipient gets a page where the API would send a problem document. */
-function createPageErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error, _request, response, next) => {
-    if (error instanceof URIError) {
-      next(error);
-    } else if (error instanceof ApiError && error.problem.retryAfterSec) {
-      response.status(429).set('Retry-After', String(error.problem.retryAfterSec));
-      sendNoticePage(response, {
-        icon: 'clock',
-        title: 'Too many tries',
-        message: error.problem.title,
-      });
-    } else {
-      logger.error({error}, 'Recipient page failed');
-      sendNoticePage(response.status(500), notices.serverError);
-    }
-  };
 }
 
 export function createTrackingRouter(dependencies: Dependencies): Router {

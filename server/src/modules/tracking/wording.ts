@@ -25,11 +25,6 @@ export const notices = {
     title: 'This preview has expired',
     message: 'Open the item in the Pitchkey app and choose Preview again.',
   },
-  serverError: {
-    icon: 'warning',
-    title: "We couldn't open this",
-    message: 'Something went wrong on our side. Reload the page in a moment.',
-  },
 } satisfies Record<string, Notice>;
 
 /** `1:40`, or `1:01:40` from one hour. */

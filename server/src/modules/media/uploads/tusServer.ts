@@ -3,16 +3,14 @@ import type {Logger} from 'pino';
 import type {UploadRow} from '../../../db/schema/uploads.ts';
 import type {Dependencies} from '../../../dependencies.ts';
 import {ApiError} from '../../../http/ApiError.ts';
+import {findExpectedProblem} from '../../../http/errorHandler.ts';
 import {createStorageError} from '../errors.ts';
 import {getSourceKey} from '../keys.ts';
 import {createUpload} from './createUpload.ts';
 import {finishUpload} from './finishUpload.ts';
 
-function convertToApiError(
-  logger: Logger,
-  error: Error | {status_code: number; body: string},
-): ApiError {
-  if (error instanceof ApiError) {
+function convertError(logger: Logger, error: Error | {status_code: number; body: string}): Error {
+  if (error instanceof Error && findExpectedProblem(error)) {
     return error;
   }
   const {status_code: status = 500, body = ''} = error as {status_code?: number; body?: string};
@@ -55,7 +53,7 @@ export function createTusServer(
     },
     // Rethrown to Express's error handler, which writes the problem document.
     onResponseError(_request, error) {
-      throw convertToApiError(dependencies.logger, error);
+      throw convertError(dependencies.logger, error);
     },
   });
 }
