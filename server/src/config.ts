@@ -2,6 +2,11 @@ import {z} from 'zod';
 
 const originSchema = z.url({protocol: /^https?$/}).transform(url => new URL(url).origin);
 
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'Expected an IP address, a CIDR range, loopback, linklocal or uniquelocal',
+);
+
 /** A comma-separated list. */
 function createListSchema<Entry>(
   entrySchema: z.ZodType<Entry, string>,
@@ -18,7 +23,7 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: originSchema,
   SECRET_KEY: z.string().min(32),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: createListSchema(proxyAddressSchema).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 
   SMTP_URL: z.url({protocol: /^smtps?$/}),
