@@ -19,5 +19,6 @@ export async function enqueueProcessing(database: Database, uploadId: string): P
   await database.execute(sql`
     select graphile_worker.add_job(
       'processUpload', ${JSON.stringify({uploadId})}::json,
-      job_key => ${uploadId}, max_attempts => ${PROCESSING_ATTEMPT_LIMIT})`);
+      job_key => ${uploadId}, job_key_mode => 'preserve_run_at',
+      max_attempts => ${PROCESSING_ATTEMPT_LIMIT})`);
 }

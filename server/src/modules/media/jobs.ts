@@ -1,4 +1,4 @@
-import {and, eq, isNull, lt, ne, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, isNull, lt, ne, or, sql} from 'drizzle-orm';
 import type {JobHelpers, TaskList} from 'graphile-worker';
 import {z} from 'zod';
 import {uploads} from '../../db/schema/uploads.ts';
@@ -27,16 +27,16 @@ async function runProcessingJob(
   if (upload?.status !== 'processing') {
     return;
   }
-  async function setHeartbeat(heartbeatAt: SQL | null): Promise<void> {
+  async function writeHeartbeat(): Promise<void> {
     await database
       .update(uploads)
-      .set({heartbeatAt})
+      .set({heartbeatAt: sql`now()`})
       .where(eq(uploads.id, uploadId))
       .catch((error: unknown) => logger.warn({error, uploadId}, 'Writing a heartbeat failed'));
   }
 
-  await setHeartbeat(sql`now()`);
-  const timer = setInterval(() => void setHeartbeat(sql`now()`), HEARTBEAT_INTERVAL_MS);
+  await writeHeartbeat();
+  const timer = setInterval(() => void writeHeartbeat(), HEARTBEAT_INTERVAL_MS);
   try {
     await processUpload(dependencies, upload, abortSignal);
   } catch (error) {
@@ -56,16 +56,18 @@ async function runProcessingJob(
     }
   } finally {
     clearInterval(timer);
-    await setHeartbeat(null);
   }
 }
 
-/** graphile-worker keeps a killed process's job locked for four hours, so a new job replaces it. */
+/**
+ * graphile-worker keeps a job locked for four hours if its process was killed or lost the database,
+ * so a new job replaces it. A job that is only waiting for a worker keeps its turn.
+ */
 export async function restartStalledProcessing({database}: Dependencies): Promise<void> {
   await database.transaction(async transaction => {
     const stalledUploads = await transaction
       .update(uploads)
-      .set({heartbeatAt: null})
+      .set({heartbeatAt: sql`now()`})
       .where(and(eq(uploads.status, 'processing'), lt(uploads.heartbeatAt, staleHeartbeatTime)))
       .returning();
     for (const {id} of stalledUploads) {

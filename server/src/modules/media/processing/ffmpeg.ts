@@ -39,6 +39,9 @@ const INPUT_OPTIONS = '-v error -protocol_whitelist file -format_whitelist mov,m
 /** ffmpeg exits with 0 after it has reported a truncated input. */
 const TRUNCATION_MESSAGE = /partial file|ended prematurely/;
 
+/** ffmpeg catches SIGINT and SIGTERM, which a process manager sends to the server's children too. */
+const SIGNAL_EXIT_CODE = 255;
+
 export async function probeFile(
   filePath: string,
   noun: string,
@@ -72,6 +75,9 @@ export async function runFfmpeg(
     ['-nostdin', ...INPUT_OPTIONS, '-i', inputPath, ...outputArguments],
     options,
   );
+  if (exitCode === SIGNAL_EXIT_CODE) {
+    throw new Error('ffmpeg was ended by a signal');
+  }
   if (stderr.includes('No space left on device')) {
     throw new Error('ffmpeg ran out of space in the temporary directory');
   }

@@ -1,5 +1,6 @@
 import {Readable} from 'node:stream';
 import {ERRORS} from '@tus/utils';
+import {sql} from 'drizzle-orm';
 import type {UploadRow} from '../../../db/schema/uploads.ts';
 import type {Dependencies} from '../../../dependencies.ts';
 import {createUploadNotFoundError} from '../errors.ts';
@@ -24,8 +25,11 @@ export async function finishUpload(dependencies: Dependencies, uploadId: string)
     return;
   }
   if (upload.kind === 'video' || upload.kind === 'pdf') {
-    await advanceUpload(dependencies, upload, {status: 'processing'}, transaction =>
-      enqueueProcessing(transaction, uploadId),
+    await advanceUpload(
+      dependencies,
+      upload,
+      {status: 'processing', heartbeatAt: sql`now()`},
+      transaction => enqueueProcessing(transaction, uploadId),
     );
   } else {
     await processUpload(dependencies, upload, AbortSignal.timeout(INLINE_PROCESSING_TIMEOUT_MS));
