@@ -107,6 +107,12 @@ describe('member list', () => {
     expect(await listNames(leader, {search: 'carv INES'})).toEqual(['Inês Carvalho']);
   });
 
+  test('search ignores case in other scripts', async () => {
+    const {leader} = await createTeam();
+    await createMember(leader, 'Ольга');
+    expect(await listNames(leader, {search: 'ольга'})).toEqual(['Ольга']);
+  });
+
   test('a wildcard in the search is plain text', async () => {
     expect(await listNames((await createTeam()).leader, {search: '%'})).toEqual([]);
   });

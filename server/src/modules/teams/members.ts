@@ -32,9 +32,9 @@ function filterByUser(teamId: string, userId: string, status: MembershipStatus):
   return and(filterByStatus(teamId, status), eq(memberships.userId, userId));
 }
 
-/** Lower case without accents. */
+/** Lower case without accents. The collation makes that independent of the database's locale. */
 function foldText(text: SQLWrapper | string): SQL {
-  return sql`lower(regexp_replace(normalize(${text}, nfd), '[\\u0300-\\u036f]', '', 'g'))`;
+  return sql`lower(regexp_replace(normalize(${text}, nfd), '[\\u0300-\\u036f]', '', 'g') collate "und-x-icu")`;
 }
 
 function filterByName(search: string): SQL | undefined {
