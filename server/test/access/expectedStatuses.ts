@@ -2,7 +2,7 @@
  * The status that each caller receives from each route. Requests name the resources of one team,
  * which `otherLeader` does not belong to. Add a route's body or query, if any, to `requests.ts`.
  *
- * The development server refuses every store notification; `subscriptions.test.ts` signs real ones.
+ * The development server refuses every store notification; `test/subscriptions` signs real ones.
  */
 const TABLE = `
 route                                 signedOut  noTeam  removed  expired  expiredLeader  member  leader  otherLeader

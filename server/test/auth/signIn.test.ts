@@ -1,0 +1,99 @@
+import {describe, expect, test} from 'vitest';
+import {sessions, signInCodes} from '../../src/db/schema/accounts.ts';
+import {createUser, generateEmail} from '../support/factories.ts';
+import {anonymousClient, createClient, database, server} from '../support/testServer.ts';
+
+async function requestCode(email) {
+  await anonymousClient.post('/auth/code').send({email}).expect(204);
+  return server.inbox.listEmails(email)[0].text.match(/\d{6}/)[0];
+}
+
+function verifyCode(email, code) {
+  return anonymousClient.post('/auth/verify').send({email, code});
+}
+
+async function submitWrongCodes(email, code, attemptCount) {
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  for (let index = 0; index < attemptCount; index++) {
+    await verifyCode(email, wrongCode).expect(401);
+  }
+}
+
+describe('sign-in', () => {
+  test('the emailed code starts a session', async () => {
+    const email = generateEmail();
+    const {body} = await verifyCode(email, await requestCode(email));
+    const account = await createClient(body.token).get('/me');
+    expect(account.body.user).toMatchObject({email, displayName: null});
+  });
+
+  test('an email with capitals and spaces reaches the same account', async () => {
+    const user = await createUser();
+    const typedEmail = ` ${user.email.toUpperCase()} `;
+    const {body} = await verifyCode(typedEmail, await requestCode(typedEmail));
+    expect(body.user.id).toBe(user.userId);
+  });
+
+  test('a code pasted with a space works', async () => {
+    const email = generateEmail();
+    const code = await requestCode(email);
+    expect((await verifyCode(email, `${code.slice(0, 3)} ${code.slice(3)}`)).status).toBe(200);
+  });
+
+  test('a code works once, also for simultaneous requests', async () => {
+    const email = generateEmail();
+    const code = await requestCode(email);
+    const responses = await Promise.all([verifyCode(email, code), verifyCode(email, code)]);
+    expect(responses.map(response => response.status).sort()).toEqual([200, 401]);
+  });
+
+  test('an expired code gives 401 with a message', async () => {
+    const email = generateEmail();
+    const code = await requestCode(email);
+    await database.update(signInCodes).set({expiresAt: new Date(Date.now() - 1)});
+    expect((await verifyCode(email, code)).body).toMatchObject({
+      status: 401,
+      title: expect.stringContaining('expired'),
+    });
+  });
+
+  test.each([
+    [4, 200],
+    [5, 401],
+  ])('after %i wrong attempts the right code gives %i', async (attemptCount, expectedStatus) => {
+    const email = generateEmail();
+    const code = await requestCode(email);
+    await submitWrongCodes(email, code, attemptCount);
+    expect((await verifyCode(email, code)).status).toBe(expectedStatus);
+  });
+
+  test('an invalid email names the field', async () => {
+    const {body} = await anonymousClient.post('/auth/code').send({email: 'maya'}).expect(400);
+    expect(body.fieldErrors[0].field).toBe('email');
+  });
+
+  test('the token is stored only as a hash', async () => {
+    const {token} = await createUser();
+    expect(JSON.stringify(await database.select().from(sessions))).not.toContain(token);
+  });
+
+  test('sign-out revokes the token', async () => {
+    const {client} = await createUser();
+    await client.delete('/auth/session').expect(204);
+    expect((await client.get('/me')).status).toBe(401);
+  });
+});
+
+describe('sign-in limits', () => {
+  test('the sixth code in 15 minutes is refused', async () => {
+    const email = generateEmail();
+    await Promise.all(Array.from({length: 5}, () => requestCode(email)));
+    expect((await anonymousClient.post('/auth/code').send({email})).status).toBe(429);
+  });
+
+  test('20 wrong attempts in a day block a fresh code too', async () => {
+    const email = generateEmail();
+    await submitWrongCodes(email, await requestCode(email), 20);
+    expect((await verifyCode(email, await requestCode(email))).status).toBe(429);
+  });
+});

@@ -1,0 +1,74 @@
+import {randomUUID} from 'node:crypto';
+import {eq} from 'drizzle-orm';
+import {beforeEach, expect, test} from 'vitest';
+import {activities} from '../../src/db/schema/shares.ts';
+import {
+  createItem,
+  createLeader,
+  createMember,
+  createShare,
+  openLink,
+  postShare,
+} from '../support/factories.ts';
+import {database} from '../support/testServer.ts';
+
+let leader;
+let item;
+beforeEach(async () => {
+  leader = await createLeader();
+  item = await createItem(leader);
+});
+
+test('a share returns the personalized text and its link', async () => {
+  const share = await createShare(leader, item, {recipientName: 'Dana'});
+  expect(share.text).toMatch(/^Hi Dana, look\n\nhttp:\/\/localhost:\d+\/s\/\w{8}$/);
+});
+
+test('the chosen version is used', async () => {
+  const versions = [
+    {label: 'A', body: 'First'},
+    {label: 'B', body: 'Second'},
+  ];
+  const script = await createItem(leader, {versions});
+  const share = await createShare(leader, script, {versionId: script.versions[1].id});
+  expect(share.text).toMatch(/^Second/);
+});
+
+test('simultaneous retries count once', async () => {
+  const id = randomUUID();
+  await Promise.all([1, 2, 3].map(() => createShare(leader, item, {id})));
+  expect(await database.$count(activities, eq(activities.userId, leader.userId))).toBe(1);
+});
+
+test("another user's share ID gives 409", async () => {
+  const {id} = await createShare(leader, item);
+  expect((await postShare(await createMember(leader), item, {id})).status).toBe(409);
+});
+
+test('a draft cannot be shared', async () => {
+  const draft = await createItem(leader, {type: 'video'});
+  expect((await postShare(leader, draft)).body.code).toBe('item_not_found');
+});
+
+test("the list holds only the caller's shares", async () => {
+  await createShare(await createMember(leader), item);
+  expect((await leader.client.get('/shares')).body.shares).toEqual([]);
+});
+
+test('the opened filter omits unopened shares', async () => {
+  const openedShare = await createShare(leader, item);
+  await createShare(leader, item);
+  await openLink(openedShare);
+  expect((await leader.client.get('/shares?filter=opened')).body.shares).toMatchObject([
+    {id: openedShare.id},
+  ]);
+});
+
+test('paging returns every share once', async () => {
+  const shares = await Promise.all(Array.from({length: 35}, () => createShare(leader, item)));
+  const firstPage = (await leader.client.get('/shares')).body;
+  const secondPage = (await leader.client.get('/shares').query({cursor: firstPage.nextCursor}))
+    .body;
+  const listedIds = [...firstPage.shares, ...secondPage.shares].map(share => share.id);
+  expect(listedIds.sort()).toEqual(shares.map(share => share.id).sort());
+});

@@ -1,0 +1,97 @@
+import {eq} from 'drizzle-orm';
+import {beforeEach, expect, test} from 'vitest';
+import {teams} from '../../src/db/schema/teams.ts';
+import {getTodayStats} from '../../src/modules/stats/today.ts';
+import {getCaller, insertActivities} from '../support/activities.ts';
+import {createLeader} from '../support/factories.ts';
+import {database} from '../support/testServer.ts';
+
+let leader;
+beforeEach(async () => {
+  leader = await createLeader();
+  await setGoals(1, 0);
+});
+
+function setGoals(dailyShareGoal, dailyFollowUpGoal) {
+  return database
+    .update(teams)
+    .set({dailyShareGoal, dailyFollowUpGoal})
+    .where(eq(teams.id, leader.team.id));
+}
+
+/** Noon UTC on the day that is `dayOffset` days from January 10, 2027. */
+function getNoon(dayOffset) {
+  return new Date(Date.UTC(2027, 0, 10 + dayOffset, 12));
+}
+
+function insertOnDays(dayOffsets, kind = 'share') {
+  return insertActivities(
+    leader,
+    dayOffsets.map(dayOffset => ({at: getNoon(dayOffset), kind})),
+  );
+}
+
+async function getStreakDays(dayOffset = 0, timeZone = 'UTC') {
+  const caller = await getCaller(leader);
+  return (await getTodayStats(database, caller, timeZone, getNoon(dayOffset))).streakDays;
+}
+
+test('today does not break the streak before it is met', async () => {
+  await insertOnDays([-2, -1]);
+  expect(await getStreakDays()).toBe(2);
+});
+
+test('today extends the streak once it is met', async () => {
+  await insertOnDays([-2, -1]);
+  await getStreakDays();
+  await insertOnDays([0]);
+  expect(await getStreakDays()).toBe(3);
+});
+
+test('a missed day ends the streak', async () => {
+  await insertOnDays([-4, -3, -1]);
+  expect(await getStreakDays()).toBe(1);
+});
+
+test('a day needs both goals', async () => {
+  await setGoals(1, 1);
+  await insertOnDays([-2, -1]);
+  await insertOnDays([-1], 'follow_up');
+  expect(await getStreakDays()).toBe(1);
+});
+
+test('with goals of 0, only days with activity count', async () => {
+  await setGoals(0, 0);
+  await insertOnDays([-1], 'follow_up');
+  expect(await getStreakDays()).toBe(1);
+});
+
+test('a streak longer than a year is counted in full', async () => {
+  await insertOnDays(Array.from({length: 400}, (_, index) => -index));
+  expect(await getStreakDays()).toBe(400);
+});
+
+test('the streak continues across days without a request', async () => {
+  await insertOnDays([-2, -1, 0, 1, 2]);
+  await getStreakDays(0);
+  expect(await getStreakDays(3)).toBe(5);
+});
+
+test('a day missed after the last request ends the streak', async () => {
+  await insertOnDays([-2, -1, 1]);
+  await getStreakDays(0);
+  expect(await getStreakDays(2)).toBe(1);
+});
+
+test('raising the goals keeps the days already earned', async () => {
+  await insertOnDays([-2, -1]);
+  await getStreakDays();
+  await setGoals(5, 3);
+  expect(await getStreakDays()).toBe(2);
+});
+
+test('a request from a zone that is a day ahead does not end the streak', async () => {
+  await insertOnDays([-2, -1]);
+  await getStreakDays(0, 'Pacific/Kiritimati');
+  expect(await getStreakDays()).toBe(2);
+});

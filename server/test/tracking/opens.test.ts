@@ -1,0 +1,68 @@
+import {beforeEach, expect, test} from 'vitest';
+import {createItem, createLeader, createShare, openLink} from '../support/factories.ts';
+import {connectSocket} from '../support/sockets.ts';
+
+let leader;
+let item;
+let share;
+beforeEach(async () => {
+  leader = await createLeader();
+  item = await createItem(leader, {title: 'Private title', recipientTitle: 'A message for you'});
+  share = await createShare(leader, item, {recipientName: 'Dana'});
+});
+
+async function getListedShare() {
+  return (await leader.client.get('/shares')).body.shares[0];
+}
+
+test('a human open is committed before the reply', async () => {
+  await openLink(share).expect(200);
+  expect(await getListedShare()).toMatchObject({
+    status: 'opened',
+    openCount: 1,
+    needsFollowUp: true,
+  });
+});
+
+test('a preview bot leaves openCount at 0', async () => {
+  await openLink(share, 'WhatsApp/2').expect(200);
+  expect(await getListedShare()).toMatchObject({status: 'sent', openCount: 0});
+});
+
+test("an open reaches the sharer's socket", async () => {
+  const {getEvents} = await connectSocket(leader);
+  await openLink(share);
+  await expect.poll(() => getEvents('share:opened')).toMatchObject([{id: share.id, openCount: 1}]);
+});
+
+test('the page shows the personalized message', async () => {
+  expect((await openLink(share)).text).toContain('Hi Dana, look');
+});
+
+test('the recipient title replaces the private title', async () => {
+  const {text} = await openLink(share);
+  expect(text).toContain('<meta property="og:title" content="A message for you">');
+  expect(text).not.toContain('Private title');
+});
+
+test('a preview bot receives no recipient name', async () => {
+  expect((await openLink(share, 'WhatsApp/2')).text).not.toContain('Dana');
+});
+
+test('markup in a name stays text', async () => {
+  const markupShare = await createShare(leader, item, {recipientName: '<b>'});
+  expect((await openLink(markupShare)).text).toContain('Hi &lt;b&gt;, look');
+});
+
+test.each(['.', ',', ')', '!', '/', '?fbclid=abc'])('a slug followed by %s opens', async suffix => {
+  expect((await openLink({slug: share.slug + suffix})).status).toBe(200);
+});
+
+test('a deleted item shows "Item removed"', async () => {
+  await leader.client.delete(`/items/${item.id}`).expect(204);
+  expect((await openLink(share)).text).toContain('Item removed');
+});
+
+test('an unknown slug gives a 404 page', async () => {
+  expect((await openLink({slug: 'AAAAAAAA'}).expect(404)).text).toContain('Link not found');
+});
