@@ -2,6 +2,8 @@ import {NAME_TOKEN} from '../library/nameToken.ts';
 
 /** A token that starts a line, with the punctuation and space that would be left over. */
 const LEADING_TOKEN = /^ *\{first_name\}[,;:.!?]* ?/gm;
+/** A token between a comma and other punctuation or the end of a line, as in `Thanks, {first_name}!`. */
+const TOKEN_AFTER_COMMA = /, *\{first_name\}(?=[,;:.!?…]| *$)/gm;
 const TOKEN_WITH_ADJACENT_SPACE = / \{first_name\}|\{first_name\} ?/g;
 
 export function personalizeBody(body: string, recipientName: string | null): string {
@@ -9,7 +11,11 @@ export function personalizeBody(body: string, recipientName: string | null): str
   if (name) {
     return body.replaceAll(NAME_TOKEN, () => name);
   }
-  return body.replace(LEADING_TOKEN, '').replace(TOKEN_WITH_ADJACENT_SPACE, '').trim();
+  return body
+    .replace(LEADING_TOKEN, '')
+    .replace(TOKEN_AFTER_COMMA, '')
+    .replace(TOKEN_WITH_ADJACENT_SPACE, '')
+    .trim();
 }
 
 /** The personalized body, a blank line and the link; or only the link if there is no body. */
