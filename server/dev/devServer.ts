@@ -2,10 +2,10 @@ import cors from 'cors';
 import express from 'express';
 import {omitEmptyVariables, parseConfig, type Environment} from '../src/config.ts';
 import type {Email} from '../src/mail/mailer.ts';
-import {createSession} from '../src/modules/auth/service.ts';
 import {createSocketPushSender} from '../src/modules/notifications/pushSender.ts';
 import type {PushMessage} from '../src/modules/notifications/schemas.ts';
 import {startServer, type RunningServer} from '../src/server.ts';
+import {createDevRouter} from './devRoutes.ts';
 import {FakePurchaseVerifier} from './FakePurchaseVerifier.ts';
 import {FakePushSender} from './FakePushSender.ts';
 import {startSmtpInbox, type SmtpInbox} from './smtpInbox.ts';
@@ -39,13 +39,7 @@ export async function startDevServer(
   const devRouter = express.Router();
   // The browser preview runs on another port.
   devRouter.use(cors({origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/, exposedHeaders: '*'}));
-  devRouter.get('/dev/emails', (request, response) => {
-    response.json(inbox.listEmails(String(request.query.recipient)));
-  });
   const pushLog: PushMessage[] = [];
-  devRouter.get('/dev/push-notifications', (_request, response) => {
-    response.json(pushLog);
-  });
 
   const server = await startServer({
     config,
@@ -53,10 +47,7 @@ export async function startDevServer(
     createPushSender: publisher => new FakePushSender(pushLog, createSocketPushSender(publisher)),
     middleware: [devRouter],
   });
-  // Skips the email round trip and its rate limit, for tests that share the demo accounts.
-  devRouter.post('/dev/sessions', async (request, response) => {
-    response.json(await createSession(server.dependencies.database, String(request.query.email)));
-  });
+  devRouter.use('/dev', createDevRouter(server.dependencies.database, inbox, pushLog));
   // With PORT=0, the port is known only now.
   config.PUBLIC_URL = environment.PUBLIC_URL
     ? config.PUBLIC_URL

@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {users} from '../../src/db/schema/accounts.ts';
 import type {Dependencies} from '../../src/dependencies.ts';
 import {createTeam, insertMembership} from '../../src/modules/teams/service.ts';
@@ -7,12 +8,8 @@ import {demoLeader, demoMember, otherDemoMembers} from './people.ts';
 import {createDemoPosts} from './posts.ts';
 import {createDemoShares} from './shares.ts';
 
-/** Creates the demo team, unless the database already has users. */
-export async function loadDemoData(dependencies: Dependencies): Promise<void> {
+async function createDemoTeam(dependencies: Dependencies): Promise<void> {
   const {database} = dependencies;
-  if ((await database.$count(users)) > 0) {
-    return;
-  }
   const leader = await createSubscribedAccount(dependencies, demoLeader);
   const team = await createTeam(dependencies, leader.userId, 'Team Summit');
   for (const person of [demoMember, ...otherDemoMembers]) {
@@ -22,4 +19,14 @@ export async function loadDemoData(dependencies: Dependencies): Promise<void> {
   await createDemoLibrary(dependencies, team.id);
   await createDemoPosts(dependencies, team.id, leader.userId);
   await createDemoShares(database, team.id);
+}
+
+/** Creates the demo team, unless the database has users. A lock serializes simultaneous starts. */
+export async function loadDemoData(dependencies: Dependencies): Promise<void> {
+  await dependencies.database.transaction(async transaction => {
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('demo data'))`);
+    if ((await transaction.$count(users)) === 0) {
+      await createDemoTeam(dependencies);
+    }
+  });
 }
