@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {stringify} from 'csv-stringify/sync';
 import fc from 'fast-check';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
@@ -49,6 +50,7 @@ describe('delimited text', () => {
     ['an unknown column', stringify(table.map(row => ['notes', ...row]))],
     ['empty rows', `${stringify([header, [], dataRows[0], ['', '', ''], dataRows[1]])}  \n\n`],
     ['a title above the header', `Scripts, 2027; "final"\n\n${stringify(table, {delimiter: ';'})}`],
+    ['a million empty rows at the end', cleanCsv + ',,\r\n'.repeat(1_000_000)],
     ['a code fence', `\`\`\`csv\n${cleanCsv}\`\`\`\n`],
     ['a separator line', `sep=;\n${stringify(table, {delimiter: ';'})}`],
     ['a repeated header', stringify([header, dataRows[0], header, dataRows[1]])],
@@ -91,9 +93,22 @@ describe('delimited text', () => {
     ['two message columns', 'category,title,Message 1,Message 2\nA,B,C,D', 'more than one'],
     ['a quote that is never closed', `${HEADER}\nA,B,C\nA,D,"Hi\nA,E,F`, 'Row 3 has a quot'],
     ['a quote that a later row closes', `${HEADER}\nA,B,"Hi\nA,C,"Hello"`, 'Row 2 has a quot'],
+    ['too many empty rows', `${HEADER}${'\n'.repeat(5_000_000)}A,B,C`, '30,000 rows'],
+    ['too many cells in a row', `${HEADER}\nA,B,C${','.repeat(20_000)}`, '16,384 cells'],
     ['too many rows', `${HEADER}\n${'A,B,C\n'.repeat(25_001)}`, '25,000 rows'],
   ])('refuses %s', async (_name, content, expected) => {
     expect((await readRefusal(content)).title).toContain(expected);
+  });
+
+  test('lets other work run while it reads a long file', async () => {
+    const reading = readRows(`${HEADER}${'\n'.repeat(10_000)}A,B,C`).then(() => 'read');
+    expect(await Promise.race([reading, setImmediate('other work')])).toBe('other work');
+    await reading;
+  });
+
+  test('keeps the characters of a file that spans many chunks', async () => {
+    const rows = Array(1_000).fill(dataRows[0]);
+    expect(await readCells(stringify([header, ...rows]))).toEqual(rows);
   });
 
   test('reads back any cells that a CSV writer wrote', async () => {

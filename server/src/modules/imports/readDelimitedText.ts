@@ -1,4 +1,6 @@
-import {CsvError, parse} from 'csv-parse/sync';
+import {Readable} from 'node:stream';
+import {setImmediate} from 'node:timers/promises';
+import {CsvError, parse} from 'csv-parse';
 import {createMissingHeaderError, HEADER_SEARCH_ROW_COUNT, isHeaderRow} from './columns.ts';
 import {
   createImportTooLargeError,
@@ -11,6 +13,8 @@ const DELIMITERS = ['\t', ';', ','];
 /** The column count of an Excel sheet. */
 const MAX_COLUMN_COUNT = 16_384;
 const MAX_RECORD_COUNT = 30_000;
+/** Small, because csv-parse builds an `Error` for each row whose width differs from the first's. */
+const CHUNK_BYTES = 2_048;
 /** Ends a table that was copied from a chat. The opening fence is skipped like a title. */
 const CLOSING_CODE_FENCE = /\n```\s*$/;
 
@@ -58,37 +62,68 @@ function hasUnclosedQuote({record, raw}: RawRecord): boolean {
   );
 }
 
-function parseRecords(text: string, delimiter: string): RawRecord[] {
+/** A spreadsheet app can end a file with a million rows that hold only delimiters. */
+function removeTrailingEmptyRows(text: string, delimiter: string): string {
+  const blankCharacters = `${delimiter} \n`;
+  let endIndex = text.length;
+  while (endIndex > 0 && blankCharacters.includes(text.charAt(endIndex - 1))) {
+    endIndex -= 1;
+  }
+  const lineEndIndex = text.indexOf('\n', endIndex);
+  return lineEndIndex < 0 ? text : text.slice(0, lineEndIndex);
+}
+
+/** Lets other requests run between the chunks. */
+async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    yield bytes.subarray(offset, offset + CHUNK_BYTES);
+    await setImmediate();
+  }
+}
+
+function assertRecordIsValid(rawRecord: RawRecord, rowNumber: number): void {
+  if (rowNumber > MAX_RECORD_COUNT) {
+    throw createImportTooLargeError(
+      'This file has more than 30,000 rows. Copy only the filled rows to a new sheet.',
+      `The record count exceeds ${MAX_RECORD_COUNT}`,
+    );
+  }
+  if (rawRecord.record.length > MAX_COLUMN_COUNT) {
+    throw createImportTooLargeError(
+      `Row ${rowNumber} has more than 16,384 cells. Copy only the filled cells to a new sheet.`,
+      `Record ${rowNumber} has ${rawRecord.record.length} fields; the limit is ${MAX_COLUMN_COUNT}`,
+    );
+  }
+  if (hasUnclosedQuote(rawRecord)) {
+    throw createUnclosedQuoteError(rowNumber);
+  }
+}
+
+async function parseRows(text: string, delimiter: string): Promise<string[][]> {
+  const parser = parse({
+    delimiter,
+    record_delimiter: '\n',
+    ltrim: true,
+    raw: true,
+    relax_column_count: true,
+    // Pasted cells and typed files leave quotation marks unescaped.
+    relax_quotes: true,
+  });
+  const rows: string[][] = [];
   try {
-    // csv-parse's types ignore that `raw` changes the shape of a record.
-    return parse(text, {
-      delimiter,
-      record_delimiter: '\n',
-      ltrim: true,
-      raw: true,
-      relax_column_count: true,
-      // Pasted cells and typed files leave quotation marks unescaped.
-      relax_quotes: true,
-      to: MAX_RECORD_COUNT + 1,
-    }) as unknown as RawRecord[];
+    for await (const rawRecord of Readable.from(splitIntoChunks(Buffer.from(text))).pipe(parser)) {
+      assertRecordIsValid(rawRecord, rows.length + 1);
+      rows.push(rawRecord.record);
+    }
+    return rows;
   } catch (error) {
     throw error instanceof CsvError ? createUnclosedQuoteError(Number(error.records) + 1) : error;
   }
 }
 
 /** Reads CSV, TSV or pasted cells. */
-export function readDelimitedText(bytes: Buffer): Sheet {
+export async function readDelimitedText(bytes: Buffer): Promise<Sheet> {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n').replace(CLOSING_CODE_FENCE, '');
-  const records = parseRecords(text, findDelimiter(text));
-  const brokenIndex = records.findIndex(hasUnclosedQuote);
-  if (brokenIndex >= 0) {
-    throw createUnclosedQuoteError(brokenIndex + 1);
-  }
-  if (records.length > MAX_RECORD_COUNT) {
-    throw createImportTooLargeError(
-      'This file has more than 30,000 rows. Copy only the filled rows to a new sheet.',
-      `The record count exceeds ${MAX_RECORD_COUNT}`,
-    );
-  }
-  return {name: null, rows: records.map(({record}) => record)};
+  const delimiter = findDelimiter(text);
+  return {name: null, rows: await parseRows(removeTrailingEmptyRows(text, delimiter), delimiter)};
 }

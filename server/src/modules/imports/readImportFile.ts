@@ -96,7 +96,7 @@ function assertRowCount(rowCount: number): void {
 
 /** Reads the data rows of a CSV, TSV or XLSX file, from every sheet that has a header. */
 export async function readImportFile(bytes: Buffer): Promise<ImportFile> {
-  const sheets = isZipArchive(bytes) ? await readWorkbook(bytes) : [readDelimitedText(bytes)];
+  const sheets = isZipArchive(bytes) ? await readWorkbook(bytes) : [await readDelimitedText(bytes)];
   if (exceedsTextLimit(sheets.flatMap(sheet => sheet.rows))) {
     throw createImportTooLargeError(
       'This workbook holds more text than fits in a library, which is 3 MB.',
