@@ -16,7 +16,7 @@ import {deleteMembership, publishRosterChange} from '../teams/members.ts';
 import {lockAccount} from './lockAccount.ts';
 
 /** Longer than Node's request timeout of 5 minutes. */
-const SECOND_ERASURE_DELAY_MS = 10 * 60 * 1000;
+const SECOND_ERASURE_DELAY_SEC = 10 * 60;
 
 /** Shares and activities stay, without names, so that links work and team totals hold. */
 async function erasePersonalData(transaction: Database, userId: string): Promise<void> {
@@ -67,8 +67,12 @@ export async function deleteAccount(
       .delete(signInCodes)
       .where(eq(signInCodes.emailHash, computeHmac(config.SECRET_KEY, user.email)));
     await erasePersonalData(transaction, userId);
-    const runAt = new Date(Date.now() + SECOND_ERASURE_DELAY_MS);
-    await enqueueJob(transaction, 'erasePersonalData', {userId}, {runAt});
+    await enqueueJob(
+      transaction,
+      'erasePersonalData',
+      {userId},
+      {delaySec: SECOND_ERASURE_DELAY_SEC},
+    );
     return membership?.teamId;
   });
   publisher.disconnectRoom(rooms.forAccount(userId));
