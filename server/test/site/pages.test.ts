@@ -1,6 +1,5 @@
 import {describe, expect, test} from 'vitest';
 import {createLeader} from '../support/factories.ts';
-import {getInviteToken} from '../support/teams.ts';
 import {anonymousClient, dependencies} from '../support/testServer.ts';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');
@@ -14,7 +13,7 @@ Object.assign(dependencies.config, {
 });
 
 function getInvitePage(team, suffix = '') {
-  return anonymousClient.get(`/join/${getInviteToken(team)}${suffix}`);
+  return anonymousClient.get(`/join/${team.inviteToken}${suffix}`);
 }
 
 describe('invite page', () => {
@@ -28,7 +27,7 @@ describe('invite page', () => {
   test('it links to the app', async () => {
     const {team} = await createLeader();
     expect((await getInvitePage(team)).text).toContain(
-      `href="pitchkey://join/${getInviteToken(team)}"`,
+      `href="pitchkey://join/${team.inviteToken}"`,
     );
   });
 

@@ -25,10 +25,6 @@ export async function expireSubscription(user) {
     .where(eq(subscriptions.userId, user.userId));
 }
 
-export function getInviteToken(team) {
-  return team.inviteUrl.split('/').at(-1);
-}
-
 /** Adds `memberCount` members named "Member 1" and so on, who all joined at the same time. */
 export async function insertMembers(team, memberCount) {
   await database.$client.query(

@@ -3,13 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {limits} from '../../src/limits.ts';
 import {generateJoinCode, parseJoinCode} from '../../src/modules/teams/joinCode.ts';
 import {createLeader, createMember, createSubscriber, createUser} from '../support/factories.ts';
-import {
-  getAccount,
-  getInviteToken,
-  insertMembers,
-  postMembership,
-  removeMember,
-} from '../support/teams.ts';
+import {getAccount, insertMembers, postMembership, removeMember} from '../support/teams.ts';
 
 function lookUpInvite(user, invite) {
   return user.client.post('/invites/lookup').send(invite);
@@ -103,16 +97,17 @@ describe('joining', () => {
   test('an invite token joins the team', async () => {
     const {team} = await createLeader();
     const user = await createSubscriber();
-    await user.client
-      .post('/memberships')
-      .send({inviteToken: getInviteToken(team)})
-      .expect(201);
+    await user.client.post('/memberships').send({inviteToken: team.inviteToken}).expect(201);
     expect((await getAccount(user)).team.id).toBe(team.id);
   });
 
   test('a member does not receive the code or the link', async () => {
     const member = await createMember(await createLeader());
-    expect((await getAccount(member)).team).toMatchObject({joinCode: null, inviteUrl: null});
+    expect((await getAccount(member)).team).toMatchObject({
+      joinCode: null,
+      inviteToken: null,
+      inviteUrl: null,
+    });
   });
 
   test('joining needs a subscription', async () => {
@@ -134,7 +129,7 @@ describe('joining', () => {
     expect(responses.map(response => response.status).sort()).toEqual([201, 409]);
   });
 
-  test('two simultaneous joins cannot both take the last place', async () => {
+  test('two simultaneous joins cannot exceed the member limit', async () => {
     const {team} = await createLeader();
     await insertMembers(team, limits.membersPerTeam - 2);
     const users = [await createSubscriber(), await createSubscriber()];
@@ -153,7 +148,7 @@ describe('joining', () => {
   test('regeneration invalidates the invite link', async () => {
     const leader = await createLeader();
     await leader.client.post('/team/join-code').expect(200);
-    const invite = {inviteToken: getInviteToken(leader.team)};
+    const invite = {inviteToken: leader.team.inviteToken};
     expect((await lookUpInvite(await createUser(), invite)).status).toBe(404);
   });
 });

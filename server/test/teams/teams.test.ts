@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
@@ -67,6 +68,13 @@ describe('settings', () => {
     expect((await getAccount(member)).team).toMatchObject(update);
   });
 
+  test('a goal can be turned off with 0', async () => {
+    const {client} = await createLeader();
+    expect((await client.patch('/team').send({dailyFollowUpGoal: 0})).body.dailyFollowUpGoal).toBe(
+      0,
+    );
+  });
+
   test('a change is announced to members', async () => {
     const {leader, member} = await createTeam();
     const {getEvents} = await connectSocket(member);
@@ -78,7 +86,7 @@ describe('settings', () => {
     {},
     {name: ' '},
     {name: 'x'.repeat(61)},
-    {dailyShareGoal: 0},
+    {dailyShareGoal: -1},
     {dailyShareGoal: 501},
     {dailyFollowUpGoal: 1.5},
     {joinCode: 'ABCDEF'},
@@ -111,6 +119,12 @@ describe('member list', () => {
     const {leader} = await createTeam();
     await createMember(leader, 'Ольга');
     expect(await listNames(leader, {search: 'ольга'})).toEqual(['Ольга']);
+  });
+
+  test('search finds Ł by L', async () => {
+    const {leader} = await createTeam();
+    await createMember(leader, 'Łukasz');
+    expect(await listNames(leader, {search: 'lukasz'})).toEqual(['Łukasz']);
   });
 
   test('a wildcard in the search is plain text', async () => {
@@ -226,6 +240,16 @@ describe('transfer', () => {
     expect(
       await runOverlapping(leader.team, transferTeam(leader, member), createRequest(leader.client)),
     ).toEqual([204, 403]);
+  });
+
+  test("the previous leader's post deletion in flight is refused", async () => {
+    const {leader, member} = await createTeam();
+    const id = randomUUID();
+    await leader.client.post('/posts').send({id, text: 'Good morning'}).expect(201);
+    const deletion = leader.client.delete(`/posts/${id}`);
+    expect(await runOverlapping(leader.team, transferTeam(leader, member), deletion)).toEqual([
+      204, 403,
+    ]);
   });
 
   test.each(['/membership', '/me'])(

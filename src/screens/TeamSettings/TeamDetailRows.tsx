@@ -16,8 +16,8 @@ const goalSchema = string()
   .trim()
   .test(
     'goal',
-    `Enter a whole number from 1 to ${limits.dailyGoal}.`,
-    (text = '') => /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= limits.dailyGoal,
+    `Enter a whole number from 0 to ${limits.dailyGoal}.`,
+    (text = '') => /^\d+$/.test(text) && Number(text) <= limits.dailyGoal,
   );
 
 const goalsFormSchema = object({dailyShareGoal: goalSchema, dailyFollowUpGoal: goalSchema});
@@ -50,7 +50,9 @@ export function DailyGoalsRow({team}: {team: Team}): ReactElement {
           }).unwrap()
         }
         onClose={() => setIsEditing(false)}>
-        <Text color="textMuted">Everyone on the team sees these as the rings on Home.</Text>
+        <Text color="textMuted">
+          Everyone on the team sees these as the rings on Home. Enter 0 for no goal.
+        </Text>
         <FormTextField
           name="dailyShareGoal"
           label="Shares a day"

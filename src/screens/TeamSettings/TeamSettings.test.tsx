@@ -71,9 +71,9 @@ test('a saved goal is shown', async () => {
   expect(await screen.findByText('8 shares, 3 follow-ups')).toBeOnTheScreen();
 });
 
-test.each(['', '0', '501', '2.5'])('the goal "%s" shows its error', async text => {
+test.each(['', '-1', '501', '2.5'])('the goal "%s" shows its error', async text => {
   await saveShareGoal(text);
-  expect(await screen.findByText('Enter a whole number from 1 to 500.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter a whole number from 0 to 500.')).toBeOnTheScreen();
 });
 
 test('cancelling the confirmation deletes nothing', async () => {

@@ -877,6 +877,8 @@ export type Team = {
   /** Null unless the caller is the leader */
   joinCode: string | null;
   /** Null unless the caller is the leader */
+  inviteToken: string | null;
+  /** Null unless the caller is the leader */
   inviteUrl: string | null;
 };
 export type Membership = {

@@ -33,6 +33,6 @@ export const feedRoutes = [
     path: '/posts/:id',
     access: 'subscribedLeader',
     params: idParamsSchema,
-    handle: ({dependencies, caller, params}) => deletePost(dependencies, caller.team.id, params.id),
+    handle: ({dependencies, caller, params}) => deletePost(dependencies, caller, params.id),
   }),
 ];

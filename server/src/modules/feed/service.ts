@@ -114,10 +114,11 @@ async function deletePosts(transaction: Database, filter: SQL | undefined): Prom
 
 export async function deletePost(
   {database, publisher}: Dependencies,
-  teamId: string,
+  caller: MemberCaller,
   postId: string,
 ): Promise<void> {
-  const deletedCount = await database.transaction(transaction =>
+  const teamId = caller.team.id;
+  const deletedCount = await runAsLeader(database, caller, transaction =>
     deletePosts(transaction, and(eq(posts.teamId, teamId), eq(posts.id, postId))),
   );
   if (deletedCount === 0) {

@@ -1,9 +1,10 @@
-import {and, desc, eq, inArray, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, desc, eq, inArray, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {subscriptions} from '../../db/schema/subscriptions.ts';
 import {memberships, teams, type MembershipRow, type TeamRow} from '../../db/schema/teams.ts';
 import {uploads} from '../../db/schema/uploads.ts';
+import {buildSearchKey, containsSearchText} from '../../db/searchKey.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
@@ -32,16 +33,10 @@ function filterByUser(teamId: string, userId: string, status: MembershipStatus):
   return and(filterByStatus(teamId, status), eq(memberships.userId, userId));
 }
 
-/** Lower case without accents. The collation makes that independent of the database's locale. */
-function foldText(text: SQLWrapper | string): SQL {
-  return sql`lower(regexp_replace(normalize(${text}, nfd), '[\\u0300-\\u036f]', '', 'g') collate "und-x-icu")`;
-}
-
 function filterByName(search: string): SQL | undefined {
   const words = [...new Set(search.split(/\s+/).filter(Boolean))];
-  return and(
-    ...words.map(word => sql`strpos(${foldText(users.displayName)}, ${foldText(word)}) > 0`),
-  );
+  const nameKey = buildSearchKey(sql`${users.displayName}`);
+  return and(...words.map(word => containsSearchText(nameKey, word)));
 }
 
 export async function countMembers(

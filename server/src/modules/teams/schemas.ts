@@ -16,6 +16,7 @@ export const teamSchema = z
     dailyShareGoal: z.int(),
     dailyFollowUpGoal: z.int(),
     joinCode: z.string().nullable().describe('Null unless the caller is the leader'),
+    inviteToken: z.string().nullable().describe('Null unless the caller is the leader'),
     inviteUrl: z.string().nullable().describe('Null unless the caller is the leader'),
   })
   .meta({id: 'Team'});
@@ -33,8 +34,8 @@ export const membershipSchema = z
 
 const teamNameSchema = createRequiredTextSchema('The team name', limits.nameLength);
 
-const GOAL_MESSAGE = `Enter a whole number from 1 to ${limits.dailyGoal}.`;
-const goalSchema = z.int(GOAL_MESSAGE).min(1, GOAL_MESSAGE).max(limits.dailyGoal, GOAL_MESSAGE);
+const GOAL_MESSAGE = `Enter a whole number from 0 to ${limits.dailyGoal}.`;
+const goalSchema = z.int(GOAL_MESSAGE).min(0, GOAL_MESSAGE).max(limits.dailyGoal, GOAL_MESSAGE);
 
 export const newTeamSchema = z.object({name: teamNameSchema}).meta({id: 'NewTeam'});
 

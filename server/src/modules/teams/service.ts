@@ -25,6 +25,7 @@ export function presentTeam(config: Config, team: TeamRow, viewerId: string): Te
   return {
     ...team,
     joinCode: isLeader ? team.joinCode : null,
+    inviteToken: isLeader ? team.inviteToken : null,
     inviteUrl: isLeader ? `${config.PUBLIC_URL}/join/${team.inviteToken}` : null,
   };
 }
