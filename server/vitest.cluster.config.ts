@@ -1,7 +1,14 @@
 import {defineConfig} from 'vitest/config';
 import baseConfig from './vitest.config.ts';
 
-/** The tests that need SeaweedFS's `weed` on PATH. */
+/** The slow tests. They need SeaweedFS's `weed` and PostgreSQL's `pg_config` on PATH. */
 export default defineConfig({
-  test: {...baseConfig.test, include: ['test/cluster/**/*.test.ts'], exclude: []},
+  test: {
+    ...baseConfig.test,
+    include: ['test/cluster/**/*.test.ts'],
+    exclude: [],
+    maxWorkers: 2,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
 });

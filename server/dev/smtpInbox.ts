@@ -11,8 +11,11 @@ export interface SmtpInbox {
   close(): Promise<void>;
 }
 
-/** Starts an SMTP server on a free loopback port that keeps every message in memory. */
-export async function startSmtpInbox(onEmail?: (email: Email) => void): Promise<SmtpInbox> {
+/** Starts an SMTP server on loopback that keeps every message in memory. Port 0 is any free one. */
+export async function startSmtpInbox(
+  onEmail?: (email: Email) => void,
+  port = 0,
+): Promise<SmtpInbox> {
   const emails: Email[] = [];
   const server = new SMTPServer({
     authOptional: true,
@@ -28,7 +31,7 @@ export async function startSmtpInbox(onEmail?: (email: Email) => void): Promise<
     },
   });
   server.on('error', error => console.warn(`SMTP inbox: ${error.message}`));
-  const listener = server.listen(0, '127.0.0.1');
+  const listener = server.listen(port, '127.0.0.1');
   await once(listener, 'listening');
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,

@@ -78,11 +78,21 @@ function getDefaultParams(pathTemplate, {item, share}) {
   return {id: idsByCollection[pathTemplate.split('/')[1]], itemId: item.id, slug: share.slug};
 }
 
-/** Returns a function that sends `route` as the scenario's caller. */
-export async function prepareRequest(route, scenario) {
+/** Returns the parts of a valid request for `route`. */
+export async function buildRequest(route, scenario) {
   const [method, pathTemplate] = route.split(' ');
   const {params, query = {}, body} = (await requestBuilders[route]?.(scenario)) ?? {};
   const pathValues = {...getDefaultParams(pathTemplate, scenario), ...params};
-  const path = pathTemplate.replace(/{(\w+)}/g, (_match, name) => pathValues[name]);
-  return () => scenario.caller.client[method.toLowerCase()](path).query(query).send(body);
+  return {method: method.toLowerCase(), pathTemplate, pathValues, query, body};
+}
+
+export function formatPath({pathTemplate, pathValues}) {
+  return pathTemplate.replace(/{(\w+)}/g, (_match, name) => pathValues[name]);
+}
+
+/** Returns a function that sends `route` as the scenario's caller. */
+export async function prepareRequest(route, scenario) {
+  const request = await buildRequest(route, scenario);
+  const {method, query, body} = request;
+  return () => scenario.caller.client[method](formatPath(request)).query(query).send(body);
 }

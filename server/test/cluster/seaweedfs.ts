@@ -1,11 +1,11 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {S3} from '@aws-sdk/client-s3';
 import {vi} from 'vitest';
+import {findFreePorts} from './freePorts.ts';
 
 const BUCKET = 'pitchkey';
 const writerCredentials = {accessKey: 'writer', secretKey: 'writer-secret'};
@@ -18,14 +18,6 @@ const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(name => [
   `${name}.port`,
   `${name}.port.grpc`,
 ]);
-
-async function findFreePorts(count: number) {
-  const servers = Array.from({length: count}, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map(server => once(server, 'listening')));
-  const ports = servers.map(server => server.address().port);
-  await Promise.all(servers.map(server => once(server.close(), 'close')));
-  return ports;
-}
 
 /** Starts `weed` from PATH on loopback, with one bucket. Closing it deletes its data. */
 export async function startSeaweedFs() {

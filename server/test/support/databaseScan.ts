@@ -22,3 +22,17 @@ export async function findTablesContaining(text: string) {
   }
   return tableNames;
 }
+
+/** Returns a checksum of each of the server's tables, except the counters and the event relay. */
+export async function computeTableChecksums() {
+  const {pool} = dependencies;
+  const {rows: tables} = await pool.query(
+    `select tablename from pg_tables
+     where schemaname = 'public' and tablename not in ('rate_limits', 'socket_io_attachments')`,
+  );
+  const columns = tables.map(({tablename}) => {
+    const name = pg.escapeIdentifier(tablename);
+    return `(select md5(string_agg(scanned::text, '' order by scanned::text)) from ${name} as scanned) as ${name}`;
+  });
+  return (await pool.query(`select ${columns.join()}`)).rows[0];
+}
