@@ -23,7 +23,7 @@ import {runPostgresProgram} from './postgresql.ts';
 // These are the steps in docs/operations.md.
 
 function copyFiles(sourceDirectory, targetDirectory) {
-  return promisify(execFile)('cp', ['-a', `${sourceDirectory}/.`, targetDirectory]);
+  return promisify(execFile)('cp', ['-au', `${sourceDirectory}/.`, targetDirectory]);
 }
 
 async function createBackup({environment}) {
