@@ -160,6 +160,8 @@ CREATE TABLE "streak_checkpoints" (
 	"time_zone" text NOT NULL,
 	"last_date" date NOT NULL,
 	"day_count" integer NOT NULL,
+	"daily_share_goal" integer NOT NULL,
+	"daily_follow_up_goal" integer NOT NULL,
 	CONSTRAINT "streak_checkpoints_membership_id_time_zone_pk" PRIMARY KEY("membership_id","time_zone")
 );
 --> statement-breakpoint

@@ -90,6 +90,21 @@ test('raising the goals keeps the days already earned', async () => {
   expect(await getStreakDays()).toBe(2);
 });
 
+test('raising the goals overnight keeps the day that just ended', async () => {
+  await insertOnDays([-2, -1]);
+  await getStreakDays(-1);
+  await setGoals(5, 3);
+  expect(await getStreakDays()).toBe(2);
+});
+
+test('raised goals apply from the first request after the change', async () => {
+  await insertOnDays([-2, -1, 0]);
+  await getStreakDays(-1);
+  await setGoals(5, 3);
+  await getStreakDays(0);
+  expect(await getStreakDays(1)).toBe(0);
+});
+
 test('a request from a zone that is a day ahead does not end the streak', async () => {
   await insertOnDays([-2, -1]);
   await getStreakDays(0, 'Pacific/Kiritimati');

@@ -11,6 +11,9 @@ export const streakCheckpoints = pgTable(
     timeZone: text().notNull(),
     lastDate: date().notNull(),
     dayCount: integer().notNull(),
+    /** The team's goals when the row was written. */
+    dailyShareGoal: integer().notNull(),
+    dailyFollowUpGoal: integer().notNull(),
   },
   table => [primaryKey({columns: [table.membershipId, table.timeZone]})],
 );

@@ -10,18 +10,29 @@ import type {ActivityCounts} from './schemas.ts';
 
 const DAYS_PER_BATCH = 14;
 
-export interface StreakCheckpoint {
+type Goals = Pick<TeamRow, 'dailyShareGoal' | 'dailyFollowUpGoal'>;
+
+interface StreakCheckpoint extends Goals {
   lastDate: string;
   dayCount: number;
 }
 
 /** If both goals are 0, a day needs one share or follow-up: idle days never extend a streak. */
-export function areGoalsMet({shareCount, followUpCount}: ActivityCounts, team: TeamRow): boolean {
+export function areGoalsMet({shareCount, followUpCount}: ActivityCounts, goals: Goals): boolean {
   return (
-    shareCount >= team.dailyShareGoal &&
-    followUpCount >= team.dailyFollowUpGoal &&
+    shareCount >= goals.dailyShareGoal &&
+    followUpCount >= goals.dailyFollowUpGoal &&
     shareCount + followUpCount > 0
   );
+}
+
+/** The goals may have changed on any day since `checkpoint`, so the lower of each pair applies. */
+function getLowerGoals(team: Goals, checkpoint: Goals | null): Goals {
+  const earlierGoals = checkpoint ?? team;
+  return {
+    dailyShareGoal: Math.min(team.dailyShareGoal, earlierGoals.dailyShareGoal),
+    dailyFollowUpGoal: Math.min(team.dailyFollowUpGoal, earlierGoals.dailyFollowUpGoal),
+  };
 }
 
 /** Counts back from `lastDate` until a day misses the goals or `checkpoint` covers it. */
@@ -32,6 +43,7 @@ async function countStreakDays(
   lastDate: string,
   checkpoint: StreakCheckpoint | null,
 ): Promise<number> {
+  const goals = getLowerGoals(caller.team, checkpoint);
   let dayCount = 0;
   while (true) {
     const days = await countActivitiesByDay(database, eq(activities.userId, caller.user.id), {
@@ -43,7 +55,7 @@ async function countStreakDays(
       if (day.date === checkpoint?.lastDate) {
         return dayCount + checkpoint.dayCount;
       }
-      if (!areGoalsMet(day, caller.team)) {
+      if (!areGoalsMet(day, goals)) {
         return dayCount;
       }
       dayCount += 1;
@@ -66,12 +78,14 @@ export async function advanceStreak(
     return checkpoint.dayCount;
   }
   const dayCount = await countStreakDays(database, caller, timeZone, lastDate, checkpoint);
+  const {dailyShareGoal, dailyFollowUpGoal} = caller.team;
+  const values = {lastDate, dayCount, dailyShareGoal, dailyFollowUpGoal};
   await database
     .insert(streakCheckpoints)
-    .values({membershipId: caller.membership.id, timeZone, lastDate, dayCount})
+    .values({membershipId: caller.membership.id, timeZone, ...values})
     .onConflictDoUpdate({
       target: [streakCheckpoints.membershipId, streakCheckpoints.timeZone],
-      set: {lastDate, dayCount},
+      set: values,
     });
   return dayCount;
 }

@@ -26,7 +26,7 @@ const getTodayQuery = prepareOnce(database => {
       shareCount: counts.shareCount,
       followUpCount: counts.followUpCount,
       conversionCount: counts.conversionCount,
-      checkpoint: {lastDate: streakCheckpoints.lastDate, dayCount: streakCheckpoints.dayCount},
+      checkpoint: streakCheckpoints,
     })
     .from(counts)
     .leftJoin(
