@@ -36,13 +36,18 @@ export function findExpectedProblem(error: unknown): Problem | undefined {
   return undefined;
 }
 
+function formatByteCount(byteCount: number): string {
+  const kilobytes = Math.round(byteCount / 1024);
+  return kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
+}
+
 function convertToProblem(error: unknown): Problem {
   const {status = 500, type, limit = 0} = error as HttpError;
   if (status === 413) {
     return {
       status,
       code: 'body_too_large',
-      title: `That's too much to send at once. The limit is ${Math.round(limit / 1024)} KB.`,
+      title: `That's too much to send at once. The limit is ${formatByteCount(limit)}.`,
       detail: `The request body exceeds ${limit} bytes`,
     };
   }

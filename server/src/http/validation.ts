@@ -3,6 +3,9 @@ import {ApiError} from './ApiError.ts';
 
 const DEFAULT_MESSAGE = "That value isn't valid.";
 
+const SECRET_FIELD_NAME = /code|token|payload/i;
+const MAX_QUOTED_LENGTH = 60;
+
 /** PostgreSQL rejects NUL in text, and UTF-8 cannot encode a lone surrogate. */
 function isStorableText(text: string): boolean {
   return text.isWellFormed() && !text.includes('\0');
@@ -28,13 +31,30 @@ export const idParamsSchema = z.object({id: idSchema});
 /** A `Date` in a handler's result, and an ISO 8601 string in JSON. */
 export const dateTimeSchema = z.date();
 
+function describeValue(value: unknown, isSecret: boolean): string {
+  if (typeof value === 'string') {
+    const isQuoted = !isSecret && value.length <= MAX_QUOTED_LENGTH;
+    return isQuoted ? JSON.stringify(value) : `a string of length ${value.length}`;
+  }
+  if (Array.isArray(value)) {
+    return `an array of length ${value.length}`;
+  }
+  const isPrintable = value == null || (!isSecret && typeof value !== 'object');
+  return isPrintable ? String(value) : `a value of type ${typeof value}`;
+}
+
+function describeIssue({path, code, input}: z.core.$ZodIssue, source: string): string {
+  const name = [source, ...path].join('.');
+  return `${name} is ${describeValue(input, SECRET_FIELD_NAME.test(name))} (${code})`;
+}
+
 /** Returns the parsed `input`, or throws a 400 that names each invalid field of `source`. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
   source: string,
 ): z.output<Schema> {
-  const result = schema.safeParse(input, {error: () => DEFAULT_MESSAGE});
+  const result = schema.safeParse(input, {error: () => DEFAULT_MESSAGE, reportInput: true});
   if (result.success) {
     return result.data;
   }
@@ -43,7 +63,7 @@ export function parseInput<Schema extends z.ZodType>(
     status: 400,
     code: 'invalid_input',
     title: issues[0]?.message ?? DEFAULT_MESSAGE,
-    detail: issues.map(issue => `${[source, ...issue.path].join('.')}: ${issue.code}`).join('; '),
+    detail: issues.map(issue => describeIssue(issue, source)).join('; '),
     fieldErrors: issues.map(issue => ({field: issue.path.join('.'), message: issue.message})),
   });
 }

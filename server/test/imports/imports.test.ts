@@ -199,7 +199,7 @@ describe('confirming', () => {
 
   test('a file over 5 MB is refused', async () => {
     const response = await postFile(leader, '/library/imports', 'x'.repeat(limits.importBytes + 1));
-    expect(response.status).toBe(413);
+    expect(response.body).toMatchObject({status: 413, title: expect.stringContaining('5 MB')});
   });
 
   test('a request without a body is refused', async () => {
