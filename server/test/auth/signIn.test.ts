@@ -1,7 +1,17 @@
-import {describe, expect, test} from 'vitest';
+import {like} from 'drizzle-orm';
+import {describe, expect, onTestFinished, test} from 'vitest';
+import {computeHmac} from '../../src/crypto.ts';
 import {sessions, signInCodes} from '../../src/db/schema/accounts.ts';
+import {rateLimits} from '../../src/db/schema/rateLimits.ts';
+import {codesPerIpAddress} from '../../src/modules/auth/rateLimits.ts';
 import {createUser, generateEmail} from '../support/factories.ts';
-import {anonymousClient, createClient, database, server} from '../support/testServer.ts';
+import {
+  anonymousClient,
+  createClient,
+  database,
+  dependencies,
+  server,
+} from '../support/testServer.ts';
 
 async function requestCode(email) {
   await anonymousClient.post('/auth/code').send({email}).expect(204);
@@ -72,6 +82,33 @@ describe('sign-in', () => {
     expect(body.fieldErrors[0].field).toBe('email');
   });
 
+  test('a code keeps its leading zeros', async () => {
+    const email = generateEmail();
+    await requestCode(email);
+    const codeHash = computeHmac(dependencies.config.SECRET_KEY, `${email}:012345`);
+    await database.update(signInCodes).set({codeHash});
+    expect((await verifyCode(email, '012 345')).status).toBe(200);
+  });
+
+  test('a code lasts 10 minutes', async () => {
+    await database.delete(signInCodes);
+    await requestCode(generateEmail());
+    const [{expiresAt}] = await database.select().from(signInCodes);
+    expect(Math.ceil((expiresAt.getTime() - Date.now()) / 60_000)).toBe(10);
+  });
+
+  test('a wrong code gets the same reply with and without an account', async () => {
+    const [knownEmail, unknownEmail] = [(await createUser()).email, generateEmail()];
+    expect((await verifyCode(knownEmail, '000000')).body).toEqual(
+      (await verifyCode(unknownEmail, '000000')).body,
+    );
+  });
+
+  test('the code is stored only as a hash', async () => {
+    const code = await requestCode(generateEmail());
+    expect(JSON.stringify(await database.select().from(signInCodes))).not.toContain(code);
+  });
+
   test('the token is stored only as a hash', async () => {
     const {token} = await createUser();
     expect(JSON.stringify(await database.select().from(sessions))).not.toContain(token);
@@ -89,6 +126,16 @@ describe('sign-in limits', () => {
     const email = generateEmail();
     await Promise.all(Array.from({length: 5}, () => requestCode(email)));
     expect((await anonymousClient.post('/auth/code').send({email})).status).toBe(429);
+  });
+
+  test("a network's 1,001st code in an hour is refused", async () => {
+    await requestCode(generateEmail());
+    const isAddressLimit = like(rateLimits.key, `${codesPerIpAddress.name}:%`);
+    await database.update(rateLimits).set({points: 999}).where(isAddressLimit);
+    onTestFinished(async () => void (await database.delete(rateLimits)));
+    await requestCode(generateEmail());
+    const {body} = await anonymousClient.post('/auth/code').send({email: generateEmail()});
+    expect(body).toMatchObject({status: 429, title: expect.stringContaining('1,000')});
   });
 
   test('20 wrong attempts in a day block a fresh code too', async () => {

@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 import {beforeEach, expect, test} from 'vitest';
 import {activities} from '../../src/db/schema/shares.ts';
+import {limits} from '../../src/limits.ts';
+import {insertActivities} from '../support/activities.ts';
 import {
   createItem,
   createLeader,
@@ -43,6 +45,15 @@ test('simultaneous retries count once', async () => {
 test("another user's share ID gives 409", async () => {
   const {id} = await createShare(leader, item);
   expect((await postShare(await createMember(leader), item, {id})).status).toBe(409);
+});
+
+test('the 2,001st share in a day is refused with the limit', async () => {
+  await insertActivities(leader, Array(limits.sharesPerDay - 1).fill({at: Date.now()}));
+  await createShare(leader, item);
+  expect((await postShare(leader, item)).body).toMatchObject({
+    status: 429,
+    title: expect.stringContaining('2,000'),
+  });
 });
 
 test('a draft cannot be shared', async () => {

@@ -36,6 +36,11 @@ export async function createMember(leader, displayName = 'Maya Rivera') {
   return {...user, team: leader.team};
 }
 
+export async function createTeam() {
+  const leader = await createLeader();
+  return {leader, member: await createMember(leader)};
+}
+
 export async function createCategory(leader, name = randomUUID()) {
   return (await leader.client.post('/categories').send({name}).expect(201)).body;
 }

@@ -110,6 +110,16 @@ describe('joining', () => {
     });
   });
 
+  test('a subscription in its grace period can join', async () => {
+    const user = await createUser();
+    const purchaseToken = `fake.pitchkey.monthly.grace.${user.userId}`;
+    await user.client
+      .post('/subscription/verify')
+      .send({productId: 'pitchkey.monthly', purchaseToken})
+      .expect(200);
+    expect((await postMembership(user, (await createLeader()).team)).status).toBe(201);
+  });
+
   test('joining needs a subscription', async () => {
     expect((await postMembership(await createUser(), (await createLeader()).team)).status).toBe(
       402,

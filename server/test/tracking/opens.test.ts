@@ -1,6 +1,17 @@
+import {eq} from 'drizzle-orm';
 import {beforeEach, expect, test} from 'vitest';
-import {createItem, createLeader, createShare, openLink} from '../support/factories.ts';
+import {openEvents} from '../../src/db/schema/shares.ts';
+import {findTablesContaining} from '../support/databaseScan.ts';
+import {
+  createItem,
+  createLeader,
+  createShare,
+  openLink,
+  PHONE_USER_AGENT,
+} from '../support/factories.ts';
 import {connectSocket} from '../support/sockets.ts';
+import {expireSubscription} from '../support/teams.ts';
+import {database} from '../support/testServer.ts';
 
 let leader;
 let item;
@@ -27,6 +38,36 @@ test('a human open is committed before the reply', async () => {
 test('a preview bot leaves openCount at 0', async () => {
   await openLink(share, 'WhatsApp/2').expect(200);
   expect(await getListedShare()).toMatchObject({status: 'sent', openCount: 0});
+});
+
+test('a preview bot is recorded as a bot event', async () => {
+  await openLink(share, 'WhatsApp/2').expect(200);
+  const events = await database.select().from(openEvents).where(eq(openEvents.shareId, share.id));
+  expect(events).toMatchObject([{userAgentClass: 'bot'}]);
+});
+
+test.each(['127.0.0.1', PHONE_USER_AGENT])('an open stores no "%s"', async text => {
+  await openLink(share).expect(200);
+  expect(await findTablesContaining(text)).toEqual([]);
+});
+
+test("an expired member's link still tracks", async () => {
+  await expireSubscription(leader);
+  await openLink(share).expect(200);
+  expect(await database.$count(openEvents, eq(openEvents.shareId, share.id))).toBe(1);
+});
+
+test('the page shows the text as edited after the share', async () => {
+  const versions = [{...item.versions[0], body: 'New text, {first_name}'}];
+  await leader.client
+    .put(`/items/${item.id}`)
+    .send({...item, versions})
+    .expect(200);
+  expect((await openLink(share)).text).toContain('New text, Dana');
+});
+
+test('the page says what the sender can see', async () => {
+  expect((await openLink(share)).text).toContain('can see that this link was opened');
 });
 
 test("an open reaches the sharer's socket", async () => {

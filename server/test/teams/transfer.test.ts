@@ -1,0 +1,109 @@
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {eq, sql} from 'drizzle-orm';
+import {expect, test, vi} from 'vitest';
+import {teams} from '../../src/db/schema/teams.ts';
+import {createItem, createTeam} from '../support/factories.ts';
+import {connectSocket} from '../support/sockets.ts';
+import {expireSubscription, getAccount, transferTeam} from '../support/teams.ts';
+import {database} from '../support/testServer.ts';
+import {startUpload} from '../support/tusClient.ts';
+import {getLibraryItem} from '../support/uploads.ts';
+
+async function waitForBlockedRequests(requestCount) {
+  const blockedQuery = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  await vi.waitUntil(
+    async () => (await database.execute(blockedQuery)).rowCount >= requestCount,
+    20_000,
+  );
+}
+
+/** Lets both requests pass their access check, and then run in the given order. */
+async function runOverlapping(team, firstRequest, secondRequest) {
+  const responses = [];
+  await database.transaction(async transaction => {
+    await transaction.select().from(teams).where(eq(teams.id, team.id)).for('no key update');
+    for (const request of [firstRequest, secondRequest]) {
+      responses.push(Promise.resolve(request));
+      await waitForBlockedRequests(responses.length);
+    }
+  });
+  return (await Promise.all(responses)).map(response => response.status);
+}
+
+test('the two users swap roles', async () => {
+  const {leader, member} = await createTeam();
+  await transferTeam(leader, member).expect(204);
+  expect(await getAccount(leader)).toMatchObject({
+    membership: {role: 'member'},
+    team: {joinCode: null},
+  });
+  expect(await getAccount(member)).toMatchObject({
+    membership: {role: 'leader'},
+    team: {leaderId: member.userId},
+  });
+});
+
+test('an expired member cannot take over', async () => {
+  const {leader, member} = await createTeam();
+  await expireSubscription(member);
+  expect((await transferTeam(leader, member)).body.code).toBe('successor_not_subscribed');
+});
+
+test("the previous leader's socket receives no draft", async () => {
+  const {leader, member} = await createTeam();
+  const {socket, getEvents} = await connectSocket(leader);
+  const disconnection = once(socket, 'disconnect');
+  await transferTeam(leader, member).expect(204);
+  await createItem(member, {type: 'video'});
+  await disconnection;
+  expect(getEvents('item:updated').flatMap(change => change.items)).toEqual([]);
+});
+
+test("the previous leader's unfinished upload is discarded", async () => {
+  const {leader, member} = await createTeam();
+  const item = await createItem(leader, {type: 'video'});
+  await startUpload(leader, {uploadType: 'item', itemId: item.id, filename: 'story.mp4'}, 1000);
+  await transferTeam(leader, member).expect(204);
+  expect((await getLibraryItem(member, item)).upload).toBeNull();
+});
+
+test.each([
+  ['library write', client => client.post('/categories').send({name: 'Late'})],
+  ['import', client => client.post('/library/starter')],
+  ['team deletion', client => client.delete('/team')],
+])("the previous leader's %s in flight is refused", async (_name, createRequest) => {
+  const {leader, member} = await createTeam();
+  expect(
+    await runOverlapping(leader.team, transferTeam(leader, member), createRequest(leader.client)),
+  ).toEqual([204, 403]);
+});
+
+test("the previous leader's post deletion in flight is refused", async () => {
+  const {leader, member} = await createTeam();
+  const id = randomUUID();
+  await leader.client.post('/posts').send({id, text: 'Good morning'}).expect(201);
+  const deletion = leader.client.delete(`/posts/${id}`);
+  expect(await runOverlapping(leader.team, transferTeam(leader, member), deletion)).toEqual([
+    204, 403,
+  ]);
+});
+
+test.each(['/membership', '/me'])("the successor's DELETE %s in flight is refused", async route => {
+  const {leader, member} = await createTeam();
+  expect(
+    await runOverlapping(leader.team, transferTeam(leader, member), member.client.delete(route)),
+  ).toEqual([204, 409]);
+});
+
+test('a transfer to a member who is leaving is refused', async () => {
+  const {leader, member} = await createTeam();
+  expect(
+    await runOverlapping(
+      leader.team,
+      member.client.delete('/membership'),
+      transferTeam(leader, member),
+    ),
+  ).toEqual([204, 404]);
+});
