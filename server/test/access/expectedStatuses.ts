@@ -84,3 +84,10 @@ export const coveredRoutes = rows.map(([route]) => route);
 export const accessCases = rows.flatMap(([route, ...statuses]) =>
   header.slice(1).map((callerName, index) => [route, callerName, Number(statuses[index])]),
 );
+
+/** Returns a caller for whom `route` succeeds, or the leader if it succeeds for nobody. */
+export function getPermittedCallerName(route) {
+  const succeedsFor = callerName =>
+    accessCases.some(entry => entry[0] === route && entry[1] === callerName && entry[2] < 300);
+  return ['leader', 'member', 'noTeam'].find(succeedsFor) ?? 'leader';
+}

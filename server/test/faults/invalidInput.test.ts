@@ -6,7 +6,7 @@ import {expect, test} from 'vitest';
 import openApiDocument from '../../openapi.json' with {type: 'json'};
 import {limits} from '../../src/limits.ts';
 import {createScenario} from '../access/callers.ts';
-import {accessCases} from '../access/expectedStatuses.ts';
+import {accessCases, getPermittedCallerName} from '../access/expectedStatuses.ts';
 import {buildRequest, formatPath} from '../access/requests.ts';
 import {computeTableChecksums} from '../support/databaseScan.ts';
 import {createItem, PHONE_USER_AGENT} from '../support/factories.ts';
@@ -84,8 +84,7 @@ function listInvalidChanges(operation, valid) {
 }
 
 test.each(operations)('%s refuses invalid input and changes no row', async (route, operation) => {
-  const joinsTeam = ['POST /teams', 'POST /memberships', 'POST /invites/lookup'].includes(route);
-  const callerName = joinsTeam ? 'noTeam' : 'leader';
+  const callerName = getPermittedCallerName(route);
   const scenario = await createScenario(callerName);
   const valid = await buildRequest(route, scenario);
   const [contentType = 'application/json'] = Object.keys(operation.requestBody?.content ?? {});

@@ -3,7 +3,7 @@ import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {createPool, createPooledDatabase} from '../../src/db/client.ts';
 import {connectClient} from '../../src/db/connect.ts';
 import {createScenario} from '../access/callers.ts';
-import {coveredRoutes} from '../access/expectedStatuses.ts';
+import {coveredRoutes, getPermittedCallerName} from '../access/expectedStatuses.ts';
 import {prepareRequest} from '../access/requests.ts';
 import {createShare, openLink, postShare} from '../support/factories.ts';
 import {database, dependencies} from '../support/testServer.ts';
@@ -60,7 +60,7 @@ const raceCases = [
 ];
 
 test.each(raceCases)("%s during the %s's deletion gives no server error", async (route, name) => {
-  const scenario = await createScenario('leader');
+  const scenario = await createScenario(getPermittedCallerName(route));
   const sendRequest = await prepareRequest(route, scenario);
   const {status, text} = await sendDuringDeletion(sendRequest, deletions[name](scenario));
   expect(status, text).toBeLessThan(500);
@@ -83,6 +83,14 @@ test("an upload that starts during the team's deletion is refused", async () => 
   const sendRequest = () => postUpload(scenario.leader, {uploadType: 'voice_note'}, 10);
   const {body} = await sendDuringDeletion(sendRequest, deletions.team(scenario));
   expect(body).toMatchObject({status: 409, code: 'reference_deleted'});
+});
+
+// More requests than pooled connections, so a handler that needs a second connection would stall.
+test.each(coveredRoutes)('12 simultaneous copies of %s give no server error', async route => {
+  const scenario = await createScenario(getPermittedCallerName(route));
+  const sendRequest = await prepareRequest(route, scenario);
+  const responses = await Promise.all(Array.from({length: 12}, sendRequest));
+  expect(responses.filter(({status}) => status >= 500).map(({text}) => text)).toEqual([]);
 });
 
 describe('simultaneous requests', () => {
