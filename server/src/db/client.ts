@@ -2,12 +2,13 @@ import {drizzle, type NodePgQueryResultHKT} from 'drizzle-orm/node-postgres';
 import type {PgDatabase} from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type {Logger} from 'pino';
-import {findDatabaseError, sqlStates} from './errors.ts';
+import {findDatabaseError, isUnavailableError, sqlStates} from './errors.ts';
 
 /** The connection pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const TRANSACTION_ATTEMPT_LIMIT = 3;
 
@@ -16,6 +17,8 @@ export function createPool(databaseUrl: string, logger: Logger, maxClientCount =
     connectionString: databaseUrl,
     max: maxClientCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // TCP takes 15 minutes to give up on a host that vanished, and requests would wait that long.
+    query_timeout: QUERY_TIMEOUT_MS,
     // Without it, a connection that only listens never notices that its host is gone.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
@@ -45,15 +48,17 @@ export function createPooledDatabase(pool: pg.Pool): Database {
       const client = await pool.connect();
       const database = databasesByClient.get(client) ?? createDatabase(client);
       databasesByClient.set(client, database);
+      let isClientBroken = false;
       try {
         return await database.transaction(operation, config);
       } catch (error) {
+        isClientBroken = isUnavailableError(error);
         const isDeadlock = findDatabaseError(error, sqlStates.deadlockDetected);
         if (!isDeadlock || attemptCount === TRANSACTION_ATTEMPT_LIMIT) {
           throw error;
         }
       } finally {
-        client.release();
+        client.release(isClientBroken);
       }
     }
   };

@@ -15,7 +15,7 @@ const CONNECTING_SYSCALLS = ['connect', 'getaddrinfo'];
 
 /** node-postgres gives these errors no code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect$/;
+  /^Connection terminated|is not queryable$|^Query read timeout$|^timeout exceeded when trying to connect$/;
 
 function unwrapError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
