@@ -15,7 +15,7 @@ export interface DevServer extends RunningServer {
   inbox: SmtpInbox;
 }
 
-const developmentDefaults: Environment = {
+export const developmentDefaults: Environment = {
   SECRET_KEY: 'development-only-secret-key-0123456789',
   MAIL_FROM: 'Pitchkey <hello@pitchkey.example>',
   OPERATOR_NAME: 'Pitchkey',
