@@ -1,13 +1,13 @@
 import express, {type Express, type RequestHandler} from 'express';
 import type {Dependencies} from './dependencies.ts';
 import {createErrorHandler, handleUnknownRoute} from './http/errorHandler.ts';
-import {createApiRouter} from './http/route.ts';
+import {addApiRoutes} from './http/route.ts';
 import {createSecurityHeaders} from './http/securityHeaders.ts';
 import {createSiteRouter} from './modules/site/router.ts';
 import {createFileRouter} from './modules/media/fileRouter.ts';
 import {createUploadRouter} from './modules/media/uploads/router.ts';
 import {createCardRouter} from './modules/tracking/cards/router.ts';
-import {createPreviewRouter, createTrackingRouter} from './modules/tracking/router.ts';
+import {createPreviewRouter, createTrackingHandlers} from './modules/tracking/router.ts';
 import {apiRoutes} from './routes.ts';
 import {createAssetRouter} from './web/assets.ts';
 
@@ -19,14 +19,15 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   app.set('trust proxy', dependencies.config.TRUSTED_PROXIES ?? false);
 
   app.use(...middleware, createSecurityHeaders());
-  app.use('/s', createTrackingRouter(dependencies));
+  // Express tries these in order, so the frequent requests come first.
+  app.get(/^\/s(?:\/|$)/, createTrackingHandlers(dependencies));
+  addApiRoutes(app, apiRoutes, dependencies);
   app.use('/previews', createPreviewRouter(dependencies));
   app.use('/cards', createCardRouter(dependencies));
   app.use('/assets', createAssetRouter());
   app.use(createSiteRouter(dependencies));
   app.use('/media', createUploadRouter(dependencies));
   app.use(createFileRouter(dependencies));
-  app.use(createApiRouter(apiRoutes, dependencies));
   app.use(handleUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));
   return app;

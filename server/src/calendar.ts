@@ -1,3 +1,4 @@
+import {LRUCache} from 'lru-cache';
 import moment from 'moment-timezone';
 import {z} from 'zod';
 
@@ -29,7 +30,13 @@ export function getWeekStart(date: string): string {
   return moment.utc(date).startOf('isoWeek').format(DATE_FORMAT);
 }
 
+const dayStartTimes = new LRUCache<string, number, {date: string; timeZone: string}>({
+  max: 10_000,
+  memoMethod: (_key, _staleTime, {context: {date, timeZone}}) =>
+    moment.tz(date, DATE_FORMAT, timeZone).valueOf(),
+});
+
 /** Returns the first instant of `date`, also where daylight saving skips or repeats midnight. */
 export function getDayStart(date: string, timeZone: string): Date {
-  return moment.tz(date, DATE_FORMAT, timeZone).toDate();
+  return new Date(dayStartTimes.memo(`${date} ${timeZone}`, {context: {date, timeZone}}));
 }

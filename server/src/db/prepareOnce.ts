@@ -1,13 +1,13 @@
 import type {Database} from './client.ts';
 
-/** Returns a getter that builds a prepared query once per database, for hot paths. */
-export function prepareOnce<Query>(
-  buildQuery: (database: Database) => Query,
-): (database: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
-  return database => {
-    const query = queries.get(database) ?? buildQuery(database);
-    queries.set(database, query);
-    return query;
+/** Returns a getter that builds a prepared query or a cache once per owner, for hot paths. */
+export function prepareOnce<Value, Owner extends object = Database>(
+  buildValue: (owner: Owner) => Value,
+): (owner: Owner) => Value {
+  const values = new WeakMap<Owner, Value>();
+  return owner => {
+    const value = values.get(owner) ?? buildValue(owner);
+    values.set(owner, value);
+    return value;
   };
 }

@@ -1,6 +1,7 @@
 import {and, eq, sql} from 'drizzle-orm';
 import {hashToken} from '../crypto.ts';
 import type {Database} from '../db/client.ts';
+import {createBatcher} from '../db/createBatcher.ts';
 import {prepareOnce} from '../db/prepareOnce.ts';
 import {sessions, users} from '../db/schema/accounts.ts';
 import {subscriptions} from '../db/schema/subscriptions.ts';
@@ -28,9 +29,12 @@ export interface MemberCaller extends Caller {
   team: TeamRow;
 }
 
-const getCallerQuery = prepareOnce(database =>
-  database
+const getBatcher = prepareOnce(database => {
+  // The subquery hides the array's length, so that PostgreSQL keeps one plan for every batch.
+  const tokenHashes = sql`(select ${sql.placeholder('tokenHashes')}::text[])::text[]`;
+  const query = database
     .select({
+      tokenHash: sessions.tokenHash,
       sessionId: sessions.id,
       user: {id: users.id, email: sql<string>`${users.email}`, displayName: users.displayName},
       subscription: subscriptions,
@@ -42,13 +46,28 @@ const getCallerQuery = prepareOnce(database =>
     .leftJoin(subscriptions, isCurrentSubscription)
     .leftJoin(memberships, and(eq(memberships.userId, users.id), isActiveMembership))
     .leftJoin(teams, eq(teams.id, memberships.teamId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_caller'),
-);
+    .where(sql`${sessions.tokenHash} = any(${tokenHashes})`)
+    .prepare('find_callers');
 
-export async function findCaller(database: Database, token: string): Promise<Caller | undefined> {
-  const [row] = await getCallerQuery(database).execute({tokenHash: hashToken(token)});
-  return (
-    row && {...row, subscription: evaluateSubscription(row.subscription, row.team, new Date())}
-  );
+  return createBatcher(async (hashes: string[]) => {
+    const rows = await query.execute({tokenHashes: hashes});
+    const now = new Date();
+    const callersByHash = new Map<string, Caller>(
+      rows.map(({tokenHash, sessionId, user, subscription, membership, team}) => [
+        tokenHash,
+        {
+          sessionId,
+          user,
+          membership,
+          team,
+          subscription: evaluateSubscription(subscription, team, now),
+        },
+      ]),
+    );
+    return hashes.map(hash => callersByHash.get(hash));
+  });
+});
+
+export function findCaller(database: Database, token: string): Promise<Caller | undefined> {
+  return getBatcher(database)(hashToken(token));
 }

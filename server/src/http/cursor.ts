@@ -5,6 +5,10 @@ import {parseInput} from './validation.ts';
 
 const cursorSchema = z.tuple([z.iso.datetime().regex(/^[1-9]/), z.uuid()]);
 
+export function parseCursor(cursor: string): [createdAt: string, id: string] {
+  return parseInput(cursorSchema, cursor.split('_'), 'query.cursor');
+}
+
 /** Selects the rows after `cursor` in a list ordered by `createdAt` and `id`, both descending. */
 export function filterByCursor(
   table: {createdAt: PgColumn; id: PgColumn},
@@ -13,7 +17,7 @@ export function filterByCursor(
   if (!cursor) {
     return undefined;
   }
-  const [createdAt, id] = parseInput(cursorSchema, cursor.split('_'), 'query.cursor');
+  const [createdAt, id] = parseCursor(cursor);
   return sql`(${table.createdAt}, ${table.id}) < (${createdAt}::timestamptz, ${id}::uuid)`;
 }
 

@@ -1,5 +1,5 @@
-import express, {type Request, type RequestHandler, type Response, type Router} from 'express';
-import type {z} from 'zod';
+import express, {type IRouter, type Request, type RequestHandler, type Response} from 'express';
+import {z} from 'zod';
 import type {Dependencies} from '../dependencies.ts';
 import {limits} from '../limits.ts';
 import {authorizeCaller, type Access, type CallerByAccess} from './access.ts';
@@ -58,7 +58,10 @@ export function defineRoute<
 const parseJsonBody = express.json({limit: limits.jsonBodyBytes});
 
 function createHandlers(route: Route, dependencies: Dependencies): RequestHandler[] {
+  const resultSchema = route.result && z.compile(route.result);
+
   const checkAccess: RequestHandler = async (request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
     const {authorization} = request.headers;
     response.locals.caller = await authorizeCaller(
       dependencies.database,
@@ -81,9 +84,9 @@ function createHandlers(route: Route, dependencies: Dependencies): RequestHandle
     if (response.headersSent) {
       return;
     }
-    if (route.result) {
+    if (resultSchema) {
       // Parsing drops every property that the schema does not declare.
-      response.status(route.successStatus ?? 200).json(route.result.parse(result));
+      response.status(route.successStatus ?? 200).json(resultSchema.parse(result));
     } else {
       response.status(204).end();
     }
@@ -93,14 +96,8 @@ function createHandlers(route: Route, dependencies: Dependencies): RequestHandle
   return route.body ? [checkAccess, parseBody, sendResult] : [checkAccess, sendResult];
 }
 
-export function createApiRouter(routes: Route[], dependencies: Dependencies): Router {
-  const router = express.Router();
-  router.use((_request, response, next) => {
-    response.setHeader('Cache-Control', 'no-store');
-    next();
-  });
+export function addApiRoutes(router: IRouter, routes: Route[], dependencies: Dependencies): void {
   for (const route of routes) {
     router[route.method](route.path, createHandlers(route, dependencies));
   }
-  return router;
 }

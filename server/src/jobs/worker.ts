@@ -4,6 +4,7 @@ import {createMediaMaintenanceTasks, createMediaProcessingTasks} from '../module
 import {runDeleteAccountJob} from '../modules/accounts/command.ts';
 import {runErasePersonalDataJob} from '../modules/accounts/deletion.ts';
 import {runDisconnectRoomJob} from '../modules/subscriptions/grants.ts';
+import {runDetachTeamHistoryJob} from '../modules/teams/detachHistory.ts';
 import {deleteExpiredRows} from './deleteExpiredRows.ts';
 import {superviseRunner} from './superviseRunner.ts';
 
@@ -18,6 +19,7 @@ function createTaskList(dependencies: Dependencies): TaskList {
     deleteExpiredRows: () => deleteExpiredRows(dependencies),
     ...createMediaMaintenanceTasks(dependencies),
     deleteAccount: payload => runDeleteAccountJob(dependencies, payload),
+    detachTeamHistory: payload => runDetachTeamHistoryJob(dependencies, payload),
     disconnectRoom: payload => runDisconnectRoomJob(dependencies, payload),
     erasePersonalData: payload => runErasePersonalDataJob(dependencies, payload),
   };

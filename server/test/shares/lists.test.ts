@@ -31,6 +31,8 @@ function insertOpenedShares(shareCount) {
     id: randomUUID(),
     slug: randomUUID(),
     userId: leader.userId,
+    teamId: leader.team.id,
+    itemId: item.id,
     channel: 'app',
     openCount: 1,
     firstOpenedAt: openedAt,

@@ -19,6 +19,7 @@ export async function insertActivities(user, entries) {
     rows.map(({shareId, at}) => ({
       ...owner,
       id: shareId,
+      itemId: randomUUID(),
       slug: shareId,
       channel: 'app',
       createdAt: at,

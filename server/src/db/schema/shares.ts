@@ -9,17 +9,19 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
+import {createdAtColumn, timeOrderedIdColumn, timestampOptions} from '../columns.ts';
 import {buildSearchKey} from '../searchKey.ts';
 import {users} from './accounts.ts';
-import {items, versions} from './library.ts';
-import {teams} from './teams.ts';
 
 export const shareChannel = pgEnum('share_channel', ['app', 'keyboard']);
 export const userAgentClass = pgEnum('user_agent_class', ['bot', 'human']);
 export const activityKind = pgEnum('activity_kind', ['share', 'follow_up', 'conversion']);
 
-/** A share outlives its team, item and version, because its link was already sent. */
+/**
+ * A share outlives its team, item and version, because its link was already sent. Those columns
+ * have no foreign key, so that a deletion neither rewrites nor locks the history. Read the item
+ * through `isSharedItem`.
+ */
 export const shares = pgTable(
   'shares',
   {
@@ -27,9 +29,9 @@ export const shares = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    teamId: uuid().references(() => teams.id, {onDelete: 'set null'}),
-    itemId: uuid().references(() => items.id, {onDelete: 'set null'}),
-    versionId: uuid().references(() => versions.id, {onDelete: 'set null'}),
+    teamId: uuid(),
+    itemId: uuid().notNull(),
+    versionId: uuid(),
     slug: text().notNull().unique(),
     recipientName: text(),
     recipientSearchKey: text().generatedAlwaysAs(buildSearchKey(sql`recipient_name`)),
@@ -49,6 +51,9 @@ export const shares = pgTable(
     index('shares_opened_index')
       .on(table.userId, table.createdAt, table.id)
       .where(sql`${table.firstOpenedAt} is not null`),
+    index('shares_needs_follow_up_index')
+      .on(table.userId, table.createdAt, table.id)
+      .where(sql`${table.firstOpenedAt} is not null and ${table.followedUpAt} is null`),
     index('shares_team_index').on(table.teamId, table.createdAt),
     index('shares_item_index').on(table.itemId, table.userId, table.createdAt),
     // Covers the per-version counts. Indexing `openCount` or `lastOpenedAt` would slow every open.
@@ -59,7 +64,7 @@ export const shares = pgTable(
 export const openEvents = pgTable(
   'open_events',
   {
-    id: idColumn,
+    id: timeOrderedIdColumn,
     shareId: uuid()
       .notNull()
       .references(() => shares.id, {onDelete: 'cascade'}),
@@ -73,11 +78,11 @@ export const openEvents = pgTable(
 export const activities = pgTable(
   'activities',
   {
-    id: idColumn,
+    id: timeOrderedIdColumn,
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    teamId: uuid().references(() => teams.id, {onDelete: 'set null'}),
+    teamId: uuid(),
     shareId: uuid()
       .notNull()
       .references(() => shares.id, {onDelete: 'cascade'}),
@@ -90,5 +95,9 @@ export const activities = pgTable(
     index('activities_team_index').on(table.teamId, table.at),
   ],
 );
+
+/** Joins `items` to `shares`. Clients choose item IDs, so another team can reuse a deleted one. */
+export const SHARED_ITEM_SQL = 'items.id = shares.item_id and items.team_id = shares.team_id';
+export const isSharedItem = sql.raw(SHARED_ITEM_SQL);
 
 export type ShareRow = typeof shares.$inferSelect;

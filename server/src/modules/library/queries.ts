@@ -1,4 +1,5 @@
 import {and, asc, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {z} from 'zod';
 import type {Database} from '../../db/client.ts';
 import {categories, items} from '../../db/schema/library.ts';
 import {teams, type MembershipRow} from '../../db/schema/teams.ts';
@@ -8,7 +9,9 @@ import {getMediaPath} from '../media/service.ts';
 import {createItemNotFoundError} from './errors.ts';
 import {itemSchema, type Category, type Item, type Library} from './schemas.ts';
 
-type Role = MembershipRow['role'];
+export type Role = MembershipRow['role'];
+
+const compiledItemSchema = z.compile(itemSchema);
 
 /** The role is part of the ETag, because only the leader's library holds drafts. */
 export function formatLibraryEtag(teamId: string, libraryRevision: number, role: Role): string {
@@ -42,7 +45,7 @@ export async function listItems(database: Database, teamId: string, filter?: SQL
     .orderBy(asc(items.sortIndex));
   return rows.map(row => {
     const imageKey = row.thumbnailKey ?? row.posterKey;
-    return itemSchema.parse({
+    return compiledItemSchema.parse({
       ...row,
       mediaPath: row.mediaKey && getMediaPath(row.mediaKey),
       thumbnailPath: imageKey && getMediaPath(imageKey),

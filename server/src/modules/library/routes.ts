@@ -10,7 +10,7 @@ import {
 } from './categories.ts';
 import {createItem, deleteItem, updateItem} from './items.ts';
 import {createPreviewUrl} from './previewUrl.ts';
-import {formatLibraryEtag, getLibrary} from './queries.ts';
+import {formatLibraryEtag} from './queries.ts';
 import {
   categoryInputSchema,
   categorySchema,
@@ -20,6 +20,7 @@ import {
   newItemSchema,
   sortOrderSchema,
 } from './schemas.ts';
+import {getSerializedLibrary} from './serializedLibrary.ts';
 import {deleteThumbnail} from './thumbnails.ts';
 
 export const libraryRoutes = [
@@ -38,9 +39,9 @@ export const libraryRoutes = [
         response.status(304).set('ETag', currentEtag).end();
         return undefined;
       }
-      const library = await getLibrary(dependencies.database, team.id, membership.role);
-      response.set('ETag', library.etag);
-      return library;
+      const {etag, json} = await getSerializedLibrary(dependencies.database, team, membership.role);
+      response.set('ETag', etag).type('json').send(json);
+      return undefined;
     },
   }),
   defineRoute({

@@ -1,10 +1,13 @@
 import type {Dependencies} from '../../dependencies.ts';
 import {composeMessage, type PushSubject} from './composeMessage.ts';
 
-/** Stores a message for each share without one in the last hour. The order prevents deadlocks. */
+/**
+ * Stores a message for each share without one in the last hour. The order prevents deadlocks, and
+ * the lock keeps a share that was just deleted from failing the others.
+ */
 const CLAIM_PUSHES_SQL = `
   insert into push_messages (share_id, user_id)
-  select distinct * from unnest($1::uuid[], $2::uuid[]) order by 1
+  select id, user_id from shares where id = any((select $1::uuid[])::uuid[]) order by id for key share
   on conflict (share_id) do update set created_at = now()
   where push_messages.created_at <= now() - interval '1 hour'
   returning share_id as "shareId", created_at as "createdAt"`;
@@ -17,7 +20,7 @@ export async function pushOpens(
   const {rows} = await pool.query<{shareId: string; createdAt: Date}>({
     name: 'claim_pushes',
     text: CLAIM_PUSHES_SQL,
-    values: [shares.map(share => share.id), shares.map(share => share.userId)],
+    values: [shares.map(share => share.id)],
   });
   const sharesById = new Map(shares.map(share => [share.id, share]));
   const messages = rows.flatMap(({shareId, createdAt}) => {
@@ -29,11 +32,11 @@ export async function pushOpens(
   }
 }
 
-/** Pushes after the current request has replied. A failure is logged and never reaches the open. */
-export function schedulePush(dependencies: Dependencies, share: PushSubject): void {
+/** Pushes after the current event loop turn. A failure is logged and never reaches an open. */
+export function schedulePush(dependencies: Dependencies, shares: PushSubject[]): void {
   setImmediate(() => {
-    pushOpens(dependencies, [share]).catch(error =>
-      dependencies.logger.error({error, shareId: share.id}, 'Push failed'),
+    pushOpens(dependencies, shares).catch(error =>
+      dependencies.logger.error({error}, 'Push failed'),
     );
   });
 }

@@ -2,7 +2,7 @@ import {and, desc, eq, gt, gte, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {items} from '../../db/schema/library.ts';
 import {deviceTokens, pushMessages} from '../../db/schema/notifications.ts';
-import {shares} from '../../db/schema/shares.ts';
+import {isSharedItem, shares} from '../../db/schema/shares.ts';
 import type {Caller} from '../../http/caller.ts';
 import {composeMessage} from './composeMessage.ts';
 import type {DeviceToken, PushMessage} from './schemas.ts';
@@ -34,7 +34,7 @@ export async function listPushMessages(database: Database, caller: Caller): Prom
     .from(pushMessages)
     .innerJoin(deviceTokens, eq(deviceTokens.sessionId, caller.sessionId))
     .innerJoin(shares, eq(shares.id, pushMessages.shareId))
-    .leftJoin(items, eq(items.id, shares.itemId))
+    .leftJoin(items, isSharedItem)
     .where(
       and(
         eq(pushMessages.userId, caller.user.id),

@@ -1,10 +1,18 @@
 import type {ShareRow} from '../../db/schema/shares.ts';
+import type {Publisher} from '../../realtime/publisher.ts';
+import {rooms} from '../../realtime/rooms.ts';
 import type {ShareProgress} from './schemas.ts';
 
 export type ProgressColumns = Pick<
   ShareRow,
   'id' | 'openCount' | 'maxWatchPct' | 'firstOpenedAt' | 'lastOpenedAt' | 'followedUpAt'
 >;
+
+/** Every field of `ProgressColumns`, from the table `shares`. */
+export const PROGRESS_COLUMNS_SQL = `
+  shares.id, open_count as "openCount", max_watch_pct as "maxWatchPct",
+  first_opened_at as "firstOpenedAt", last_opened_at as "lastOpenedAt",
+  followed_up_at as "followedUpAt"`;
 
 function getShareStatus({maxWatchPct, openCount}: ProgressColumns): ShareProgress['status'] {
   if (maxWatchPct > 0) {
@@ -23,4 +31,11 @@ export function presentProgress(share: ProgressColumns): ShareProgress {
     firstOpenedAt: share.firstOpenedAt,
     lastOpenedAt: share.lastOpenedAt,
   };
+}
+
+export function publishProgress(
+  publisher: Publisher,
+  share: ProgressColumns & {userId: string},
+): void {
+  publisher.publishEvent(rooms.forMember(share.userId), 'share:opened', presentProgress(share));
 }

@@ -1,58 +1,89 @@
-import {and, desc, eq, isNotNull, isNull, sql, type SQL} from 'drizzle-orm';
-import {items} from '../../db/schema/library.ts';
-import {openEvents, shares} from '../../db/schema/shares.ts';
+import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
+import {PgDialect} from 'drizzle-orm/pg-core';
+import type {ItemType} from '../../db/schema/library.ts';
+import {openEvents, SHARED_ITEM_SQL, type ShareRow} from '../../db/schema/shares.ts';
 import {buildSearchKey} from '../../db/searchKey.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {filterByCursor, splitPage} from '../../http/cursor.ts';
+import {parseCursor, splitPage} from '../../http/cursor.ts';
 import {createShareNotFoundError} from './errors.ts';
-import {presentProgress} from './progress.ts';
+import {presentProgress, PROGRESS_COLUMNS_SQL, type ProgressColumns} from './progress.ts';
 import type {Share, ShareDetail, ShareListQuery, SharePage} from './schemas.ts';
 import {composeShareText} from './shareText.ts';
 
 const PAGE_SIZE = 30;
 const MAX_EVENT_COUNT = 50;
 
-/** The current body of a share's version, or of the item's first version if that was deleted. */
-export const SHARE_BODY_SQL = `(
-  select body from versions where versions.item_id = shares.item_id
-  order by versions.id = shares.version_id desc, sort_index limit 1)`;
+/** Adds a share's `items` and `versions` rows, where they still exist. */
+export const SHARE_CONTENT_JOINS_SQL = `
+  left join items on ${SHARED_ITEM_SQL}
+  left join versions on versions.id = shares.version_id`;
 
-export const listFilters: Record<ShareListQuery['filter'], SQL | undefined> = {
-  all: undefined,
-  opened: isNotNull(shares.firstOpenedAt),
-  needs_follow_up: and(isNotNull(shares.firstOpenedAt), isNull(shares.followedUpAt)),
+/** The current body of a share's version, or of the item's first version if that was deleted. */
+export const SHARE_BODY_SQL = `coalesce(versions.body, (
+  select body from versions where item_id = items.id order by sort_index limit 1))`;
+
+export const LIST_FILTERS_SQL: Record<ShareListQuery['filter'], string> = {
+  all: 'true',
+  opened: 'first_opened_at is not null',
+  needs_follow_up: 'first_opened_at is not null and followed_up_at is null',
 };
 
-/** Returns the user's shares that match `filter`, newest first. */
-export async function selectShares(
-  {config, database}: Dependencies,
-  userId: string,
-  filter: SQL | undefined,
-  limit: number,
-): Promise<Share[]> {
-  const rows = await database
-    .select({
-      share: shares,
-      item: {title: items.title, type: items.type, durationSec: items.durationSec},
-      body: sql<string | null>`${sql.raw(SHARE_BODY_SQL)}`,
-    })
-    .from(shares)
-    .leftJoin(items, eq(items.id, shares.itemId))
-    .where(and(eq(shares.userId, userId), filter))
-    .orderBy(desc(shares.createdAt), desc(shares.id))
-    .limit(limit);
-  return rows.map(({share, item, body}) => {
-    const url = `${config.PUBLIC_URL}/s/${share.slug}`;
-    const text = composeShareText(body, share.recipientName, url);
-    return {...share, ...presentProgress(share), item, url, text};
+/** Plain SQL, because Drizzle takes longer to map a page's rows than PostgreSQL to find them. */
+const SELECT_SHARES_SQL = `
+  select ${PROGRESS_COLUMNS_SQL}, slug, recipient_name as "recipientName", channel,
+    created_at as "createdAt", converted_at as "convertedAt",
+    items.id as "itemId", items.title, items.type, items.duration_sec as "durationSec",
+    versions.id as "versionId", ${SHARE_BODY_SQL} as body
+  from shares ${SHARE_CONTENT_JOINS_SQL}`;
+
+type SelectedShare = ProgressColumns &
+  Pick<ShareRow, 'slug' | 'recipientName' | 'channel' | 'createdAt' | 'convertedAt'> & {
+    itemId: string | null;
+    title: string;
+    type: ItemType;
+    durationSec: number | null;
+    versionId: string | null;
+    body: string | null;
+  };
+
+function presentShare(row: SelectedShare, publicUrl: string): Share {
+  const url = `${publicUrl}/s/${row.slug}`;
+  return Object.assign(presentProgress(row), {
+    itemId: row.itemId,
+    versionId: row.versionId,
+    item: row.itemId ? {title: row.title, type: row.type, durationSec: row.durationSec} : null,
+    slug: row.slug,
+    url,
+    text: composeShareText(row.body, row.recipientName, url),
+    recipientName: row.recipientName,
+    channel: row.channel,
+    createdAt: row.createdAt,
+    followedUpAt: row.followedUpAt,
+    convertedAt: row.convertedAt,
   });
 }
 
-/** `strpos`, unlike `like`, gives `%` and `_` no special meaning. */
-function filterByRecipient(search: string | undefined): SQL | undefined {
-  return search
-    ? sql`strpos(${shares.recipientSearchKey}, ${buildSearchKey(sql`${search}::text`)}) > 0`
-    : undefined;
+/** `clauses` follow the joins. A statement with a `name` is prepared once for each connection. */
+export async function selectShares(
+  {config, pool}: Dependencies,
+  {name, clauses, values}: {name?: string; clauses: string; values: unknown[]},
+): Promise<Share[]> {
+  const text = `${SELECT_SHARES_SQL} ${clauses}`;
+  const {rows} = await pool.query<SelectedShare>({name, text, values});
+  return rows.map(row => presentShare(row, config.PUBLIC_URL));
+}
+
+export async function findShare(
+  dependencies: Dependencies,
+  userId: string,
+  shareId: string,
+): Promise<Share | undefined> {
+  const [share] = await selectShares(dependencies, {
+    name: 'find_share',
+    clauses: 'where shares.id = $1 and user_id = $2',
+    values: [shareId, userId],
+  });
+  return share;
 }
 
 export function filterHumanOpens(shareId: string): SQL | undefined {
@@ -64,7 +95,7 @@ export async function getShare(
   userId: string,
   shareId: string,
 ): Promise<ShareDetail> {
-  const [share] = await selectShares(dependencies, userId, eq(shares.id, shareId), 1);
+  const share = await findShare(dependencies, userId, shareId);
   if (!share) {
     throw createShareNotFoundError(shareId);
   }
@@ -77,17 +108,27 @@ export async function getShare(
   return {...share, events};
 }
 
+const SEARCH_KEY_SQL = new PgDialect().sqlToQuery(buildSearchKey(sql.raw('$5::text'))).sql;
+
+/** The position before every share. */
+const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
 export async function listShares(
   dependencies: Dependencies,
   userId: string,
-  query: ShareListQuery,
+  {filter, search = '', cursor}: ShareListQuery,
 ): Promise<SharePage> {
-  const filter = and(
-    listFilters[query.filter],
-    filterByRecipient(query.search),
-    filterByCursor(shares, query.cursor),
-  );
-  const rows = await selectShares(dependencies, userId, filter, PAGE_SIZE + 1);
+  const rows = await selectShares(dependencies, {
+    // A search is planned for its user and text each time.
+    name: search ? undefined : `list_shares ${filter}`,
+    // `strpos`, unlike `like`, gives `%` and `_` no special meaning. With the limit as a
+    // parameter, the shared plan follows the index, even if most users have less than a page.
+    clauses: `where user_id = $1 and (created_at, shares.id) < ($2, $3)
+      and ${LIST_FILTERS_SQL[filter]}
+      and ($5 = '' or strpos(recipient_search_key, ${SEARCH_KEY_SQL}) > 0)
+      order by created_at desc, shares.id desc limit $4`,
+    values: [userId, ...(cursor ? parseCursor(cursor) : FIRST_PAGE_CURSOR), PAGE_SIZE + 1, search],
+  });
   const {page, nextCursor} = splitPage(rows, PAGE_SIZE);
   return {shares: page, nextCursor};
 }

@@ -3,7 +3,7 @@ import {DAYS_PER_WEEK} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {items} from '../../db/schema/library.ts';
-import {activities, shares} from '../../db/schema/shares.ts';
+import {activities, isSharedItem, shares} from '../../db/schema/shares.ts';
 import {memberships} from '../../db/schema/teams.ts';
 import {activityCountColumns, countWhere, filterByPeriod, getPeriod} from './activityCounts.ts';
 import type {ItemStats, MemberStats, TeamStats, WeekQuery} from './schemas.ts';
@@ -74,7 +74,7 @@ async function listItemStats(database: Database, period: TeamPeriod): Promise<It
   const isWatched = sql`${shares.maxWatchPct} > 0`;
   const counts = database
     .select({
-      itemId: shares.itemId,
+      itemId: items.id,
       shareCount: count().as('share_count'),
       openedCount: openedCountColumn,
       watchedCount: countWhere(isWatched).as('watched_count'),
@@ -83,8 +83,9 @@ async function listItemStats(database: Database, period: TeamPeriod): Promise<It
       >`round(avg(${shares.maxWatchPct}) filter (where ${isWatched}))::int`.as('average_watch_pct'),
     })
     .from(shares)
+    .leftJoin(items, isSharedItem)
     .where(filterShares(period))
-    .groupBy(shares.itemId)
+    .groupBy(items.id)
     .as('counts');
 
   const rows = await database

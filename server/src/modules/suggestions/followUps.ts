@@ -1,7 +1,7 @@
 import {and, desc, eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {items} from '../../db/schema/library.ts';
-import {shares} from '../../db/schema/shares.ts';
+import {isSharedItem, shares} from '../../db/schema/shares.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {createShareNotFoundError} from '../shares/errors.ts';
 import {rankFollowUps} from './rankFollowUps.ts';
@@ -19,7 +19,7 @@ export async function listFollowUps(database: Database, caller: MemberCaller): P
     .where(eq(shares.userId, caller.user.id))
     .orderBy(desc(shares.createdAt))
     .limit(SCANNED_SHARE_COUNT)
-    .as('latest');
+    .as('shares');
   const {lastOpenedAt, followedUpAt, convertedAt, dismissedAt} = latest;
   const lastChangedAt = sql`greatest(${lastOpenedAt}, ${followedUpAt}, ${convertedAt}, ${dismissedAt})`;
   const candidates = await database
@@ -36,7 +36,7 @@ export async function listFollowUps(database: Database, caller: MemberCaller): P
       followUpItemId: items.followUpItemId,
     })
     .from(latest)
-    .leftJoin(items, eq(items.id, latest.itemId))
+    .leftJoin(items, isSharedItem)
     .where(
       and(eq(latest.teamId, caller.team.id), sql`${lastChangedAt} > now() - interval '14 days'`),
     );

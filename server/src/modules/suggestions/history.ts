@@ -1,6 +1,7 @@
 import {and, desc, eq} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
-import {shares} from '../../db/schema/shares.ts';
+import {items} from '../../db/schema/library.ts';
+import {isSharedItem, shares} from '../../db/schema/shares.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {getRecipientKey} from './recipientKey.ts';
 import type {LastShare, Suggestions} from './schemas.ts';
@@ -25,8 +26,9 @@ export async function getRecentHistory(
   caller: MemberCaller,
 ): Promise<Pick<Suggestions, 'recentItemIds' | 'recentRecipientNames'>> {
   const rows = await database
-    .select({teamId: shares.teamId, itemId: shares.itemId, recipientName: shares.recipientName})
+    .select({teamId: shares.teamId, itemId: items.id, recipientName: shares.recipientName})
     .from(shares)
+    .leftJoin(items, isSharedItem)
     .where(eq(shares.userId, caller.user.id))
     .orderBy(desc(shares.createdAt))
     .limit(RECENT_SHARE_COUNT);

@@ -9,6 +9,7 @@ import type {MemberCaller} from '../../http/caller.ts';
 import {rooms} from '../../realtime/rooms.ts';
 import {lockAccount} from '../accounts/lockAccount.ts';
 import {deleteTeamMedia} from '../media/service.ts';
+import {enqueueHistoryDetachment} from './detachHistory.ts';
 import {createAlreadyOnTeamError} from './errors.ts';
 import {generateJoinCode} from './joinCode.ts';
 import {runAsLeader} from './lockTeam.ts';
@@ -93,6 +94,7 @@ export async function deleteTeam(
   await runAsLeader(database, caller, async transaction => {
     await transaction.delete(teams).where(eq(teams.id, teamId));
     await deleteTeamMedia(transaction, teamId);
+    await enqueueHistoryDetachment(transaction, teamId);
   });
   publisher.disconnectRoom(rooms.forRoster(teamId));
 }

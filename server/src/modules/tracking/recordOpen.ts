@@ -1,10 +1,17 @@
+import {TIME_ORDERED_ID_SQL} from '../../db/columns.ts';
+import {prepareOnce} from '../../db/prepareOnce.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {rooms} from '../../realtime/rooms.ts';
 import {schedulePush} from '../notifications/pushOpens.ts';
-import {presentProgress, type ProgressColumns} from '../shares/progress.ts';
-import {SHARE_BODY_SQL} from '../shares/queries.ts';
+import {PROGRESS_COLUMNS_SQL, publishProgress, type ProgressColumns} from '../shares/progress.ts';
+import {SHARE_BODY_SQL, SHARE_CONTENT_JOINS_SQL} from '../shares/queries.ts';
 import type {UserAgentClass} from './classifyRequest.ts';
+import {createShareBatcher, type LockOption} from './createShareBatcher.ts';
 import {PAGE_COLUMNS_SQL, type PageContent} from './pageContent.ts';
+
+interface Open {
+  slug: string;
+  userAgentClass: UserAgentClass;
+}
 
 /** A share after an open, with what its page shows. `itemType` is null if the item was deleted. */
 export type OpenedShare = ProgressColumns & {
@@ -13,46 +20,66 @@ export type OpenedShare = ProgressColumns & {
   recipientName: string | null;
 } & (PageContent | {itemType: null});
 
-const RECORD_OPEN_SQL = `
-  with opened as (
+/** The subqueries hide the arrays' lengths, so that PostgreSQL keeps one plan for every batch. */
+function buildRecordOpensSql(lockOption: LockOption): string {
+  return `
+  with opens as (
+    select shares.id as share_id, class, ordinality::int - 1 as index, ${TIME_ORDERED_ID_SQL} as id
+    from unnest((select $1::text[]), (select $2::user_agent_class[]))
+      with ordinality as requests (slug, class)
+    join shares using (slug)
+    for no key update of shares ${lockOption}
+  ), events as (
+    insert into open_events (id, share_id, user_agent_class) select id, share_id, class from opens
+  ), opened as (
     update shares set
-      open_count = open_count + ($2::user_agent_class = 'human')::int,
-      first_opened_at = coalesce(first_opened_at, case when $2 = 'human' then now() end),
-      last_opened_at = case when $2 = 'human' then now() else last_opened_at end
-    where slug = $1
-    returning *
-  ), event as (
-    insert into open_events (share_id, user_agent_class)
-    select id, $2::user_agent_class from opened
-    returning id
+      open_count = open_count + human_count,
+      first_opened_at = coalesce(first_opened_at, case when human_count > 0 then now() end),
+      last_opened_at = greatest(last_opened_at, case when human_count > 0 then now() end)
+    from (
+      select share_id, count(*) filter (where class = 'human') as human_count
+      from opens group by share_id
+    ) as counts
+    where id = share_id
+    returning shares.*
   )
-  select
-    shares.id, shares.user_id as "userId", event.id as "openId",
-    open_count as "openCount", max_watch_pct as "maxWatchPct", followed_up_at as "followedUpAt",
-    first_opened_at as "firstOpenedAt", last_opened_at as "lastOpenedAt",
-    recipient_name as "recipientName", ${SHARE_BODY_SQL} as body, ${PAGE_COLUMNS_SQL}
-  from opened as shares
-  cross join event
+  select opens.index, opens.id as "openId", user_id as "userId", recipient_name as "recipientName",
+    ${PROGRESS_COLUMNS_SQL}, ${SHARE_BODY_SQL} as body, ${PAGE_COLUMNS_SQL}
+  from opens
+  join opened as shares on shares.id = opens.share_id
   join users on users.id = shares.user_id
   left join teams on teams.id = shares.team_id
-  left join items on items.id = shares.item_id`;
+  ${SHARE_CONTENT_JOINS_SQL}`;
+}
+
+async function recordOpens(
+  dependencies: Dependencies,
+  opens: Open[],
+  lockOption: LockOption,
+): Promise<(OpenedShare | undefined)[]> {
+  const {rows} = await dependencies.pool.query<OpenedShare & {index: number}>({
+    name: `record_opens ${lockOption}`,
+    text: buildRecordOpensSql(lockOption),
+    values: [opens.map(open => open.slug), opens.map(open => open.userAgentClass)],
+  });
+  const humanOpens = rows.filter(row => opens[row.index]?.userAgentClass === 'human');
+  const openedShares = [...new Map(humanOpens.map(share => [share.id, share])).values()];
+  if (openedShares.length > 0) {
+    openedShares.forEach(share => publishProgress(dependencies.publisher, share));
+    schedulePush(dependencies, openedShares);
+  }
+  const rowsByIndex = new Map(rows.map(row => [row.index, row]));
+  return opens.map((_open, index) => rowsByIndex.get(index));
+}
+
+const getBatcher = prepareOnce((dependencies: Dependencies) =>
+  createShareBatcher((opens: Open[], lockOption) => recordOpens(dependencies, opens, lockOption)),
+);
 
 /** Commits the open and reads the page's content in one statement. Undefined if `slug` is unknown. */
-export async function recordOpen(
+export function recordOpen(
   dependencies: Dependencies,
-  slug: string,
-  userAgentClass: UserAgentClass,
+  open: Open,
 ): Promise<OpenedShare | undefined> {
-  const {pool, publisher} = dependencies;
-  const {rows} = await pool.query<OpenedShare>({
-    name: 'record_open',
-    text: RECORD_OPEN_SQL,
-    values: [slug, userAgentClass],
-  });
-  const [share] = rows;
-  if (share && userAgentClass === 'human') {
-    publisher.publishEvent(rooms.forMember(share.userId), 'share:opened', presentProgress(share));
-    schedulePush(dependencies, share);
-  }
-  return share;
+  return getBatcher(dependencies)(open);
 }

@@ -1,60 +1,84 @@
+import {prepareOnce} from '../../db/prepareOnce.ts';
+import {SHARED_ITEM_SQL} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {rooms} from '../../realtime/rooms.ts';
-import {presentProgress, type ProgressColumns} from '../shares/progress.ts';
+import {PROGRESS_COLUMNS_SQL, publishProgress, type ProgressColumns} from '../shares/progress.ts';
+import {createShareBatcher, type LockOption} from './createShareBatcher.ts';
 
 export interface ProgressReport {
+  slug: string;
   watchedSec: number;
   openId?: string;
 }
 
-/** The share's columns are set only if `hasIncreased`. */
-type ProgressRow = ProgressColumns & {userId: string; hasIncreased: boolean};
+/** The columns other than `slug` are set only if `hasIncreased`. */
+type ProgressRow = ProgressColumns & {slug: string; userId: string; hasIncreased: boolean};
 
 /**
  * A report without `openId` belongs to the latest human open. One whose open was removed changes
- * nothing. The share is locked before its event, in the same order as every other writer.
+ * nothing. A share is locked before its events, in the same order as every other writer.
  */
-const RECORD_PROGRESS_SQL = `
-  with report as (
-    select shares.id, least(100, coalesce(round($2::numeric * 100 / duration_sec), 0))::int as pct
-    from shares left join items on items.id = shares.item_id
-    where slug = $1
-    for no key update of shares
-  ), event as (
+function buildRecordReportsSql(lockOption: LockOption): string {
+  return `
+  with reports as (
+    select slug, shares.id as share_id, open_id,
+      least(100, coalesce(round(watched_sec * 100 / duration_sec), 0))::int as pct,
+      coalesce(open_id, (
+        select id from open_events where share_id = shares.id and user_agent_class = 'human'
+        order by opened_at desc limit 1)) as event_id
+    from unnest((select $1::text[]), (select $2::numeric[]), (select $3::uuid[]))
+      as requests (slug, watched_sec, open_id)
+    join shares using (slug)
+    left join items on ${SHARED_ITEM_SQL}
+    for no key update of shares ${lockOption}
+  ), events as (
     update open_events set watch_pct = greatest(watch_pct, pct)
-    from report
-    where pct > 0 and share_id = report.id and user_agent_class = 'human'
-      and open_events.id = coalesce($3::uuid, (
-        select id from open_events where share_id = report.id and user_agent_class = 'human'
-        order by opened_at desc limit 1))
-    returning open_events.id
+    from (select share_id, event_id, max(pct) as pct from reports group by 1, 2) as highest
+    where id = event_id and open_events.share_id = highest.share_id
+      and user_agent_class = 'human' and pct > 0
+    returning id, open_events.share_id
   ), updated as (
     update shares set max_watch_pct = pct
-    from report
-    where shares.id = report.id and max_watch_pct < pct
-      and ($3 is null or exists (select from event))
+    from (
+      select share_id, max(pct) as pct from reports
+      where open_id is null or (open_id, share_id) in (select id, share_id from events)
+      group by share_id
+    ) as highest
+    where id = share_id and max_watch_pct < pct
     returning shares.*
   )
-  select
-    updated.id is not null as "hasIncreased", updated.id, user_id as "userId",
-    open_count as "openCount", max_watch_pct as "maxWatchPct", followed_up_at as "followedUpAt",
-    first_opened_at as "firstOpenedAt", last_opened_at as "lastOpenedAt"
-  from report left join updated on true`;
+  select slug, shares.id is not null as "hasIncreased", user_id as "userId", ${PROGRESS_COLUMNS_SQL}
+  from (select distinct slug from reports) as locked left join updated as shares using (slug)`;
+}
 
-/** Keeps the highest watch percent of the open and of the share. False if `slug` is unknown. */
-export async function recordProgress(
+async function recordReports(
   {pool, publisher}: Dependencies,
-  slug: string,
-  {watchedSec, openId}: ProgressReport,
-): Promise<boolean> {
+  reports: ProgressReport[],
+  lockOption: LockOption,
+): Promise<(ProgressRow | undefined)[]> {
   const {rows} = await pool.query<ProgressRow>({
-    name: 'record_progress',
-    text: RECORD_PROGRESS_SQL,
-    values: [slug, watchedSec, openId],
+    name: `record_reports ${lockOption}`,
+    text: buildRecordReportsSql(lockOption),
+    values: [
+      reports.map(report => report.slug),
+      reports.map(report => report.watchedSec),
+      reports.map(report => report.openId),
+    ],
   });
-  const [share] = rows;
-  if (share?.hasIncreased) {
-    publisher.publishEvent(rooms.forMember(share.userId), 'share:opened', presentProgress(share));
-  }
-  return share !== undefined;
+  rows.filter(row => row.hasIncreased).forEach(row => publishProgress(publisher, row));
+  const rowsBySlug = new Map(rows.map(row => [row.slug, row]));
+  return reports.map(report => rowsBySlug.get(report.slug));
+}
+
+const getBatcher = prepareOnce((dependencies: Dependencies) =>
+  createShareBatcher((reports: ProgressReport[], lockOption) =>
+    recordReports(dependencies, reports, lockOption),
+  ),
+);
+
+/** Keeps the highest watch percent of the open and of the share. False if the slug is unknown. */
+export async function recordProgress(
+  dependencies: Dependencies,
+  report: ProgressReport,
+): Promise<boolean> {
+  return (await getBatcher(dependencies)(report)) !== undefined;
 }

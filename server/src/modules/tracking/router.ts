@@ -1,4 +1,9 @@
-import express, {type Response, type Router} from 'express';
+import express, {
+  type ErrorRequestHandler,
+  type RequestHandler,
+  type Response,
+  type Router,
+} from 'express';
 import type {Dependencies} from '../../dependencies.ts';
 import {createPageErrorHandler} from '../../web/pageErrorHandler.ts';
 import {sendNoticePage} from '../../web/pages.ts';
@@ -11,7 +16,7 @@ import {recordOpen} from './recordOpen.ts';
 import {notices} from './wording.ts';
 
 /** Messaging apps can include the punctuation that follows a link. */
-const SLUG_PATH = /^\/([A-Za-z0-9]{8})[.,)!/]*$/;
+const SLUG_PATH = /^\/s\/([A-Za-z0-9]{8})[.,)!/]*$/;
 
 /** A cached redirect would hide later opens and later edits of the link. */
 function redirectToLink(response: Response, linkUrl: string): void {
@@ -20,14 +25,15 @@ function redirectToLink(response: Response, linkUrl: string): void {
     .end();
 }
 
-export function createTrackingRouter(dependencies: Dependencies): Router {
-  const router = express.Router();
-
-  router.get(/^\/.*/, async (request, response) => {
+/** Handlers, not a router: a nested router adds its cost to the most frequent request. */
+export function createTrackingHandlers(
+  dependencies: Dependencies,
+): [RequestHandler, ErrorRequestHandler] {
+  const sendSharePage: RequestHandler = async (request, response) => {
     const slug = SLUG_PATH.exec(request.path)?.[1];
     const userAgentClass = classifyRequest(request.method, request.headers);
     const isHuman = userAgentClass === 'human';
-    const share = slug && (await recordOpen(dependencies, slug, userAgentClass));
+    const share = slug && (await recordOpen(dependencies, {slug, userAgentClass}));
     if (!share) {
       await dependencies.rateLimiter.consume(unknownSlugsPerIpAddress, request.ip ?? '');
       sendNoticePage(response.status(404), notices.linkNotFound);
@@ -44,9 +50,9 @@ export function createTrackingRouter(dependencies: Dependencies): Router {
         recipientName,
       });
     }
-  });
+  };
 
-  return router.use(createPageErrorHandler(dependencies.logger));
+  return [sendSharePage, createPageErrorHandler(dependencies.logger)];
 }
 
 /** Serves the URLs from `GET /items/:id/preview-url`, and records nothing. */

@@ -29,7 +29,7 @@ export const trackingRoutes = [
       middleware: express.json({type: ['application/json', 'text/plain'], limit: 1024}),
     },
     async handle({dependencies, params, body, request}) {
-      if (await recordProgress(dependencies, params.slug, body)) {
+      if (await recordProgress(dependencies, {slug: params.slug, ...body})) {
         return undefined;
       }
       await dependencies.rateLimiter.consume(unknownSlugsPerIpAddress, request.ip ?? '');
