@@ -1,5 +1,4 @@
 import {once} from 'node:events';
-import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {RequestHandler} from 'express';
 import {createApp} from './app.ts';
@@ -7,6 +6,7 @@ import type {Config} from './config.ts';
 import {createPool, createPooledDatabase} from './db/client.ts';
 import {migrateDatabase} from './db/migrate.ts';
 import type {Dependencies} from './dependencies.ts';
+import {createHttpServer} from './http/createHttpServer.ts';
 import {drainServer} from './http/drainServer.ts';
 import {createRateLimiter} from './http/rateLimiter.ts';
 import {startWorker} from './jobs/worker.ts';
@@ -64,7 +64,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   };
 
   const worker = startWorker(dependencies);
-  const httpServer = createServer(
+  const httpServer = createHttpServer(
     {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
     createApp(dependencies, options.middleware),
   );

@@ -4,8 +4,11 @@ import MarkdownIt from 'markdown-it';
 /** Raw HTML is escaped. Images are off, because the page makes no third-party request. */
 const markdown = new MarkdownIt({html: false, linkify: true, breaks: true}).disable('image');
 
+const MAX_CACHED_CHARACTER_COUNT = 8_000_000;
+
 const htmlByGuideBody = new LRUCache<string, string>({
-  max: 200,
+  maxSize: MAX_CACHED_CHARACTER_COUNT,
+  sizeCalculation: (html, guideBody) => html.length + guideBody.length,
   memoMethod: guideBody => markdown.render(guideBody),
 });
 
