@@ -118,7 +118,7 @@ CREATE TABLE "socket_io_attachments" (
 );
 --> statement-breakpoint
 CREATE TABLE "activities" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', now()) * 1000)::bigint), 12, '0') || '7' || substr(gen_random_uuid()::text, 16))::uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"team_id" uuid,
 	"share_id" uuid NOT NULL,
@@ -127,7 +127,7 @@ CREATE TABLE "activities" (
 );
 --> statement-breakpoint
 CREATE TABLE "open_events" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', now()) * 1000)::bigint), 12, '0') || '7' || substr(gen_random_uuid()::text, 16))::uuid NOT NULL,
 	"share_id" uuid NOT NULL,
 	"opened_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"user_agent_class" "user_agent_class" NOT NULL,
@@ -138,7 +138,7 @@ CREATE TABLE "shares" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"team_id" uuid,
-	"item_id" uuid,
+	"item_id" uuid NOT NULL,
 	"version_id" uuid,
 	"slug" text NOT NULL,
 	"recipient_name" text,
@@ -228,13 +228,9 @@ ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_share_id_shares_id_fk"
 ALTER TABLE "posts" ADD CONSTRAINT "posts_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "activities" ADD CONSTRAINT "activities_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_events" ADD CONSTRAINT "open_events_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "shares" ADD CONSTRAINT "shares_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "shares" ADD CONSTRAINT "shares_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "shares" ADD CONSTRAINT "shares_version_id_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."versions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streak_checkpoints" ADD CONSTRAINT "streak_checkpoints_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -259,6 +255,7 @@ CREATE INDEX "activities_team_index" ON "activities" USING btree ("team_id","at"
 CREATE INDEX "open_events_share_index" ON "open_events" USING btree ("share_id","opened_at");--> statement-breakpoint
 CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "shares_opened_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null;--> statement-breakpoint
+CREATE INDEX "shares_needs_follow_up_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null and "shares"."followed_up_at" is null;--> statement-breakpoint
 CREATE INDEX "shares_team_index" ON "shares" USING btree ("team_id","created_at");--> statement-breakpoint
 CREATE INDEX "shares_item_index" ON "shares" USING btree ("item_id","user_id","created_at");--> statement-breakpoint
 CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at");--> statement-breakpoint

@@ -13,3 +13,8 @@ export const TIME_ORDERED_ID_SQL =
   ` || '7' || substr(gen_random_uuid()::text, 16))::uuid`;
 
 export const timeOrderedIdColumn = uuid('id').primaryKey().default(sql.raw(TIME_ORDERED_ID_SQL));
+
+/** SQL that formats `columnName` as JSON would, which saves parsing and formatting a `Date`. */
+export function formatIsoTimestamp(columnName: string): string {
+  return `to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

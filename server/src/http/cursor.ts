@@ -22,13 +22,13 @@ export function filterByCursor(
 }
 
 /** Splits the result of a query with `LIMIT pageSize + 1` into a page and the next cursor. */
-export function splitPage<Row extends {createdAt: Date; id: string}>(
+export function splitPage<Row extends {createdAt: Date | string; id: string}>(
   rows: Row[],
   pageSize: number,
 ): {page: Row[]; nextCursor: string | null} {
   const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
     page: rows.slice(0, pageSize),
-    nextCursor: lastRow ? `${lastRow.createdAt.toISOString()}_${lastRow.id}` : null,
+    nextCursor: lastRow ? `${new Date(lastRow.createdAt).toISOString()}_${lastRow.id}` : null,
   };
 }

@@ -48,6 +48,9 @@ function describeIssue({path, code, input}: z.core.$ZodIssue, source: string): s
   return `${name} is ${describeValue(input, SECRET_FIELD_NAME.test(name))} (${code})`;
 }
 
+/** The same JSON as `dateTimeSchema`, for a result that is already formatted. */
+export const dateTimeTextSchema = z.string().meta({format: 'date-time'});
+
 /** Returns the parsed `input`, or throws a 400 that names each invalid field of `source`. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,

@@ -1,18 +1,19 @@
-import type {ShareRow} from '../../db/schema/shares.ts';
+import {formatIsoTimestamp} from '../../db/columns.ts';
 import type {Publisher} from '../../realtime/publisher.ts';
 import {rooms} from '../../realtime/rooms.ts';
-import type {ShareProgress} from './schemas.ts';
+import type {Share, ShareProgress} from './schemas.ts';
 
 export type ProgressColumns = Pick<
-  ShareRow,
+  Share,
   'id' | 'openCount' | 'maxWatchPct' | 'firstOpenedAt' | 'lastOpenedAt' | 'followedUpAt'
 >;
 
 /** Every field of `ProgressColumns`, from the table `shares`. */
 export const PROGRESS_COLUMNS_SQL = `
   shares.id, open_count as "openCount", max_watch_pct as "maxWatchPct",
-  first_opened_at as "firstOpenedAt", last_opened_at as "lastOpenedAt",
-  followed_up_at as "followedUpAt"`;
+  ${formatIsoTimestamp('first_opened_at')} as "firstOpenedAt",
+  ${formatIsoTimestamp('last_opened_at')} as "lastOpenedAt",
+  ${formatIsoTimestamp('followed_up_at')} as "followedUpAt"`;
 
 function getShareStatus({maxWatchPct, openCount}: ProgressColumns): ShareProgress['status'] {
   if (maxWatchPct > 0) {

@@ -1,7 +1,8 @@
 import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
 import {PgDialect} from 'drizzle-orm/pg-core';
+import {formatIsoTimestamp} from '../../db/columns.ts';
 import type {ItemType} from '../../db/schema/library.ts';
-import {openEvents, SHARED_ITEM_SQL, type ShareRow} from '../../db/schema/shares.ts';
+import {openEvents, SHARED_ITEM_SQL} from '../../db/schema/shares.ts';
 import {buildSearchKey} from '../../db/searchKey.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {parseCursor, splitPage} from '../../http/cursor.ts';
@@ -31,13 +32,14 @@ export const LIST_FILTERS_SQL: Record<ShareListQuery['filter'], string> = {
 /** Plain SQL, because Drizzle takes longer to map a page's rows than PostgreSQL to find them. */
 const SELECT_SHARES_SQL = `
   select ${PROGRESS_COLUMNS_SQL}, slug, recipient_name as "recipientName", channel,
-    created_at as "createdAt", converted_at as "convertedAt",
+    ${formatIsoTimestamp('created_at')} as "createdAt",
+    ${formatIsoTimestamp('converted_at')} as "convertedAt",
     items.id as "itemId", items.title, items.type, items.duration_sec as "durationSec",
     versions.id as "versionId", ${SHARE_BODY_SQL} as body
   from shares ${SHARE_CONTENT_JOINS_SQL}`;
 
 type SelectedShare = ProgressColumns &
-  Pick<ShareRow, 'slug' | 'recipientName' | 'channel' | 'createdAt' | 'convertedAt'> & {
+  Pick<Share, 'slug' | 'recipientName' | 'channel' | 'createdAt' | 'convertedAt'> & {
     itemId: string | null;
     title: string;
     type: ItemType;

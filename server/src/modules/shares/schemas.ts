@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import {timeZoneSchema} from '../../calendar.ts';
 import {shareChannel} from '../../db/schema/shares.ts';
-import {createTextSchema, dateTimeSchema, idSchema} from '../../http/validation.ts';
+import {
+  createTextSchema,
+  dateTimeSchema,
+  dateTimeTextSchema,
+  idSchema,
+} from '../../http/validation.ts';
 import {limits} from '../../limits.ts';
 import {itemTypeSchema} from '../library/schemas.ts';
 
@@ -17,8 +22,8 @@ export const shareProgressSchema = z
     needsFollowUp: z.boolean(),
     openCount: z.int(),
     maxWatchPct: z.int(),
-    firstOpenedAt: dateTimeSchema.nullable(),
-    lastOpenedAt: dateTimeSchema.nullable(),
+    firstOpenedAt: dateTimeTextSchema.nullable(),
+    lastOpenedAt: dateTimeTextSchema.nullable(),
   })
   .meta({id: 'ShareProgress'});
 
@@ -35,9 +40,9 @@ export const shareSchema = z
     text: z.string().describe('The message to send: the personalized body and the link'),
     recipientName: z.string().nullable(),
     channel: channelSchema,
-    createdAt: dateTimeSchema,
-    followedUpAt: dateTimeSchema.nullable(),
-    convertedAt: dateTimeSchema.nullable(),
+    createdAt: dateTimeTextSchema,
+    followedUpAt: dateTimeTextSchema.nullable(),
+    convertedAt: dateTimeTextSchema.nullable(),
   })
   .meta({id: 'Share'});
 
