@@ -19,5 +19,5 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

@@ -1,5 +1,10 @@
 import {createPushService} from '../../src/platform/createPushService';
-import type {KeyValueStorage, NetworkStatus, Platform} from '../../src/platform/Platform';
+import type {
+  KeyValueStorage,
+  NetworkStatus,
+  Platform,
+  TokenStorage,
+} from '../../src/platform/Platform';
 import {FakeBilling} from '../FakeBilling';
 import {FakeKeyboardBridge} from '../FakeKeyboardBridge';
 import {FakePush} from '../FakePush';
@@ -10,8 +15,6 @@ import {fileSharing} from './fileSharing';
 import {backgroundFetch, createNotifications} from './notifications';
 import {shareSheet} from './shareSheet';
 import {PdfViewer, VideoPlayer} from './viewers';
-
-const TOKEN_KEY = 'token';
 
 const keyValueStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -29,6 +32,14 @@ const networkStatus: NetworkStatus = {
     return () => controller.abort();
   },
 };
+
+function createTokenStorage(key: string): TokenStorage {
+  return {
+    getToken: () => keyValueStorage.getItem(key),
+    setToken: token => keyValueStorage.setItem(key, token),
+    removeToken: () => keyValueStorage.removeItem(key),
+  };
+}
 
 export function createPreviewPlatform(): Platform {
   return {
@@ -48,10 +59,7 @@ export function createPreviewPlatform(): Platform {
     shareSheet,
     PdfViewer,
     VideoPlayer,
-    tokenStorage: {
-      getToken: () => keyValueStorage.getItem(TOKEN_KEY),
-      setToken: token => keyValueStorage.setItem(TOKEN_KEY, token),
-      removeToken: () => keyValueStorage.removeItem(TOKEN_KEY),
-    },
+    tokenStorage: createTokenStorage('token'),
+    unrevokedTokenStorage: createTokenStorage('unrevokedToken'),
   };
 }

@@ -35,6 +35,8 @@ export const fileSystem: FileSystem = {
     const directory = await navigator.storage.getDirectory();
     await directory.removeEntry(uri.slice(URI_PREFIX.length)).catch(() => undefined);
   },
+  // The browser keeps no copy of an export or a PDF for the app.
+  deleteCachedDocuments: async () => undefined,
 };
 
 export const filePicker: FilePicker = {

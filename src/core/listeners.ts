@@ -5,6 +5,7 @@ import {registerPurchaseListeners} from '../services/purchases';
 import {registerPushListeners} from '../services/push';
 import {registerRealtimeListeners} from '../services/realtime';
 import {registerSessionListeners} from '../services/session';
+import {registerRevocationListeners} from '../services/sessionRevocation';
 import {registerShareQueueListeners} from '../services/shareQueue';
 import {registerShareListeners} from '../services/shareSync';
 import type {StartListening} from '../services/state';
@@ -13,6 +14,7 @@ import {registerUploadListeners} from '../services/uploads/uploadJobs';
 
 export function registerListeners(startListening: StartListening): void {
   registerSessionListeners(startListening);
+  registerRevocationListeners(startListening);
   registerPurchaseListeners(startListening);
   registerTeamListeners(startListening);
   registerRealtimeListeners(startListening);

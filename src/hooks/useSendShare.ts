@@ -7,8 +7,6 @@ import {selectIsOnline} from '../services/slices/connectivity.slice';
 import {selectQueuedShares, type ShareRequest} from '../services/slices/shareQueue.slice';
 import {useAppDispatch, useAppSelector} from './useStore';
 
-export type {ShareRequest};
-
 function getRequestKey({itemId, versionId, recipientName, followUpShareId}: ShareRequest): string {
   return JSON.stringify([itemId, versionId, recipientName?.trim() || null, followUpShareId]);
 }

@@ -50,6 +50,8 @@ export interface Platform {
   push: PushService;
   shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
+  /** Holds the token of a sign-out that has not reached the server yet. */
+  unrevokedTokenStorage: TokenStorage;
   PdfViewer: ComponentType<ViewerProps>;
   VideoPlayer: ComponentType<ViewerProps>;
 }

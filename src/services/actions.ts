@@ -8,6 +8,8 @@ export const appForegrounded = createAction('app/foregrounded');
 export const connectivityChanged = createAction<boolean>('app/connectivityChanged');
 
 export const sessionStarted = createAction<{token: string}>('session/started');
+/** The keychain could not be read. The stored data is kept, because a later read may succeed. */
+export const sessionRestoreFailed = createAction('session/restoreFailed');
 /** Every slice that holds the user's data resets on this action. */
 export const sessionEnded = createAction('session/ended');
 

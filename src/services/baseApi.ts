@@ -3,7 +3,7 @@ import axios, {isAxiosError} from 'axios';
 import {accessChanged, sessionEnded} from './actions';
 import type {AppEnvironment} from './environment';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 const ACCESS_PROBLEM_CODES = ['subscription_required', 'not_a_member', 'not_the_leader'];
 
 interface RequestArguments {

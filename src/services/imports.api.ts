@@ -6,7 +6,7 @@ export type ImportContent = ArrayBuffer | string;
 const uploadOptions = {method: 'POST', headers: {'Content-Type': 'application/octet-stream'}};
 
 // The generated endpoints take a Blob, which React Native cannot create from bytes.
-export const importsApi = generatedApi.injectEndpoints({
+const importsApi = generatedApi.injectEndpoints({
   endpoints: build => ({
     previewContent: build.mutation<ImportPreview, ImportContent>({
       query: body => ({...uploadOptions, url: '/library/imports/preview', body}),

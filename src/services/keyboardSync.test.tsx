@@ -1,8 +1,8 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../test/support/createFakePlatform';
 import {buildAccount, buildItem, buildLibrary} from '../../test/support/fixtures';
-import {renderApp, server} from '../../test/support/renderApp';
+import {changeAppState, renderApp} from '../../test/support/renderApp';
+import {server} from '../../test/support/server';
 import expectedCache from '../../test/vectors/keyboardCache.json';
 
 async function renderWithCache() {
@@ -11,17 +11,10 @@ async function renderWithCache() {
   return keyboardBridge;
 }
 
-function returnToForeground() {
-  const calls = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  act(() => calls.forEach(([, listener]) => listener('active')));
-}
-
-function revokeSession() {
+async function revokeSession() {
   server.setProblem('GET /me', 401, 'not_signed_in', 'Please sign in again.');
-  returnToForeground();
+  await changeAppState('active');
 }
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 test('the keyboard gets the session', async () => {
   const keyboardBridge = await renderWithCache();
@@ -65,7 +58,7 @@ test.each([
   const keyboardBridge = await renderWithCache();
 
   server.setReply('GET /me', buildAccount('member', accountChanges));
-  returnToForeground();
+  await changeAppState('active');
 
   await waitFor(() => expect(keyboardBridge.cache).toBeNull());
   expect(keyboardBridge.session).not.toBeNull();
@@ -74,7 +67,7 @@ test.each([
 test('the end of the session clears the keyboard', async () => {
   const keyboardBridge = await renderWithCache();
 
-  revokeSession();
+  await revokeSession();
 
   await waitFor(() => expect(keyboardBridge).toMatchObject({session: null, cache: null}));
 });
@@ -98,7 +91,7 @@ test('a slow write cannot restore the cache after the session ends', async () =>
   };
   renderApp(platform);
   await waitFor(() => expect(finishWrite).toBeDefined());
-  revokeSession();
+  await revokeSession();
   await screen.findByText('Send my code');
 
   finishWrite();
@@ -116,7 +109,7 @@ test('a failed write is repeated when the app returns to the foreground', async 
   server.setReply('GET /library', undefined, 304);
   writeCache.mockRestore();
 
-  returnToForeground();
+  await changeAppState('active');
 
   await waitFor(() => expect(platform.keyboardBridge.cache).not.toBeNull());
 });

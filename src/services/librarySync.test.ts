@@ -1,7 +1,8 @@
 import {waitFor} from '@testing-library/react-native';
+import {getStoredText} from '../../test/support/createFakePlatform';
 import {buildAccount, buildItem, buildLibrary} from '../../test/support/fixtures';
 import {buildLargeLibrary} from '../../test/support/largeLibrary';
-import {server} from '../../test/support/renderApp';
+import {server} from '../../test/support/server';
 import {startStore} from '../../test/support/startStore';
 import {refreshLibrary} from './librarySync';
 import {signOut} from './session';
@@ -31,10 +32,6 @@ function waitForTitle(app, expectedTitle) {
 
 function serveEditedLibrary() {
   server.setReply('GET /library', {...buildLibrary([buildItem({title: 'Edited'})]), etag: '"9"'});
-}
-
-function getStoredText({platform}) {
-  return [...platform.keyValueStorage.rows.values()].join('');
 }
 
 test('item:updated is applied without a download', async () => {
@@ -115,11 +112,11 @@ test('a response that arrives after sign-out is discarded', async () => {
 
 test('signing out clears the stored library', async () => {
   const app = await startSyncedStore();
-  await waitFor(() => expect(getStoredText(app)).toContain('First hello'));
+  await waitFor(() => expect(getStoredText(app.platform)).toContain('First hello'));
 
   await app.dispatch(signOut());
 
-  await waitFor(() => expect(getStoredText(app)).not.toContain('First hello'));
+  await waitFor(() => expect(getStoredText(app.platform)).not.toContain('First hello'));
 });
 
 test.each([
@@ -127,13 +124,13 @@ test.each([
   ['removal from the team', {team: null, membership: null}],
 ])('%s clears the stored library', async (_name, accountChanges) => {
   const app = await startSyncedStore();
-  await waitFor(() => expect(getStoredText(app)).toContain('First hello'));
+  await waitFor(() => expect(getStoredText(app.platform)).toContain('First hello'));
   server.setReply('GET /me', buildAccount('member', accountChanges));
   server.setProblem('GET /library', 403, 'not_a_member', 'Join a team.');
 
   await app.dispatch(refreshLibrary());
 
-  await waitFor(() => expect(getStoredText(app)).not.toContain('First hello'));
+  await waitFor(() => expect(getStoredText(app.platform)).not.toContain('First hello'));
 });
 
 describe('the largest allowed library', () => {
@@ -146,7 +143,7 @@ describe('the largest allowed library', () => {
     const rowSizes = [...app.platform.keyValueStorage.rows.values()].map(row =>
       Buffer.byteLength(row),
     );
-    expect(getStoredText(app).length).toBeGreaterThan(3_000_000);
+    expect(getStoredText(app.platform).length).toBeGreaterThan(3_000_000);
     expect(Math.max(...rowSizes)).toBeLessThan(500_000);
   });
 

@@ -1,6 +1,6 @@
 import {generatedApi, type MediaUrl} from './generated/api';
 
-export const mediaApi = generatedApi.injectEndpoints({
+const mediaApi = generatedApi.injectEndpoints({
   endpoints: build => ({
     // `createMediaUrl` as a query, so that each path is signed once and then cached.
     getMediaUrl: build.query<MediaUrl, string>({

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../test/support/createFakePlatform';
-import {renderApp, server} from '../../test/support/renderApp';
+import {renderApp} from '../../test/support/renderApp';
+import {server} from '../../test/support/server';
 import {buildOpenedShare} from '../../test/support/shareFixtures';
 import {startPush} from './push';
 
@@ -40,6 +41,16 @@ test('a background fetch shows stored messages without the app', async () => {
 test('a background fetch sends no request while signed out', async () => {
   await startPlatform(null).backgroundFetch.runTask();
   expect(server.requests).toEqual([]);
+});
+
+test('a background fetch shows nothing if the user signs out during its request', async () => {
+  const {backgroundFetch, notifications, tokenStorage} = startPlatform();
+  server.setReply('GET /push-messages', async () => {
+    await tokenStorage.removeToken();
+    return {messages: [message]};
+  });
+  await backgroundFetch.runTask();
+  expect(notifications.showMessage).not.toHaveBeenCalled();
 });
 
 test('a background fetch finishes when the server is unreachable', async () => {

@@ -1,26 +1,41 @@
+import {isAnyOf} from '@reduxjs/toolkit';
 import {accountApi} from './account.api';
-import {accessChanged, appStarted, sessionEnded, sessionStarted, teamAccessEnded} from './actions';
+import {
+  accessChanged,
+  appForegrounded,
+  appStarted,
+  appStopped,
+  sessionEnded,
+  sessionRestoreFailed,
+  sessionStarted,
+  teamAccessEnded,
+} from './actions';
 import {baseApi} from './baseApi';
 import type {CodeVerification} from './generated/api';
 import {realtimeConnected, teamChangeReceived} from './realtimeEvents';
-import {selectActiveTeamId} from './slices/session.slice';
+import {revokeSession} from './sessionRevocation';
+import {selectAccount, selectActiveTeamId, selectToken} from './slices/session.slice';
 import type {AppThunk, StartListening} from './state';
-import {isAnyOf} from '@reduxjs/toolkit';
 
 /** Rejects with a problem if the server refuses the code. */
 export function signIn(verification: CodeVerification): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {platform}) => {
+  return async (dispatch, getState, {platform}) => {
     const request = accountApi.endpoints.verifyCode.initiate(verification, {track: false});
-    const {token} = await dispatch(request).unwrap();
+    const {token, user} = await dispatch(request).unwrap();
+    // An account is stored here only after `sessionRestoreFailed`.
+    const storedAccount = selectAccount(getState());
+    if (storedAccount && storedAccount.user.id !== user.id) {
+      dispatch(sessionEnded());
+    }
     await platform.tokenStorage.setToken(token);
     dispatch(sessionStarted({token}));
   };
 }
 
-/** Clears the device even if the server cannot be reached to revoke the session. */
+/** Clears the device even if the server cannot be reached. */
 export function signOut(): AppThunk<Promise<void>> {
   return async dispatch => {
-    await dispatch(accountApi.endpoints.deleteSession.initiate(undefined, {track: false}));
+    await dispatch(revokeSession());
     dispatch(sessionEnded());
   };
 }
@@ -33,21 +48,44 @@ export function deleteAccount(): AppThunk<Promise<void>> {
   };
 }
 
-export function registerSessionListeners(startListening: StartListening): void {
+/**
+ * A keychain read can fail once, as before the first unlock, or permanently, as after a restore to
+ * another phone. So a failure shows Sign In, and each return to the foreground reads again.
+ */
+function registerRestoreListener(startListening: StartListening): void {
+  let hasReadFailed = false;
+
   startListening({
-    actionCreator: appStarted,
-    async effect(_action, {dispatch, extra}) {
-      // An unreadable keychain, as after a restore to another phone, means signing in again.
-      const token = await extra.platform.tokenStorage.getToken().catch(() => null);
-      dispatch(token ? sessionStarted({token}) : sessionEnded());
+    predicate: (action, state) =>
+      isAnyOf(appStarted, appStopped)(action) ||
+      (hasReadFailed && appForegrounded.match(action) && selectToken(state) === null),
+    async effect(action, {cancelActiveListeners, dispatch, extra, getState, pause}) {
+      cancelActiveListeners();
+      if (appStopped.match(action)) {
+        return;
+      }
+      const token = await pause(extra.platform.tokenStorage.getToken().catch(() => undefined));
+      hasReadFailed = token === undefined;
+      if (hasReadFailed) {
+        dispatch(sessionRestoreFailed());
+      } else if (selectToken(getState()) === null) {
+        dispatch(token ? sessionStarted({token}) : sessionEnded());
+      }
     },
   });
+}
+
+export function registerSessionListeners(startListening: StartListening): void {
+  registerRestoreListener(startListening);
 
   startListening({
     actionCreator: sessionEnded,
-    async effect(_action, {dispatch, extra}) {
+    async effect(_action, {dispatch, extra, getOriginalState}) {
+      const hadToken = selectToken(getOriginalState()) !== null;
       dispatch(baseApi.util.resetApiState());
-      await extra.platform.tokenStorage.removeToken();
+      if (hadToken) {
+        await extra.platform.tokenStorage.removeToken();
+      }
     },
   });
 
@@ -63,8 +101,9 @@ export function registerSessionListeners(startListening: StartListening): void {
       const previousTeamId = selectActiveTeamId(previousState);
       return previousTeamId !== null && previousTeamId !== selectActiveTeamId(state);
     },
-    effect(_action, {dispatch}) {
+    async effect(_action, {dispatch, extra}) {
       dispatch(teamAccessEnded());
+      await extra.platform.fileSystem.deleteCachedDocuments();
     },
   });
 }

@@ -1,11 +1,13 @@
 import {waitFor} from '@testing-library/react-native';
+import {buildExpiredAccount} from '../../test/support/accounts';
 import {createFakePlatform} from '../../test/support/createFakePlatform';
 import {buildAccount} from '../../test/support/fixtures';
-import {server} from '../../test/support/renderApp';
+import {server} from '../../test/support/server';
 import {startStore} from '../../test/support/startStore';
-import {appForegrounded} from './actions';
+import {accessChanged, appForegrounded} from './actions';
 import {signOut} from './session';
 import {queueShare} from './shareQueue';
+import {selectAccessState} from './slices/session.slice';
 import {selectQueuedShares} from './slices/shareQueue.slice';
 
 const request = {itemId: 'item-1', recipientName: 'Dana'};
@@ -69,6 +71,20 @@ test('a share keeps waiting through a server error', async () => {
 
   server.setReply('POST /shares', {text: 'Hi Dana'}, 201);
   app.dispatch(appForegrounded());
+
+  await waitForQueue(app, [{status: 'ready'}]);
+});
+
+test('a share that was queued after the subscription expired is created after the renewal', async () => {
+  const app = await startWithQueuedShare();
+  server.setReply('GET /me', buildExpiredAccount());
+  server.setProblem('POST /shares', 402, 'subscription_required', 'Renew your subscription.');
+  app.platform.networkStatus.setOnline(true);
+  await waitFor(() => expect(selectAccessState(app.getState())).toBe('expired'));
+
+  server.setReply('GET /me', buildAccount());
+  server.setReply('POST /shares', {text: 'Hi Dana'}, 201);
+  app.dispatch(accessChanged());
 
   await waitForQueue(app, [{status: 'ready'}]);
 });

@@ -34,7 +34,6 @@ export const sharesApi = generatedApi
   });
 
 export const {
-  useCreateShareMutation,
   useDeleteOpenEventMutation,
   useDeleteShareMutation,
   useGetShareListQuery,

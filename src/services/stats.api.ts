@@ -1,6 +1,6 @@
 import {sharesApi} from './shares.api';
 
-export const statsApi = sharesApi.enhanceEndpoints({
+const statsApi = sharesApi.enhanceEndpoints({
   endpoints: {
     getTodayStats: {providesTags: ['Shares']},
     getWeekStats: {providesTags: ['Shares']},

@@ -6,7 +6,7 @@ interface SearchableItem {
   versions: {body: string}[];
 }
 
-export interface SearchEntry<Item> {
+interface SearchEntry<Item> {
   item: Item;
   title: string;
   /** The title, category name and version bodies, on separate lines. */

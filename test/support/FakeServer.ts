@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {text} from 'node:stream/consumers';
@@ -36,9 +37,7 @@ export class FakeServer {
 
   /** Sends `item:updated`, `feed:post`, `share:opened` or another event once the app is connected. */
   async emitEvent(name: string, payload: object) {
-    if (this.socketServer.sockets.sockets.size === 0) {
-      await once(this.socketServer, 'connection');
-    }
+    await waitFor(() => expect(this.socketServer.sockets.sockets.size).toBeGreaterThan(0));
     this.socketServer.emit(name, payload);
   }
 

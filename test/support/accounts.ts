@@ -1,6 +1,6 @@
 import {buildAccount} from './fixtures';
 
-export const NO_SUBSCRIPTION = {status: 'none', source: 'none', productId: null, expiresAt: null};
+const NO_SUBSCRIPTION = {status: 'none', source: 'none', productId: null, expiresAt: null};
 
 export function buildTeamlessAccount(overrides = {}) {
   return buildAccount('member', {

@@ -18,6 +18,11 @@ export function createMemoryStorage() {
   };
 }
 
+/** Everything in the device's key-value storage, as one string. */
+export function getStoredText({keyValueStorage}) {
+  return [...keyValueStorage.rows.values()].join('');
+}
+
 function createFakeNetworkStatus() {
   let isOnline = true;
   let currentListener;
@@ -34,9 +39,17 @@ function createFakeNetworkStatus() {
   };
 }
 
+function createFakeTokenStorage(initialToken: string | null) {
+  let storedToken = initialToken;
+  return {
+    getToken: jest.fn(async () => storedToken),
+    setToken: jest.fn(async token => (storedToken = token)),
+    removeToken: jest.fn(async () => (storedToken = null)),
+  };
+}
+
 /** Pass the same platform to a second `renderApp` to simulate a restart. */
 export function createFakePlatform(token: string | null = 'test-token') {
-  let storedToken = token;
   const fileSystem = createFakeFileSystem();
   const keyValueStorage = createMemoryStorage();
   return {
@@ -54,10 +67,7 @@ export function createFakePlatform(token: string | null = 'test-token') {
     shareSheet: {shareText: jest.fn(async () => undefined)},
     PdfViewer: jest.fn(() => null),
     VideoPlayer: jest.fn(() => null),
-    tokenStorage: {
-      getToken: async () => storedToken,
-      setToken: async value => (storedToken = value),
-      removeToken: async () => (storedToken = null),
-    },
+    tokenStorage: createFakeTokenStorage(token),
+    unrevokedTokenStorage: createFakeTokenStorage(null),
   };
 }

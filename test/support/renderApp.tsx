@@ -1,42 +1,40 @@
-import {cleanup, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {App} from '../../App';
 import {createFakePlatform} from './createFakePlatform';
-import {FakeServer} from './FakeServer';
-import {buildAccount, buildLibrary} from './fixtures';
-import {buildSuggestions, buildTodayStats} from './shareFixtures';
+import {preloadComponents} from './preloadComponents';
+import {server} from './server';
 
-/** A new server for each test, with a subscribed member and a library of one script. */
-export let server: FakeServer;
+preloadComponents();
 
-beforeEach(async () => {
-  server = new FakeServer();
-  await server.start();
-  server.setReply('GET /me', buildAccount());
-  server.setReply('GET /library', buildLibrary());
-  server.setReply('GET /stats/today', buildTodayStats());
-  server.setReply('GET /share-summary', {recentOpens: [], needsFollowUpCount: 0});
-  server.setReply('GET /suggestions', buildSuggestions());
-});
-
-afterEach(async () => {
-  cleanup();
-  await server.close();
-});
+beforeEach(() => AppState.addEventListener.mockClear());
 
 export function renderApp(platform = createFakePlatform()) {
   render(<App platform={platform} apiBaseUrl={server.url} />);
   return platform;
 }
 
+/** Includes the handler's microtasks, such as form validation, in `act`, but awaits no request. */
+function fireEventInAct(element, eventName: string, ...eventArguments) {
+  return act(async () => {
+    fireEvent(element, eventName, ...eventArguments);
+  });
+}
+
 export async function pressText(text: string | RegExp) {
-  fireEvent.press(await screen.findByText(text));
+  await fireEventInAct(await screen.findByText(text), 'press');
 }
 
 /** Presses a button, an icon button or a tab by its accessibility label. */
 export async function pressLabel(label: string) {
-  fireEvent.press(await screen.findByLabelText(label));
+  await fireEventInAct(await screen.findByLabelText(label), 'press');
 }
 
 export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventInAct(await screen.findByLabelText(label), 'changeText', text);
+}
+
+export function changeAppState(appState: 'active' | 'background') {
+  const calls = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  return act(async () => calls.forEach(([, listener]) => listener(appState)));
 }

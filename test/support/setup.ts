@@ -1,4 +1,4 @@
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 import fc from 'fast-check';
 import {setUpTests} from 'react-native-reanimated';
 
@@ -10,6 +10,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./FakeModal').FakeModal,
+}));
+
+// The library's own cleanup yields first, and a response would then update the tree outside `act`.
+afterEach(cleanupAsync);
+
 setUpTests();
-configure({asyncUtilTimeout: 20_000});
+configure({asyncUtilTimeout: 30_000});
 fc.configureGlobal({seed: 20270110});

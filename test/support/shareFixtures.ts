@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-export function buildShare(overrides = {}) {
+function buildShare(overrides = {}) {
   return {
     id: 'share-1',
     status: 'sent',

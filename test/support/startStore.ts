@@ -8,14 +8,10 @@ const stopFunctions = [];
 afterEach(() => Promise.all(stopFunctions.splice(0).map(stopStore => stopStore())));
 
 /** The app's store and services without its screens. Reuse `platform` to simulate a restart. */
-export async function startStore(server, platform = createFakePlatform()) {
+export async function launchStore(server, platform = createFakePlatform()) {
   const {store, persistor, startServices} = createStore({platform, apiBaseUrl: server.url});
   await waitFor(() => expect(persistor.getState().bootstrapped).toBe(true));
   const stopServices = startServices();
-  await waitFor(() => expect(store.getState().session.isRestored).toBe(true));
-  // The root navigator does this in the app.
-  store.dispatch(accountApi.endpoints.getAccount.initiate());
-  await waitFor(() => expect(store.getState().library.etag).not.toBeNull());
 
   async function stopStore() {
     stopServices();
@@ -23,4 +19,14 @@ export async function startStore(server, platform = createFakePlatform()) {
   }
   stopFunctions.push(stopStore);
   return {...store, platform, stopStore};
+}
+
+/** Launches the store, and waits until the session and the library are loaded. */
+export async function startStore(server, platform?) {
+  const app = await launchStore(server, platform);
+  await waitFor(() => expect(app.getState().session.isRestored).toBe(true));
+  // The root navigator does this in the app.
+  app.dispatch(accountApi.endpoints.getAccount.initiate());
+  await waitFor(() => expect(app.getState().library.etag).not.toBeNull());
+  return app;
 }

@@ -66,10 +66,14 @@ test("a refusal keeps the store's text", async () => {
 });
 
 test.each([
-  [{}, {outcome: 'purchased', purchase}],
-  [{getCurrentEntitlements: async () => []}, {outcome: 'notFound'}],
-  [{syncPurchases: async () => false}, {outcome: 'cancelled'}],
-])('restore result %#', async (overrides, expected) => {
+  ['with an entitlement returns it', {}, {outcome: 'purchased', purchase}],
+  [
+    'without an entitlement finds nothing',
+    {getCurrentEntitlements: async () => []},
+    {outcome: 'notFound'},
+  ],
+  ['can be cancelled', {syncPurchases: async () => false}, {outcome: 'cancelled'}],
+])('restoring %s', async (_name, overrides, expected) => {
   expect(await createBillingWith(overrides).restore()).toEqual(expected);
 });
 

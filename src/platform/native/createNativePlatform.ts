@@ -15,7 +15,7 @@ import {networkStatus} from './networkStatus';
 import {createNotifications} from './notifications';
 import {shareSheet} from './shareSheet';
 import NativeStoreKit from './specs/NativeStoreKit';
-import {tokenStorage} from './tokenStorage';
+import {tokenStorage, unrevokedTokenStorage} from './tokenStorage';
 import {PdfViewer, VideoPlayer} from './viewers';
 
 export function createNativePlatform(): Platform {
@@ -36,6 +36,7 @@ export function createNativePlatform(): Platform {
     push: createPushService(keyValueStorage, System.OS === 'ios' ? 'ios' : 'android'),
     shareSheet,
     tokenStorage,
+    unrevokedTokenStorage,
     PdfViewer,
     VideoPlayer,
   };

@@ -1,3 +1,4 @@
+import {CachesDirectoryPath, moveFile} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -21,8 +22,18 @@ async function pickFromGallery(options: ImageLibraryOptions): Promise<PickedFile
   if (!asset?.uri) {
     throw new Error(`launchImageLibrary failed with errorCode ${errorCode}: ${errorMessage}`);
   }
-  const name = asset.fileName ?? options.mediaType;
-  return {name, uri: asset.uri.startsWith('file:') ? asset.uri : await copyToCache(asset.uri)};
+  return {name: asset.fileName ?? options.mediaType, uri: await moveToCache(asset.uri)};
+}
+
+/**
+ * `uri` is the photo picker's copy. On iOS a video keeps its file name, so two picks can get the same
+ * URI. It is also percent-encoded, which react-native-fs does not decode.
+ */
+async function moveToCache(uri: string): Promise<string> {
+  const extension = /\.\w+$/.exec(uri)?.[0] ?? '';
+  const cacheUri = `file://${CachesDirectoryPath}/${generateUuid()}${extension}`;
+  await moveFile(decodeURIComponent(uri), cacheUri);
+  return cacheUri;
 }
 
 /** A `content://` URI is readable only until the app restarts. */

@@ -1,8 +1,20 @@
-import {exists, read, readFile, stat, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  exists,
+  read,
+  readdir,
+  readFile,
+  stat,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import type {FileSystem} from '../files';
 
 /** Hermes provides this global, which React Native's types omit. */
 declare function atob(base64: string): string;
+
+/** `fileSharing` and `PdfViewer` write these to the root of the cache directory. */
+const DOCUMENT_NAME_PATTERN = /\.(csv|pdf)$/;
 
 function getChunkUri(uri: string): string {
   return `${uri}.chunk`;
@@ -26,5 +38,11 @@ export const fileSystem: FileSystem = {
         await unlink(fileUri);
       }
     }
+  },
+
+  async deleteCachedDocuments() {
+    const names = await readdir(CachesDirectoryPath);
+    const documentNames = names.filter(name => DOCUMENT_NAME_PATTERN.test(name));
+    await Promise.all(documentNames.map(name => unlink(`${CachesDirectoryPath}/${name}`)));
   },
 };

@@ -7,6 +7,7 @@ jest.mock('@notifee/react-native', () => ({
   ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
   ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
   default: {
+    cancelDisplayedNotifications: jest.fn(),
     createChannel: jest.fn(async channel => channel.id),
     displayNotification: jest.fn(),
     getInitialNotification: jest.fn(async () => null),
@@ -22,6 +23,7 @@ const pressEvent = {type: EventType.PRESS, detail: {notification}};
 let notifications;
 let listener;
 beforeEach(() => {
+  jest.clearAllMocks();
   notifications = createNotifications();
   notifications.registerHandlers();
   listener = jest.fn();
@@ -78,4 +80,17 @@ test('a tap before any listener exists is reported once, later', async () => {
 test('the notification that started the app is reported', async () => {
   notifee.getInitialNotification.mockResolvedValueOnce({notification});
   expect(await new Promise(resolve => notifications.onPress(resolve))).toBe('share-1');
+});
+
+test('only the first listener asks for the notification that started the app', () => {
+  notifications.onPress(listener)();
+  notifications.onPress(listener);
+  expect(notifee.getInitialNotification).toHaveBeenCalledTimes(1);
+});
+
+test('removing the notifications drops an unreported tap', async () => {
+  await notifee.onBackgroundEvent.mock.lastCall[0](pressEvent);
+  await notifications.removeAll();
+  notifications.onPress(listener);
+  expect(listener).not.toHaveBeenCalled();
 });

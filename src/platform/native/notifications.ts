@@ -23,6 +23,7 @@ function escapeText(text: string): string {
 export function createNotifications(): Notifications {
   let pressListener: ((shareId: string) => void) | undefined;
   let unreportedPress: Notification | undefined;
+  let isInitialPressRead = false;
 
   function reportPress(notification: Notification | undefined): void {
     const shareId = notification?.data?.shareId;
@@ -53,7 +54,10 @@ export function createNotifications(): Notifications {
         ios: {sound: 'default'},
       });
     },
-    removeAll: () => notifee.cancelDisplayedNotifications(),
+    removeAll() {
+      unreportedPress = undefined;
+      return notifee.cancelDisplayedNotifications();
+    },
     registerHandlers() {
       notifee.onForegroundEvent(handleEvent);
       notifee.onBackgroundEvent(handleEvent);
@@ -61,7 +65,11 @@ export function createNotifications(): Notifications {
     onPress(listener) {
       pressListener = listener;
       reportPress(unreportedPress);
-      notifee.getInitialNotification().then(initial => reportPress(initial?.notification));
+      // A later listener, as after the next sign-in, must not get the launch's tap again.
+      if (!isInitialPressRead) {
+        isInitialPressRead = true;
+        notifee.getInitialNotification().then(initial => reportPress(initial?.notification));
+      }
       return () => {
         pressListener = undefined;
       };

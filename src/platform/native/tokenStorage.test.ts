@@ -1,5 +1,5 @@
 import {getGenericPassword, resetGenericPassword, setGenericPassword} from 'react-native-keychain';
-import {tokenStorage} from './tokenStorage';
+import {tokenStorage, unrevokedTokenStorage} from './tokenStorage';
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly'},
@@ -41,4 +41,10 @@ test('removing the token deletes the shared item', async () => {
   await tokenStorage.removeToken();
 
   expect(resetGenericPassword).toHaveBeenCalledWith(sharedItem);
+});
+
+test("an unrevoked token is stored outside the keyboard's item", async () => {
+  await unrevokedTokenStorage.setToken('token');
+
+  expect(setGenericPassword.mock.lastCall[2].service).toBe('app.pitchkey.unrevoked');
 });

@@ -21,7 +21,7 @@ test('the video player shows a spinner only until the video loads', () => {
   render(<VideoPlayer {...props} />);
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   act(() => Video.mock.lastCall[0].onLoad());
-  expect(screen.queryByLabelText('Loading')).toBeNull();
+  expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
 });
 
 test('the PDF viewer checks certificates and reports errors', () => {
@@ -31,4 +31,9 @@ test('the PDF viewer checks certificates and reports errors', () => {
     trustAllCerts: false,
     onError: props.onError,
   });
+});
+
+test('every PDF is downloaded to the same file', () => {
+  render(<PdfViewer {...props} />);
+  expect(Pdf.mock.lastCall[0].source.cacheFileName).toBe('preview.pdf');
 });

@@ -37,7 +37,8 @@ export function PdfViewer({url, label, onError}: ViewerProps): ReactElement {
   return (
     <View aria-label={label} style={styles.viewer}>
       <Pdf
-        source={{uri: url}}
+        // The default name is the URL's hash, so each signed URL would leave another file behind.
+        source={{uri: url, cacheFileName: 'preview.pdf'}}
         // The library skips certificate checks by default.
         trustAllCerts={false}
         fitPolicy={0}

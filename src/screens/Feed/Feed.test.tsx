@@ -1,8 +1,10 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import {getStoredText} from '../../../test/support/createFakePlatform';
 import {buildAccount} from '../../../test/support/fixtures';
 import {buildPost, buildPostPage} from '../../../test/support/posts';
-import {pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+import {pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 
 async function openFeed(platform?) {
   const usedPlatform = renderApp(platform);
@@ -15,10 +17,6 @@ async function openLoadedFeed(page = buildPostPage()) {
   const platform = await openFeed();
   await screen.findByText('Great week!');
   return platform;
-}
-
-function getStoredText({keyValueStorage}) {
-  return [...keyValueStorage.rows.values()].join();
 }
 
 function findTextAfterScrolling(text) {
@@ -52,7 +50,7 @@ test('a web address in a post opens on a press', async () => {
 
 test('a member can neither post nor delete', async () => {
   await openLoadedFeed();
-  expect(screen.queryByLabelText(/Record a voice note|Delete post/)).toBeNull();
+  expect(screen.queryByLabelText(/Record a voice note|Delete post/)).not.toBeOnTheScreen();
 });
 
 test('feed:post shows the new post first', async () => {

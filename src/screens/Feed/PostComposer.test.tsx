@@ -1,13 +1,17 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
-import {answerDialog} from '../../../test/support/dialogs';
 import {buildAccount} from '../../../test/support/fixtures';
 import {buildPost, buildPostPage} from '../../../test/support/posts';
-import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+import {
+  changeAppState,
+  fillField,
+  pressLabel,
+  pressText,
+  renderApp,
+} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 
 let platform;
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
   server.setReply('GET /me', buildAccount('leader'));
   server.setReply('GET /posts', buildPostPage([]));
   platform = renderApp();
@@ -25,14 +29,6 @@ async function recordUntil(durationSec) {
   await pressLabel('Record a voice note');
   await screen.findByLabelText('Stop recording');
   await act(async () => platform.audioRecorder.reportProgress(durationSec));
-}
-
-function changeAppState(appState) {
-  return act(async () => {
-    AppState.addEventListener.mock.calls
-      .filter(([eventName]) => eventName === 'change')
-      .forEach(([, listener]) => listener(appState));
-  });
 }
 
 async function refusePermission() {
@@ -90,7 +86,7 @@ test('discarding a recording deletes its file', async () => {
   await recordUntil(5);
   await pressLabel('Stop recording');
   await pressLabel('Discard recording');
-  await answerDialog('Discard');
+  await pressLabel('Discard');
   await screen.findByLabelText('Start recording');
   expect(platform.fileSystem.files.size).toBe(0);
 });
@@ -98,7 +94,7 @@ test('discarding a recording deletes its file', async () => {
 test('closing the composer releases the microphone', async () => {
   await recordUntil(5);
   await pressLabel('Back');
-  await answerDialog('Discard');
+  await pressLabel('Discard');
   await waitFor(() => expect(platform.audioRecorder.isRecording).toBe(false));
 });
 
@@ -106,7 +102,7 @@ test('a refused microphone offers Settings instead of recording', async () => {
   await refusePermission();
   await pressLabel('Open Settings');
   expect(platform.audioRecorder.openSettings).toHaveBeenCalled();
-  expect(screen.queryByLabelText('Start recording')).toBeNull();
+  expect(screen.queryByLabelText('Start recording')).not.toBeOnTheScreen();
 });
 
 test('allowing the microphone in Settings enables recording again', async () => {

@@ -1,7 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildAccount} from '../../../test/support/fixtures';
 import {buildPostPage, buildVoicePost} from '../../../test/support/posts';
-import {pressLabel, renderApp, server} from '../../../test/support/renderApp';
+import {pressLabel, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 
 function allowMediaUrls() {
   server.setReply('POST /media-urls', ({body}) => ({
@@ -106,7 +107,7 @@ test('a note that failed does not start by itself when the connection returns', 
   allowMediaUrls();
   act(() => platform.networkStatus.setOnline(false));
   act(() => platform.networkStatus.setOnline(true));
-  expect(screen.queryByLabelText('Pause voice note')).toBeNull();
+  expect(screen.queryByLabelText('Pause voice note')).not.toBeOnTheScreen();
 });
 
 test('a playback error is shown', async () => {
@@ -118,12 +119,12 @@ test('a playback error is shown', async () => {
 test('leaving the tab stops playback', async () => {
   await playNextNote();
   await pressLabel('Shares');
-  await waitFor(() => expect(queryPlayer()).toBeNull());
+  await waitFor(() => expect(queryPlayer()).not.toBeOnTheScreen());
 });
 
 test('recording stops playback', async () => {
   await playNextNote();
   await pressLabel('Record a voice note');
   await screen.findByLabelText('Stop recording');
-  expect(queryPlayer()).toBeNull();
+  expect(queryPlayer()).not.toBeOnTheScreen();
 });

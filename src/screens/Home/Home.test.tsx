@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
-import {pressLabel, renderApp, server} from '../../../test/support/renderApp';
+import {changeAppState, pressLabel, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 import {
   buildOpenedShare,
   buildSuggestions,
@@ -125,8 +125,8 @@ describe('the notification prompt', () => {
     await screen.findByLabelText('Notify me');
     notifications.hasPermission.mockResolvedValue(true);
 
-    act(() => AppState.addEventListener.mock.lastCall[1]('active'));
+    await changeAppState('active');
 
-    await waitFor(() => expect(screen.queryByLabelText('Notify me')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Notify me')).not.toBeOnTheScreen());
   });
 });

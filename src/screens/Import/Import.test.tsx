@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {Modal} from 'react-native';
 import {buildAccount} from '../../../test/support/fixtures';
-import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 import {limits} from '../../services/generated/limits';
 
 const CSV = 'category,title,message\nPrice,Café,Hi';
@@ -23,10 +23,7 @@ async function openImport() {
   const platform = renderApp();
   await pressLabel('Library');
   await pressLabel('Add to library');
-  const menu = screen.UNSAFE_getAllByType(Modal).find(modal => modal.props.visible);
   await pressText('Import or export');
-  // iOS reports the end of the dismissal, which the Modal mock does not.
-  act(() => menu.props.onDismiss());
   await screen.findByText('Import a spreadsheet');
   return platform;
 }
@@ -87,7 +84,7 @@ test('a preview without additions cannot be imported', async () => {
   server.setReply(PREVIEW_ROUTE, buildPreview('existing'));
   await previewCells();
   await screen.findByText('Everything here is already in your library.');
-  expect(screen.queryByLabelText(/^Import \d/)).toBeNull();
+  expect(screen.queryByLabelText(/^Import \d/)).not.toBeOnTheScreen();
 });
 
 test('a failed import can be retried from the preview', async () => {

@@ -1,9 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {buildTeamlessAccount} from '../../../test/support/accounts';
-import {createFakePlatform} from '../../../test/support/createFakePlatform';
+import {createFakePlatform, getStoredText} from '../../../test/support/createFakePlatform';
 import {buildAccount} from '../../../test/support/fixtures';
-import {fillField, pressLabel, renderApp, server} from '../../../test/support/renderApp';
+import {fillField, pressLabel, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 
 const preview = {
   teamName: 'Team Summit',
@@ -62,9 +63,7 @@ test('an invite link opens the team', async () => {
 
 test('an invite that arrives while signed out survives a restart', async () => {
   const platform = launchWithInvite(createFakePlatform(null));
-  await waitFor(() =>
-    expect([...platform.keyValueStorage.rows.values()].join()).toContain('token-1'),
-  );
+  await waitFor(() => expect(getStoredText(platform)).toContain('token-1'));
   screen.unmount();
   await platform.tokenStorage.setToken('test-token');
   renderApp(platform);

@@ -21,14 +21,14 @@ test('the Android guide has no Full Access step', async () => {
   await openGuide({operatingSystem: 'android'});
 
   expect(await screen.findByText(/list of on-screen keyboards/)).toBeOnTheScreen();
-  expect(screen.queryByText('Allow Full Access')).toBeNull();
+  expect(screen.queryByText('Allow Full Access')).not.toBeOnTheScreen();
 });
 
 test('a keyboard without Full Access has only its first step checked off', async () => {
   await openGuide({status: {isEnabled: true, hasFullAccess: false}});
 
   expect(await screen.findByLabelText('Turn on Pitchkey. Done.')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Allow Full Access. Done.')).toBeNull();
+  expect(screen.queryByLabelText('Allow Full Access. Done.')).not.toBeOnTheScreen();
 });
 
 test('the status updates by itself after the keyboard is turned on in Settings', async () => {

@@ -1,6 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {getStoredText} from '../../../test/support/createFakePlatform';
 import {buildLargeLibrary} from '../../../test/support/largeLibrary';
-import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 import {ListRow} from '../../components/ListRow';
 
 jest.mock('../../components/ListRow', () => ({
@@ -26,7 +28,7 @@ async function openItem() {
 test('a member has no editing controls', async () => {
   await openLibrary();
   await screen.findByText('Just curious');
-  expect(screen.queryByLabelText('Add to library')).toBeNull();
+  expect(screen.queryByLabelText('Add to library')).not.toBeOnTheScreen();
 });
 
 test('a library that failed to load can be retried', async () => {
@@ -42,9 +44,7 @@ test('a library that failed to load can be retried', async () => {
 
 test('acceptance 10: after a restart offline, the library still lists items', async () => {
   const platform = await openLibrary();
-  await waitFor(() =>
-    expect([...platform.keyValueStorage.rows.values()].join()).toContain('First hello'),
-  );
+  await waitFor(() => expect(getStoredText(platform)).toContain('First hello'));
   await screen.unmountAsync();
   server.setReply('GET /me', undefined, 502);
   server.setReply('GET /library', undefined, 502);

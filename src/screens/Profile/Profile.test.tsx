@@ -5,9 +5,9 @@ import {
   buildLeaderAccount,
   buildTeamlessAccount,
 } from '../../../test/support/accounts';
-import {answerDialog} from '../../../test/support/dialogs';
 import {buildAccount} from '../../../test/support/fixtures';
-import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 
 async function openProfile(account = buildAccount()) {
   server.setReply('GET /me', account);
@@ -50,18 +50,18 @@ test('"Manage subscription" opens the store', async () => {
 test('a granted subscription has no store link', async () => {
   const subscription = {...buildAccount().subscription, source: 'team_grant', productId: null};
   await openProfile(buildAccount('member', {subscription}));
-  expect(screen.queryByText('Manage subscription')).toBeNull();
+  expect(screen.queryByText('Manage subscription')).not.toBeOnTheScreen();
 });
 
 test('a member has no team settings', async () => {
   await openProfile();
-  expect(screen.queryByText('Team settings')).toBeNull();
+  expect(screen.queryByText('Team settings')).not.toBeOnTheScreen();
 });
 
 test('signing out removes the token', async () => {
   const {tokenStorage} = await openProfile();
   await pressText('Sign out');
-  await answerDialog('Yes, sign out');
+  await pressLabel('Yes, sign out');
   await waitFor(async () => expect(await tokenStorage.getToken()).toBeNull());
 });
 
@@ -73,7 +73,7 @@ test('an expired member can leave the team', async () => {
   );
   await openProfile(buildExpiredAccount());
   await pressText('Leave team');
-  await answerDialog('Leave the team');
+  await pressLabel('Leave the team');
   expect(await screen.findByText("You're no longer on Team Summit.")).toBeOnTheScreen();
 });
 
@@ -86,7 +86,7 @@ test('the deletion confirmation says that the store keeps billing', async () => 
 test('a failed deletion is shown and keeps the session', async () => {
   const {tokenStorage} = await openProfile();
   await pressText('Delete account');
-  await answerDialog('Delete my account');
+  await pressLabel('Delete my account');
   await screen.findByText(/can't reach Pitchkey/);
   expect(await tokenStorage.getToken()).toBe('test-token');
 });
@@ -94,6 +94,6 @@ test('a failed deletion is shown and keeps the session', async () => {
 test('a leader who wants to delete their account is sent to Team Settings first', async () => {
   await openProfile(buildLeaderAccount());
   await pressText('Delete account');
-  await answerDialog('Open team settings');
+  await pressLabel('Open team settings');
   expect(await screen.findByText('Hand over the team')).toBeOnTheScreen();
 });

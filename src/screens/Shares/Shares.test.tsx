@@ -1,6 +1,7 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AppState, FlatList} from 'react-native';
-import {pressLabel, renderApp, server} from '../../../test/support/renderApp';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
+import {changeAppState, pressLabel, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 import {buildShares, buildSuggestions} from '../../../test/support/shareFixtures';
 
 function buildProgress(id, maxWatchPct) {
@@ -106,13 +107,12 @@ test('watch progress updates the row without a list request', async () => {
 });
 
 test('a share made in the keyboard appears when the app returns to the foreground', async () => {
-  AppState.addEventListener.mockClear();
   const shares = buildShares(1);
   serveShares(shares);
   await openShares();
   shares.unshift({...shares[0], id: 'new', recipientName: 'Priya', channel: 'keyboard'});
 
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await changeAppState('active');
 
   expect(await screen.findByText('Priya')).toBeOnTheScreen();
 });
@@ -158,6 +158,6 @@ test('a follow-up sent from Home clears the flag on an older page', async () => 
   await pressLabel('Follow up with Dana');
   await pressLabel('Shares');
 
-  await waitFor(() => expect(screen.queryByLabelText('Needs follow-up')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Needs follow-up')).not.toBeOnTheScreen());
   expect(screen.getByText('Person 3')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
-import {fillField, pressLabel, renderApp, server} from '../../../test/support/renderApp';
+import {fillField, pressLabel, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 
 async function submitEmail(email = 'maya@example.com') {
   const platform = renderApp(createFakePlatform(null));

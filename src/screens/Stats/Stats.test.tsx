@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import moment from 'moment';
 import {buildAccount} from '../../../test/support/fixtures';
-import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 import {addWeeks, getWeekStart} from './weeks';
 
 function buildCounts(shareCount = 0, followUpCount = 0) {
@@ -102,7 +103,7 @@ test('a failed request can be retried', async () => {
 test('a member has no Team view', async () => {
   await openStats();
   await screen.findByText('This week');
-  expect(screen.queryByText('Team')).toBeNull();
+  expect(screen.queryByText('Team')).not.toBeOnTheScreen();
 });
 
 test('the member table sorts by the pressed column', async () => {

@@ -2,7 +2,8 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildExpiredAccount, buildTeamlessAccount} from '../../../test/support/accounts';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
 import {buildAccount} from '../../../test/support/fixtures';
-import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 
 const {subscription: activeSubscription} = buildAccount();
 
@@ -76,7 +77,7 @@ test('a cancelled purchase shows no error', async () => {
   openSubscribe({outcome: 'cancel'});
   await pressLabel('Renew subscription');
   await waitFor(() => expect(screen.getByLabelText('Renew subscription')).toBeEnabled());
-  expect(screen.queryByText(/went wrong|approval/)).toBeNull();
+  expect(screen.queryByText(/went wrong|approval/)).not.toBeOnTheScreen();
 });
 
 test('a pending purchase continues once it is approved', async () => {
@@ -106,7 +107,7 @@ test('restoring an earlier purchase gives access', async () => {
 describe('when the server fails after payment', () => {
   test('no plan is offered again', async () => {
     await payWhileServerFails();
-    expect(screen.queryByLabelText('Renew subscription')).toBeNull();
+    expect(screen.queryByLabelText('Renew subscription')).not.toBeOnTheScreen();
   });
 
   test('the purchase is finished only after a retry succeeds', async () => {

@@ -4,8 +4,8 @@ import {
   buildLeaderAccount,
   buildTeamlessAccount,
 } from '../../../test/support/accounts';
-import {answerDialog} from '../../../test/support/dialogs';
-import {fillField, pressLabel, pressText, renderApp, server} from '../../../test/support/renderApp';
+import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {server} from '../../../test/support/server';
 
 function buildMember(displayName, overrides = {}) {
   return {
@@ -79,7 +79,7 @@ test.each(['', '-1', '501', '2.5'])('the goal "%s" shows its error', async text 
 test('cancelling the confirmation deletes nothing', async () => {
   await openTeamSettings();
   await pressText('Delete team');
-  await answerDialog('Cancel');
+  await pressLabel('Cancel');
   expect(server.getRequests('DELETE /team')).toEqual([]);
 });
 
@@ -87,7 +87,7 @@ test('an expired leader can delete the team', async () => {
   server.setReply('DELETE /team', () => server.setReply('GET /me', buildTeamlessAccount()), 204);
   await openTeamSettings(buildExpiredAccount('leader'));
   await pressText('Delete team');
-  await answerDialog('Delete the team');
+  await pressLabel('Delete the team');
   expect(await screen.findByLabelText('Create a team')).toBeOnTheScreen();
 });
 
@@ -122,7 +122,7 @@ test('a removed member can be allowed to rejoin', async () => {
   );
   await pressText(/^Removed/);
   await pressLabel('Allow Noor to rejoin');
-  await answerDialog('Allow to rejoin');
+  await pressLabel('Allow to rejoin');
   await waitFor(() => expect(server.getRequests('DELETE /team/removals/Noor')).toHaveLength(1));
 });
 

@@ -7,7 +7,7 @@ import {postDeletionReceived, postReceived} from '../realtimeEvents';
 
 const PERSISTED_POST_COUNT = 50;
 
-export interface FeedState {
+interface FeedState {
   /** The newest posts, which are persisted. Null until the feed has been loaded. */
   recentPosts: Post[] | null;
   /** The posts after `recentPosts`, held in memory only. */

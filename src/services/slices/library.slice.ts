@@ -12,7 +12,7 @@ import type {Category, Item, Library, LibraryChange} from '../generated/api';
 import {libraryApi} from '../library.api';
 import {getErrorMessage} from '../problem';
 
-export interface LibraryState {
+interface LibraryState {
   /** Null until the library has been loaded. */
   etag: string | null;
   categories: Category[];

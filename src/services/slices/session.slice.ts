@@ -1,9 +1,9 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {accountApi} from '../account.api';
-import {sessionEnded, sessionStarted} from '../actions';
+import {sessionEnded, sessionRestoreFailed, sessionStarted} from '../actions';
 import type {Account} from '../generated/api';
 
-export interface SessionState {
+interface SessionState {
   /** False until the keychain has been read. */
   isRestored: boolean;
   /** Never persisted here: the keychain holds it. */
@@ -11,7 +11,7 @@ export interface SessionState {
   account: Account | null;
 }
 
-export type AccessState =
+type AccessState =
   'restoring' | 'signedOut' | 'loadingAccount' | 'noName' | 'noTeam' | 'expired' | 'active';
 
 const initialState: SessionState = {isRestored: false, token: null, account: null};
@@ -49,6 +49,7 @@ export const sessionSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(sessionStarted, (state, {payload}) => ({...state, ...payload, isRestored: true}))
+      .addCase(sessionRestoreFailed, state => ({...state, isRestored: true}))
       .addCase(sessionEnded, () => ({...initialState, isRestored: true}))
       .addMatcher(
         isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
