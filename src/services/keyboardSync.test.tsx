@@ -13,7 +13,7 @@ async function renderWithCache() {
 
 async function revokeSession() {
   server.setProblem('GET /me', 401, 'not_signed_in', 'Please sign in again.');
-  await changeAppState('active');
+  await server.emitEvent('team:updated', {teamId: 'team-1'});
 }
 
 test('the keyboard gets the session', async () => {
@@ -58,7 +58,7 @@ test.each([
   const keyboardBridge = await renderWithCache();
 
   server.setReply('GET /me', buildAccount('member', accountChanges));
-  await changeAppState('active');
+  await server.emitEvent('team:updated', {teamId: 'team-1'});
 
   await waitFor(() => expect(keyboardBridge.cache).toBeNull());
   expect(keyboardBridge.session).not.toBeNull();
