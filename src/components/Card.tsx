@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {Children, Fragment, isValidElement, type ReactElement, type ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {createStyles, metrics, radius} from '../theme';
 import {Text} from './Text';
@@ -50,6 +50,20 @@ export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 
+export function DividedRows({children}: {children: ReactNode}): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createStyles(colors => ({
   card: {
     gap: 12,
@@ -57,7 +71,13 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  titleRow: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   segment: {paddingHorizontal: metrics.cardPadding, backgroundColor: colors.surface},
   firstSegment: {
     paddingTop: 8,

@@ -1,5 +1,5 @@
-import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet, View, type ViewProps} from 'react-native';
 import {metrics, radius, useColors} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -39,17 +39,52 @@ export function Chip({label, selected, onGradient, onPress}: ChipProps): ReactEl
   );
 }
 
-/** One line of chips that scrolls when they do not fit. */
-export function ChipRow({children}: {children: ReactNode}): ReactElement {
+interface ChipRowProps extends Pick<ViewProps, 'role' | 'children'> {
+  onGradient?: boolean;
+}
+
+/** One line of chips. If they do not fit, it scrolls to the edge of its card or of the screen. */
+export function ChipRow({role, onGradient, children}: ChipRowProps): ReactElement {
+  const inset = onGradient ? metrics.gutter : metrics.cardPadding;
   return (
     <ScrollView
+      role={role}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}>
+      style={[styles.row, {marginHorizontal: -inset}]}
+      contentContainerStyle={[styles.rowContent, {paddingHorizontal: inset}]}>
       {children}
     </ScrollView>
+  );
+}
+
+interface ChipTabsProps<Value> {
+  options: readonly {value: Value; label: string}[];
+  value: Value | undefined;
+  onGradient?: boolean;
+  onChange: (value: Value) => void;
+}
+
+/** A `ChipRow` in which one of `options` is selected. */
+export function ChipTabs<Value extends string>({
+  options,
+  value,
+  onGradient,
+  onChange,
+}: ChipTabsProps<Value>): ReactElement {
+  return (
+    <ChipRow role="tablist" onGradient={onGradient}>
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          selected={option.value === value}
+          onGradient={onGradient}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
   );
 }
 

@@ -1,18 +1,14 @@
 import {Fragment, useMemo, type ReactElement, type ReactNode} from 'react';
-import {Linking, Text as NativeText, View} from 'react-native';
+import {Text as NativeText, View} from 'react-native';
 import {createStyles, fonts, radius} from '../theme';
 import {parseMarkdown, type MarkdownNode} from '../utils/markdown';
 import {Divider} from './Card';
+import {openUrl} from './openUrl';
 import {Text} from './Text';
-import {showErrorToast} from './toast';
 
 const OPENABLE_URL = /^(https?|mailto|tel):/i;
 
 type Styles = ReturnType<typeof useStyles>;
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showErrorToast("This phone can't open that link."));
-}
 
 function renderNodes(nodes: MarkdownNode[], styles: Styles): ReactNode {
   return nodes.map((node, index) => <Fragment key={index}>{renderNode(node, styles)}</Fragment>);
@@ -77,7 +73,7 @@ function renderNode(node: MarkdownNode, styles: Styles): ReactNode {
     case 'link_open': {
       const url = String(token.attrGet('href'));
       return OPENABLE_URL.test(url) ? (
-        <NativeText role="link" style={styles.link} onPress={() => openLink(url)}>
+        <NativeText role="link" style={styles.link} onPress={() => openUrl(url)}>
           {content}
         </NativeText>
       ) : (

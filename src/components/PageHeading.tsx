@@ -15,7 +15,11 @@ export function PageHeading({title, subtitle}: {title: string; subtitle: string}
         maxFontSizeMultiplier={metrics.barFontScale}>
         {title}
       </Text>
-      <Text variant="message" color="onBrand" maxFontSizeMultiplier={metrics.barFontScale}>
+      <Text
+        variant="message"
+        color="onBrand"
+        numberOfLines={2}
+        maxFontSizeMultiplier={metrics.barFontScale}>
         {subtitle}
       </Text>
     </View>

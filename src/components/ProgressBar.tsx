@@ -1,9 +1,17 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {createStyles, radius} from '../theme';
+import {createStyles, radius, useColors} from '../theme';
 
-/** `label` is read by screen readers. */
-export function ProgressBar({label, percent}: {label: string; percent: number}): ReactElement {
+interface Props {
+  /** Read by screen readers. */
+  label: string;
+  percent: number;
+  /** Defaults to the link color. */
+  color?: string;
+}
+
+export function ProgressBar({label, percent, color}: Props): ReactElement {
+  const colors = useColors();
   const styles = useStyles();
   return (
     <View
@@ -14,12 +22,12 @@ export function ProgressBar({label, percent}: {label: string; percent: number}):
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
       style={styles.track}>
-      <View style={[styles.bar, {width: `${percent}%`}]} />
+      <View style={[styles.bar, {width: `${percent}%`, backgroundColor: color ?? colors.link}]} />
     </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
   track: {overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.border},
-  bar: {height: 8, borderRadius: radius.full, backgroundColor: colors.link},
+  bar: {height: 8, borderRadius: radius.full},
 }));

@@ -1,13 +1,14 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, metrics, radius} from '../theme';
 import {Banner} from './Banner';
 import {Gradient} from './Gradient';
 import {Text} from './Text';
 
-const GRADIENT_HEIGHT = 380;
+/** The space that the tallest `PageHeading` takes at the default text size. */
+const HEADING_HEIGHT = 144;
 
 export interface ScreenProps {
   title: string;
@@ -22,9 +23,14 @@ export interface ScreenProps {
 export function Screen({title, leading, actions, isOffline, children}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const bodyTop = insets.top + metrics.headerHeight + (isOffline ? bannerHeight : 0);
   return (
     <View style={styles.screen}>
-      <Gradient height={GRADIENT_HEIGHT + insets.top} />
+      <Gradient
+        solidHeight={bodyTop + HEADING_HEIGHT * Math.min(fontScale, metrics.barFontScale)}
+      />
       <View style={[styles.header, {paddingTop: insets.top}]}>
         <View style={styles.bar}>
           {leading ?? <View style={styles.titleIndent} />}
@@ -41,7 +47,9 @@ export function Screen({title, leading, actions, isOffline, children}: ScreenPro
         </View>
       </View>
       {isOffline && (
-        <View style={styles.banner}>
+        <View
+          style={styles.banner}
+          onLayout={({nativeEvent}) => setBannerHeight(nativeEvent.layout.height)}>
           <Banner tone="warning" icon={WifiOff} message="You're offline. Showing what's saved." />
         </View>
       )}

@@ -1,14 +1,16 @@
+import X from 'lucide-react-native/icons/x';
 import {useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode} from 'react';
 import {Modal, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, metrics, radius} from '../theme';
+import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 interface Props {
   visible: boolean;
   title: string;
-  /** The user tapped outside the sheet or pressed Android's back button. */
+  /** The user tapped Close or outside the sheet, or pressed Android's back button. */
   onRequestClose: () => void;
   /** The sheet is gone. iOS cannot present another modal, such as the share sheet, before that. */
   onClosed?: () => void;
@@ -40,8 +42,8 @@ export function Sheet({visible, title, onRequestClose, onClosed, children}: Prop
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
-          role="button"
-          aria-label="Close"
+          accessible={false}
+          focusable={false}
           style={StyleSheet.absoluteFill}
           onPress={onRequestClose}
         />
@@ -49,9 +51,17 @@ export function Sheet({visible, title, onRequestClose, onClosed, children}: Prop
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + 16}]}>
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
+            <View style={styles.titleRow}>
+              <Text variant="title" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon={X}
+                label="Close"
+                style={styles.closeButton}
+                onPress={onRequestClose}
+              />
+            </View>
             {children}
           </ScrollView>
         </View>
@@ -72,5 +82,8 @@ const useStyles = createStyles(colors => ({
     borderTopRightRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  titleRow: {flexDirection: 'row', alignItems: 'flex-start'},
+  title: {flex: 1},
+  closeButton: {marginVertical: -8, marginRight: -10},
   content: {gap: 12, paddingTop: 24, paddingHorizontal: metrics.cardPadding},
 }));

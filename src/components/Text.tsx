@@ -30,6 +30,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: {flexShrink: 1, includeFontPadding: false},
+  text: {flexShrink: 1, minWidth: 0, includeFontPadding: false},
   centered: {textAlign: 'center'},
 });

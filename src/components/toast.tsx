@@ -34,7 +34,9 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + metrics.headerHeight + 8} />;
+  return (
+    <Toast config={toastConfig} topOffset={insets.top + metrics.headerHeight + metrics.gutter} />
+  );
 }
 
 const useStyles = createStyles(colors => ({

@@ -9,8 +9,7 @@ const sharedColors = {
   primary: '#1463D6',
   /** Text and icons on the header, the gradient and `primary`. */
   onBrand: '#FFFFFF',
-  /** An unselected control on the gradient. */
-  brandControl: '#12469F',
+
   dangerFill: '#B4232F',
   scrim: '#05070B99',
   shadow: '#14192224',
@@ -26,6 +25,8 @@ export const lightColors = {
   ...sharedColors,
   header: '#141922',
   gradient: ['#1B49B8', '#1372D8', '#9BD7F2'],
+  /** An unselected control on the gradient. */
+  brandControl: '#12469F',
   background: '#EEF3F8',
   surface: '#FFFFFF',
   surfaceMuted: '#F3F6FA',
@@ -50,6 +51,7 @@ export const darkColors: Colors = {
   ...sharedColors,
   header: '#05070B',
   gradient: ['#12307A', '#0F4C93', '#0D2A4E'],
+  brandControl: '#0B2259',
   background: '#0C1017',
   surface: '#181F2B',
   surfaceMuted: '#212A39',

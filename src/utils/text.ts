@@ -1,6 +1,11 @@
+/** "1,200". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 /** "1 item", "1,200 items". */
 export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : pluralNoun}`;
+  return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
 }
 
 /** The first letters of the first and last word of `name`. */
@@ -10,4 +15,9 @@ export function getInitials(name: string): string {
     .split(/\s+/)
     .map(word => Array.from(word)[0]?.toUpperCase() ?? '');
   return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
+}
+
+/** "120 of 2,000 characters". */
+export function formatCharacterCount(length: number, maxLength: number): string {
+  return `${formatNumber(length)} of ${formatNumber(maxLength)} characters`;
 }

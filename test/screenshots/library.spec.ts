@@ -7,7 +7,7 @@ import {
   stallAfterFirstChunk,
   startNewItem,
 } from '../e2e/support/library';
-import {captureScreen, failRequests, stallRequests} from './support/capture';
+import {captureScreen, captureWithText, failRequests, stallRequests} from './support/capture';
 
 async function captureScrolledScreen(app, name, text) {
   await getVisibleText(app, text)
@@ -51,12 +51,17 @@ test('previews', async ({openApp}) => {
   await pressButton(app, 'Read the guide');
   await captureScreen(app, 'item-preview-guide');
 
-  await failRequests(app, /\/media-urls/);
-  await app.reload();
-  await openItem(app, 'Asking about price', 'Price guide');
-  await pressButton(app, 'Read the PDF');
-  await getVisibleText(app, "That didn't load").waitFor();
-  await captureScreen(app, 'item-preview-error');
+  for (const [state, interceptRequests, placeholder] of [
+    ['loading', stallRequests, app.getByRole('progressbar', {name: 'Loading'})],
+    ['error', failRequests, getVisibleText(app, "That didn't load")],
+  ]) {
+    await interceptRequests(app, /\/media-urls/);
+    await app.reload();
+    await openItem(app, 'Asking about price', 'Price guide');
+    await pressButton(app, 'Read the PDF');
+    await placeholder.waitFor();
+    await captureScreen(app, `item-preview-${state}`);
+  }
 });
 
 test('organizing', async ({openApp}) => {
@@ -64,7 +69,7 @@ test('organizing', async ({openApp}) => {
   await openTab(app, 'Library');
   await pressButton(app, 'Add to library');
   await captureScreen(app, 'library-menu');
-  await app.getByRole('button', {name: 'Close'}).click({position: {x: 9, y: 9}});
+  await app.getByRole('button', {name: 'Close'}).click();
   await pressButton(app, 'Reorder categories');
   await captureScreen(app, 'reorder');
   await pressButton(app, 'Back');
@@ -109,7 +114,7 @@ test('long names, a conflict and offline', async ({openApp}) => {
   await pressButton(app, 'Edit item');
   await pressButton(app, 'Choose a script');
   await captureScreen(app, 'item-editor-follow-up');
-  await app.getByRole('button', {name: 'Close'}).click({position: {x: 9, y: 9}});
+  await app.getByRole('button', {name: 'Close'}).click();
   await callApi(leader, 'PUT', `/items/${item.id}`, item);
   await pressButton(app, 'Save');
   await getVisibleText(app, 'Save mine over it').waitFor();
@@ -121,6 +126,9 @@ test('long names, a conflict and offline', async ({openApp}) => {
   await captureScreen(app, 'item-detail-long-offline');
   await pressButton(app, /^Share with/);
   await pressButton(app, 'Back');
+  await captureScreen(app, 'category-long-offline');
+  await pressButton(app, 'Back');
+  await captureScreen(app, 'library-long-offline');
   await openTab(app, 'Shares');
   await captureScreen(app, 'shares-queued');
   await app.context().setOffline(false);
@@ -128,11 +136,33 @@ test('long names, a conflict and offline', async ({openApp}) => {
   await captureScreen(app, 'shares-queued-ready');
 });
 
+test('a removed item, an empty category and a new item', async ({openApp}) => {
+  const leader = await createLeader();
+  const item = await createItem(leader);
+  const app = await openApp(leader);
+  await openItem(app);
+  await callApi(leader, 'DELETE', `/items/${item.id}`);
+  await captureWithText(app, 'Item removed', 'item-detail-removed');
+  await pressButton(app, 'Go back');
+  await captureWithText(app, 'Nothing here yet', 'category-empty');
+
+  await pressButton(app, 'Add an item');
+  await app.getByLabel('Type', {exact: true}).click();
+  await getVisibleText(app, 'Guide').last().click();
+  await pressButton(app, 'Save');
+  await captureWithText(app, /Check the marked fields/, 'item-editor-invalid');
+  await pressButton(app, 'Back');
+  await captureWithText(app, 'Keep editing', 'item-editor-discard');
+});
+
 test('loading, error and empty', async ({openApp}) => {
   const app = await openApp(await createLeader());
   await openTab(app, 'Library');
   await getVisibleText(app, 'Build your library').waitFor();
   await captureScreen(app, 'library-empty');
+  await pressButton(app, 'Add a category');
+  await pressButton(app, 'Save category');
+  await captureScreen(app, 'category-form-invalid');
 
   for (const [state, interceptRequests] of Object.entries({
     loading: stallRequests,

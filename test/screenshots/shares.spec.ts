@@ -1,6 +1,6 @@
 import {createItem, createLeader, createShare, getDemoUser} from '../e2e/support/api';
 import {getVisibleText, openTab, pressButton, test} from '../e2e/support/app';
-import {captureScreen, failRequests, stallRequests} from './support/capture';
+import {captureScreen, captureWithText, failRequests, stallRequests} from './support/capture';
 
 const SHARE_REQUESTS = /\/(shares|share-summary|stats|suggestions)\b/;
 
@@ -32,7 +32,7 @@ test('home, shares and share detail', async ({openApp}) => {
 
   await pressButton(app, 'Search shares');
   await app.getByRole('searchbox').fill('Xavier');
-  await getVisibleText(app, 'No one found').waitFor();
+  await getVisibleText(app, 'No matches').waitFor();
   await captureScreen(app, 'shares-no-match');
 });
 
@@ -43,6 +43,8 @@ test('empty', async ({openApp}) => {
   await openTab(app, 'Shares');
   await getVisibleText(app, 'No shares yet').waitFor();
   await captureScreen(app, 'shares-empty');
+  await openTab(app, 'Needs follow-up');
+  await captureWithText(app, "You're all caught up", 'shares-caught-up');
 });
 
 test('long names, offline', async ({openApp, page: recipientPage}) => {

@@ -1,6 +1,6 @@
 import {createItem, createLeader, createMember, createShare, getDemoUser} from '../e2e/support/api';
 import {expect, getVisibleText, openTab, pressButton, test} from '../e2e/support/app';
-import {captureScreen, failRequests, stallRequests} from './support/capture';
+import {captureScreen, captureWithText, failRequests, stallRequests} from './support/capture';
 
 test('stats of a member', async ({openApp}) => {
   const app = await openApp(await getDemoUser('member'));
@@ -34,6 +34,8 @@ test('stats of the team', async ({openApp}) => {
   await pressButton(app, 'Back');
   await pressButton(app, 'See all items');
   await captureScreen(app, 'stats-items');
+  await app.getByRole('searchbox').fill('zebra');
+  await captureWithText(app, 'No matches', 'stats-items-no-match');
 });
 
 test('stats without activity, after an error and with long names', async ({openApp}) => {

@@ -1,11 +1,10 @@
 import {FormikProvider} from 'formik';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {PageHeading} from '../../components/PageHeading';
 import {ScrollBody} from '../../components/ScreenBody';
+import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {useAppSelector} from '../../hooks/useStore';
@@ -48,8 +47,7 @@ export function CreateTeamContainer({navigation}: ScreenProps<'CreateTeam'>): Re
               onSubmitEditing={form.submitForm}
             />
           </FormikProvider>
-          {form.submitError && <Banner message={form.submitError} />}
-          <Button label="Continue" busy={form.isSubmitting} onPress={form.submitForm} />
+          <SubmitButton form={form} label="Continue" />
         </Card>
       </ScrollBody>
     </StackScreen>

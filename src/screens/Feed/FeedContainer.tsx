@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import {useState, type ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/DialogProvider';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
 import {showErrorToast} from '../../components/toast';
 import {useNow} from '../../hooks/useNow';
@@ -93,22 +93,6 @@ export function FeedContainer(): ReactElement {
     );
   }
 
-  function renderFooter(): ReactElement | null {
-    if (!hasOlderPosts) {
-      return null;
-    }
-    return error ? (
-      <Banner
-        message="Older posts didn't load."
-        action={
-          <Button label="Try again" variant="plain" tone="danger" onPress={handleLoadOlder} />
-        }
-      />
-    ) : (
-      <PostSkeleton count={1} />
-    );
-  }
-
   return (
     <TabScreen title="Feed">
       <ListBody
@@ -117,7 +101,15 @@ export function FeedContainer(): ReactElement {
         onEndReached={error ? undefined : handleLoadOlder}
         ListHeaderComponent={renderHeader()}
         ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={renderFooter()}
+        ListFooterComponent={
+          hasOlderPosts ? (
+            <PagingFooter
+              subject="Older posts"
+              hasFailed={error !== null}
+              onRetry={handleLoadOlder}
+            />
+          ) : null
+        }
         renderItem={({item: post}) => (
           <PostCard
             post={post}

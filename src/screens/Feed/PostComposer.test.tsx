@@ -100,7 +100,7 @@ test('closing the composer releases the microphone', async () => {
 
 test('a refused microphone offers Settings instead of recording', async () => {
   await refusePermission();
-  await pressLabel('Open Settings');
+  await pressLabel('Open settings');
   expect(platform.audioRecorder.openSettings).toHaveBeenCalled();
   expect(screen.queryByLabelText('Start recording')).not.toBeOnTheScreen();
 });

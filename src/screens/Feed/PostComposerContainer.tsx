@@ -3,17 +3,17 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {object} from 'yup';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {useDialogs} from '../../components/DialogProvider';
 import {IconButton} from '../../components/IconButton';
 import {ScrollBody} from '../../components/ScreenBody';
+import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {useForm} from '../../hooks/useForm';
 import {limits} from '../../services/generated/limits';
+import {formatCharacterCount} from '../../utils/text';
 import {createTextSchema} from '../../utils/validation';
 import {StackScreen} from '../common/AppScreen';
 import type {ScreenProps} from '../routes';
@@ -99,7 +99,7 @@ export function PostComposerContainer({
               name="text"
               label="Your update"
               placeholder="A tip, a win or a thank-you for the team"
-              hint={`${textLength.toLocaleString('en-US')} / ${limits.postTextLength.toLocaleString('en-US')}`}
+              hint={formatCharacterCount(textLength, limits.postTextLength)}
               multiline
               autoFocus={!startsRecording}
               readOnly={form.isSubmitting}
@@ -114,10 +114,10 @@ export function PostComposerContainer({
           onDiscard={handleDiscard}
           onOpenSettings={() => audioRecorder.openSettings()}
         />
-        {form.submitError !== undefined && <Banner message={form.submitError} />}
-        <Button
+        <SubmitButton
+          form={form}
           label="Post to the team"
-          busy={form.isSubmitting}
+
           disabled={!canPost}
           onPress={handlePost}
         />

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {Linking, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {openUrl} from '../../components/openUrl';
 import {Text} from '../../components/Text';
-import {showErrorToast} from '../../components/toast';
 import type {Post} from '../../services/generated/api';
 import {formatClockTime, formatDay} from '../../utils/time';
 import {splitLinks} from './splitLinks';
@@ -20,7 +20,7 @@ function PostLink({url}: {url: string}): ReactElement {
       color="link"
       role="link"
       style={styles.link}
-      onPress={() => Linking.openURL(url).catch(() => showErrorToast("That link didn't open."))}>
+      onPress={() => openUrl(url)}>
       {url}
     </Text>
   );

@@ -94,7 +94,7 @@ export function RecorderCard({
               icon={MicOff}
               message="The microphone is off for Pitchkey. Allow it in Settings to record."
             />
-            <Button label="Open Settings" variant="tinted" onPress={onOpenSettings} />
+            <Button label="Open settings" variant="tinted" onPress={onOpenSettings} />
           </>
         );
       default:

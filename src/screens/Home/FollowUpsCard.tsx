@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {RowsCard} from '../../components/RowsCard';
 import type {FollowUp} from '../../services/generated/api';
 import {useDismissFollowUpMutation} from '../../services/suggestions.api';
 import {reportFailure} from '../common/reportFailure';
 import {useFollowUp} from '../common/useFollowUp';
 import {FollowUpRow} from './FollowUpRow';
-import {RowsCard} from './RowsCard';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -25,8 +25,8 @@ export function FollowUpsCard({followUps}: {followUps: FollowUp[]}): ReactElemen
   return (
     <RowsCard
       title="Follow up next"
-      link={followUps.length > COLLAPSED_ROW_COUNT ? expansionLink : undefined}
-      rows={(isExpanded ? followUps : followUps.slice(0, COLLAPSED_ROW_COUNT)).map(followUp => (
+      link={followUps.length > COLLAPSED_ROW_COUNT ? expansionLink : undefined}>
+      {(isExpanded ? followUps : followUps.slice(0, COLLAPSED_ROW_COUNT)).map(followUp => (
         <FollowUpRow
           key={followUp.shareId}
           followUp={followUp}
@@ -35,6 +35,6 @@ export function FollowUpsCard({followUps}: {followUps: FollowUp[]}): ReactElemen
           onDismiss={() => reportFailure(dismissFollowUp(followUp.shareId))}
         />
       ))}
-    />
+    </RowsCard>
   );
 }

@@ -2,10 +2,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {RowsCard} from '../../components/RowsCard';
 import type {Share} from '../../services/generated/api';
 import {formatTimeAgo} from '../../utils/time';
 import {getItemTitle, ShareRow} from '../common/ShareRow';
-import {RowsCard} from './RowsCard';
 
 /** "Opened 5 min ago", "Opened yesterday", "Opened Friday". */
 function describeOpen(share: Share, now: number): string {
@@ -27,15 +27,13 @@ export function RecentOpensCard({shares, now, onSeeAll, onOpenLibrary}: Props): 
         icon={Eye}
         title="No opens yet"
         message="When someone opens a link you sent, you'll see it here right away.">
-        <Button label="Find something to send" onPress={onOpenLibrary} />
+        <Button label="Open the library" onPress={onOpenLibrary} />
       </EmptyState>
     );
   }
   return (
-    <RowsCard
-      title="Recent opens"
-      link={{label: 'See all', onPress: onSeeAll}}
-      rows={shares.map(share => (
+    <RowsCard title="Recent opens" link={{label: 'See all', onPress: onSeeAll}}>
+      {shares.map(share => (
         <ShareRow
           key={share.id}
           share={share}
@@ -44,6 +42,6 @@ export function RecentOpensCard({shares, now, onSeeAll, onOpenLibrary}: Props): 
           showsConversion
         />
       ))}
-    />
+    </RowsCard>
   );
 }

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {createStyles, metrics, radius, useColors, type Tone} from '../../theme';
+import {formatNumber} from '../../utils/text';
 import type {PreviewSections, SectionName} from './previewSections';
 
 const TABS: {name: SectionName; label: string; tone: Tone}[] = [
@@ -46,7 +47,7 @@ export function SectionTabs({sections, selectedName, onSelect}: Props): ReactEle
             ]}
             onPress={() => onSelect(name)}>
             <Text variant="title" {...textProps}>
-              {count.toLocaleString('en-US')}
+              {formatNumber(count)}
             </Text>
             <Text variant="captionStrong" {...textProps}>
               {label}

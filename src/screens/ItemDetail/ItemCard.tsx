@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
-import {Chip, ChipRow} from '../../components/Chip';
+import {ChipTabs} from '../../components/Chip';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
@@ -58,16 +58,11 @@ export function ItemCard({
         </Text>
       )}
       {item.versions.length > 1 && (
-        <ChipRow>
-          {item.versions.map(({id, label}) => (
-            <Chip
-              key={id}
-              label={label}
-              selected={id === version?.id}
-              onPress={() => onSelectVersion(id)}
-            />
-          ))}
-        </ChipRow>
+        <ChipTabs
+          options={item.versions.map(({id, label}) => ({value: id, label}))}
+          value={version?.id}
+          onChange={onSelectVersion}
+        />
       )}
       <MessagePreview item={item} body={version?.body} recipientName={recipientName} />
       {result && result.shareCount > 0 && <SelectedVersionResult result={result} />}
@@ -76,6 +71,6 @@ export function ItemCard({
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  summary: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
   texts: {flex: 1},
 });

@@ -4,10 +4,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShareIcon from 'lucide-react-native/icons/share';
 import {useState, type ReactElement} from 'react';
 import {object} from 'yup';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {ScrollBody} from '../../components/ScreenBody';
+import {ScreenFooter} from '../../components/ScreenFooter';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useForm} from '../../hooks/useForm';
 import {useSendShare} from '../../hooks/useSendShare';
 import {useAppSelector} from '../../hooks/useStore';
@@ -83,13 +83,7 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
         {isPublished && (
           <FormikProvider value={form}>
             <RecipientCard itemId={itemId} />
-            {form.submitError && <Banner message={form.submitError} />}
-            <Button
-              label={recipientName ? `Share with ${recipientName}` : 'Share'}
-              icon={ShareIcon}
-              busy={form.isSubmitting}
-              onPress={form.submitForm}
-            />
+
             <QueuedShares itemId={itemId} />
             <RecipientPageButton itemId={itemId} />
           </FormikProvider>
@@ -98,6 +92,15 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
           <VersionResultsCard results={results} />
         )}
       </ScrollBody>
+      {isPublished && (
+        <ScreenFooter>
+          <SubmitButton
+            form={form}
+            label={recipientName ? `Share with ${recipientName}` : 'Share'}
+            icon={ShareIcon}
+          />
+        </ScreenFooter>
+      )}
     </StackScreen>
   );
 }

@@ -6,13 +6,13 @@ import {Card} from '../../components/Card';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import type {VersionResult} from '../../services/generated/api';
-import {formatCount} from '../../utils/text';
+import {formatCount, formatNumber} from '../../utils/text';
 
 function describeResult({shareCount, openedCount, conversionCount}: VersionResult): string {
   if (shareCount === 0) {
     return 'Not sent yet';
   }
-  const opens = `${openedCount.toLocaleString('en-US')} of ${shareCount.toLocaleString('en-US')}`;
+  const opens = `${formatNumber(openedCount)} of ${formatNumber(shareCount)}`;
   return `${opens} opened · ${formatCount(conversionCount, 'conversion')}`;
 }
 

@@ -2,11 +2,16 @@ import {useField} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
-import {Chip, ChipRow} from '../../components/Chip';
+import {ChipTabs} from '../../components/Chip';
 import {Markdown} from '../../components/Markdown';
 import {FormTextField} from '../../components/TextField';
 import {limits} from '../../services/generated/limits';
-import {formatCharacterCount} from './itemForm';
+import {formatCharacterCount} from '../../utils/text';
+
+const MODES = [
+  {value: 'write', label: 'Write'},
+  {value: 'preview', label: 'Preview'},
+];
 
 export function GuideCard(): ReactElement {
   const [{value: guideBody}, {error}] = useField<string>('guideBody');
@@ -29,10 +34,11 @@ export function GuideCard(): ReactElement {
         />
       )}
       {canPreview && (
-        <ChipRow>
-          <Chip label="Write" selected={!showsPreview} onPress={() => setIsPreviewChosen(false)} />
-          <Chip label="Preview" selected={showsPreview} onPress={() => setIsPreviewChosen(true)} />
-        </ChipRow>
+        <ChipTabs
+          options={MODES}
+          value={showsPreview ? 'preview' : 'write'}
+          onChange={mode => setIsPreviewChosen(mode === 'preview')}
+        />
       )}
     </Card>
   );

@@ -2,9 +2,9 @@ import {FormikProvider} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import {useAppSelector} from '../../hooks/useStore';
@@ -87,14 +87,10 @@ export function ItemEditorContainer({
           {hasConflict ? (
             <ConflictActions onOverwrite={overwriteOtherChange} onLoad={loadOtherChange} />
           ) : (
-            <>
-              {form.submitError && <Banner message={form.submitError} />}
-              <Button
-                label={takesFile && !file && !openedItem ? 'Save as draft' : 'Save'}
-                busy={form.isSubmitting}
-                onPress={form.submitForm}
-              />
-            </>
+            <SubmitButton
+              form={form}
+              label={takesFile && !file && !openedItem ? 'Save as draft' : 'Save'}
+            />
           )}
         </ScreenFooter>
       </FormikProvider>

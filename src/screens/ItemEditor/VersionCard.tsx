@@ -8,7 +8,7 @@ import {IconButton} from '../../components/IconButton';
 import {FormTextField} from '../../components/TextField';
 import {limits} from '../../services/generated/limits';
 import {NAME_TOKEN} from '../../utils/nameToken';
-import {formatCharacterCount} from './itemForm';
+import {formatCharacterCount} from '../../utils/text';
 
 const LONG_MESSAGE_LENGTH = 1_000;
 
@@ -41,7 +41,12 @@ export function VersionCard({
       title={`Version ${index + 1}`}
       accessory={
         onRemove && (
-          <IconButton icon={Trash} label={`Remove version ${index + 1}`} onPress={onRemove} />
+          <IconButton
+            icon={Trash}
+            label={`Remove version ${index + 1}`}
+            style={styles.removeButton}
+            onPress={onRemove}
+          />
         )
       }>
       <FormTextField name={`versions.${index}.label`} label="Version name" placeholder="Friendly" />
@@ -65,3 +70,5 @@ export function VersionCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({removeButton: {margin: -10}});

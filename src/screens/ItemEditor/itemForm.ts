@@ -90,8 +90,3 @@ export function changeItemType(values: ItemFormValues, type: ItemType): ItemForm
     versions: isScript && writtenVersions.length === 0 ? [createEmptyVersion(0)] : writtenVersions,
   };
 }
-
-/** "120 of 2,000 characters". */
-export function formatCharacterCount(length: number, maxLength: number): string {
-  return `${length.toLocaleString('en-US')} of ${maxLength.toLocaleString('en-US')} characters`;
-}

@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {object, string} from 'yup';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {PageHeading} from '../../components/PageHeading';
+import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {fonts} from '../../theme';
@@ -43,8 +43,7 @@ export function JoinCodeForm({notice, onSubmit}: Props): ReactElement {
             style={styles.code}
           />
         </FormikProvider>
-        {form.submitError && <Banner message={form.submitError} />}
-        <Button label="Find my team" busy={form.isSubmitting} onPress={form.submitForm} />
+        <SubmitButton form={form} label="Find my team" />
       </Card>
     </>
   );

@@ -2,11 +2,10 @@ import {FormikProvider} from 'formik';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {object} from 'yup';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
 import {IconTile} from '../../components/IconTile';
 import {Sheet} from '../../components/Sheet';
+import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {Touchable} from '../../components/Touchable';
 import {useForm} from '../../hooks/useForm';
@@ -73,8 +72,7 @@ export function CategoryFormSheet({category, visible, onClose}: Props): ReactEle
           ))}
         </View>
       </Field>
-      {form.submitError && <Banner message={form.submitError} />}
-      <Button label="Save category" busy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Save category" />
     </Sheet>
   );
 }

@@ -1,13 +1,13 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
+import {openUrl} from '../../components/openUrl';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useEnvironment} from '../../hooks/useEnvironment';
 import {useAppSelector} from '../../hooks/useStore';
 import {useLazyGetAccountQuery} from '../../services/account.api';
 import {selectAccount} from '../../services/slices/session.slice';
 import {StackScreen} from '../common/AppScreen';
-import {openUrl} from '../common/openUrl';
 import {OperatorContact} from '../common/OperatorContact';
 import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
 import {KeyboardSettingsRow} from '../KeyboardSetup/KeyboardSettingsRow';

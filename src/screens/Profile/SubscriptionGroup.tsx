@@ -3,8 +3,8 @@ import Store from 'lucide-react-native/icons/store';
 import moment from 'moment';
 import type {ReactElement} from 'react';
 import {Badge} from '../../components/Badge';
+import {openUrl} from '../../components/openUrl';
 import type {Subscription} from '../../services/generated/api';
-import {openUrl} from '../common/openUrl';
 import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
 
 /** Every store purchase is the App Store's, whichever phone the user holds now. */

@@ -33,7 +33,7 @@ export function ShareMenuButton({share}: {share: Share}): ReactElement {
 
   function copyLink(): void {
     clipboard.setText(share.url);
-    showSuccessToast('Link copied');
+    showSuccessToast('Link copied.');
   }
 
   async function confirmDeletion(): Promise<void> {

@@ -1,11 +1,11 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Eye from 'lucide-react-native/icons/eye';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
 import type {ComponentProps, ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import type {ShareFilter} from '../../services/shareList';
+import {NoSearchResults} from '../common/NoSearchResults';
 
 const contentByFilter: Record<ShareFilter, ComponentProps<typeof EmptyState>> = {
   all: {
@@ -36,13 +36,7 @@ export function EmptyShares({filter, search, onOpenLibrary}: Props): ReactElemen
   if (search) {
     const advice =
       filter === 'all' ? 'Check the spelling, or try part of the name.' : 'Try looking under All.';
-    return (
-      <EmptyState
-        icon={SearchX}
-        title="No one found"
-        message={`No name here matches “${search}”. ${advice}`}
-      />
-    );
+    return <NoSearchResults advice={`No name here matches “${search}”. ${advice}`} />;
   }
   return (
     <EmptyState {...contentByFilter[filter]}>

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Chip, ChipRow} from '../../components/Chip';
+import {ChipTabs} from '../../components/Chip';
 import type {ShareFilter} from '../../services/shareList';
 
 const MAX_SHOWN_COUNT = 99;
@@ -21,17 +21,5 @@ export function FilterChips({filter, needsFollowUpCount, onChange}: Props): Reac
       label: needsFollowUpCount > 0 ? `Needs follow-up · ${countText}` : 'Needs follow-up',
     },
   ];
-  return (
-    <ChipRow>
-      {options.map(({value, label}) => (
-        <Chip
-          key={value}
-          label={label}
-          selected={value === filter}
-          onGradient
-          onPress={() => onChange(value)}
-        />
-      ))}
-    </ChipRow>
-  );
+  return <ChipTabs options={options} value={filter} onGradient onChange={onChange} />;
 }

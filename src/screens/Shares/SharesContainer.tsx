@@ -2,11 +2,9 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement} from 'react';
-import {ActivityIndicator} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {ErrorState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
+import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
@@ -15,7 +13,6 @@ import {useAppDispatch} from '../../hooks/useStore';
 import {getErrorMessage} from '../../services/problem';
 import {useGetShareSummaryQuery} from '../../services/shares.api';
 import {refreshShares} from '../../services/shareSync';
-import {useColors} from '../../theme';
 import {TabScreen} from '../common/AppScreen';
 import {QueuedShares} from '../common/QueuedShares';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
@@ -30,7 +27,7 @@ export function SharesContainer({
   route,
 }: BottomTabScreenProps<TabRoutes, 'SharesTab'>): ReactElement {
   const dispatch = useAppDispatch();
-  const colors = useColors();
+
   const now = useNow();
   const filter = route.params?.filter ?? 'all';
   // Undefined while the search field is closed.
@@ -58,18 +55,6 @@ export function SharesContainer({
     ) : (
       <ListSkeleton />
     );
-  }
-
-  function renderFooter(): ReactElement | null {
-    if (olderPageStatus === 'failed') {
-      const retryButton = (
-        <Button label="Try again" variant="plain" tone="danger" onPress={loadOlderPage} />
-      );
-      return <Banner message="Older shares didn't load." action={retryButton} />;
-    }
-    return olderPageStatus === 'loading' ? (
-      <ActivityIndicator aria-label="Loading older shares" color={colors.link} />
-    ) : null;
   }
 
   return (
@@ -109,7 +94,15 @@ export function SharesContainer({
           </>
         }
         ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={renderFooter()}
+        ListFooterComponent={
+          olderPageStatus === 'none' ? null : (
+            <PagingFooter
+              subject="Older shares"
+              hasFailed={olderPageStatus === 'failed'}
+              onRetry={loadOlderPage}
+            />
+          )
+        }
         renderItem={({item: share, index}) => (
           <ShareListRow
             share={share}

@@ -1,9 +1,7 @@
-import {useEffect, useState} from 'react';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import type {Share} from '../../services/generated/api';
 import type {ShareFilter} from '../../services/shareList';
 import {useGetShareListQuery, useLoadOlderSharesMutation} from '../../services/shares.api';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 interface ShareListState {
   /** Undefined until the first page of this filter and search has loaded. */
@@ -15,17 +13,8 @@ interface ShareListState {
   loadOlderPage(): void;
 }
 
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
-
 export function useShareList(filter: ShareFilter, searchText: string): ShareListState {
-  const search = useDebouncedText(searchText.trim()) || undefined;
+  const search = useDebouncedValue(searchText.trim()) || undefined;
   const {currentData: list, error, isFetching} = useGetShareListQuery({filter, search});
   const [loadOlderShares, olderPage] = useLoadOlderSharesMutation();
   const cursor = list?.nextCursor;

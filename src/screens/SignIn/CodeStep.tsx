@@ -3,8 +3,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import {useEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {object, string} from 'yup';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useForm} from '../../hooks/useForm';
@@ -64,8 +64,7 @@ export function CodeStep({
           style={styles.code}
         />
       </FormikProvider>
-      {form.submitError && <Banner message={form.submitError} />}
-      <Button label="Sign in" busy={form.isSubmitting} onPress={submitForm} />
+      <SubmitButton form={form} label="Sign in" />
       <View style={styles.links}>
         <Button label="Resend code" variant="plain" busy={isResending} onPress={onResend} />
         <Button label="Change email" variant="plain" onPress={onChangeEmail} />

@@ -1,8 +1,7 @@
 import {FormikProvider} from 'formik';
 import User from 'lucide-react-native/icons/user';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
+import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {useUpdateAccountMutation} from '../../services/account.api';
@@ -30,8 +29,7 @@ export function DisplayNameContainer(): ReactElement {
           onSubmitEditing={form.submitForm}
         />
       </FormikProvider>
-      {form.submitError && <Banner message={form.submitError} />}
-      <Button label="Continue" busy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Continue" />
     </SignInLayout>
   );
 }

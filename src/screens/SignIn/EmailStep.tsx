@@ -2,8 +2,7 @@ import {FormikProvider} from 'formik';
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
 import {object, string} from 'yup';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
+import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {LegalLinks} from '../common/LegalLinks';
@@ -41,8 +40,7 @@ export function EmailStep({initialEmail, onSubmit}: Props): ReactElement {
           onSubmitEditing={form.submitForm}
         />
       </FormikProvider>
-      {form.submitError && <Banner message={form.submitError} />}
-      <Button label="Send my code" busy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Send my code" />
       <LegalLinks introduction="By continuing you accept the" />
     </SignInLayout>
   );

@@ -4,7 +4,8 @@ import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import type {ActivityCounts} from '../../services/generated/api';
 import {createStyles, metrics, radius, type Tone} from '../../theme';
-import {activityMetrics, formatNumber} from './activityMetrics';
+import {formatNumber} from '../../utils/text';
+import {activityMetrics} from './activityMetrics';
 
 function describeChange(change: number): {text: string; tone: Tone} {
   if (change === 0) {

@@ -1,15 +1,15 @@
 import {useCallback, useState, type ReactElement} from 'react';
-import {Chip, ChipRow} from '../../components/Chip';
+import {ChipTabs} from '../../components/Chip';
 import type {ItemStats, TeamStats} from '../../services/generated/api';
 import type {ScreenProps} from '../routes';
 import {ItemStatsRow} from './ItemStatsRow';
 import {sortItems, type ItemSortKey} from './sorting';
 import {TeamStatsList} from './TeamStatsList';
 
-const SORT_OPTIONS: {key: ItemSortKey; label: string}[] = [
-  {key: 'shareCount', label: 'Most shared'},
-  {key: 'openRatePct', label: 'Open rate'},
-  {key: 'watchRatePct', label: 'Watch rate'},
+const SORT_OPTIONS: {value: ItemSortKey; label: string}[] = [
+  {value: 'shareCount', label: 'Most shared'},
+  {value: 'openRatePct', label: 'Open rate'},
+  {value: 'watchRatePct', label: 'Watch rate'},
 ];
 
 function getTitle(item: ItemStats): string {
@@ -28,17 +28,7 @@ export function ItemStatsContainer({route}: ScreenProps<'ItemStats'>): ReactElem
       getKey={item => item.itemId ?? 'removed'}
       getSearchText={getTitle}
       controls={
-        <ChipRow>
-          {SORT_OPTIONS.map(({key, label}) => (
-            <Chip
-              key={key}
-              label={label}
-              selected={key === sortKey}
-              onGradient
-              onPress={() => setSortKey(key)}
-            />
-          ))}
-        </ChipRow>
+        <ChipTabs options={SORT_OPTIONS} value={sortKey} onGradient onChange={setSortKey} />
       }
       renderRow={item => <ItemStatsRow item={item} />}
     />

@@ -1,12 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import {memo, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {IconTile, type IconAppearance} from '../../components/IconTile';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import type {ItemStats} from '../../services/generated/api';
-import {createStyles, radius, useColors} from '../../theme';
+import {useColors} from '../../theme';
+import {formatNumber} from '../../utils/text';
 import {itemTypeAppearances} from '../common/appearances';
-import {formatNumber} from './activityMetrics';
 
 const REMOVED_APPEARANCE: IconAppearance = {icon: Archive, tone: 'neutral'};
 
@@ -19,7 +20,6 @@ interface RateProps {
 }
 
 function Rate({label, ratePct, count, sampleSize, color}: RateProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.rate}>
       <View style={styles.rateTexts}>
@@ -28,9 +28,7 @@ function Rate({label, ratePct, count, sampleSize, color}: RateProps): ReactEleme
           {`${formatNumber(count)} of ${formatNumber(sampleSize)}`}
         </Text>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.fill, {width: `${ratePct}%`, backgroundColor: color}]} />
-      </View>
+      <ProgressBar label={label} percent={ratePct} color={color} />
     </View>
   );
 }
@@ -40,7 +38,6 @@ export const ItemStatsRow = memo(function ItemStatsRowView({
 }: {
   item: ItemStats;
 }): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
   const {icon, tone} = item.type ? itemTypeAppearances[item.type] : REMOVED_APPEARANCE;
   return (
@@ -76,11 +73,14 @@ export const ItemStatsRow = memo(function ItemStatsRowView({
   );
 });
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 12, paddingVertical: 14},
   details: {flex: 1, gap: 6},
   rate: {gap: 3},
-  rateTexts: {flexDirection: 'row', justifyContent: 'space-between', gap: 8},
-  track: {height: 6, borderRadius: radius.full, backgroundColor: colors.border},
-  fill: {height: 6, borderRadius: radius.full},
-}));
+  rateTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});

@@ -5,7 +5,8 @@ import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import type {MemberStats} from '../../services/generated/api';
 import {metrics} from '../../theme';
-import {activityMetrics, formatNumber} from './activityMetrics';
+import {formatNumber} from '../../utils/text';
+import {activityMetrics} from './activityMetrics';
 
 export const COUNT_COLUMN_WIDTH = metrics.touchTarget;
 const MIN_WIDTH_FOR_AVATAR = 360;

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../components/Chip';
+import {ChipTabs} from '../../components/Chip';
 import {ErrorState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useNow} from '../../hooks/useNow';
@@ -19,14 +19,19 @@ import {TeamWeek} from './TeamWeek';
 import {WeekNavigator} from './WeekNavigator';
 import {addWeeks, describeWeek, formatWeekRange, getWeekStart} from './weeks';
 
+const SCOPES = [
+  {value: 'me', label: 'Me'},
+  {value: 'team', label: 'Team'},
+] as const;
+
 export function StatsContainer(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const isLeader = useAppSelector(selectIsLeader);
-  const [isTeamSelected, setIsTeamSelected] = useState(false);
+  const [scope, setScope] = useState<'me' | 'team'>('me');
   const [weekOffset, setWeekOffset] = useState(0);
 
-  const showsTeam = isLeader && isTeamSelected;
+  const showsTeam = isLeader && scope === 'team';
   const weekStart = addWeeks(getWeekStart(now), weekOffset);
   const queryArguments = {timeZone: getTimeZone(), weekStart};
   const myQuery = useGetWeekStatsQuery(queryArguments, {skip: showsTeam});
@@ -44,22 +49,7 @@ export function StatsContainer(): ReactElement {
     <TabScreen title="Stats">
       <ScrollBody onRefresh={refetch}>
         <View style={[styles.controls, !isLeader && styles.centeredControls]}>
-          {isLeader && (
-            <View role="tablist" style={styles.scopes}>
-              <Chip
-                label="Me"
-                selected={!showsTeam}
-                onGradient
-                onPress={() => setIsTeamSelected(false)}
-              />
-              <Chip
-                label="Team"
-                selected={showsTeam}
-                onGradient
-                onPress={() => setIsTeamSelected(true)}
-              />
-            </View>
-          )}
+          {isLeader && <ChipTabs options={SCOPES} value={scope} onGradient onChange={setScope} />}
           <WeekNavigator
             label={formatWeekRange(weekStart, now)}
             onPrevious={stats?.previousWeekStart ? () => setWeekOffset(weekOffset - 1) : undefined}
@@ -100,7 +90,11 @@ export function StatsContainer(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   centeredControls: {justifyContent: 'center'},
-  scopes: {flexDirection: 'row', gap: 8},
 });

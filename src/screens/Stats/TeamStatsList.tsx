@@ -1,7 +1,6 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useDeferredValue, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {CardSegment} from '../../components/Card';
-import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {ErrorState} from '../../components/EmptyState';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
@@ -12,6 +11,7 @@ import {useGetTeamStatsQuery} from '../../services/stats.api';
 import {normalizeSearchText} from '../../utils/search';
 import {getTimeZone} from '../../utils/timeZone';
 import {StackScreen} from '../common/AppScreen';
+import {NoSearchResults} from '../common/NoSearchResults';
 import {formatWeekRange} from './weeks';
 
 interface Props<Row> {
@@ -60,13 +60,7 @@ export function TeamStatsList<Row>({
 
   function renderPlaceholder(): ReactElement {
     if (currentData) {
-      return (
-        <EmptyState
-          icon={SearchX}
-          title="No matches"
-          message="Check the spelling, or use fewer words."
-        />
-      );
+      return <NoSearchResults advice="Check the spelling, or try fewer words." />;
     }
     return error && !isFetching ? (
       <ErrorState message={getErrorMessage(error)} onRetry={refetch} />

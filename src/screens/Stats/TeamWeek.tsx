@@ -1,9 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
-import {Fragment, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Card, Divider} from '../../components/Card';
+import {type ReactElement} from 'react';
 import {EmptyState} from '../../components/EmptyState';
+import {RowsCard} from '../../components/RowsCard';
 import type {TeamStats} from '../../services/generated/api';
 import {ExportStatsButton} from '../Import/ExportStatsButton';
 import {hasActivity} from './activityMetrics';
@@ -13,32 +11,6 @@ import {MemberStatsRow} from './MemberStatsRow';
 import {MemberTableHeader} from './MemberTableHeader';
 
 const PREVIEW_ROW_COUNT = 5;
-
-interface PreviewCardProps {
-  title: string;
-  seeAllLabel: string;
-  onSeeAll: () => void;
-  children: ReactNode;
-}
-
-function PreviewCard({title, seeAllLabel, onSeeAll, children}: PreviewCardProps): ReactElement {
-  return (
-    <Card
-      title={title}
-      style={styles.card}
-      accessory={
-        <Button
-          label="See all"
-          aria-label={seeAllLabel}
-          variant="plain"
-          style={styles.seeAll}
-          onPress={onSeeAll}
-        />
-      }>
-      <View>{children}</View>
-    </Card>
-  );
-}
 
 interface Props {
   stats: TeamStats;
@@ -59,31 +31,24 @@ export function TeamWeek({stats, onOpenMembers, onOpenItems}: Props): ReactEleme
           message="Invite your team and point them to something worth sharing. Their results show up here."
         />
       )}
-      <PreviewCard title="Members" seeAllLabel="See all members" onSeeAll={onOpenMembers}>
+      <RowsCard
+        title="Members"
+        link={{label: 'See all', 'aria-label': 'See all members', onPress: onOpenMembers}}>
         <MemberTableHeader />
         {members.slice(0, PREVIEW_ROW_COUNT).map(member => (
-          <Fragment key={member.userId}>
-            <Divider />
-            <MemberStatsRow member={member} />
-          </Fragment>
+          <MemberStatsRow key={member.userId} member={member} />
         ))}
-      </PreviewCard>
+      </RowsCard>
       {items.length > 0 && (
-        <PreviewCard title="Most shared" seeAllLabel="See all items" onSeeAll={onOpenItems}>
-          {items.slice(0, PREVIEW_ROW_COUNT).map((item, index) => (
-            <Fragment key={item.itemId}>
-              {index > 0 && <Divider />}
-              <ItemStatsRow item={item} />
-            </Fragment>
+        <RowsCard
+          title="Most shared"
+          link={{label: 'See all', 'aria-label': 'See all items', onPress: onOpenItems}}>
+          {items.slice(0, PREVIEW_ROW_COUNT).map(item => (
+            <ItemStatsRow key={item.itemId ?? 'removed'} item={item} />
           ))}
-        </PreviewCard>
+        </RowsCard>
       )}
       <ExportStatsButton weekStart={stats.weekStart} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {gap: 0, paddingVertical: 10},
-  seeAll: {marginRight: -16},
-});

@@ -19,7 +19,3 @@ export const activityMetrics: ActivityMetric[] = [
 export function hasActivity(counts: ActivityCounts): boolean {
   return activityMetrics.some(({key}) => counts[key] > 0);
 }
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
-}

@@ -1,9 +1,7 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {CardSegment} from '../../components/Card';
-import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {ErrorState} from '../../components/EmptyState';
+import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
@@ -12,6 +10,7 @@ import type {Member, MemberPage} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
 import {getErrorMessage} from '../../services/problem';
 import {useListMemberPagesInfiniteQuery} from '../../services/teams.api';
+import {NoSearchResults} from '../common/NoSearchResults';
 
 interface Props {
   status: Member['status'];
@@ -43,26 +42,7 @@ export function MemberList({status, renderHeader, renderMember, emptyState}: Pro
     return isEmpty ? (
       emptyState
     ) : (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title="Nobody by that name"
-        message="Check the spelling, or try part of the name."
-      />
-    );
-  }
-
-  function renderFooter(): ReactElement | undefined {
-    if (!hasNextPage) {
-      return undefined;
-    }
-    return errorMessage ? (
-      <Banner
-        message={errorMessage}
-        action={<Button label="Retry" variant="plain" onPress={() => fetchNextPage()} />}
-      />
-    ) : (
-      <ListSkeleton rowCount={2} />
+      <NoSearchResults advice="Check the spelling, or try part of the name." />
     );
   }
 
@@ -83,7 +63,15 @@ export function MemberList({status, renderHeader, renderMember, emptyState}: Pro
         </>
       }
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={
+        hasNextPage ? (
+          <PagingFooter
+            subject="More members"
+            hasFailed={errorMessage !== undefined}
+            onRetry={fetchNextPage}
+          />
+        ) : null
+      }
       renderItem={({item: member, index}) => (
         <CardSegment isFirst={index === 0} isLast={index === members.length - 1}>
           {renderMember(member)}

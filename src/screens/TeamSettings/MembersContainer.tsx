@@ -3,11 +3,12 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {Chip, ChipRow} from '../../components/Chip';
+import {ChipTabs} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import type {Member} from '../../services/generated/api';
 import {useAllowRejoinMutation, useRemoveMemberMutation} from '../../services/teams.api';
+import {formatNumber} from '../../utils/text';
 import {StackScreen} from '../common/AppScreen';
 import {useConfirmedAction} from '../common/useConfirmedAction';
 import type {ScreenProps} from '../routes';
@@ -15,8 +16,8 @@ import {MemberList} from './MemberList';
 import {getMemberName, MemberRow} from './MemberRow';
 
 const FILTERS = [
-  {status: 'active', label: 'On the team', countField: 'activeCount'},
-  {status: 'removed', label: 'Removed', countField: 'removedCount'},
+  {value: 'active', label: 'On the team', countField: 'activeCount'},
+  {value: 'removed', label: 'Removed', countField: 'removedCount'},
 ] as const;
 
 function ActiveMemberRow({member}: {member: Member}): ReactElement {
@@ -95,17 +96,15 @@ export function MembersContainer({navigation}: ScreenProps<'Members'>): ReactEle
       <MemberList
         status={status}
         renderHeader={page => (
-          <ChipRow>
-            {FILTERS.map(({label, countField, ...filter}) => (
-              <Chip
-                key={filter.status}
-                label={page ? `${label} · ${page[countField].toLocaleString('en-US')}` : label}
-                selected={filter.status === status}
-                onGradient
-                onPress={() => setStatus(filter.status)}
-              />
-            ))}
-          </ChipRow>
+          <ChipTabs
+            options={FILTERS.map(({value, label, countField}) => ({
+              value,
+              label: page ? `${label} · ${formatNumber(page[countField])}` : label,
+            }))}
+            value={status}
+            onGradient
+            onChange={setStatus}
+          />
         )}
         renderMember={member => <Row member={member} />}
         emptyState={emptyStates[status]}

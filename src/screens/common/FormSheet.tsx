@@ -1,14 +1,15 @@
 import {FormikProvider, type FormikValues} from 'formik';
 import {useEffect, useEffectEvent, type ReactElement, type ReactNode} from 'react';
 import type {AnySchema} from 'yup';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useForm} from '../../hooks/useForm';
 
 interface Props<Values> {
   visible: boolean;
   title: string;
+  saveLabel?: string;
   savedValues: Values;
   validationSchema: AnySchema;
   /** The sheet closes when this resolves, and shows the failure if it rejects. */
@@ -22,6 +23,7 @@ interface Props<Values> {
 export function FormSheet<Values extends FormikValues>({
   visible,
   title,
+  saveLabel = 'Save',
   savedValues,
   validationSchema,
   onSave,
@@ -57,8 +59,7 @@ export function FormSheet<Values extends FormikValues>({
   return (
     <Sheet visible={visible} title={title} onRequestClose={onClose}>
       <FormikProvider value={form}>{children}</FormikProvider>
-      {form.submitError && <Banner message={form.submitError} />}
-      <Button label="Save" busy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label={saveLabel} />
       <Button
         label="Cancel"
         variant="plain"

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
+import {openUrl} from '../../components/openUrl';
 import {Text} from '../../components/Text';
 import {useEnvironment} from '../../hooks/useEnvironment';
-import {openUrl} from './openUrl';
 
 function PageLink({label, path}: {label: string; path: string}): ReactElement {
   const {apiBaseUrl} = useEnvironment();

@@ -1,8 +1,8 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
+import {openUrl} from '../../components/openUrl';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectAccount} from '../../services/slices/session.slice';
-import {openUrl} from './openUrl';
 import {SettingsRow} from './SettingsRow';
 
 export function OperatorContact(): ReactElement | null {

@@ -1,15 +1,15 @@
 import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
-import {Fragment, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card, Divider} from '../../components/Card';
 import {useDialogs} from '../../components/DialogProvider';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
+import {RowsCard} from '../../components/RowsCard';
 import {showErrorToast} from '../../components/toast';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {getErrorMessage} from '../../services/problem';
@@ -52,7 +52,7 @@ function QueuedShareRow({share}: {share: QueuedShare}): ReactElement {
   }
 
   return (
-    <View>
+    <View style={styles.row}>
       <ListRow
         title={name ?? 'No name'}
         subtitle={share.itemTitle}
@@ -87,15 +87,15 @@ export function QueuedShares({itemId}: {itemId?: string}): ReactElement | null {
     return null;
   }
   return (
-    <Card title="Not sent yet">
-      {shares.map((share, index) => (
-        <Fragment key={share.id}>
-          {index > 0 && <Divider />}
-          <QueuedShareRow share={share} />
-        </Fragment>
+    <RowsCard title="Not sent yet">
+      {shares.map(share => (
+        <QueuedShareRow key={share.id} share={share} />
       ))}
-    </Card>
+    </RowsCard>
   );
 }
 
-const styles = StyleSheet.create({badge: {alignItems: 'flex-start', paddingLeft: 56}});
+const styles = StyleSheet.create({
+  row: {paddingBottom: 12},
+  badge: {alignItems: 'flex-start', paddingLeft: 56},
+});

@@ -1,6 +1,6 @@
-import {Children, Fragment, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {Card, Divider} from '../../components/Card';
+import {Card, DividedRows} from '../../components/Card';
 import {IconTile, type IconAppearance} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {useColors} from '../../theme';
@@ -38,14 +38,9 @@ export function SettingsRow({
 export function SettingsGroup({children}: {children: ReactNode}): ReactElement {
   return (
     <Card style={styles.group}>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <DividedRows>{children}</DividedRows>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({group: {gap: 0, paddingVertical: 6}});
+const styles = StyleSheet.create({group: {paddingVertical: 6}});

@@ -1,35 +1,50 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
+import {getVisibleText} from '../../e2e/support/app';
+import {findControlFaults, listConsoleWarnings} from './checks';
+import {setColorScheme, setTextScale, waitForPaint} from './emulation';
 
-const SIZES = [
-  {width: 390, height: 844, insets: {top: 47, bottom: 34}},
-  {width: 320, height: 568, insets: {top: 20, bottom: 0}},
-];
+const SMALL_PHONE = {width: 320, height: 568, insets: {top: 20, bottom: 0}};
+const DEFAULT_PHONE = {width: 390, height: 844, insets: {top: 47, bottom: 34}};
+/** Taller than a phone, so that the picture shows most of what the enlarged text pushes down. */
+const LARGE_TEXT_PHONE = {width: 375, height: 1300, insets: {top: 20, bottom: 0}};
 
-/** Saves `screenshots/<name>.<theme>.<width>.png` for both themes and both phone sizes. */
+/**
+ * Saves `screenshots/<name>.<theme>.<width>.png` for both themes and both phone sizes, and
+ * `<name>.large-text.png` at 200% text size. Fails the test if the page has logged a warning, or
+ * has a control that is unnamed or too small. Ends on the default size and theme.
+ */
 export async function captureScreen(page: Page, name: string) {
   const session = await page.context().newCDPSession(page);
-  // Ends on the default size and theme, so that the test can continue.
-  for (const {width, height, insets} of [...SIZES].reverse()) {
+
+  async function setPhone({width, height, insets}) {
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await page.setViewportSize({width, height});
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({colorScheme, reducedMotion: 'reduce'});
-      await page.evaluate(async () => {
-        await document.fonts.ready;
-        await Promise.all(
-          document
-            .getAnimations()
-            .filter(animation => animation instanceof CSSTransition)
-            .map(animation => animation.finished.catch(() => undefined)),
-        );
-        await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-      });
-      await page.screenshot({
-        path: `screenshots/${name}.${colorScheme}.${width}.png`,
-        animations: 'disabled',
-      });
-    }
   }
+  async function savePicture(variant: string) {
+    await waitForPaint(page);
+    await page.screenshot({path: `screenshots/${name}.${variant}.png`, animations: 'disabled'});
+  }
+
+  await setPhone(SMALL_PHONE);
+  await savePicture('light.320');
+  expect.soft(await findControlFaults(page), `controls of ${name}`).toEqual([]);
+  await setColorScheme(page, 'dark');
+  await savePicture('dark.320');
+  await setPhone(DEFAULT_PHONE);
+  await savePicture('dark.390');
+  await setColorScheme(page, 'light');
+  await savePicture('light.390');
+
+  await setTextScale(page, 2, () => setPhone(LARGE_TEXT_PHONE));
+  await savePicture('large-text');
+  await setTextScale(page, 1, () => setPhone(DEFAULT_PHONE));
+  expect.soft(await listConsoleWarnings(page), `console of ${name}`).toEqual([]);
+}
+
+/** Captures the screen once it shows `text`. */
+export async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
 }
 
 /** Leaves matching API requests pending, for a loading state. */

@@ -1,5 +1,5 @@
 import {Linking} from 'react-native';
-import {showErrorToast} from '../../components/toast';
+import {showErrorToast} from './toast';
 
 /** Hands `url` to the browser, the mail app or the store, and says so if the phone has none. */
 export function openUrl(url: string): Promise<void> {

@@ -1,0 +1,27 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from './Button';
+import {Card, DividedRows} from './Card';
+
+interface Props {
+  title: string;
+  link?: {label: string; 'aria-label'?: string; onPress: () => void};
+  children: ReactNode;
+}
+
+/** A titled card of a few rows with dividers. */
+export function RowsCard({title, link, children}: Props): ReactElement {
+  return (
+    <Card
+      title={title}
+      accessory={link && <Button {...link} variant="plain" style={styles.link} />}
+      style={styles.card}>
+      <DividedRows>{children}</DividedRows>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 0, paddingBottom: 8},
+  link: {marginVertical: -10, marginHorizontal: -16},
+});

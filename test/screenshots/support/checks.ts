@@ -1,0 +1,31 @@
+import type {Page} from '@playwright/test';
+import {metrics} from '../../../src/theme/metrics';
+
+/** Chromium itself logs the requests that a test fails on purpose. */
+const NETWORK_FAILURE = /^(Failed to load resource|WebSocket connection to)/;
+
+export async function listConsoleWarnings(page: Page) {
+  return (await page.consoleMessages())
+    .filter(message => ['warning', 'error'].includes(message.type()))
+    .map(message => message.text())
+    .filter(text => !NETWORK_FAILURE.test(text));
+}
+
+/** Describes each visible control that has no name or is smaller than a touch target. */
+export function findControlFaults(page: Page) {
+  return page
+    .locator('button, input, textarea, [role=button], [role=tab], [role=radio], [role=slider]')
+    .filter({visible: true})
+    .evaluateAll(
+      (controls, minSize) =>
+        controls.flatMap(control => {
+          const name = control.getAttribute('aria-label') || control.textContent;
+          const {offsetWidth: width, offsetHeight: height} = control;
+          if (!name) {
+            return `No name: ${control.outerHTML.slice(0, 200)}`;
+          }
+          return Math.min(width, height) < minSize ? `${name} is ${width} by ${height}` : [];
+        }),
+      metrics.touchTarget,
+    );
+}
