@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useColors, type Tone} from '../theme';
+import {useColors, useIsTextLarge, type Tone} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -27,20 +27,22 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
+  const maxLineCount = isTextLarge ? 4 : 2;
   const Container = onPress ? Touchable : View;
   const showsChevron = onPress !== undefined && trailing === undefined;
   return (
-    <Container style={styles.row} onPress={onPress}>
+    <Container style={[styles.row, isTextLarge && styles.wrappingRow]} onPress={onPress}>
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isTextLarge && styles.wideTexts]}>
         <View style={styles.titleLine}>
-          <Text variant="label" tone={titleTone} numberOfLines={2}>
+          <Text variant="label" tone={titleTone} numberOfLines={maxLineCount}>
             {title}
           </Text>
           {titleAccessory}
         </View>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}
@@ -53,5 +55,8 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12},
   texts: {flex: 1},
+  // With large text, a `trailing` wider than an icon button moves to a line of its own.
+  wrappingRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 4},
+  wideTexts: {minWidth: '55%'},
   titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

@@ -1,5 +1,6 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
 import {darkColors, lightColors, type Colors} from './colors';
+import {metrics} from './metrics';
 
 export type {Colors, Tone} from './colors';
 export {fonts, typography, type TextVariant} from './fonts';
@@ -7,6 +8,11 @@ export {metrics, radius} from './metrics';
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+/** Whether the user's text size is so large that side-by-side content must be stacked. */
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale > metrics.barFontScale;
 }
 
 /** Builds a style sheet for each theme once, and returns a hook that selects the current one. */

@@ -37,7 +37,7 @@
   --link: #1463d6;
   --tint: #e2eeff;
   --on-tint: #0f55bd;
-  --gradient: #1b49b8 60px, #1372d8 200px, #9bd7f2 310px;
+  --gradient: #1b49b8 4rem, #1372d8 14rem, #9bd7f2 20rem;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -51,7 +51,7 @@
     --link: #6aaeff;
     --tint: #16325a;
     --on-tint: #9cc8ff;
-    --gradient: #12307a 60px, #0f4c93 200px;
+    --gradient: #12307a 4rem, #0f4c93 14rem;
   }
 }
 
@@ -62,7 +62,7 @@
 
 body {
   min-height: 100vh;
-  background: linear-gradient(var(--gradient), var(--background) 400px) no-repeat var(--background);
+  background: linear-gradient(var(--gradient), var(--background) 25rem) no-repeat var(--background);
   color: var(--text);
   font:
     1rem/1.55 Poppins,

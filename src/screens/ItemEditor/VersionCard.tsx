@@ -2,6 +2,7 @@ import {useField} from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useRef, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';

@@ -7,7 +7,7 @@ import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import type {Share} from '../../services/generated/api';
-import {useColors} from '../../theme';
+import {useColors, useIsTextLarge} from '../../theme';
 
 function StatusBadge({
   share,
@@ -47,6 +47,7 @@ export function getItemTitle({item}: Share): string {
 export function ShareRow({share, subtitle, note, showsConversion}: Props): ReactElement {
   const navigation = useNavigation();
   const {tones} = useColors();
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
       title={getRecipientLabel(share)}
@@ -60,7 +61,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
       subtitle={subtitle}
       leading={<Avatar name={share.recipientName} />}
       trailing={
-        <View style={styles.status}>
+        <View style={isTextLarge ? styles.statusLine : styles.statusColumn}>
           <StatusBadge share={share} showsConversion={showsConversion} />
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {note}
@@ -72,4 +73,14 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
   );
 }
 
-const styles = StyleSheet.create({status: {maxWidth: '42%', alignItems: 'flex-end', gap: 2}});
+const styles = StyleSheet.create({
+  statusColumn: {maxWidth: '42%', alignItems: 'flex-end', gap: 2},
+  statusLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingLeft: 56,
+  },
+});
