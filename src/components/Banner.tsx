@@ -10,6 +10,8 @@ interface Props {
   tone?: Tone;
   icon?: LucideIcon;
   action?: ReactNode;
+  /** Limits the text size of a banner that does not scroll away. */
+  pinned?: boolean;
 }
 
 /** An inline notice. By default it reports an error. */
@@ -18,12 +20,17 @@ export function Banner({
   tone = 'danger',
   icon: Icon = CircleAlert,
   action,
+  pinned,
 }: Props): ReactElement {
   const {text, fill} = useColors().tones[tone];
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, {backgroundColor: fill}]}>
       <Icon size={18} color={text} />
-      <Text variant="control" tone={tone} style={styles.message}>
+      <Text
+        variant="control"
+        tone={tone}
+        maxFontSizeMultiplier={pinned ? metrics.barFontScale : metrics.maxFontScale}
+        style={styles.message}>
         {message}
       </Text>
       {action}

@@ -3,17 +3,18 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useColors} from '../theme';
 
-const FADE_HEIGHT = 180;
+interface Props {
+  /** White text has enough contrast down to this height. */
+  solidHeight: number;
+  fadeHeight?: number;
+}
 
-/**
- * The blue backdrop at the top of a screen. White text has enough contrast in its first
- * `solidHeight` points, below which it fades into the background.
- */
-export function Gradient({solidHeight}: {solidHeight: number}): ReactElement {
+/** The blue backdrop at the top of a screen, which fades into the background. */
+export function Gradient({solidHeight, fadeHeight = 180}: Props): ReactElement {
   const colors = useColors();
   const gradientId = useId();
-  const height = solidHeight + FADE_HEIGHT;
-  const stopPositions = [0.4 * solidHeight, solidHeight, solidHeight + 0.6 * FADE_HEIGHT, height];
+  const height = solidHeight + fadeHeight;
+  const stopPositions = [0.4 * solidHeight, solidHeight, solidHeight + 0.6 * fadeHeight, height];
   return (
     <View aria-hidden style={[styles.backdrop, {height}]}>
       <Svg width="100%" height="100%">

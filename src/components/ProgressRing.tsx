@@ -89,7 +89,7 @@ export function ProgressRing({
           {suffix}
         </Text>
       </Text>
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="caption" color="textMuted" allowFontScaling={false}>
         {caption}
       </Text>
     </View>

@@ -50,7 +50,12 @@ export function Screen({title, leading, actions, isOffline, children}: ScreenPro
         <View
           style={styles.banner}
           onLayout={({nativeEvent}) => setBannerHeight(nativeEvent.layout.height)}>
-          <Banner tone="warning" icon={WifiOff} message="You're offline. Showing what's saved." />
+          <Banner
+            tone="warning"
+            icon={WifiOff}
+            pinned
+            message="You're offline. Showing what's saved."
+          />
         </View>
       )}
       {children}

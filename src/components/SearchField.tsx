@@ -52,6 +52,7 @@ const useStyles = createStyles(colors => ({
     minWidth: 0,
     height: metrics.controlHeight,
     padding: 0,
+    marginRight: 8,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 14,

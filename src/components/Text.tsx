@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
-import {typography, useColors, type TextVariant, type Tone} from '../theme';
+import {metrics, typography, useColors, type TextVariant, type Tone} from '../theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -22,7 +22,7 @@ export function Text({
   const colorStyle = {color: tone ? colors.tones[tone].text : colors[color]};
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={metrics.maxFontScale}
       style={[styles.text, typography[variant], colorStyle, centered && styles.centered, style]}
       {...props}
     />

@@ -30,7 +30,7 @@ export function TextField({
         {Icon && <Icon size={20} color={colors.textMuted} />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={metrics.maxFontScale}
           placeholderTextColor={colors.textMuted}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {

@@ -9,6 +9,7 @@ export const metrics = {
   headerHeight: 56,
   pressedOpacity: 0.6,
   disabledOpacity: 0.45,
+  maxFontScale: 2,
   /** The largest text scale in bars of fixed height. */
   barFontScale: 1.3,
 } as const;

@@ -6,7 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import type {FollowUp} from '../../services/generated/api';
-import {createStyles, metrics, radius, useColors} from '../../theme';
+import {createStyles, metrics, radius, useColors, useIsTextLarge} from '../../theme';
 import {getRecipientLabel} from '../common/ShareRow';
 
 interface Props {
@@ -19,6 +19,7 @@ interface Props {
 export function FollowUpRow({followUp, onPress, onSend, onDismiss}: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const [isSending, setIsSending] = useState(false);
   const name = followUp.recipientName ?? `the person you sent ${followUp.itemTitle}`;
 
@@ -34,7 +35,7 @@ export function FollowUpRow({followUp, onPress, onSend, onDismiss}: Props): Reac
         <ListRow
           title={getRecipientLabel(followUp)}
           subtitle={followUp.reason}
-          leading={<Avatar name={followUp.recipientName} />}
+          leading={!isTextLarge && <Avatar name={followUp.recipientName} />}
           trailing={null}
           onPress={onPress}
         />

@@ -31,7 +31,7 @@ export const ItemShortcuts = memo(function ItemShortcutsView({
   const visibleTileCount = items.length > 3 ? 3.15 : 3;
   const tileWidth = Math.max(
     (width - 2 * metrics.gutter - 2 * TILE_GAP) / visibleTileCount,
-    MIN_TILE_WIDTH * Math.min(fontScale, 2),
+    MIN_TILE_WIDTH * Math.min(fontScale, metrics.maxFontScale),
   );
 
   if (items.length === 0) {

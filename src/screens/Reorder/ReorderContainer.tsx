@@ -64,7 +64,7 @@ export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): R
   return (
     <StackScreen title={categoryId ? 'Reorder items' : 'Reorder categories'}>
       <View style={styles.hint}>
-        <Banner tone="info" icon={Hand} message="Hold and drag, or use the arrows." />
+        <Banner tone="info" icon={Hand} pinned message="Hold and drag, or use the arrows." />
       </View>
       <ReorderableList
         data={entries}

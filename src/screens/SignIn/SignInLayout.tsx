@@ -1,5 +1,5 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
@@ -8,9 +8,8 @@ import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
 import {createStyles, metrics} from '../../theme';
 
-const HERO_BOTTOM_PADDING = 48;
-/** Used for the gradient until the hero has been measured. */
-const INITIAL_HERO_HEIGHT = 400;
+/** On a shorter screen, the introduction shrinks so that the form's button stays in view. */
+const MIN_HEIGHT_FOR_FULL_HERO = 700;
 
 interface Props {
   title: string;
@@ -21,24 +20,31 @@ interface Props {
 export function SignInLayout({title, subtitle, children}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [heroHeight, setHeroHeight] = useState(INITIAL_HERO_HEIGHT);
+  const {height} = useWindowDimensions();
+  const isCompact = height < MIN_HEIGHT_FOR_FULL_HERO;
+  const [heroBottom, setHeroBottom] = useState(height / 2);
   return (
     <View style={[styles.screen, {paddingTop: insets.top}]}>
-      <Gradient solidHeight={insets.top + heroHeight - HERO_BOTTOM_PADDING} />
+      <Gradient solidHeight={insets.top + heroBottom} fadeHeight={0.4 * height} />
       <KeyboardAwareScrollView
         bottomOffset={100}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + metrics.gutter}]}>
         <View
           style={styles.hero}
-          onLayout={({nativeEvent}) => setHeroHeight(nativeEvent.layout.height)}>
-          <Logo size={68} />
-          <Text variant="display" color="onBrand" maxFontSizeMultiplier={metrics.barFontScale}>
+          onLayout={({nativeEvent: {layout}}) => setHeroBottom(layout.y + layout.height)}>
+          <Logo size={isCompact ? 48 : 68} />
+          <Text
+            variant={isCompact ? 'headline' : 'display'}
+            color="onBrand"
+            maxFontSizeMultiplier={metrics.barFontScale}>
             The right words, one tap away.
           </Text>
-          <Text variant="message" color="onBrand" maxFontSizeMultiplier={metrics.barFontScale}>
-            Your team's best messages, in every app you type in.
-          </Text>
+          {!isCompact && (
+            <Text variant="message" color="onBrand" maxFontSizeMultiplier={metrics.barFontScale}>
+              Your team's best messages, in every app you type in.
+            </Text>
+          )}
         </View>
         <Card style={styles.card}>
           <View>
@@ -58,13 +64,11 @@ const useStyles = createStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   content: {flexGrow: 1, paddingHorizontal: metrics.gutter},
   hero: {
-    flexGrow: 1,
     maxWidth: 340,
-    justifyContent: 'center',
     gap: 12,
+    marginVertical: 'auto',
     paddingHorizontal: 20,
-    paddingTop: 24,
-    paddingBottom: HERO_BOTTOM_PADDING,
+    paddingVertical: 20,
   },
   card: {gap: 16, paddingVertical: 24, borderBottomRightRadius: 8},
 }));

@@ -7,6 +7,9 @@ import {createStyles, metrics, radius, type Tone} from '../../theme';
 import {formatNumber} from '../../utils/text';
 import {activityMetrics} from './activityMetrics';
 
+/** Half of a row's height at the default text size. Taller rows keep room in their corners. */
+const PILL_RADIUS = 31;
+
 function describeChange(change: number): {text: string; tone: Tone} {
   if (change === 0) {
     return {text: 'Same', tone: 'neutral'};
@@ -33,7 +36,7 @@ function ComparisonRow({label, count, previousLabel, previousCount}: RowProps): 
       aria-label={`${label}: ${count}. ${previousLabel}: ${previousCount}`}
       style={styles.row}>
       <View style={styles.previousPill}>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={metrics.barFontScale}>
           {previousLabel}
         </Text>
         <Text variant="title">{formatNumber(previousCount)}</Text>
@@ -48,7 +51,10 @@ function ComparisonRow({label, count, previousLabel, previousCount}: RowProps): 
           </Text>
         </View>
         <View style={styles.change}>
-          <Text variant="captionStrong" tone={change.tone}>
+          <Text
+            variant="captionStrong"
+            tone={change.tone}
+            maxFontSizeMultiplier={metrics.barFontScale}>
             {change.text}
           </Text>
         </View>
@@ -97,9 +103,10 @@ const useStyles = createStyles(colors => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingVertical: 8,
+    paddingLeft: 12,
     paddingRight: 20,
-    borderTopRightRadius: radius.full,
-    borderBottomRightRadius: radius.full,
+    borderTopRightRadius: PILL_RADIUS,
+    borderBottomRightRadius: PILL_RADIUS,
     backgroundColor: colors.surfaceMuted,
   },
   currentPill: {
@@ -111,8 +118,8 @@ const useStyles = createStyles(colors => ({
     paddingVertical: 8,
     paddingLeft: 24,
     paddingRight: 16,
-    borderTopLeftRadius: radius.full,
-    borderBottomLeftRadius: radius.full,
+    borderTopLeftRadius: PILL_RADIUS,
+    borderBottomLeftRadius: PILL_RADIUS,
     backgroundColor: colors.primary,
   },
   change: {

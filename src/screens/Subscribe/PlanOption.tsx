@@ -6,7 +6,7 @@ import {Badge} from '../../components/Badge';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {Plan} from '../../platform/billing';
-import {createStyles, radius, useColors} from '../../theme';
+import {createStyles, radius, useColors, useIsTextLarge} from '../../theme';
 
 function getYearlyPrice(plan: Plan): number {
   return plan.period === 'year' ? plan.price : plan.price * 12;
@@ -23,6 +23,7 @@ interface Props {
 export function PlanOption({plan, allPlans, selected, disabled, onSelect}: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const highestPrice = Math.max(...allPlans.map(getYearlyPrice));
   const savingPct = Math.floor((1 - getYearlyPrice(plan) / highestPrice) * 100);
   return (
@@ -37,7 +38,7 @@ export function PlanOption({plan, allPlans, selected, disabled, onSelect}: Props
         <Text variant="label">{plan.name}</Text>
         {savingPct > 0 && <Badge label={`Save ${savingPct}%`} tone="success" />}
       </View>
-      <View style={styles.price}>
+      <View style={isTextLarge ? styles.priceLine : styles.priceColumn}>
         <Text variant="heading">{plan.displayPrice}</Text>
         <Text variant="caption" color="textMuted">
           per {plan.period}
@@ -50,8 +51,9 @@ export function PlanOption({plan, allPlans, selected, disabled, onSelect}: Props
 const useStyles = createStyles(colors => ({
   option: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 12,
     padding: 14,
     borderWidth: 2,
     borderColor: colors.border,
@@ -59,5 +61,12 @@ const useStyles = createStyles(colors => ({
   },
   selectedOption: {borderColor: colors.link, backgroundColor: colors.surfaceMuted},
   name: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
-  price: {alignItems: 'flex-end'},
+  priceColumn: {alignItems: 'flex-end'},
+  priceLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
 }));

@@ -3,7 +3,8 @@ import {darkColors, lightColors} from '../../../src/theme/colors';
 
 export function waitForPaint(page: Page) {
   return page.evaluate(async () => {
-    await document.fonts.ready;
+    // Loads the unused weights too, before a test goes offline.
+    await Promise.allSettled([...document.fonts].map(font => font.load()));
     await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   });
 }
