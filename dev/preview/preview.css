@@ -29,6 +29,10 @@ body {
   margin: 0 auto;
   overflow: hidden;
 }
+/* As on the phone, icons keep their size in a full row. */
+svg {
+  flex-shrink: 0;
+}
 dialog {
   max-width: 320px;
   border: 0;

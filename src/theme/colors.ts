@@ -12,7 +12,7 @@ const sharedColors = {
 
   dangerFill: '#B4232F',
   scrim: '#05070B99',
-  shadow: '#14192224',
+
   logoLight: '#19A9E8',
   logoDark: '#1B49B8',
   logoShadow: '#10307E',
@@ -35,6 +35,7 @@ export const lightColors = {
   border: '#E3E9F1',
   inputBorder: '#C3CDDB',
   link: '#1463D6',
+  shadow: '#14192224',
   tones: {
     neutral: {text: '#4A5567', fill: '#E9EEF5'},
     info: {text: '#0F55BD', fill: '#E2EEFF'},
@@ -60,6 +61,7 @@ export const darkColors: Colors = {
   border: '#273142',
   inputBorder: '#3D4A60',
   link: '#6AAEFF',
+  shadow: '#000000A6',
   tones: {
     neutral: {text: '#B9C3D2', fill: '#273142'},
     info: {text: '#9CC8FF', fill: '#16325A'},

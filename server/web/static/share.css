@@ -46,7 +46,7 @@ svg {
   border-radius: 50%;
   background: #e2eeff;
   color: #0f55bd;
-  font-size: 1rem;
+  font-size: 16px;
   font-weight: 600;
   line-height: 44px;
   text-align: center;

@@ -77,9 +77,22 @@
   border-radius: 50%;
   background: var(--tint);
   color: var(--on-tint);
-  font-size: 1.75rem;
+  font-size: 28px;
   font-weight: 600;
   line-height: 80px;
+}
+.invite-emblem svg {
+  width: 36px;
+  vertical-align: middle;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.invite-outdated {
+  margin-top: 64px;
+  padding-bottom: 40px;
 }
 .invite-code {
   margin-top: 16px;
@@ -89,7 +102,7 @@
 }
 #join-code {
   padding-left: 0.2em;
-  font-size: 2.125rem;
+  font-size: min(2.125rem, 11vw);
   font-weight: 600;
   letter-spacing: 0.2em;
   user-select: all;

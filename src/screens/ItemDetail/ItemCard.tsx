@@ -6,6 +6,7 @@ import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
 import type {Item, Version, VersionResult} from '../../services/generated/api';
+import {useIsTextLarge} from '../../theme';
 import {formatDay} from '../../utils/time';
 import {describeItemType, itemTypeAppearances} from '../common/appearances';
 import {UploadStatus} from '../common/UploadStatus';
@@ -31,6 +32,7 @@ export function ItemCard({
   onSelectVersion,
   onEdit,
 }: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isPublished = item.status === 'published';
   const updatedDay = formatDay(item.updatedAt, useNow()).replace(/Today|Yesterday/, day =>
     day.toLowerCase(),
@@ -38,7 +40,7 @@ export function ItemCard({
   return (
     <Card>
       <View style={styles.summary}>
-        <IconTile {...itemTypeAppearances[item.type]} />
+        {!isTextLarge && <IconTile {...itemTypeAppearances[item.type]} />}
         <View style={styles.texts}>
           <Text variant="caption" color="textMuted">
             {describeItemType(item)} · Updated {updatedDay}
