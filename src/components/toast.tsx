@@ -6,6 +6,8 @@ import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {createStyles, metrics, radius} from '../theme';
 import {Banner} from './Banner';
 
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
+
 export function showErrorToast(message: string): void {
   Toast.show({type: 'error', text1: message, visibilityTime: 6000});
 }

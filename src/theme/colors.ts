@@ -33,7 +33,7 @@ export const lightColors = {
   text: '#141922',
   textMuted: '#5B6678',
   border: '#E3E9F1',
-  inputBorder: '#C3CDDB',
+  inputBorder: '#8794A8',
   link: '#1463D6',
   shadow: '#14192224',
   tones: {
@@ -59,7 +59,7 @@ export const darkColors: Colors = {
   text: '#F2F5FA',
   textMuted: '#9AA6B8',
   border: '#273142',
-  inputBorder: '#3D4A60',
+  inputBorder: '#62718A',
   link: '#6AAEFF',
   shadow: '#000000A6',
   tones: {

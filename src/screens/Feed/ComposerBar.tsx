@@ -16,7 +16,7 @@ export function ComposerBar({onWrite, onRecord}: Props): ReactElement {
   return (
     <View style={styles.bar}>
       <Touchable style={styles.prompt} onPress={onWrite}>
-        <Text color="textMuted" numberOfLines={1}>
+        <Text color="textMuted" numberOfLines={1} maxFontSizeMultiplier={metrics.barFontScale}>
           Share an update with your team
         </Text>
       </Touchable>

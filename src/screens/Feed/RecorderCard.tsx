@@ -9,7 +9,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {limits} from '../../services/generated/limits';
-import {createStyles, radius} from '../../theme';
+import {createStyles, metrics, radius} from '../../theme';
 import {formatDuration} from '../../utils/time';
 import type {RecorderState, Recording} from './useVoiceRecorder';
 import {VoiceNotePlayer} from './VoiceNotePlayer';
@@ -27,7 +27,10 @@ function LiveMeter({durationSec, levels}: Recording): ReactElement {
       <View style={styles.levels}>
         <Waveform levels={latestLevels.slice(-LIVE_LEVEL_COUNT)} progress={1} />
       </View>
-      <Text variant="captionStrong" style={styles.time}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={metrics.barFontScale}
+        style={styles.time}>
         {`${formatDuration(durationSec)} / ${formatDuration(limits.voiceNoteSeconds)}`}
       </Text>
     </View>

@@ -75,5 +75,5 @@ export function CodeStep({
 
 const styles = StyleSheet.create({
   code: {fontSize: 20, letterSpacing: 6},
-  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -8},
+  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -8},
 });

@@ -43,7 +43,7 @@ function ComparisonRow({label, count, previousLabel, previousCount}: RowProps): 
       </View>
       <View style={styles.currentPill}>
         <View>
-          <Text variant="caption" color="onBrand">
+          <Text variant="caption" color="onBrand" maxFontSizeMultiplier={metrics.barFontScale}>
             {label}
           </Text>
           <Text variant="title" color="onBrand">

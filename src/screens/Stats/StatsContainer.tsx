@@ -91,9 +91,7 @@ export function StatsContainer(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: {
-    columnGap: 8,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

@@ -12,6 +12,7 @@ import {normalizeSearchText} from '../../utils/search';
 import {getTimeZone} from '../../utils/timeZone';
 import {StackScreen} from '../common/AppScreen';
 import {NoSearchResults} from '../common/NoSearchResults';
+import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {formatWeekRange} from './weeks';
 
 interface Props<Row> {
@@ -48,6 +49,7 @@ export function TeamStatsList<Row>({
     timeZone: getTimeZone(),
     weekStart,
   });
+  const hasFailed = error !== undefined && !isFetching;
   const entries = useMemo(
     () =>
       (currentData ? selectRows(currentData) : []).map(row => ({
@@ -62,7 +64,7 @@ export function TeamStatsList<Row>({
     if (currentData) {
       return <NoSearchResults advice="Check the spelling, or try fewer words." />;
     }
-    return error && !isFetching ? (
+    return hasFailed ? (
       <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
     ) : (
       <ListSkeleton />
@@ -83,6 +85,7 @@ export function TeamStatsList<Row>({
               onChangeText={setSearchText}
             />
             {controls}
+            {currentData && hasFailed && <RefreshErrorBanner onRetry={refetch} />}
           </>
         }
         ListEmptyComponent={renderPlaceholder()}

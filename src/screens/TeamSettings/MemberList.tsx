@@ -11,6 +11,7 @@ import {limits} from '../../services/generated/limits';
 import {getErrorMessage} from '../../services/problem';
 import {useListMemberPagesInfiniteQuery} from '../../services/teams.api';
 import {NoSearchResults} from '../common/NoSearchResults';
+import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 
 interface Props {
   status: Member['status'];
@@ -60,6 +61,7 @@ export function MemberList({status, renderHeader, renderMember, emptyState}: Pro
             onChangeText={setSearchText}
           />
           {renderHeader(data?.pages[0])}
+          {currentData && errorMessage !== undefined && <RefreshErrorBanner onRetry={refetch} />}
         </>
       }
       ListEmptyComponent={renderPlaceholder()}
