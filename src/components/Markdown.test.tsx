@@ -23,11 +23,11 @@ test('only web, mail and phone links can be opened', () => {
 });
 
 /** A phone crashes on a string that is not inside a Text. */
-function findStrayStrings(node) {
+function findStringsOutsideText(node) {
   if (typeof node === 'string') {
     return [node];
   }
-  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findStrayStrings);
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findStringsOutsideText);
 }
 
 test('no markup puts a string outside a Text', () => {
@@ -52,7 +52,7 @@ test('no markup puts a string outside a Text', () => {
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...fragments), {maxLength: 20}), parts => {
       const tree = render(<Markdown source={parts.join('')} />).toJSON();
-      expect(findStrayStrings(tree)).toEqual([]);
+      expect(findStringsOutsideText(tree)).toEqual([]);
     }),
   );
 });

@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useDialogs} from '../components/DialogProvider';
 
-/** Asks before the screen closes with unsaved changes. Returns a function that lifts the guard. */
+/** Asks before the screen closes with unsaved changes. Returns a function that disables the guard. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const dialogs = useDialogs();

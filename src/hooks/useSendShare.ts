@@ -29,7 +29,7 @@ export function useSendShare(): (request: ShareRequest) => Promise<void> {
     return earlierAttempt?.id ?? generateUuid();
   }
 
-  async function saveForLater(id: string, request: ShareRequest): Promise<void> {
+  async function addToQueue(id: string, request: ShareRequest): Promise<void> {
     await dispatch(queueShare(id, request));
     showSuccessToast("Saved. You can send it from Shares once you're connected.");
   }
@@ -39,10 +39,10 @@ export function useSendShare(): (request: ShareRequest) => Promise<void> {
     failedAttempt.current = {id, request};
     if (isOnline) {
       await dispatch(sendShare(id, request)).catch(error =>
-        hasProblemCode(error, 'network_error') ? saveForLater(id, request) : Promise.reject(error),
+        hasProblemCode(error, 'network_error') ? addToQueue(id, request) : Promise.reject(error),
       );
     } else {
-      await saveForLater(id, request);
+      await addToQueue(id, request);
     }
     failedAttempt.current = undefined;
   };

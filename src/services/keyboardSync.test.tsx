@@ -26,11 +26,16 @@ test('the keyboard gets the session', async () => {
   });
 });
 
-test('the cache has the format that the keyboards decode, and no drafts', async () => {
-  const items = [...expectedCache.items, {id: 'draft', status: 'draft'}].map(buildItem);
-  server.setReply('GET /library', buildLibrary(items));
+test('the cache has the format that the keyboards decode', async () => {
+  server.setReply('GET /library', buildLibrary(expectedCache.items.map(buildItem)));
 
   expect((await renderWithCache()).cache).toEqual(expectedCache);
+});
+
+test('the cache holds no drafts', async () => {
+  server.setReply('GET /library', buildLibrary([buildItem({status: 'draft'})]));
+
+  expect((await renderWithCache()).cache.items).toEqual([]);
 });
 
 test("the leader's edit reaches the cache", async () => {

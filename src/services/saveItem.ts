@@ -5,7 +5,7 @@ import type {AppThunk} from './state';
 export type ItemFields = Omit<NewItem, 'id'>;
 
 const {createItem, deleteItem, updateItem} = libraryApi.endpoints;
-const untracked = {track: false};
+const untrackedOptions = {track: false};
 
 /** Rejects with `item_changed` unless `revision` is the item's current one. */
 export function saveExistingItem(
@@ -14,7 +14,9 @@ export function saveExistingItem(
   revision: number,
 ): AppThunk<Promise<Item>> {
   return dispatch =>
-    dispatch(updateItem.initiate({id, itemUpdate: {...fields, revision}}, untracked)).unwrap();
+    dispatch(
+      updateItem.initiate({id, itemUpdate: {...fields, revision}}, untrackedOptions),
+    ).unwrap();
 }
 
 /**
@@ -27,10 +29,10 @@ export function saveNewItem(
   isRetry: boolean,
 ): AppThunk<Promise<Item>> {
   return async dispatch => {
-    const item = await dispatch(createItem.initiate({...fields, id}, untracked)).unwrap();
+    const item = await dispatch(createItem.initiate({...fields, id}, untrackedOptions)).unwrap();
     if (item.type !== fields.type) {
       // An item's type cannot be updated.
-      await dispatch(deleteItem.initiate(id, untracked)).unwrap();
+      await dispatch(deleteItem.initiate(id, untrackedOptions)).unwrap();
       return dispatch(saveNewItem(id, fields, false));
     }
     return isRetry ? dispatch(saveExistingItem(id, fields, item.revision)) : item;

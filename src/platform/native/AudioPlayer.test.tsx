@@ -52,9 +52,11 @@ test('progress is reported in seconds', () => {
   expect(onProgress).toHaveBeenCalledWith(4.2);
 });
 
-test('losing audio focus interrupts playback, and gaining it does not', () => {
+test.each([
+  ['losing audio focus interrupts playback', false, 1],
+  ['gaining audio focus does not interrupt playback', true, 0],
+])('%s', (_name, hasAudioFocus, expectedCallCount) => {
   const {onInterrupt} = renderPlayer();
-  emitEvent('audioFocusChanged', {hasAudioFocus: true});
-  emitEvent('audioFocusChanged', {hasAudioFocus: false});
-  expect(onInterrupt).toHaveBeenCalledTimes(1);
+  emitEvent('audioFocusChanged', {hasAudioFocus});
+  expect(onInterrupt).toHaveBeenCalledTimes(expectedCallCount);
 });

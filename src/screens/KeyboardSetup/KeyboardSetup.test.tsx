@@ -47,9 +47,15 @@ test('a failure to open Settings is reported', async () => {
   expect(await screen.findByText(/Settings didn't open/)).toBeOnTheScreen();
 });
 
-test('an unreadable status offers a retry, and the practice field stays', async () => {
-  await openGuide({getStatus: () => Promise.reject(new Error('No container'))});
+describe('with an unreadable status', () => {
+  beforeEach(() => openGuide({getStatus: () => Promise.reject(new Error('No container'))}));
 
-  expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Practice message')).toBeOnTheScreen();
+  test('a retry is offered', async () => {
+    expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
+  });
+
+  test('the practice field stays', async () => {
+    await screen.findByLabelText('Try again');
+    expect(screen.getByLabelText('Practice message')).toBeOnTheScreen();
+  });
 });

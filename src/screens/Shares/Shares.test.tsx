@@ -75,21 +75,24 @@ test('scrolling through 10,000 loaded shares keeps the mounted rows bounded', as
   expect(listMountedRows().length).toBeLessThan(100);
 });
 
-test('an open updates a row on an older page and refetches only the first page', async () => {
-  serveShares(buildShares(4), 2);
-  await openShares();
-  scrollToEnd();
-  await screen.findByText('Person 3');
+describe('an open of a share on an older page', () => {
+  beforeEach(async () => {
+    serveShares(buildShares(4), 2);
+    await openShares();
+    scrollToEnd();
+    await screen.findByText('Person 3');
+    await emitProgress(buildProgress('share-3', 42));
+    await waitFor(() => expect(countRequests('GET /shares')).toBe(3));
+  });
 
-  await emitProgress(buildProgress('share-3', 42));
+  test('updates its row', () => {
+    expect(screen.getByText('Watched 42%')).toBeOnTheScreen();
+  });
 
-  await waitFor(() => expect(countRequests('GET /shares')).toBe(3));
-  expect(server.getRequests('GET /shares').map(request => request.query.cursor)).toEqual([
-    undefined,
-    '2',
-    undefined,
-  ]);
-  expect(screen.getByText('Watched 42%')).toBeOnTheScreen();
+  test('refetches only the first page', () => {
+    const cursors = server.getRequests('GET /shares').map(request => request.query.cursor);
+    expect(cursors).toEqual([undefined, '2', undefined]);
+  });
 });
 
 test('watch progress updates the row without a list request', async () => {

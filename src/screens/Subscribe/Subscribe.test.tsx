@@ -55,7 +55,13 @@ test('the chosen plan is the one that is bought', async () => {
   );
 });
 
-test("a refusal shows the store's text, and a retry succeeds", async () => {
+test("a refusal shows the store's text", async () => {
+  openSubscribe({outcome: 'refuse'});
+  await pressLabel('Renew subscription');
+  expect(await screen.findByText('Your payment method was declined.')).toBeOnTheScreen();
+});
+
+test('a refused purchase can be retried', async () => {
   acceptPurchases();
   const {billing} = openSubscribe({outcome: 'refuse'});
   await pressLabel('Renew subscription');
