@@ -142,6 +142,14 @@ describe('deleting', () => {
     expect((await leader.client.delete(`/posts/${id}`)).status).toBe(404);
   });
 
+  test("a member receives feed:deleted when the author's account is deleted", async () => {
+    const {id} = await createPost(leader);
+    const {getEvents} = await connectSocket(await createMember(leader));
+    await leader.client.put('/team/leader').send({userId: member.userId}).expect(204);
+    await leader.client.delete('/me').expect(204);
+    await expect.poll(() => getEvents('feed:deleted')).toEqual([{postId: id}]);
+  });
+
   test("deleting a former leader's account erases their posts", async () => {
     await createPost(leader);
     await leader.client.put('/team/leader').send({userId: member.userId}).expect(204);

@@ -11,7 +11,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import type {Caller} from '../../http/caller.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
 import {rooms} from '../../realtime/rooms.ts';
-import {deleteAuthorPosts} from '../feed/service.ts';
+import {deleteAuthorPosts, publishPostDeletions} from '../feed/service.ts';
 import {deleteMembership, publishRosterChange} from '../teams/members.ts';
 import {lockAccount} from './lockAccount.ts';
 
@@ -23,7 +23,6 @@ async function erasePersonalData(transaction: Database, userId: string): Promise
   // Foreign keys extend these two to device tokens, favorites and streaks.
   await transaction.delete(sessions).where(eq(sessions.userId, userId));
   await transaction.delete(memberships).where(eq(memberships.userId, userId));
-  await deleteAuthorPosts(transaction, userId);
   await transaction.delete(pushMessages).where(eq(pushMessages.userId, userId));
   await transaction
     .update(shares)
@@ -50,7 +49,7 @@ export async function deleteAccount(
 ): Promise<void> {
   const {config, database, publisher} = dependencies;
   const userId = user.id;
-  const teamId = await database.transaction(async transaction => {
+  const {teamId, deletedPosts} = await database.transaction(async transaction => {
     await lockAccount(transaction, userId);
     const [membership] = await transaction
       .select()
@@ -73,9 +72,10 @@ export async function deleteAccount(
       {userId},
       {delaySec: SECOND_ERASURE_DELAY_SEC},
     );
-    return membership?.teamId;
+    return {teamId: membership?.teamId, deletedPosts: await deleteAuthorPosts(transaction, userId)};
   });
   publisher.disconnectRoom(rooms.forAccount(userId));
+  publishPostDeletions(publisher, deletedPosts);
   if (teamId) {
     publishRosterChange(dependencies, teamId);
   }

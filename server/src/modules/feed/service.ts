@@ -6,12 +6,18 @@ import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {filterByCursor, splitPage} from '../../http/cursor.ts';
+import type {Publisher} from '../../realtime/publisher.ts';
 import {rooms} from '../../realtime/rooms.ts';
 import {claimVoiceNote, deleteMedia, getMediaPath} from '../media/service.ts';
 import {runAsLeader} from '../teams/lockTeam.ts';
 import type {NewPost, Post, PostPage} from './schemas.ts';
 
 const PAGE_SIZE = 30;
+
+interface DeletedPost {
+  id: string;
+  teamId: string;
+}
 
 /** Returns the team's posts that match `filter`, newest first. */
 async function selectPosts(
@@ -101,15 +107,24 @@ export async function createPost(
   return post;
 }
 
-/** Deletes the posts that match `filter` with their recordings, and returns how many there were. */
-async function deletePosts(transaction: Database, filter: SQL | undefined): Promise<number> {
-  const rows = await transaction.delete(posts).where(filter).returning({audioKey: posts.audioKey});
+/** Deletes the posts that match `filter` with their recordings, and returns them. */
+async function deletePosts(transaction: Database, filter: SQL | undefined): Promise<DeletedPost[]> {
+  const rows = await transaction
+    .delete(posts)
+    .where(filter)
+    .returning({id: posts.id, teamId: posts.teamId, audioKey: posts.audioKey});
   for (const {audioKey} of rows) {
     if (audioKey) {
       await deleteMedia(transaction, audioKey);
     }
   }
-  return rows.length;
+  return rows;
+}
+
+export function publishPostDeletions(publisher: Publisher, deletedPosts: DeletedPost[]): void {
+  for (const {id, teamId} of deletedPosts) {
+    publisher.publishEvent(rooms.forTeam(teamId), 'feed:deleted', {postId: id});
+  }
 }
 
 export async function deletePost(
@@ -118,10 +133,10 @@ export async function deletePost(
   postId: string,
 ): Promise<void> {
   const teamId = caller.team.id;
-  const deletedCount = await runAsLeader(database, caller, transaction =>
+  const deletedPosts = await runAsLeader(database, caller, transaction =>
     deletePosts(transaction, and(eq(posts.teamId, teamId), eq(posts.id, postId))),
   );
-  if (deletedCount === 0) {
+  if (deletedPosts.length === 0) {
     throw new ApiError({
       status: 404,
       code: 'post_not_found',
@@ -129,10 +144,10 @@ export async function deletePost(
       detail: `The team has no post with id ${postId}`,
     });
   }
-  publisher.publishEvent(rooms.forTeam(teamId), 'feed:deleted', {postId});
+  publishPostDeletions(publisher, deletedPosts);
 }
 
 /** A former leader's words and voice are personal data, so account deletion erases them. */
-export async function deleteAuthorPosts(transaction: Database, authorId: string): Promise<void> {
-  await deletePosts(transaction, eq(posts.authorId, authorId));
+export function deleteAuthorPosts(transaction: Database, authorId: string): Promise<DeletedPost[]> {
+  return deletePosts(transaction, eq(posts.authorId, authorId));
 }
