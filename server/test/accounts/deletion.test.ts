@@ -20,6 +20,7 @@ import {connectSocket} from '../support/sockets.ts';
 import {transferTeam} from '../support/teams.ts';
 import {anonymousClient, createClient, database, dependencies} from '../support/testServer.ts';
 import {uploadVoiceNote} from '../support/uploads.ts';
+import {MIDDAY_TIME_ZONE} from '../support/timeZone.ts';
 
 function generateName() {
   return `Name${randomUUID().slice(0, 8)}`;
@@ -41,7 +42,7 @@ async function createActiveLeader() {
     20_000,
   );
   await client.put(`/shares/${share.id}/follow-up`).expect(200);
-  await client.get('/stats/today').query({timeZone: 'UTC'}).expect(200);
+  await client.get('/stats/today').query({timeZone: MIDDAY_TIME_ZONE}).expect(200);
   await anonymousClient.post('/auth/code').send({email: leader.email}).expect(204);
   await runSubscriptionCommand(database, [
     'grant',
@@ -116,7 +117,7 @@ describe('account deletion', () => {
     const successor = await deleteLeaderAccount(await createActiveLeader());
     const {text} = await successor.client
       .get('/stats/team/export')
-      .query({timeZone: 'UTC', table: 'members'});
+      .query({timeZone: MIDDAY_TIME_ZONE, table: 'members'});
     expect(text).toMatch(/Former member[^,]*,1,/);
   });
 

@@ -11,6 +11,7 @@ import {
   openLink,
 } from '../support/factories.ts';
 import {importFile, listLibraryContent, previewFile} from '../support/spreadsheets.ts';
+import {MIDDAY_TIME_ZONE} from '../support/timeZone.ts';
 
 let leader;
 beforeEach(async () => {
@@ -22,7 +23,9 @@ async function exportLibrary() {
 }
 
 async function exportStats(table) {
-  const response = await leader.client.get('/stats/team/export').query({timeZone: 'UTC', table});
+  const response = await leader.client
+    .get('/stats/team/export')
+    .query({timeZone: MIDDAY_TIME_ZONE, table});
   return parse(response.body.content, {bom: true, columns: true});
 }
 

@@ -12,6 +12,7 @@ import {
   postShare,
 } from '../support/factories.ts';
 import {database} from '../support/testServer.ts';
+import {MIDDAY_TIME_ZONE} from '../support/timeZone.ts';
 
 let leader;
 let item;
@@ -96,7 +97,7 @@ describe('marks', () => {
 });
 
 describe('unmarking a conversion', () => {
-  const timeZone = 'America/Los_Angeles';
+  const timeZone = MIDDAY_TIME_ZONE;
 
   async function unmarkConversionFromMidnight(offsetMs) {
     const midnight = getDayStart(getLocalDate(new Date(), timeZone), timeZone);

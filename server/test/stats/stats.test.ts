@@ -13,6 +13,7 @@ import {
   openLink,
 } from '../support/factories.ts';
 import {database} from '../support/testServer.ts';
+import {MIDDAY_TIME_ZONE} from '../support/timeZone.ts';
 
 let leader;
 let member;
@@ -24,7 +25,7 @@ beforeEach(async () => {
 });
 
 function requestStats(user, name, query = {}) {
-  return user.client.get(`/stats/${name}`).query({timeZone: 'UTC', ...query});
+  return user.client.get(`/stats/${name}`).query({timeZone: MIDDAY_TIME_ZONE, ...query});
 }
 
 async function getStats(user, name, query = {}) {
