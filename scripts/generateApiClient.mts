@@ -14,6 +14,8 @@ await generateEndpoints({
   flattenArg: true,
   encodePathParams: true,
   useUnknown: true,
+  // tus-js-client sends these.
+  filterEndpoints: (_name, {operation}) => !operation.tags?.includes('tus'),
   // The library slice is the only cache of the library, so the request bypasses the query cache.
   endpointOverrides: [{pattern: 'getLibrary', type: 'mutation'}],
 });

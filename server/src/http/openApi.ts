@@ -6,6 +6,7 @@ import {
 import {z} from 'zod';
 import {limits} from '../limits.ts';
 import {serverEventSchemas} from '../realtime/events.ts';
+import type {Access} from './access.ts';
 import {problemSchema} from './ApiError.ts';
 import type {Route} from './route.ts';
 
@@ -23,6 +24,14 @@ const socketEventsPath: RouteConfig = {
   },
 };
 
+export const refusalResponses: RouteConfig['responses'] = {
+  '4XX': {description: 'Refusal', content: {'application/problem+json': {schema: problemSchema}}},
+};
+
+export function describeAccess(access: Access): Partial<RouteConfig> {
+  return {'x-access': access, security: access === 'public' ? [] : [{bearerToken: []}]};
+}
+
 function describeRoute(route: Route): RouteConfig {
   const bodyType = route.bodyParser?.contentType ?? 'application/json';
   const successResponses: RouteConfig['responses'] = route.result
@@ -38,29 +47,23 @@ function describeRoute(route: Route): RouteConfig {
     summary: route.summary,
     method: route.method,
     path: route.path.replace(/:(\w+)/g, '{$1}'),
-    'x-access': route.access,
-    security: route.access === 'public' ? [] : [{bearerToken: []}],
+    ...describeAccess(route.access),
     request: {
       params: route.params,
       query: route.query,
       headers: route.headers,
       body: route.body && {required: true, content: {[bodyType]: {schema: route.body}}},
     },
-    responses: {
-      ...successResponses,
-      '4XX': {
-        description: 'Refusal',
-        content: {'application/problem+json': {schema: problemSchema}},
-      },
-    },
+    responses: {...successResponses, ...refusalResponses},
   };
 }
 
-export function createOpenApiDocument(routes: Route[]): object {
+export function createOpenApiDocument(routes: Route[], otherOperations: RouteConfig[]): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearerToken', {type: 'http', scheme: 'bearer'});
-  routes.forEach(route => registry.registerPath(describeRoute(route)));
-  registry.registerPath(socketEventsPath);
+  for (const operation of [...routes.map(describeRoute), ...otherOperations, socketEventsPath]) {
+    registry.registerPath(operation);
+  }
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: {title: 'Pitchkey API', version: '1.0.0'},

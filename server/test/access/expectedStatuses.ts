@@ -46,6 +46,10 @@ DELETE /items/{id}/thumbnail          401        403     403      403      402  
 GET /items/{id}/preview-url           401        403     403      402      402            200     200     404
 GET /items/{id}/results               401        403     403      402      402            200     200     404
 GET /items/{id}/last-share            401        403     403      402      402            200     200     200
+POST /media                           401        403     403      403      402            403     201     404
+HEAD /media/{id}                      401        403     403      403      402            403     200     404
+PATCH /media/{id}                     401        403     403      403      402            403     204     404
+DELETE /media/{id}                    401        403     403      403      402            403     204     404
 POST /media-urls                      401        403     403      402      402            200     200     404
 
 POST /shares                          401        403     403      402      402            201     201     404

@@ -1,13 +1,21 @@
 import {randomUUID} from 'node:crypto';
+import {Metadata} from '@tus/utils';
 import {getMediaPath} from '../../src/modules/media/service.ts';
 import {createCategory, createMember, generateEmail} from '../support/factories.ts';
 import {removeMember} from '../support/teams.ts';
 import {anonymousClient, server} from '../support/testServer.ts';
+import {getUploadId, PATCH_HEADERS, startUpload, TUS_HEADERS} from '../support/tusClient.ts';
 
 const timeZone = 'Europe/Lisbon';
 const csvFile = Buffer.from('category,title,message\nPrice,Hello,Hi there');
 
-/** For each route that needs them: a valid `body`, `query` and path `params`. */
+async function createUpload({leader, item}) {
+  return {
+    id: getUploadId(await startUpload(leader, {uploadType: 'thumbnail', itemId: item.id}, 10)),
+  };
+}
+
+/** For each route that needs them: a valid `body`, `query`, `headers` and path `params`. */
 const requestBuilders = {
   'POST /auth/code': () => ({body: {email: generateEmail()}}),
   'POST /auth/verify': async () => {
@@ -51,6 +59,23 @@ const requestBuilders = {
     body: {categoryId, type, revision, versions, title: 'Renamed'},
   }),
   'GET /items/{id}/last-share': ({share}) => ({query: {recipientName: share.recipientName}}),
+  'POST /media': ({item}) => ({
+    headers: {
+      ...TUS_HEADERS,
+      'Upload-Length': 10,
+      'Upload-Metadata': Metadata.stringify({uploadType: 'thumbnail', itemId: item.id}),
+    },
+  }),
+  'HEAD /media/{id}': async scenario => ({
+    params: await createUpload(scenario),
+    headers: TUS_HEADERS,
+  }),
+  'PATCH /media/{id}': async scenario => ({
+    params: await createUpload(scenario),
+    headers: {...PATCH_HEADERS, 'Upload-Offset': 0},
+    body: Buffer.alloc(5),
+  }),
+  'DELETE /media/{id}': async scenario => ({params: await createUpload(scenario)}),
   'POST /media-urls': ({leader}) => ({
     body: {path: getMediaPath(`${leader.team.id}/${randomUUID()}/video.mp4`)},
   }),
@@ -81,9 +106,9 @@ function getDefaultParams(pathTemplate, {item, share}) {
 /** Returns the parts of a valid request for `route`. */
 export async function buildRequest(route, scenario) {
   const [method, pathTemplate] = route.split(' ');
-  const {params, query = {}, body} = (await requestBuilders[route]?.(scenario)) ?? {};
+  const {params, query = {}, headers = {}, body} = (await requestBuilders[route]?.(scenario)) ?? {};
   const pathValues = {...getDefaultParams(pathTemplate, scenario), ...params};
-  return {method: method.toLowerCase(), pathTemplate, pathValues, query, body};
+  return {method: method.toLowerCase(), pathTemplate, pathValues, query, headers, body};
 }
 
 export function formatPath({pathTemplate, pathValues}) {
@@ -93,6 +118,7 @@ export function formatPath({pathTemplate, pathValues}) {
 /** Returns a function that sends `route` as the scenario's caller. */
 export async function prepareRequest(route, scenario) {
   const request = await buildRequest(route, scenario);
-  const {method, query, body} = request;
-  return () => scenario.caller.client[method](formatPath(request)).query(query).send(body);
+  const {method, query, headers, body} = request;
+  return () =>
+    scenario.caller.client[method](formatPath(request)).query(query).set(headers).send(body);
 }

@@ -27,7 +27,9 @@ const operations = Object.entries(openApiDocument.paths)
       `${method.toUpperCase()} ${path}`,
       operation,
     ]),
-  );
+  )
+  // Their input is in headers, so they have their own tests below.
+  .filter(([, operation]) => !operation.tags?.includes('tus'));
 
 /** `requests` is a list of pairs: a description, and a function that sends the request. */
 async function expectRefusals(requests) {

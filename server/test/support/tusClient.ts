@@ -2,8 +2,8 @@ import {request as createRequest} from 'node:http';
 import {Metadata} from '@tus/utils';
 import {onTestFinished} from 'vitest';
 
-const TUS_HEADERS = {'Tus-Resumable': '1.0.0'};
-const PATCH_HEADERS = {...TUS_HEADERS, 'Content-Type': 'application/offset+octet-stream'};
+export const TUS_HEADERS = {'Tus-Resumable': '1.0.0'};
+export const PATCH_HEADERS = {...TUS_HEADERS, 'Content-Type': 'application/offset+octet-stream'};
 
 export function postUpload(user, metadata, sizeBytes) {
   const lengthHeader =
