@@ -1,6 +1,7 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {defineConfig, devices} from '@playwright/test';
+import {MIDDAY_TIME_ZONE} from './test/e2e/support/timeZone';
 
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
@@ -18,7 +19,7 @@ function findChromium(): string {
 export default defineConfig({
   globalSetup: './test/e2e/support/servePreview.ts',
   projects: [
-    {name: 'e2e', testDir: 'test/e2e'},
+    {name: 'e2e', testDir: 'test/e2e', use: {timezoneId: MIDDAY_TIME_ZONE}},
     {name: 'screenshots', testDir: 'test/screenshots'},
   ],
   fullyParallel: true,

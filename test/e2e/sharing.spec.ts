@@ -1,11 +1,4 @@
-import {
-  createItem,
-  createLeader,
-  createMember,
-  createShare,
-  generateEmail,
-  getLatestCode,
-} from './support/api';
+import {createItem, createLeader, createMember, createShare} from './support/api';
 import {
   expect,
   getField,
@@ -16,6 +9,7 @@ import {
   readShareSheet,
   test,
 } from './support/app';
+import {signUp, subscribeAndCreateTeam} from './support/teams';
 
 async function addCategoryWithScript(app) {
   await pressButton(app, 'Add a category');
@@ -41,17 +35,8 @@ async function openNewScript(openApp) {
 
 test('a new leader goes from sign-in to an opened link', async ({openApp, page: recipientPage}) => {
   const app = await openApp();
-  const email = generateEmail();
-  await getField(app, 'Email').fill(email);
-  await pressButton(app, 'Send my code');
-  await getField(app, 'Code').waitFor();
-  await getField(app, 'Code').fill(await getLatestCode(email));
-  await getField(app, 'Your name').fill('Jordan Okafor');
-  await pressButton(app, 'Continue');
-  await pressButton(app, 'Create a team');
-  await getField(app, 'Team name').fill('Team Summit');
-  await pressButton(app, 'Continue');
-  await pressButton(app, 'Subscribe and create');
+  await signUp(app, 'Jordan Okafor');
+  await subscribeAndCreateTeam(app);
   await addCategoryWithScript(app);
   await pressButton(app, /Is it worth it/);
   await getField(app, 'Who is it for?').fill('Dana');

@@ -4,25 +4,20 @@ import {
   createLeader,
   createMember,
   createUser,
-  generateEmail,
-  getLatestCode,
   setSubscription,
 } from './support/api';
 import {expect, getField, getVisibleText, pressButton, test} from './support/app';
-import {enterJoinCode, findTeam, openInviteLink, openTeamSettings} from './support/teams';
+import {
+  enterJoinCode,
+  findTeam,
+  openInviteLink,
+  openTeamSettings,
+  signUp,
+  subscribeAndCreateTeam,
+} from './support/teams';
 
 function getTab(app, name) {
   return app.getByRole('tab', {name, exact: true});
-}
-
-async function signUp(app) {
-  const email = generateEmail();
-  await getField(app, 'Email').fill(email);
-  await pressButton(app, 'Send my code');
-  await getField(app, 'Code').waitFor();
-  await getField(app, 'Code').fill(await getLatestCode(email));
-  await getField(app, 'Your name').fill('Maya Rivera');
-  await pressButton(app, 'Continue');
 }
 
 async function subscribeAndJoin(app) {
@@ -94,10 +89,7 @@ test('a code that is regenerated during the purchase is replaced without a secon
 
 test('a new leader lands on the Library tab', async ({openApp}) => {
   const app = await openApp(await createUser());
-  await pressButton(app, 'Create a team');
-  await getField(app, 'Team name').fill('Team Summit');
-  await pressButton(app, 'Continue');
-  await pressButton(app, 'Subscribe and create');
+  await subscribeAndCreateTeam(app);
   await expect(getTab(app, 'Library')).toHaveAttribute('aria-selected', 'true');
 });
 

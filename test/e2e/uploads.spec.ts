@@ -2,13 +2,13 @@ import {callApi, createItem, createLeader, createMember} from './support/api';
 import {expect, getVisibleText, openItem, pressButton, test} from './support/app';
 import {
   chooseFile,
-  generateMedia,
   generatePdf,
   getItemByTitle,
   openCategory,
   stallAfterFirstChunk,
   startNewItem,
 } from './support/library';
+import {generateMedia} from './support/media';
 
 const MULTI_CHUNK_BYTES = 9 * 1024 * 1024;
 const PROCESSING = {timeout: 60_000};
@@ -33,7 +33,7 @@ async function startStalledUpload(app, content) {
 
 test("a video from the editor plays on a member's device", async ({openApp}) => {
   const {leader, app} = await openLeaderApp(openApp);
-  const video = await generateMedia('-f lavfi -i testsrc=s=320x180:r=5:d=3', 'mov');
+  const video = await generateMedia('testsrc=s=320x180:r=5:d=3', 'video.mov');
   await startNewItem(app, 'Video', 'Customer story');
   await pressButton(app, 'Choose a video');
   await chooseFile(app, 'Photos', 'Łódź #1.mov', video);
@@ -120,7 +120,7 @@ test("a draft is not in a member's library", async ({openApp}) => {
 
 test('a picture can be added and removed again', async ({openApp}) => {
   const {app} = await openLeaderApp(openApp);
-  const picture = await generateMedia('-f lavfi -i testsrc=s=320x180 -frames:v 1', 'png');
+  const picture = await generateMedia('testsrc=s=320x180:r=1:d=1', 'picture.png');
   const thumbnail = app.locator('img[src*="signature="]');
   await openItem(app);
   await pressButton(app, 'Edit item');

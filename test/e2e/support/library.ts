@@ -1,23 +1,6 @@
 import type {Page} from '@playwright/test';
-import {execFile} from 'node:child_process';
-import {mkdtemp, readFile, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-import {promisify} from 'node:util';
 import {callApi} from './api';
 import {getField, getVisibleText, openTab, pressButton} from './app';
-
-/** Returns the file that ffmpeg writes for the space-separated `options`. */
-export async function generateMedia(options: string, extension: string) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'pitchkey-media-'));
-  const outputPath = path.join(directory, `output.${extension}`);
-  try {
-    await promisify(execFile)('ffmpeg', ['-v', 'error', ...options.split(' '), outputPath]);
-    return await readFile(outputPath);
-  } finally {
-    await rm(directory, {recursive: true});
-  }
-}
 
 /** A one-page PDF as Chromium prints it, with `paddingBytes` of comment before its end marker. */
 export async function generatePdf(page: Page, paddingBytes = 0) {
