@@ -2,7 +2,14 @@ import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {shares} from '../../src/db/schema/shares.ts';
-import {createItem, createLeader, createShare, openLink} from '../support/factories.ts';
+import {
+  createItem,
+  createLeader,
+  createMember,
+  createShare,
+  openLink,
+} from '../support/factories.ts';
+import {postMembership, removeMember} from '../support/teams.ts';
 import {database} from '../support/testServer.ts';
 
 let leader;
@@ -48,6 +55,34 @@ test('the needs_follow_up filter omits followed-up and unopened shares', async (
   await openLink(followedUp);
   await leader.client.put(`/shares/${followedUp.id}/follow-up`);
   expect(await listNames({filter: 'needs_follow_up'})).toEqual(['Pending']);
+});
+
+describe("an item's private title", () => {
+  let member;
+
+  async function listItemTitles() {
+    return (await member.client.get('/shares').expect(200)).body.shares.map(
+      share => share.item.title,
+    );
+  }
+
+  beforeEach(async () => {
+    member = await createMember(leader);
+    await createShare(
+      member,
+      await createItem(leader, {title: 'Private', recipientTitle: 'For you'}),
+    );
+  });
+
+  test('is listed for a member', async () => {
+    expect(await listItemTitles()).toEqual(['Private']);
+  });
+
+  test('is hidden from a removed member who joined another team', async () => {
+    await removeMember(leader, member).expect(204);
+    await postMembership(member, (await createLeader()).team).expect(201);
+    expect(await listItemTitles()).toEqual(['For you']);
+  });
 });
 
 describe('search', () => {

@@ -29,12 +29,18 @@ export const LIST_FILTERS_SQL: Record<ShareListQuery['filter'], string> = {
   needs_follow_up: 'first_opened_at is not null and followed_up_at is null',
 };
 
+/** A user who left the item's team sees only the title that its link shows. */
+const ITEM_TITLE_SQL = `case
+  when items.team_id = (select team_id from memberships where user_id = $1 and status = 'active')
+  then items.title else coalesce(items.recipient_title, items.title) end`;
+
 /** Plain SQL, because Drizzle takes longer to map a page's rows than PostgreSQL to find them. */
 const SELECT_SHARES_SQL = `
   select ${PROGRESS_COLUMNS_SQL}, slug, recipient_name as "recipientName", channel,
     ${formatIsoTimestamp('created_at')} as "createdAt",
     ${formatIsoTimestamp('converted_at')} as "convertedAt",
-    items.id as "itemId", items.title, items.type, items.duration_sec as "durationSec",
+    items.id as "itemId", ${ITEM_TITLE_SQL} as title, items.type,
+    items.duration_sec as "durationSec",
     versions.id as "versionId", ${SHARE_BODY_SQL} as body
   from shares ${SHARE_CONTENT_JOINS_SQL}`;
 
@@ -65,7 +71,10 @@ function presentShare(row: SelectedShare, publicUrl: string): Share {
   });
 }
 
-/** `clauses` follow the joins. A statement with a `name` is prepared once for each connection. */
+/**
+ * `clauses` follow the joins, and `values` start with the user's ID. A statement with a `name` is
+ * prepared once for each connection.
+ */
 export async function selectShares(
   {config, pool}: Dependencies,
   {name, clauses, values}: {name?: string; clauses: string; values: unknown[]},
@@ -82,8 +91,8 @@ export async function findShare(
 ): Promise<Share | undefined> {
   const [share] = await selectShares(dependencies, {
     name: 'find_share',
-    clauses: 'where shares.id = $1 and user_id = $2',
-    values: [shareId, userId],
+    clauses: 'where user_id = $1 and shares.id = $2',
+    values: [userId, shareId],
   });
   return share;
 }

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {timeZoneSchema} from '../../calendar.ts';
-import {shareChannel} from '../../db/schema/shares.ts';
+import {shareChannel, userAgentClass} from '../../db/schema/shares.ts';
 import {
   createTextSchema,
   dateTimeSchema,
@@ -47,7 +47,12 @@ export const shareSchema = z
   .meta({id: 'Share'});
 
 const openEventSchema = z
-  .object({id: z.uuid(), openedAt: dateTimeSchema, watchPct: z.int().nullable()})
+  .object({
+    id: z.uuid(),
+    openedAt: dateTimeSchema,
+    userAgentClass: z.enum(userAgentClass.enumValues),
+    watchPct: z.int().nullable(),
+  })
   .meta({id: 'OpenEvent'});
 
 export const shareDetailSchema = z
