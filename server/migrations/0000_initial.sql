@@ -142,7 +142,7 @@ CREATE TABLE "shares" (
 	"version_id" uuid,
 	"slug" text NOT NULL,
 	"recipient_name" text,
-	"recipient_search_key" text GENERATED ALWAYS AS (translate(replace(replace(replace(regexp_replace(lower(normalize(recipient_name, NFD) collate "und-x-icu"), '[\u0300-\u036f]', '', 'g'), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'łøđıς’‘', 'lodiσ''''')) STORED,
+	"recipient_search_key" text GENERATED ALWAYS AS (regexp_replace(translate(replace(replace(replace(regexp_replace(lower(normalize(recipient_name, NFD) collate "und-x-icu"), '[\u0300-\u036f]', '', 'g'), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'łøđıς’‘', 'lodiσ'''''), '\s+', ' ', 'g')) STORED,
 	"channel" "share_channel" NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"first_opened_at" timestamp (3) with time zone,

@@ -3,7 +3,6 @@ import {beforeEach, describe, expect, test} from 'vitest';
 import {users} from '../../src/db/schema/accounts.ts';
 import {items} from '../../src/db/schema/library.ts';
 import {shares} from '../../src/db/schema/shares.ts';
-import {memberships} from '../../src/db/schema/teams.ts';
 import {insertActivities} from '../support/activities.ts';
 import {
   createItem,
@@ -78,10 +77,6 @@ describe('week', () => {
 });
 
 describe('team', () => {
-  function removeMembership() {
-    return database.delete(memberships).where(eq(memberships.userId, member.userId));
-  }
-
   test('a member is refused', async () => {
     expect((await requestStats(member, 'team')).body.code).toBe('not_the_leader');
   });
@@ -113,7 +108,7 @@ describe('team', () => {
 
   test('totals include someone who left', async () => {
     await createShare(member, item);
-    await removeMembership();
+    await member.client.delete('/membership').expect(204);
     expect(await getStats(leader, 'team')).toMatchObject({
       totals: {shareCount: 1},
       members: [{userId: member.userId, isActive: false}, {isActive: true}],
@@ -122,9 +117,14 @@ describe('team', () => {
 
   test('a deleted account appears as "Former member"', async () => {
     await createShare(member, item);
-    await removeMembership();
-    await database.update(users).set({displayName: null}).where(eq(users.id, member.userId));
+    await member.client.delete('/me').expect(204);
     expect((await getStats(leader, 'team')).members[0].displayName).toBe('Former member');
+  });
+
+  test('a member without a name yet appears as "New member"', async () => {
+    await createShare(member, item);
+    await database.update(users).set({displayName: null}).where(eq(users.id, member.userId));
+    expect((await getStats(leader, 'team')).members[0].displayName).toBe('New member');
   });
 
   test('a share that is opened twice counts once in the open rate', async () => {

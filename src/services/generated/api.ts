@@ -732,6 +732,7 @@ export type ShareSummary = {
 export type OpenEvent = {
   id: string;
   openedAt: string;
+  userAgentClass: "bot" | "human";
   watchPct: number | null;
 };
 export type ShareDetail = {

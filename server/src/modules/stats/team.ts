@@ -52,7 +52,8 @@ async function listMemberStats(database: Database, period: TeamPeriod): Promise<
   const rows = await database
     .select({
       userId: users.id,
-      displayName: sql<string>`coalesce(${users.displayName}, 'Former member')`,
+      displayName: sql<string>`coalesce(${users.displayName},
+        case when ${users.deletedAt} is null then 'New member' else 'Former member' end)`,
       isActive: sql<boolean>`${activeMembers.userId} is not null`,
       shareCount: coalesceToZero(counts.shareCount),
       followUpCount: coalesceToZero(counts.followUpCount),

@@ -26,6 +26,7 @@ export async function listFollowUps(database: Database, caller: MemberCaller): P
     .select({
       id: latest.id,
       recipientName: latest.recipientName,
+      recipientSearchKey: latest.recipientSearchKey,
       openCount: latest.openCount,
       maxWatchPct: latest.maxWatchPct,
       lastOpenedAt,

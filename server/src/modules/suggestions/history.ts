@@ -1,9 +1,9 @@
-import {and, desc, eq} from 'drizzle-orm';
+import {and, desc, eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {items} from '../../db/schema/library.ts';
-import {isSharedItem, shares} from '../../db/schema/shares.ts';
+import {isSharedItem, shares, type ShareRow} from '../../db/schema/shares.ts';
+import {buildSearchKey} from '../../db/searchKey.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {getRecipientKey} from './recipientKey.ts';
 import type {LastShare, Suggestions} from './schemas.ts';
 
 const RECENT_SHARE_COUNT = 300;
@@ -12,11 +12,14 @@ const MAX_RECENT_NAME_COUNT = 50;
 const SCANNED_ITEM_SHARE_COUNT = 1_000;
 
 /** Keeps the first spelling of each name. */
-function removeDuplicateNames(names: string[]): string[] {
-  const namesByKey = new Map<string, string>();
-  for (const name of names) {
-    const key = getRecipientKey(name);
-    namesByKey.set(key, namesByKey.get(key) ?? name);
+function listDistinctNames(
+  rows: Pick<ShareRow, 'recipientName' | 'recipientSearchKey'>[],
+): string[] {
+  const namesByKey = new Map<string | null, string>();
+  for (const {recipientName, recipientSearchKey} of rows) {
+    if (recipientName && !namesByKey.has(recipientSearchKey)) {
+      namesByKey.set(recipientSearchKey, recipientName);
+    }
   }
   return [...namesByKey.values()];
 }
@@ -26,7 +29,12 @@ export async function getRecentHistory(
   caller: MemberCaller,
 ): Promise<Pick<Suggestions, 'recentItemIds' | 'recentRecipientNames'>> {
   const rows = await database
-    .select({teamId: shares.teamId, itemId: items.id, recipientName: shares.recipientName})
+    .select({
+      teamId: shares.teamId,
+      itemId: items.id,
+      recipientName: shares.recipientName,
+      recipientSearchKey: shares.recipientSearchKey,
+    })
     .from(shares)
     .leftJoin(items, isSharedItem)
     .where(eq(shares.userId, caller.user.id))
@@ -35,10 +43,9 @@ export async function getRecentHistory(
   const itemIds = rows
     .filter(row => row.teamId === caller.team.id)
     .flatMap(row => row.itemId ?? []);
-  const names = rows.flatMap(row => row.recipientName ?? []);
   return {
     recentItemIds: [...new Set(itemIds)].slice(0, MAX_RECENT_ITEM_COUNT),
-    recentRecipientNames: removeDuplicateNames(names).slice(0, MAX_RECENT_NAME_COUNT),
+    recentRecipientNames: listDistinctNames(rows).slice(0, MAX_RECENT_NAME_COUNT),
   };
 }
 
@@ -49,16 +56,22 @@ export async function findLastShare(
   itemId: string,
   recipientName: string,
 ): Promise<LastShare | null> {
-  const rows = await database
-    .select({id: shares.id, recipientName: shares.recipientName, createdAt: shares.createdAt})
+  const latest = database
+    .select()
     .from(shares)
     .where(and(eq(shares.itemId, itemId), eq(shares.userId, userId)))
     .orderBy(desc(shares.createdAt))
-    .limit(SCANNED_ITEM_SHARE_COUNT);
-  const key = getRecipientKey(recipientName);
-  const lastShare = rows.find(
-    (row): row is LastShare =>
-      row.recipientName !== null && getRecipientKey(row.recipientName) === key,
-  );
+    .limit(SCANNED_ITEM_SHARE_COUNT)
+    .as('latest');
+  const [lastShare] = await database
+    .select({
+      id: latest.id,
+      recipientName: sql<string>`${latest.recipientName}`,
+      createdAt: latest.createdAt,
+    })
+    .from(latest)
+    .where(eq(latest.recipientSearchKey, buildSearchKey(sql`${recipientName}::text`)))
+    .orderBy(desc(latest.createdAt))
+    .limit(1);
   return lastShare ?? null;
 }

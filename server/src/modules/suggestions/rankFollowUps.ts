@@ -1,11 +1,11 @@
 import type {ShareRow} from '../../db/schema/shares.ts';
-import {getRecipientKey} from './recipientKey.ts';
 import type {FollowUp} from './schemas.ts';
 
 export interface FollowUpCandidate extends Pick<
   ShareRow,
   | 'id'
   | 'recipientName'
+  | 'recipientSearchKey'
   | 'openCount'
   | 'maxWatchPct'
   | 'lastOpenedAt'
@@ -36,7 +36,7 @@ function compareEngagement(first: OpenedCandidate, second: OpenedCandidate): num
 function groupByRecipient(candidates: FollowUpCandidate[]): FollowUpCandidate[][] {
   const groups = new Map<string, FollowUpCandidate[]>();
   for (const candidate of candidates) {
-    const key = candidate.recipientName ? getRecipientKey(candidate.recipientName) : candidate.id;
+    const key = candidate.recipientSearchKey ?? candidate.id;
     const group = groups.get(key) ?? [];
     group.push(candidate);
     groups.set(key, group);

@@ -4,7 +4,7 @@ import {users} from '../../db/schema/accounts.ts';
 import {subscriptions} from '../../db/schema/subscriptions.ts';
 import {memberships, teams, type MembershipRow, type TeamRow} from '../../db/schema/teams.ts';
 import {uploads} from '../../db/schema/uploads.ts';
-import {buildSearchKey, containsSearchText} from '../../db/searchKey.ts';
+import {buildSearchKey} from '../../db/searchKey.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
@@ -36,7 +36,9 @@ function filterByUser(teamId: string, userId: string, status: MembershipStatus):
 function filterByName(search: string): SQL | undefined {
   const words = [...new Set(search.split(/\s+/).filter(Boolean))];
   const nameKey = buildSearchKey(sql`${users.displayName}`);
-  return and(...words.map(word => containsSearchText(nameKey, word)));
+  return and(
+    ...words.map(word => sql`strpos(${nameKey}, ${buildSearchKey(sql`${word}::text`)}) > 0`),
+  );
 }
 
 export async function countMembers(
