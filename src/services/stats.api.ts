@@ -1,9 +1,10 @@
 import {sharesApi} from './shares.api';
 
-const statsApi = sharesApi.enhanceEndpoints({
+export const statsApi = sharesApi.enhanceEndpoints({
+  addTagTypes: ['Goals'],
   endpoints: {
-    getTodayStats: {providesTags: ['Shares']},
-    getWeekStats: {providesTags: ['Shares']},
+    getTodayStats: {providesTags: ['Shares', 'Goals']},
+    getWeekStats: {providesTags: ['Shares', 'Goals']},
   },
 });
 

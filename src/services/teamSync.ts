@@ -3,6 +3,7 @@ import {realtimeConnected, teamChangeReceived} from './realtimeEvents';
 import {membershipEnded, onboardingReset} from './slices/onboarding.slice';
 import {selectAccount, selectToken} from './slices/session.slice';
 import type {RootState, StartListening} from './state';
+import {statsApi} from './stats.api';
 import {teamsApi} from './teams.api';
 
 function selectTeamId(state: RootState): string | undefined {
@@ -14,6 +15,13 @@ export function registerTeamListeners(startListening: StartListening): void {
     matcher: isAnyOf(teamChangeReceived, realtimeConnected),
     effect(_action, {dispatch}) {
       dispatch(teamsApi.util.invalidateTags(['Members']));
+    },
+  });
+
+  startListening({
+    actionCreator: teamChangeReceived,
+    effect(_action, {dispatch}) {
+      dispatch(statsApi.util.invalidateTags(['Goals']));
     },
   });
 
