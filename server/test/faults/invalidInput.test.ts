@@ -10,7 +10,8 @@ import {accessCases, getPermittedCallerName} from '../access/expectedStatuses.ts
 import {buildRequest, formatPath} from '../access/requests.ts';
 import {computeTableChecksums} from '../support/databaseScan.ts';
 import {createItem, PHONE_USER_AGENT} from '../support/factories.ts';
-import {anonymousClient} from '../support/testServer.ts';
+import {waitForJobs} from '../support/processUsers.ts';
+import {anonymousClient, dependencies} from '../support/testServer.ts';
 import {patchUpload, postUpload, startUpload} from '../support/tusClient.ts';
 import {DEEPLY_NESTED_JSON, INVALID_URL_VALUES, listInvalidValues} from './invalidValues.ts';
 
@@ -33,6 +34,8 @@ const operations = Object.entries(openApiDocument.paths)
 
 /** `requests` is a list of pairs: a description, and a function that sends the request. */
 async function expectRefusals(requests) {
+  // An earlier test's job would change rows.
+  await waitForJobs({environment: dependencies.config});
   const checksums = await computeTableChecksums();
   const unexpectedReplies = [];
   for (const [description, sendRequest] of requests) {
