@@ -31,6 +31,9 @@ export const idParamsSchema = z.object({id: idSchema});
 /** A `Date` in a handler's result, and an ISO 8601 string in JSON. */
 export const dateTimeSchema = z.date();
 
+/** The same JSON as `dateTimeSchema`, for a result that is already formatted. */
+export const dateTimeTextSchema = z.string().meta({format: 'date-time'});
+
 function describeValue(value: unknown, isSecret: boolean): string {
   if (typeof value === 'string') {
     const isQuoted = !isSecret && value.length <= MAX_QUOTED_LENGTH;
@@ -47,9 +50,6 @@ function describeIssue({path, code, input}: z.core.$ZodIssue, source: string): s
   const name = [source, ...path].join('.');
   return `${name} is ${describeValue(input, SECRET_FIELD_NAME.test(name))} (${code})`;
 }
-
-/** The same JSON as `dateTimeSchema`, for a result that is already formatted. */
-export const dateTimeTextSchema = z.string().meta({format: 'date-time'});
 
 /** Returns the parsed `input`, or throws a 400 that names each invalid field of `source`. */
 export function parseInput<Schema extends z.ZodType>(

@@ -47,7 +47,13 @@ export const shares = pgTable(
     dismissedAt: timestamp(timestampOptions),
   },
   table => [
-    index('shares_user_index').on(table.userId, table.createdAt, table.id),
+    // The search key lets a search run through a user's history without reading the table.
+    index('shares_user_index').on(
+      table.userId,
+      table.createdAt,
+      table.id,
+      table.recipientSearchKey,
+    ),
     index('shares_opened_index')
       .on(table.userId, table.createdAt, table.id)
       .where(sql`${table.firstOpenedAt} is not null`),

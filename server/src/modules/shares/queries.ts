@@ -124,22 +124,33 @@ const SEARCH_KEY_SQL = new PgDialect().sqlToQuery(buildSearchKey(sql.raw('$5::te
 /** The position before every share. */
 const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
+const NEWEST_FIRST_SQL = 'order by created_at desc, shares.id desc';
+
+function selectPage(
+  dependencies: Dependencies,
+  userId: string,
+  {filter, search, cursor}: ShareListQuery,
+): Promise<Share[]> {
+  const conditions = `user_id = $1 and (created_at, shares.id) < ($2, $3) and ${LIST_FILTERS_SQL[filter]}`;
+  // With the limit as a parameter, the plan follows the index even if most users have few shares.
+  const values = [userId, ...(cursor ? parseCursor(cursor) : FIRST_PAGE_CURSOR), PAGE_SIZE + 1];
+  if (!search) {
+    const clauses = `where ${conditions} ${NEWEST_FIRST_SQL} limit $4`;
+    return selectShares(dependencies, {name: `list_shares ${filter}`, clauses, values});
+  }
+  // The subquery reads only the index. `strpos`, unlike `like`, gives `%` and `_` no meaning.
+  const clauses = `where shares.id = any(array(
+    select id from shares
+    where ${conditions} and strpos(recipient_search_key, ${SEARCH_KEY_SQL}) > 0
+    ${NEWEST_FIRST_SQL} limit $4)) ${NEWEST_FIRST_SQL}`;
+  return selectShares(dependencies, {clauses, values: [...values, search]});
+}
+
 export async function listShares(
   dependencies: Dependencies,
   userId: string,
-  {filter, search = '', cursor}: ShareListQuery,
+  query: ShareListQuery,
 ): Promise<SharePage> {
-  const rows = await selectShares(dependencies, {
-    // A search is planned for its user and text each time.
-    name: search ? undefined : `list_shares ${filter}`,
-    // `strpos`, unlike `like`, gives `%` and `_` no special meaning. With the limit as a
-    // parameter, the shared plan follows the index, even if most users have less than a page.
-    clauses: `where user_id = $1 and (created_at, shares.id) < ($2, $3)
-      and ${LIST_FILTERS_SQL[filter]}
-      and ($5 = '' or strpos(recipient_search_key, ${SEARCH_KEY_SQL}) > 0)
-      order by created_at desc, shares.id desc limit $4`,
-    values: [userId, ...(cursor ? parseCursor(cursor) : FIRST_PAGE_CURSOR), PAGE_SIZE + 1, search],
-  });
-  const {page, nextCursor} = splitPage(rows, PAGE_SIZE);
+  const {page, nextCursor} = splitPage(await selectPage(dependencies, userId, query), PAGE_SIZE);
   return {shares: page, nextCursor};
 }
