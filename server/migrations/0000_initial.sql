@@ -253,7 +253,7 @@ CREATE UNIQUE INDEX "activities_share_kind_unique" ON "activities" USING btree (
 CREATE INDEX "activities_user_index" ON "activities" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "activities_team_index" ON "activities" USING btree ("team_id","at");--> statement-breakpoint
 CREATE INDEX "open_events_share_index" ON "open_events" USING btree ("share_id","opened_at");--> statement-breakpoint
-CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id","recipient_search_key");--> statement-breakpoint
 CREATE INDEX "shares_opened_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null;--> statement-breakpoint
 CREATE INDEX "shares_needs_follow_up_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null and "shares"."followed_up_at" is null;--> statement-breakpoint
 CREATE INDEX "shares_team_index" ON "shares" USING btree ("team_id","created_at");--> statement-breakpoint

@@ -62,11 +62,13 @@ describe('batched writes to shares', () => {
     return (await leader.client.get(`/shares/${id}`)).body;
   }
 
-  async function lockShare({id}) {
+  async function lockShares(lockedShares) {
     const client = await connectClient(dependencies.config.DATABASE_URL);
     onTestFinished(() => client.end());
     await client.query('begin');
-    await client.query('select from shares where id = $1 for no key update', [id]);
+    await client.query('select from shares where id = any($1) for no key update', [
+      lockedShares.map(({id}) => id),
+    ]);
     return () => client.query('commit');
   }
 
@@ -99,15 +101,27 @@ describe('batched writes to shares', () => {
   });
 
   test('opens of a locked share do not delay another link', async () => {
-    const releaseLock = await lockShare(share);
+    const releaseLock = await lockShares([share]);
     const blockedOpens = Array.from({length: 30}, () => open(share));
     expect((await openLink(otherShare)).status).toBe(200);
     await releaseLock();
     await Promise.all(blockedOpens);
   });
 
+  test('opens of more locked shares than the pool has connections do not delay another link', async () => {
+    const lockedShares = await Promise.all(
+      Array.from({length: 20}, () => createShare(leader, item)),
+    );
+    const releaseLock = await lockShares(lockedShares);
+    const blockedOpens = lockedShares.map(lockedShare => open(lockedShare));
+    await open(otherShare);
+    expect((await openLink(otherShare)).status).toBe(200);
+    await releaseLock();
+    await Promise.all(blockedOpens);
+  });
+
   test('opens of a locked share are counted once it is released', async () => {
-    const releaseLock = await lockShare(share);
+    const releaseLock = await lockShares([share]);
     const blockedOpens = [open(share), open(share)];
     await open(otherShare);
     await releaseLock();
