@@ -95,13 +95,20 @@ test('markup in a name stays text', async () => {
   expect((await openLink(markupShare)).text).toContain('Hi &lt;b&gt;, look');
 });
 
-test.each(['.', ',', ')', '!', '/', '?fbclid=abc'])('a slug followed by %s opens', async suffix => {
-  expect((await openLink({slug: share.slug + suffix})).status).toBe(200);
-});
+test.each(['.', ',', ')', '!', '/', '?fbclid=abc', ';', '%20', '%F0%9F%98%80'])(
+  'a slug followed by %s opens',
+  async suffix => {
+    expect((await openLink({slug: share.slug + suffix})).status).toBe(200);
+  },
+);
 
 test('a deleted item shows "Item removed"', async () => {
   await leader.client.delete(`/items/${item.id}`).expect(204);
   expect((await openLink(share)).text).toContain('Item removed');
+});
+
+test('a slug followed by a letter is unknown', async () => {
+  expect((await openLink({slug: `${share.slug}a`})).status).toBe(404);
 });
 
 test('an unknown slug gives a 404 page', async () => {

@@ -15,8 +15,8 @@ import {unknownSlugsPerIpAddress} from './rateLimits.ts';
 import {recordOpen} from './recordOpen.ts';
 import {notices} from './wording.ts';
 
-/** Messaging apps can include the punctuation that follows a link. */
-const SLUG_PATH = /^\/s\/([A-Za-z0-9]{8})[.,)!/]*$/;
+/** Messaging apps can include the punctuation, space or emoji that follows a link. */
+const SLUG_PATH = /^\/s\/([A-Za-z0-9]{8})(?:[^A-Za-z0-9%]|%[0-9A-Fa-f]{2})*$/;
 
 /** A cached redirect would hide later opens and later edits of the link. */
 function redirectToLink(response: Response, linkUrl: string): void {
