@@ -91,7 +91,7 @@ const versionInputSchema = z
     label: createRequiredTextSchema('The version name', limits.versionLabelLength),
     body: createRequiredTextSchema('The message', limits.versionBodyLength)
       .overwrite(normalizeNameTokens)
-      .refine(body => body.length <= limits.versionBodyLength, {
+      .refine(body => [...body].length <= limits.versionBodyLength, {
         error: 'The message can have at most 2,000 characters.',
         when: payload => payload.issues.length === 0,
       }),
