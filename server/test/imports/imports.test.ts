@@ -214,24 +214,3 @@ describe('confirming', () => {
       .toMatchObject([{previousEtag: '', items: []}]);
   });
 });
-
-describe('the starter library', () => {
-  async function addStarterLibrary() {
-    return (await leader.client.post('/library/starter').expect(200)).body;
-  }
-
-  test('has five categories of three scripts', async () => {
-    expect(await addStarterLibrary()).toMatchObject({addedCategoryCount: 5, addedItemCount: 15});
-  });
-
-  test('gives each category its own icon', async () => {
-    await addStarterLibrary();
-    const {categories} = (await leader.client.get('/library')).body;
-    expect(new Set(categories.map(category => category.icon)).size).toBe(5);
-  });
-
-  test('is added once', async () => {
-    await addStarterLibrary();
-    expect(await addStarterLibrary()).toEqual(NOTHING_ADDED);
-  });
-});

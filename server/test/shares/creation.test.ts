@@ -9,7 +9,6 @@ import {
   createLeader,
   createMember,
   createShare,
-  openLink,
   postShare,
 } from '../support/factories.ts';
 import {database} from '../support/testServer.ts';
@@ -59,27 +58,4 @@ test('the 2,001st share in a day is refused with the limit', async () => {
 test('a draft cannot be shared', async () => {
   const draft = await createItem(leader, {type: 'video'});
   expect((await postShare(leader, draft)).body.code).toBe('item_not_found');
-});
-
-test("the list holds only the caller's shares", async () => {
-  await createShare(await createMember(leader), item);
-  expect((await leader.client.get('/shares')).body.shares).toEqual([]);
-});
-
-test('the opened filter omits unopened shares', async () => {
-  const openedShare = await createShare(leader, item);
-  await createShare(leader, item);
-  await openLink(openedShare);
-  expect((await leader.client.get('/shares?filter=opened')).body.shares).toMatchObject([
-    {id: openedShare.id},
-  ]);
-});
-
-test('paging returns every share once', async () => {
-  const shares = await Promise.all(Array.from({length: 35}, () => createShare(leader, item)));
-  const firstPage = (await leader.client.get('/shares')).body;
-  const secondPage = (await leader.client.get('/shares').query({cursor: firstPage.nextCursor}))
-    .body;
-  const listedIds = [...firstPage.shares, ...secondPage.shares].map(share => share.id);
-  expect(listedIds.sort()).toEqual(shares.map(share => share.id).sort());
 });

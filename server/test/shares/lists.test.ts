@@ -48,6 +48,29 @@ function insertOpenedShares(shareCount) {
   return database.insert(shares).values(rows);
 }
 
+test("the list holds only the caller's shares", async () => {
+  await createShare(await createMember(leader), item);
+  expect((await leader.client.get('/shares')).body.shares).toEqual([]);
+});
+
+test('the opened filter omits unopened shares', async () => {
+  const openedShare = await createShare(leader, item);
+  await createShare(leader, item);
+  await openLink(openedShare);
+  expect((await leader.client.get('/shares?filter=opened')).body.shares).toMatchObject([
+    {id: openedShare.id},
+  ]);
+});
+
+test('paging returns every share once', async () => {
+  const shares = await Promise.all(Array.from({length: 35}, () => createShare(leader, item)));
+  const firstPage = (await leader.client.get('/shares')).body;
+  const secondPage = (await leader.client.get('/shares').query({cursor: firstPage.nextCursor}))
+    .body;
+  const listedIds = [...firstPage.shares, ...secondPage.shares].map(share => share.id);
+  expect(listedIds.sort()).toEqual(shares.map(share => share.id).sort());
+});
+
 test('the needs_follow_up filter omits followed-up and unopened shares', async () => {
   await createShare(leader, item, {recipientName: 'Unopened'});
   await openLink(await createShare(leader, item, {recipientName: 'Pending'}));

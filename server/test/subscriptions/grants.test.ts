@@ -95,13 +95,18 @@ test("a team's grant does not follow a member who leaves", async () => {
   expect(await getStatus(member)).toBe('none');
 });
 
-test("ending a team's grant expires the members that it covered, and disconnects them", async () => {
+test("ending a team's grant expires the members that it covered", async () => {
   const leader = await createInvoicedTeam();
   const member = await createCoveredMember(leader);
-  const {socket} = await connectSocket(member);
+  await runCommand(`end --team-of ${leader.email}`);
+  expect(await getStatus(member)).toBe('expired');
+});
+
+test("ending a team's grant disconnects the members that it covered", async () => {
+  const leader = await createInvoicedTeam();
+  const {socket} = await connectSocket(await createCoveredMember(leader));
   await runCommand(`end --team-of ${leader.email}`);
   await expect.poll(() => socket.connected).toBe(false);
-  expect(await getStatus(member)).toBe('expired');
 });
 
 test("ending a team's grant leaves store subscriptions", async () => {

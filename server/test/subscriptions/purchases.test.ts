@@ -135,7 +135,13 @@ describe('store notifications', () => {
     expect((await getSubscription(buyer)).status).toBe('expired');
   });
 
-  test('a refund ends the subscription, and the original transaction does not revive it', async () => {
+  test('a refund ends the subscription', async () => {
+    const buyer = await createBuyer();
+    await sendNotification({...buyer.transaction, revocationDate: getDay(0)});
+    expect((await getSubscription(buyer)).status).toBe('expired');
+  });
+
+  test('the original transaction does not revive a refunded subscription', async () => {
     const buyer = await createBuyer();
     await sendNotification({...buyer.transaction, revocationDate: getDay(0)});
     expect((await postTransaction(buyer, buyer.transaction)).body.status).toBe('expired');

@@ -44,16 +44,26 @@ test('the private title does not affect the card', async () => {
   expect(card.equals(await getCard({title: 'For you'}))).toBe(true);
 });
 
-test('a new thumbnail changes the URL, and the old URL serves the new card', async () => {
-  const item = await createItem(leader);
-  const oldPath = await getCardPath(item);
-  const oldCard = await downloadCard(oldPath);
+async function sendThumbnail(item) {
   await sendFile(
     leader,
     {uploadType: 'thumbnail', itemId: item.id},
     await createImage().png().toBuffer(),
   );
+}
+
+test('a new thumbnail changes the URL', async () => {
+  const item = await createItem(leader);
+  const oldPath = await getCardPath(item);
+  await sendThumbnail(item);
   expect(await getCardPath(item)).not.toBe(oldPath);
+});
+
+test('an earlier URL serves the new card', async () => {
+  const item = await createItem(leader);
+  const oldPath = await getCardPath(item);
+  const oldCard = await downloadCard(oldPath);
+  await sendThumbnail(item);
   expect(oldCard.equals(await downloadCard(oldPath))).toBe(false);
 });
 
