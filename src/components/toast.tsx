@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {createStyles, metrics, radius} from '../theme';
@@ -36,8 +37,13 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
-    <Toast config={toastConfig} topOffset={insets.top + metrics.headerHeight + metrics.gutter} />
+    <Toast
+      config={toastConfig}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={insets.top + metrics.headerHeight + metrics.gutter}
+    />
   );
 }
 
