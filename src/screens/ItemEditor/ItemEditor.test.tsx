@@ -49,6 +49,22 @@ test('a conflict keeps the typed text', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mine');
 });
 
+test('a save that finishes after the editor was closed closes no other screen', async () => {
+  await openEditor();
+  let sendReply;
+  server.setReply('PUT /items/item-1', () => new Promise(resolve => (sendReply = resolve)));
+  await fillField('Title', 'Mine');
+  await pressLabel('Save');
+  await waitFor(() => expect(sendReply).toBeDefined());
+  await pressLabel('Back');
+  await pressLabel('Discard');
+
+  sendReply(buildItem({title: 'Mine', revision: 2}));
+
+  await screen.findAllByText('Mine');
+  expect(screen.getByLabelText('Edit item')).toBeOnTheScreen();
+});
+
 test('a guide without text is not sent', async () => {
   await openEditor({type: 'guide', guideBody: 'Step one'});
   await fillField('Guide', ' ');

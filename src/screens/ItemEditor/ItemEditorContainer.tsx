@@ -40,6 +40,10 @@ export function ItemEditorContainer({
     validationSchema: itemFormSchema,
     async onSubmit(values) {
       await saveItem(values);
+      // The leader may have left this screen while the request was in flight.
+      if (!navigation.isFocused()) {
+        return;
+      }
       allowRemoval();
       if (!openedItem && (values.file || values.thumbnail)) {
         // Item Detail shows the upload's progress.
@@ -64,8 +68,10 @@ export function ItemEditorContainer({
   }
 
   function closeAfterDeletion(): void {
-    allowRemoval();
-    navigation.popToTop();
+    if (navigation.isFocused()) {
+      allowRemoval();
+      navigation.popToTop();
+    }
   }
 
   return (

@@ -55,7 +55,7 @@ export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): R
       : saveCategoryOrder(sortOrder));
     if (error) {
       showErrorToast(getErrorMessage(error));
-    } else {
+    } else if (navigation.isFocused()) {
       allowRemoval();
       navigation.goBack();
     }
