@@ -10,7 +10,7 @@ export interface Person {
   displayName: string;
 }
 
-export interface SignedInUser extends Person {
+interface SignedInUser extends Person {
   userId: string;
   token: string;
 }

@@ -24,7 +24,7 @@ import {createSocketServer} from './realtime/socketServer.ts';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** What differs between the entry points. */
-export interface ServerOptions {
+interface ServerOptions {
   config: Config;
   purchaseVerifier: PurchaseVerifier;
   createPushSender(publisher: Publisher): PushSender;

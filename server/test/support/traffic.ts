@@ -10,7 +10,7 @@ const REQUEST_COUNT_BEFORE_FAULT = 40;
  * Sends requests on several connections, injects the fault among them, and returns each request's
  * `id` and `status`. A connection stops at its first failure, whose status is 0 without a reply.
  */
-export async function sendRequestsDuringFault(sendRequest, injectFault) {
+async function sendRequestsDuringFault(sendRequest, injectFault) {
   const results = [];
   let isFaultComplete = false;
 

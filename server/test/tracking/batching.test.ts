@@ -50,11 +50,11 @@ describe('batched writes to shares', () => {
     otherShare = await createShare(leader, item, {recipientName: 'Sam'});
   });
 
-  function open({slug}, userAgentClass = 'human') {
+  function submitOpen({slug}, userAgentClass = 'human') {
     return recordOpen(dependencies, {slug, userAgentClass});
   }
 
-  function report({slug}, watchedSec, openId = undefined) {
+  function submitReport({slug}, watchedSec, openId = undefined) {
     return recordProgress(dependencies, {slug, watchedSec, openId});
   }
 
@@ -73,36 +73,46 @@ describe('batched writes to shares', () => {
   }
 
   test('each open receives its own share, and an unknown slug none', async () => {
-    const results = await Promise.all([open(otherShare), open({slug: 'AAAAAAAA'}), open(share)]);
+    const results = await Promise.all([
+      submitOpen(otherShare),
+      submitOpen({slug: 'AAAAAAAA'}),
+      submitOpen(share),
+    ]);
     expect(results.map(result => result?.recipientName)).toEqual(['Sam', undefined, 'Dana']);
   });
 
   test("only the human's open of a mixed batch is counted", async () => {
-    const [, humanOpen] = await Promise.all([open(share, 'bot'), open(share), open(share, 'bot')]);
+    const [, humanOpen] = await Promise.all([
+      submitOpen(share, 'bot'),
+      submitOpen(share),
+      submitOpen(share, 'bot'),
+    ]);
     expect(await getDetail(share)).toMatchObject({openCount: 1, events: [{id: humanOpen.openId}]});
   });
 
   test('the highest of simultaneous reports wins', async () => {
-    const {openId} = await open(share);
-    await Promise.all([20, 70, 40].map(watchedSec => report(share, watchedSec, openId)));
+    const {openId} = await submitOpen(share);
+    await Promise.all([20, 70, 40].map(watchedSec => submitReport(share, watchedSec, openId)));
     expect(await getDetail(share)).toMatchObject({maxWatchPct: 70, events: [{watchPct: 70}]});
   });
 
   test("a report that names another share's open changes nothing", async () => {
-    const {openId} = await open(share);
-    await Promise.all([report(share, 10, openId), report(otherShare, 90, openId)]);
+    const {openId} = await submitOpen(share);
+    await Promise.all([submitReport(share, 10, openId), submitReport(otherShare, 90, openId)]);
     expect((await getDetail(otherShare)).maxWatchPct).toBe(0);
   });
 
   test('extreme reports do not fail their batch', async () => {
-    const reports = [Number.MAX_VALUE, Number.MIN_VALUE].map(value => report(otherShare, value));
-    await Promise.all([...reports, report(share, 42)]);
+    const reports = [Number.MAX_VALUE, Number.MIN_VALUE].map(value =>
+      submitReport(otherShare, value),
+    );
+    await Promise.all([...reports, submitReport(share, 42)]);
     expect((await getDetail(share)).maxWatchPct).toBe(42);
   });
 
   test('opens of a locked share do not delay another link', async () => {
     const releaseLock = await lockShares([share]);
-    const blockedOpens = Array.from({length: 30}, () => open(share));
+    const blockedOpens = Array.from({length: 30}, () => submitOpen(share));
     expect((await openLink(otherShare)).status).toBe(200);
     await releaseLock();
     await Promise.all(blockedOpens);
@@ -113,8 +123,8 @@ describe('batched writes to shares', () => {
       Array.from({length: 20}, () => createShare(leader, item)),
     );
     const releaseLock = await lockShares(lockedShares);
-    const blockedOpens = lockedShares.map(lockedShare => open(lockedShare));
-    await open(otherShare);
+    const blockedOpens = lockedShares.map(lockedShare => submitOpen(lockedShare));
+    await submitOpen(otherShare);
     expect((await openLink(otherShare)).status).toBe(200);
     await releaseLock();
     await Promise.all(blockedOpens);
@@ -122,8 +132,8 @@ describe('batched writes to shares', () => {
 
   test('opens of a locked share are counted once it is released', async () => {
     const releaseLock = await lockShares([share]);
-    const blockedOpens = [open(share), open(share)];
-    await open(otherShare);
+    const blockedOpens = [submitOpen(share), submitOpen(share)];
+    await submitOpen(otherShare);
     await releaseLock();
     await Promise.all(blockedOpens);
     expect((await getDetail(share)).openCount).toBe(2);

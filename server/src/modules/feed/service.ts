@@ -84,7 +84,7 @@ export async function createPost(
 ): Promise<Post> {
   const teamId = caller.team.id;
   const hasInputId = eq(posts.id, input.id);
-  // The team's lock makes simultaneous retries take turns, so only the first claims the upload.
+  // The team's lock serializes simultaneous retries, so only the first claims the upload.
   const {post, isNew} = await runAsLeader(database, caller, async transaction => {
     const isUnusedId = (await transaction.$count(posts, hasInputId)) === 0;
     if (isUnusedId) {

@@ -54,7 +54,7 @@ export function mapHeaderCells(cells: unknown[]): (Column | undefined)[] {
   });
 }
 
-export function listMissingColumns(cells: unknown[]): Column[] {
+function listMissingColumns(cells: unknown[]): Column[] {
   const namedColumns = mapHeaderCells(cells);
   return requiredColumns.filter(column => !namedColumns.includes(column));
 }

@@ -20,7 +20,7 @@ export interface PlannedItem extends ImportItem {
   existingItem: Item | undefined;
 }
 
-export interface ItemPlan {
+interface ItemPlan {
   /** Undefined if every row has a problem. */
   item: PlannedItem | undefined;
   problems: Map<ImportRow, string>;

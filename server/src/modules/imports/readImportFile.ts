@@ -26,7 +26,7 @@ export interface ImportRow {
   problem?: string;
 }
 
-export interface ImportFile {
+interface ImportFile {
   rows: ImportRow[];
   /** Sheets that have content but no header. */
   skippedSheetNames: string[];

@@ -20,7 +20,7 @@ export type ItemFields = Pick<
   'type' | 'title' | 'recipientTitle' | 'url' | 'guideBody'
 >;
 
-export interface ValidRow {
+interface ValidRow {
   fields: ItemFields;
   /** Undefined for a guide or link without a message. */
   body: string | undefined;

@@ -9,7 +9,7 @@ import type {ImportPlan} from './planImport.ts';
 /** PostgreSQL allows 65,535 parameters in a statement. */
 const BATCH_SIZE = 500;
 
-export interface ImportTarget {
+interface ImportTarget {
   teamId: string;
   categories: Category[];
   items: Item[];

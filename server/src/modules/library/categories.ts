@@ -9,7 +9,6 @@ import {editLibrary, type LibraryEditor} from './editLibrary.ts';
 import {createCategoryNotFoundError} from './errors.ts';
 import {listCategories} from './queries.ts';
 import type {Category, CategoryInput, ItemPosition} from './schemas.ts';
-import {mergeSortOrder} from './sortOrder.ts';
 
 export async function assertCategoryExists(
   database: Database,
@@ -35,7 +34,7 @@ function assertNameIsFree(otherCategories: Category[], name: string): void {
   }
 }
 
-async function listItemIds(database: Database, categoryId: string): Promise<string[]> {
+export async function listItemIds(database: Database, categoryId: string): Promise<string[]> {
   const rows = await database
     .select({id: items.id})
     .from(items)
@@ -44,7 +43,7 @@ async function listItemIds(database: Database, categoryId: string): Promise<stri
   return rows.map(row => row.id);
 }
 
-async function positionItems(
+export async function positionItems(
   database: Database,
   categoryId: string,
   itemIds: string[],
@@ -129,36 +128,5 @@ export async function deleteCategory(
     }
     await transaction.delete(categories).where(eq(categories.id, categoryId));
     return {itemPositions, categories: await listCategories(transaction, teamId)};
-  });
-}
-
-export async function reorderCategories(
-  dependencies: Dependencies,
-  editor: LibraryEditor,
-  requestedIds: string[],
-): Promise<void> {
-  const {teamId} = editor;
-  await editLibrary(dependencies, editor, async transaction => {
-    const currentIds = (await listCategories(transaction, teamId)).map(category => category.id);
-    const orderedIds = sql.param(mergeSortOrder(currentIds, requestedIds));
-    await transaction
-      .update(categories)
-      .set({sortIndex: sql`array_position(${orderedIds}::uuid[], ${categories.id}) - 1`})
-      .where(eq(categories.teamId, teamId));
-    return {categories: await listCategories(transaction, teamId)};
-  });
-}
-
-export async function reorderItems(
-  dependencies: Dependencies,
-  editor: LibraryEditor,
-  categoryId: string,
-  requestedIds: string[],
-): Promise<void> {
-  const {teamId} = editor;
-  await editLibrary(dependencies, editor, async transaction => {
-    await assertCategoryExists(transaction, teamId, categoryId);
-    const orderedIds = mergeSortOrder(await listItemIds(transaction, categoryId), requestedIds);
-    return {itemPositions: await positionItems(transaction, categoryId, orderedIds)};
   });
 }

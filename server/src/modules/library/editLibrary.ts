@@ -14,7 +14,7 @@ export interface LibraryEditor {
   userId?: string;
 }
 
-export interface LibraryEdit extends Partial<Omit<LibraryChange, 'etag' | 'previousEtag'>> {
+interface LibraryEdit extends Partial<Omit<LibraryChange, 'etag' | 'previousEtag'>> {
   /** For an edit too large for an event. No client holds its `previousEtag`, so each refetches. */
   requiresRefetch?: boolean;
 }

@@ -1,13 +1,7 @@
 import {z} from 'zod';
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema, idSchema} from '../../http/validation.ts';
-import {
-  createCategory,
-  deleteCategory,
-  reorderCategories,
-  reorderItems,
-  updateCategory,
-} from './categories.ts';
+import {createCategory, deleteCategory, updateCategory} from './categories.ts';
 import {createItem, deleteItem, updateItem} from './items.ts';
 import {createPreviewUrl} from './previewUrl.ts';
 import {formatLibraryEtag} from './queries.ts';
@@ -21,6 +15,7 @@ import {
   sortOrderSchema,
 } from './schemas.ts';
 import {getSerializedLibrary} from './serializedLibrary.ts';
+import {reorderCategories, reorderItems} from './sortOrder.ts';
 import {deleteThumbnail} from './thumbnails.ts';
 
 export const libraryRoutes = [

@@ -61,7 +61,7 @@ async function runProcessingJob(
 
 /**
  * graphile-worker keeps a job locked for four hours if its process was killed or lost the database,
- * so a new job replaces it. A job that is only waiting for a worker keeps its turn.
+ * so a new job replaces it. A job that is only waiting for a worker keeps its position.
  */
 export async function restartStalledProcessing({database}: Dependencies): Promise<void> {
   await database.transaction(async transaction => {

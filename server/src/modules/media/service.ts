@@ -10,7 +10,7 @@ import {signPath} from './signedUrls.ts';
 
 export {getMediaPath} from './keys.ts';
 
-export interface VoiceNote {
+interface VoiceNote {
   audioKey: string;
   audioSec: number;
   /** Loudness over time, each value from 0 to 1. */

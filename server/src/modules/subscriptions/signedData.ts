@@ -5,8 +5,8 @@ import {z} from 'zod';
 import {createInvalidPurchaseError} from './purchaseVerifier.ts';
 
 /** Extensions that mark the App Store's signing certificates among those under Apple's root. */
-export const LEAF_EXTENSION_OID = '1.2.840.113635.100.6.11.1';
-export const INTERMEDIATE_EXTENSION_OID = '1.2.840.113635.100.6.2.1';
+const LEAF_EXTENSION_OID = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_EXTENSION_OID = '1.2.840.113635.100.6.2.1';
 
 const certificateSchema = z
   .base64()

@@ -1,7 +1,7 @@
 import type {ShareRow} from '../../db/schema/shares.ts';
 import type {FollowUp} from './schemas.ts';
 
-export interface FollowUpCandidate extends Pick<
+interface FollowUpCandidate extends Pick<
   ShareRow,
   | 'id'
   | 'recipientName'

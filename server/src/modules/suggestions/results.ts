@@ -18,7 +18,7 @@ function compareRates(first: VersionCounts, second: VersionCounts): number {
 }
 
 /** Ranks by conversion rate, then open rate. It needs two samples of `MIN_SAMPLE_SIZE`, and no tie. */
-export function findBestVersionId(versions: VersionCounts[]): string | undefined {
+function findBestVersionId(versions: VersionCounts[]): string | undefined {
   const [first, second] = versions
     .filter(version => version.shareCount >= MIN_SAMPLE_SIZE)
     .sort(compareRates);

@@ -1,6 +1,7 @@
 import {defineRoute} from '../../http/route.ts';
 import {joinTeam, lookUpInvite} from './invites.ts';
-import {allowRejoin, leaveTeam, listMembers, removeMember, transferTeam} from './members.ts';
+import {listMembers} from './listMembers.ts';
+import {allowRejoin, leaveTeam, removeMember} from './members.ts';
 import {
   invitePreviewSchema,
   inviteSchema,
@@ -13,6 +14,7 @@ import {
   userIdSchema,
 } from './schemas.ts';
 import {createTeam, deleteTeam, regenerateInvite, updateTeam} from './service.ts';
+import {transferTeam} from './transferTeam.ts';
 
 export const teamRoutes = [
   defineRoute({

@@ -9,7 +9,7 @@ import {renderGuide} from './renderGuide.ts';
 import {formatDuration, wordingByItemType} from './wording.ts';
 
 /** One load of a share's link. A page without it is the sender's untracked preview. */
-export interface TrackedOpen {
+interface TrackedOpen {
   slug: string;
   openId: string;
   recipientName: string | null;

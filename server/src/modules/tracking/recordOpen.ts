@@ -14,7 +14,7 @@ interface Open {
 }
 
 /** A share after an open, with what its page shows. `itemType` is null if the item was deleted. */
-export type OpenedShare = ProgressColumns & {
+type OpenedShare = ProgressColumns & {
   userId: string;
   openId: string;
   recipientName: string | null;

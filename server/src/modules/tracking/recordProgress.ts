@@ -4,7 +4,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {PROGRESS_COLUMNS_SQL, publishProgress, type ProgressColumns} from '../shares/progress.ts';
 import {createShareBatcher, type LockOption} from './createShareBatcher.ts';
 
-export interface ProgressReport {
+interface ProgressReport {
   slug: string;
   watchedSec: number;
   openId?: string;

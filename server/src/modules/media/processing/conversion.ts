@@ -25,7 +25,7 @@ export interface ProcessOptions {
   signal: AbortSignal;
 }
 
-export interface ProcessResult {
+interface ProcessResult {
   exitCode: number;
   stdout: string;
   stderr: string;

@@ -23,7 +23,7 @@ const SAMPLE_RATE_HZ = 8000;
 const DURATION_TOLERANCE_SEC = 2;
 
 /** The root mean square of each of 48 equal slices, relative to the loudest. */
-export function computeWaveform(samples: Int16Array): number[] {
+function computeWaveform(samples: Int16Array): number[] {
   const sliceLength = samples.length / WAVEFORM_BAR_COUNT;
   const levels = Array.from({length: WAVEFORM_BAR_COUNT}, (_, index) => {
     const slice = samples.subarray(index * sliceLength, (index + 1) * sliceLength);

@@ -1,6 +1,6 @@
 import {createDamagedFileError, runProcess, type ProcessOptions} from './conversion.ts';
 
-export interface Probe {
+interface Probe {
   /** NaN if the container declares none. */
   durationSec: number;
   video?: {width: number; height: number; color_transfer?: string};

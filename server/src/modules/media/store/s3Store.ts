@@ -5,7 +5,7 @@ import {NotFound, paginateListObjectsV2, S3, type S3ClientConfig} from '@aws-sdk
 import {S3Store} from '@tus/s3-store';
 import type {MediaStore} from './MediaStore.ts';
 
-export interface S3Settings {
+interface S3Settings {
   endpoint: string;
   region: string;
   bucket: string;

@@ -32,7 +32,7 @@ const uploadsPerUser: RateLimit = {
   title: 'You can start at most 500 uploads a day. Please try again tomorrow.',
 };
 
-export interface UploadRequest {
+interface UploadRequest {
   id: string;
   teamId: string;
   userId: string;

@@ -4,7 +4,7 @@ import {iconPaths} from '../../../web/icons.ts';
 import {formatDuration, notices, wordingByItemType} from '../wording.ts';
 import {clampLines, drawText, getDrawableText, measureText, wrapText} from './textOutlines.ts';
 
-export interface CardContent {
+interface CardContent {
   itemType: ItemType;
   title: string;
   teamName: string | null;
@@ -40,10 +40,10 @@ const BACKGROUND = `
 function drawTitle(title: string): string {
   const getMaxLineCount = (size: number): number =>
     Math.floor(TITLE_MAX_HEIGHT / (size * LINE_HEIGHT));
-  const hasRoom = (size: number): boolean =>
+  const fitsAtSize = (size: number): boolean =>
     wrapText(title, size, TEXT_WIDTH).length <= getMaxLineCount(size) &&
     title.split(' ').every(word => measureText(word, size) <= TEXT_WIDTH);
-  const fontSize = TITLE_FONT_SIZES.find(hasRoom) ?? Math.min(...TITLE_FONT_SIZES);
+  const fontSize = TITLE_FONT_SIZES.find(fitsAtSize) ?? Math.min(...TITLE_FONT_SIZES);
   const lines = clampLines(wrapText(title, fontSize, TEXT_WIDTH), getMaxLineCount(fontSize));
   const top = 292 - (lines.length * fontSize * LINE_HEIGHT) / 2;
   return lines
