@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {callApi} from './api';
+import {callApi, createItem, createLeader} from './api';
 import {getField, getVisibleText, openTab, pressButton} from './app';
 
 /** A one-page PDF as Chromium prints it, with `paddingBytes` of comment before its end marker. */
@@ -47,4 +47,14 @@ export async function stallAfterFirstChunk(page: Page) {
     const isLaterChunk = Number(route.request().headers()['upload-offset']) > 0;
     return isLaterChunk ? undefined : route.continue();
   });
+}
+
+/** "Just curious" holds "First hello" and "Second hello"; "Pricing" holds "Café budget". */
+export async function createLibrary() {
+  const leader = await createLeader();
+  const item = await createItem(leader);
+  await createItem(leader, {categoryId: item.categoryId, title: 'Second hello'});
+  const category = await callApi(leader, 'POST', '/categories', {name: 'Pricing'});
+  await createItem(leader, {categoryId: category.id, title: 'Café budget'});
+  return {leader, item};
 }
