@@ -14,6 +14,7 @@ import {
   selectQueuedShares,
   shareQueued,
   shareQueueLoaded,
+  shareQueueSlice,
   type QueuedShare,
   type ShareQueueState,
   type ShareRequest,
@@ -55,15 +56,19 @@ function loadShareQueue(): AppThunk<Promise<void>> {
   };
 }
 
-/** Rejects, and changes nothing, if the queue is full or its stored copy cannot be read. */
+/** Rejects, and changes nothing, if the queue is full or its stored copy cannot be read or written. */
 export function queueShare(id: string, request: ShareRequest): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, {platform}) => {
     await dispatch(loadShareQueue());
     if (selectQueuedShares(getState()).length >= MAX_QUEUE_LENGTH) {
       throw queueFullProblem;
     }
     const itemTitle = selectItem(getState(), request.itemId)?.title ?? 'Item removed';
-    dispatch(shareQueued({id, request, itemTitle, status: 'waiting'}));
+    const action = shareQueued({id, request, itemTitle, status: 'waiting'});
+    // Stored first, so that the user is told "Saved" only about a share that survives a restart.
+    const queue = shareQueueSlice.reducer(getState().shareQueue, action);
+    await platform.keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(queue));
+    dispatch(action);
   };
 }
 

@@ -110,3 +110,14 @@ describe('with 5,000 items', () => {
     expect(renderedTitles.filter(title => earlierTitles.has(title))).toEqual([]);
   });
 });
+
+test('a share that cannot be stored offline is reported, not queued', async () => {
+  const {keyValueStorage} = await openItem();
+  const {setItem} = keyValueStorage;
+  keyValueStorage.setItem = (key, value) =>
+    key === 'shareQueue' ? Promise.reject(new Error('Disk full')) : setItem(key, value);
+
+  await pressLabel('Share with Dana');
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+});
