@@ -93,7 +93,7 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
         )}
       </ScrollBody>
       {isPublished && (
-        <ScreenFooter>
+        <ScreenFooter followsKeyboard>
           <SubmitButton
             form={form}
             label={recipientName ? `Share with ${recipientName}` : 'Share'}
