@@ -1,3 +1,5 @@
+import {createBatcher} from '../../db/createBatcher.ts';
+import {prepareOnce} from '../../db/prepareOnce.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {composeMessage, type PushSubject} from './composeMessage.ts';
 
@@ -32,11 +34,17 @@ export async function pushOpens(
   }
 }
 
+/** One statement at a time, so that claims that wait for a lock never fill the pool. */
+const getBatcher = prepareOnce((dependencies: Dependencies) =>
+  createBatcher(async (shareGroups: PushSubject[][]) => {
+    await pushOpens(dependencies, shareGroups.flat());
+    return [];
+  }),
+);
+
 /** Pushes after the current event loop turn. A failure is logged and never reaches an open. */
 export function schedulePush(dependencies: Dependencies, shares: PushSubject[]): void {
-  setImmediate(() => {
-    pushOpens(dependencies, shares).catch(error =>
-      dependencies.logger.error({error}, 'Push failed'),
-    );
-  });
+  getBatcher(dependencies)(shares).catch(error =>
+    dependencies.logger.error({error}, 'Push failed'),
+  );
 }
