@@ -49,8 +49,15 @@ export async function startServerProcess(
   installation,
   {command = SOURCE_COMMAND, cwd = resolvePackagePath('.')} = {},
 ) {
-  const {PATH, HOME} = process.env;
-  const env = {PATH, HOME, TMPDIR: await createTemporaryDirectory(), ...installation.environment};
+  // PGPORT, PGPASSWORD and the like complete DATABASE_URL.
+  const inheritedVariables = Object.entries(process.env).filter(([name]) =>
+    /^(PATH|HOME|PG[A-Z]+)$/.test(name),
+  );
+  const env = {
+    ...Object.fromEntries(inheritedVariables),
+    TMPDIR: await createTemporaryDirectory(),
+    ...installation.environment,
+  };
   const child = spawn(command[0], command.slice(1), {cwd, env, detached: true});
   let output = '';
   child.stdout.on('data', chunk => (output += chunk));
