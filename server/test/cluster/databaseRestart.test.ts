@@ -139,6 +139,9 @@ describe('sockets', () => {
     const otherServer = await startServerProcess(installation);
     const share = await createShare(leader);
     const {socket} = await connectSocketTo(otherServer, leader);
+    // Access checks run in order, so the socket's own has now finished. If the restart interrupted
+    // that one, the socket would be disconnected before the process is listening again.
+    await otherServer.client.get('/me').auth(leader.token, {type: 'bearer'}).expect(200);
     await restartPostgres();
     await expect.poll(() => socket.connected).toBe(false);
 
