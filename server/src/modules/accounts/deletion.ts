@@ -1,4 +1,4 @@
-import {and, eq, isNotNull} from 'drizzle-orm';
+import {and, eq, inArray, isNotNull} from 'drizzle-orm';
 import {z} from 'zod';
 import {computeHmac} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
@@ -23,11 +23,18 @@ async function erasePersonalData(transaction: Database, userId: string): Promise
   // Foreign keys extend these two to device tokens, favorites and streaks.
   await transaction.delete(sessions).where(eq(sessions.userId, userId));
   await transaction.delete(memberships).where(eq(memberships.userId, userId));
-  await transaction.delete(pushMessages).where(eq(pushMessages.userId, userId));
   await transaction
     .update(shares)
     .set({recipientName: null})
     .where(and(eq(shares.userId, userId), isNotNull(shares.recipientName)));
+  // Locked in the order of `pushOpens`, whose batch would otherwise deadlock and lose its pushes.
+  const lockedShareIds = transaction
+    .select({shareId: pushMessages.shareId})
+    .from(pushMessages)
+    .where(eq(pushMessages.userId, userId))
+    .orderBy(pushMessages.shareId)
+    .for('update');
+  await transaction.delete(pushMessages).where(inArray(pushMessages.shareId, lockedShareIds));
 
   const isOwnSubscription = eq(subscriptions.userId, userId);
   await transaction
