@@ -5,7 +5,8 @@ import {TextInput, View, type TextInputProps} from 'react-native';
 import {createStyles, fonts, metrics, radius, useColors} from '../theme';
 import {Field, type FieldProps} from './Field';
 
-interface Props extends FieldProps, TextInputProps {
+/** The native `maxLength` counts UTF-16 units, so it would cut text that the server accepts. */
+interface Props extends FieldProps, Omit<TextInputProps, 'maxLength'> {
   icon?: LucideIcon;
   ref?: Ref<TextInput>;
 }

@@ -17,7 +17,17 @@ export function getInitials(name: string): string {
   return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
 }
 
+/** The length that the server compares with a limit: the code points of the trimmed `text`. */
+export function countCharacters(text: string): number {
+  return Array.from(text.trim()).length;
+}
+
+/** The trimmed `text`, cut to `maxLength` code points. It never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text.trim()).slice(0, maxLength).join('');
+}
+
 /** "120 of 2,000 characters". */
-export function formatCharacterCount(length: number, maxLength: number): string {
-  return `${formatNumber(length)} of ${formatNumber(maxLength)} characters`;
+export function formatCharacterCount(text: string, maxLength: number): string {
+  return `${formatNumber(countCharacters(text))} of ${formatNumber(maxLength)} characters`;
 }

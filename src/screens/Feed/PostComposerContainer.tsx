@@ -47,8 +47,7 @@ export function PostComposerContainer({
       }
     },
   });
-  const textLength = form.values.text.trim().length;
-  const hasContent = textLength > 0 || recordingUri !== undefined;
+  const hasContent = form.values.text.trim() !== '' || recordingUri !== undefined;
   const canPost = hasContent && !isRecording;
   const allowRemoval = useDiscardGuard(hasContent || isRecording);
 
@@ -99,7 +98,7 @@ export function PostComposerContainer({
               name="text"
               label="Your update"
               placeholder="A tip, a win or a thank-you for the team"
-              hint={formatCharacterCount(textLength, limits.postTextLength)}
+              hint={formatCharacterCount(form.values.text, limits.postTextLength)}
               multiline
               autoFocus={!startsRecording}
               readOnly={form.isSubmitting}

@@ -18,7 +18,7 @@ export function GuideCard(): ReactElement {
   const [isPreviewChosen, setIsPreviewChosen] = useState(false);
   const canPreview = guideBody.trim() !== '' && !error;
   const showsPreview = isPreviewChosen && canPreview;
-  const characterCount = formatCharacterCount(guideBody.length, limits.guideBodyLength);
+  const characterCount = formatCharacterCount(guideBody, limits.guideBodyLength);
   return (
     <Card>
       {showsPreview ? (

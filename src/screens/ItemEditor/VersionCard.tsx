@@ -9,13 +9,13 @@ import {IconButton} from '../../components/IconButton';
 import {FormTextField} from '../../components/TextField';
 import {limits} from '../../services/generated/limits';
 import {NAME_TOKEN} from '../../utils/nameToken';
-import {formatCharacterCount} from '../../utils/text';
+import {countCharacters, formatCharacterCount} from '../../utils/text';
 
 const LONG_MESSAGE_LENGTH = 1_000;
 
-function describeLength(length: number): string {
-  const count = formatCharacterCount(length, limits.versionBodyLength);
-  return length > LONG_MESSAGE_LENGTH
+function describeLength(body: string): string {
+  const count = formatCharacterCount(body, limits.versionBodyLength);
+  return countCharacters(body) > LONG_MESSAGE_LENGTH
     ? `${count}. Some messaging apps cut messages longer than 1,000.`
     : count;
 }
@@ -56,7 +56,7 @@ export function VersionCard({
         label="Message"
         placeholder={`Hi ${NAME_TOKEN}, …`}
         multiline
-        hint={describeLength(body.length)}
+        hint={describeLength(body)}
         onSelectionChange={event => {
           selection.current = event.nativeEvent.selection;
         }}

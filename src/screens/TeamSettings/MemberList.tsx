@@ -10,6 +10,7 @@ import type {Member, MemberPage} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
 import {getErrorMessage} from '../../services/problem';
 import {useListMemberPagesInfiniteQuery} from '../../services/teams.api';
+import {truncateText} from '../../utils/text';
 import {NoSearchResults} from '../common/NoSearchResults';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 
@@ -25,7 +26,7 @@ interface Props {
 /** A searchable list that loads the team a page at a time. */
 export function MemberList({status, renderHeader, renderMember, emptyState}: Props): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim().slice(0, limits.nameLength));
+  const search = useDebouncedValue(truncateText(searchText, limits.nameLength));
   const {data, currentData, error, isFetching, refetch, fetchNextPage, hasNextPage} =
     useListMemberPagesInfiniteQuery({status, search});
   const members = currentData?.pages.flatMap(page => page.members) ?? [];
