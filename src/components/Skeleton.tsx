@@ -1,27 +1,33 @@
 import {Fragment, type ReactElement, type ReactNode} from 'react';
-import ContentLoader, {Rect} from 'react-content-loader/native';
-import {View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import Animated, {useReducedMotion, type CSSAnimationProperties} from 'react-native-reanimated';
+import Svg, {G, Rect} from 'react-native-svg';
 import {radius, useColors} from '../theme';
 import {Card} from './Card';
 
 const ROW_HEIGHT = 68;
 
-/** Shimmers over `children`, which are SVG shapes in the outline of the loading content. */
+const PULSE_ANIMATION: CSSAnimationProperties = {
+  animationName: {to: {opacity: 0.45}},
+  animationDuration: '800ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+};
+
+/** Pulses `children`, which are react-native-svg shapes in the outline of the loading content. */
 export function Skeleton({height, children}: {height: number; children: ReactNode}): ReactElement {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   return (
-    <View accessible role="progressbar" aria-label="Loading">
-      <ContentLoader
-        width="100%"
-        height={height}
-        animate={!isMotionReduced}
-        backgroundColor={colors.border}
-        foregroundColor={colors.surfaceMuted}>
-        {children}
-      </ContentLoader>
-    </View>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={isMotionReduced ? undefined : PULSE_ANIMATION}>
+      <Svg width="100%" height={height}>
+        <G fill={colors.border}>{children}</G>
+      </Svg>
+    </Animated.View>
   );
 }
 

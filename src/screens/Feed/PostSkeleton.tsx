@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Circle, Rect} from 'react-content-loader/native';
 import {StyleSheet} from 'react-native';
+import {Circle, Rect} from 'react-native-svg';
 import {Card} from '../../components/Card';
 import {Skeleton} from '../../components/Skeleton';
 import {metrics} from '../../theme';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Rect} from 'react-content-loader/native';
 import {View} from 'react-native';
+import {Rect} from 'react-native-svg';
 import {ProgressRing, RingCard, RingPlaceholder} from '../../components/ProgressRing';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';

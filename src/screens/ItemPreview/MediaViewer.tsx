@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {Rect} from 'react-content-loader/native';
 import {View} from 'react-native';
+import {Rect} from 'react-native-svg';
 import {Card} from '../../components/Card';
 import {ErrorState} from '../../components/EmptyState';
 import {ScrollBody, useBodyPadding} from '../../components/ScreenBody';

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
-import {Circle, Rect} from 'react-content-loader/native';
 import {StyleSheet, View} from 'react-native';
+import {Circle, Rect} from 'react-native-svg';
 import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {Banner} from '../../components/Banner';

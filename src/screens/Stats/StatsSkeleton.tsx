@@ -1,5 +1,5 @@
 import {Fragment, type ReactElement} from 'react';
-import {Rect} from 'react-content-loader/native';
+import {Rect} from 'react-native-svg';
 import {Card} from '../../components/Card';
 import {Skeleton} from '../../components/Skeleton';
 
