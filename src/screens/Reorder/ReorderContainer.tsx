@@ -1,21 +1,30 @@
 import Hand from 'lucide-react-native/icons/hand';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {Gesture, type PanGesture} from 'react-native-gesture-handler';
 import ReorderableList, {reorderItems} from 'react-native-reorderable-list';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ScreenFooter} from '../../components/ScreenFooter';
-import {showErrorToast} from '../../components/toast';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useAppSelector} from '../../hooks/useStore';
 import {useReorderCategoriesMutation, useReorderItemsMutation} from '../../services/library.api';
-import {getErrorMessage} from '../../services/problem';
 import {selectCategories, selectItemsByCategory} from '../../services/slices/library.slice';
 import {metrics} from '../../theme';
 import {categoryAppearances, itemTypeAppearances} from '../common/appearances';
 import {StackScreen} from '../common/AppScreen';
+import {reportFailure} from '../common/reportFailure';
 import type {ScreenProps} from '../routes';
 import {LONG_PRESS_DELAY_MS, ReorderRow, type ReorderEntry} from './ReorderRow';
+
+/** The row's long press must start the drag before the pan activates. */
+const PAN_DELAY_MS = LONG_PRESS_DELAY_MS + 20;
+
+/** An immediate pan would take over scrolling and the swipe that goes back. */
+function createPanGesture(): PanGesture {
+  // The list needs a `Gesture.Pan()`, but declares it with a type that Gesture Handler 3 redefined.
+  return Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS) as unknown as PanGesture;
+}
 
 /** The entries as they were when the screen opened. The server merges in later additions. */
 function useInitialEntries(categoryId: string | undefined): ReorderEntry[] {
@@ -42,6 +51,7 @@ export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): R
   const [saveItemOrder, itemRequest] = useReorderItemsMutation();
   const hasChanges = entries.some((entry, index) => entry !== initialEntries[index]);
   const allowRemoval = useDiscardGuard(hasChanges);
+  const panGesture = useMemo(createPanGesture, []);
 
   const moveEntry = useCallback(({from, to}: {from: number; to: number}) => {
     setEntries(currentEntries => reorderItems(currentEntries, from, to));
@@ -50,12 +60,11 @@ export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): R
 
   async function saveOrder(): Promise<void> {
     const sortOrder = {ids: entries.map(({id}) => id)};
-    const {error} = await (categoryId
-      ? saveItemOrder({id: categoryId, sortOrder})
-      : saveCategoryOrder(sortOrder));
-    if (error) {
-      showErrorToast(getErrorMessage(error));
-    } else if (navigation.isFocused()) {
+    const isSaved = await reportFailure(
+      categoryId ? saveItemOrder({id: categoryId, sortOrder}) : saveCategoryOrder(sortOrder),
+    );
+    // The leader may have left this screen while the request was in flight.
+    if (isSaved && navigation.isFocused()) {
       allowRemoval();
       navigation.goBack();
     }
@@ -69,8 +78,7 @@ export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): R
       <ReorderableList
         data={entries}
         keyExtractor={entry => entry.id}
-        // An immediate pan would take over scrolling and the swipe that goes back.
-        panActivateAfterLongPress={LONG_PRESS_DELAY_MS + 20}
+        panGesture={panGesture}
         windowSize={7}
         contentContainerStyle={styles.list}
         onReorder={moveEntry}
