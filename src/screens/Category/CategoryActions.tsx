@@ -46,7 +46,6 @@ export function CategoryActions({category, itemCount, onAddItem}: Props): ReactE
         onPress={() => dialogs.showMenu(category.name, menuActions)}
       />
       <CategoryFormSheet
-        key={`${category.icon} ${category.name}`}
         category={category}
         visible={isEditing}
         onClose={() => setIsEditing(false)}

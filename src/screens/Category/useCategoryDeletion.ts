@@ -4,10 +4,10 @@ import {showErrorToast} from '../../components/toast';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Category} from '../../services/generated/api';
 import {useDeleteCategoryMutation} from '../../services/library.api';
-import {getErrorMessage} from '../../services/problem';
 import {selectCategories} from '../../services/slices/library.slice';
 import {formatCount} from '../../utils/text';
 import {categoryAppearances} from '../common/appearances';
+import {reportFailure} from '../common/reportFailure';
 
 /** Returns the function that asks where to move the category's items, confirms, and deletes it. */
 export function useCategoryDeletion(category: Category, itemCount: number): () => void {
@@ -28,10 +28,10 @@ export function useCategoryDeletion(category: Category, itemCount: number): () =
     if (!isConfirmed) {
       return;
     }
-    const {error} = await deleteCategory({id: category.id, moveItemsTo: target?.id});
-    if (error) {
-      showErrorToast(getErrorMessage(error));
-    } else if (navigation.isFocused()) {
+    const isDeleted = await reportFailure(
+      deleteCategory({id: category.id, moveItemsTo: target?.id}),
+    );
+    if (isDeleted && navigation.isFocused()) {
       navigation.goBack();
     }
   }
