@@ -27,6 +27,7 @@ export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<Roo
     library: persistFields('library', reducers.library, ['etag', 'categories', 'items']),
     onboarding: persistFields('onboarding', reducers.onboarding, ['pendingInvite']),
     session: persistFields('session', reducers.session, ['account']),
+    unsavedText: persistFields('unsavedText', reducers.unsavedText, ['postText', 'itemsByKey']),
     uploads: persistFields('uploads', reducers.uploads, ['jobs']),
   });
 }

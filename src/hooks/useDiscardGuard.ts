@@ -2,8 +2,11 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useDialogs} from '../components/DialogProvider';
 
-/** Asks before the screen closes with unsaved changes. Returns a function that disables the guard. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+/**
+ * Asks before the screen closes with unsaved changes, and calls `onRemove` if it then closes.
+ * Returns a function that disables the question.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean, onRemove?: () => void): () => void {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const isRemovalAllowed = useRef(false);
@@ -18,6 +21,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
         cancelLabel: 'Keep editing',
       }));
     if (isConfirmed) {
+      onRemove?.();
       navigation.dispatch(data.action);
     }
   });

@@ -15,6 +15,7 @@ import {playbackSlice} from './slices/playback.slice';
 import {purchasesSlice} from './slices/purchases.slice';
 import {sessionSlice} from './slices/session.slice';
 import {shareQueueSlice} from './slices/shareQueue.slice';
+import {unsavedTextSlice} from './slices/unsavedText.slice';
 import {uploadsSlice} from './slices/uploads.slice';
 
 /** The store's reducers before persistence wraps them, declared here so that services have types. */
@@ -28,6 +29,7 @@ export const reducers = {
   purchases: purchasesSlice.reducer,
   session: sessionSlice.reducer,
   shareQueue: shareQueueSlice.reducer,
+  unsavedText: unsavedTextSlice.reducer,
   uploads: uploadsSlice.reducer,
 };
 

@@ -4,6 +4,8 @@ import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectUnsavedPostText} from '../../services/slices/unsavedText.slice';
 import {createStyles, metrics, radius} from '../../theme';
 
 interface Props {
@@ -13,11 +15,15 @@ interface Props {
 
 export function ComposerBar({onWrite, onRecord}: Props): ReactElement {
   const styles = useStyles();
+  const unsavedText = useAppSelector(selectUnsavedPostText);
   return (
     <View style={styles.bar}>
       <Touchable style={styles.prompt} onPress={onWrite}>
-        <Text color="textMuted" numberOfLines={1} maxFontSizeMultiplier={metrics.barFontScale}>
-          Share an update with your team
+        <Text
+          color={unsavedText ? 'text' : 'textMuted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={metrics.barFontScale}>
+          {unsavedText ? `Draft: ${unsavedText}` : 'Share an update with your team'}
         </Text>
       </Touchable>
       <IconButton
@@ -35,6 +41,7 @@ const useStyles = createStyles(colors => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 8,
     paddingRight: 4,
     borderRadius: radius.full,
     backgroundColor: colors.surface,

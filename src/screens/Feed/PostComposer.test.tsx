@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {getStoredText} from '../../../test/support/createFakePlatform';
 import {buildAccount} from '../../../test/support/fixtures';
 import {buildPost, buildPostPage} from '../../../test/support/posts';
 import {
@@ -47,6 +48,12 @@ test('a post appears in the feed without a socket event', async () => {
 test('text over the limit shows its error', async () => {
   await submitText('a'.repeat(1001));
   expect(await screen.findByText(/at most 1,000 characters/)).toBeOnTheScreen();
+});
+
+test('a post of 1,000 emoji is within the limit', async () => {
+  await submitText('😀'.repeat(1000));
+  await screen.findByText(/can't reach Pitchkey/);
+  expect(server.getRequests('POST /posts')).toHaveLength(1);
 });
 
 test('a retry sends the same post ID', async () => {
@@ -110,4 +117,34 @@ test('allowing the microphone in Settings enables recording again', async () => 
   platform.audioRecorder.isPermitted = true;
   await changeAppState('active');
   expect(await screen.findByLabelText('Start recording')).toBeEnabled();
+});
+
+describe('unsaved text', () => {
+  beforeEach(async () => {
+    await pressText('Share an update with your team');
+    await fillField('Your update', 'Well done');
+    await waitFor(() => expect(getStoredText(platform)).toContain('Well done'));
+  });
+
+  test('is restored after a restart', async () => {
+    await screen.unmountAsync();
+
+    renderApp(platform);
+    await pressLabel('Feed');
+    await pressText('Draft: Well done');
+
+    expect(screen.getByLabelText('Your update')).toHaveDisplayValue('Well done');
+  });
+
+  test('is erased when it is discarded', async () => {
+    await pressLabel('Back');
+    await pressLabel('Discard');
+    await waitFor(() => expect(getStoredText(platform)).not.toContain('Well done'));
+  });
+
+  test('is erased when it is posted', async () => {
+    server.setReply('POST /posts', buildPost(), 201);
+    await pressLabel('Post to the team');
+    await waitFor(() => expect(getStoredText(platform)).not.toContain('Well done'));
+  });
 });

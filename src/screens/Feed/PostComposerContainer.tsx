@@ -1,6 +1,6 @@
 import {FormikProvider} from 'formik';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {object} from 'yup';
 import {Card} from '../../components/Card';
@@ -12,7 +12,9 @@ import {FormTextField} from '../../components/TextField';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {useForm} from '../../hooks/useForm';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {limits} from '../../services/generated/limits';
+import {selectUnsavedPostText, unsavedPostChanged} from '../../services/slices/unsavedText.slice';
 import {formatCharacterCount} from '../../utils/text';
 import {createTextSchema} from '../../utils/validation';
 import {StackScreen} from '../common/AppScreen';
@@ -29,14 +31,16 @@ export function PostComposerContainer({
 }: ScreenProps<'PostComposer'>): ReactElement {
   const {startsRecording} = route.params;
   const {audioRecorder} = usePlatform();
+  const dispatch = useAppDispatch();
   const dialogs = useDialogs();
+  const [restoredText] = useState(useAppSelector(selectUnsavedPostText));
   const recorder = useVoiceRecorder();
   const sendPost = useSendPost();
   const recordingUri = recorder.state.status === 'recorded' ? recorder.state.uri : undefined;
   const isRecording = ['starting', 'recording', 'stopping'].includes(recorder.state.status);
 
   const form = useForm({
-    initialValues: {text: ''},
+    initialValues: {text: restoredText},
     validationSchema: postFormSchema,
     async onSubmit({text}) {
       await sendPost({text: text.trim(), recordingUri});
@@ -49,7 +53,13 @@ export function PostComposerContainer({
   });
   const hasContent = form.values.text.trim() !== '' || recordingUri !== undefined;
   const canPost = hasContent && !isRecording;
-  const allowRemoval = useDiscardGuard(hasContent || isRecording);
+  const allowRemoval = useDiscardGuard(hasContent || isRecording, () =>
+    dispatch(unsavedPostChanged('')),
+  );
+
+  useEffect(() => {
+    dispatch(unsavedPostChanged(form.values.text.trim()));
+  }, [dispatch, form.values.text]);
 
   function handleStart(): void {
     Keyboard.dismiss();
@@ -116,7 +126,6 @@ export function PostComposerContainer({
         <SubmitButton
           form={form}
           label="Post to the team"
-
           disabled={!canPost}
           onPress={handlePost}
         />

@@ -83,7 +83,6 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
         {isPublished && (
           <FormikProvider value={form}>
             <RecipientCard itemId={itemId} />
-
             <QueuedShares itemId={itemId} />
             <RecipientPageButton itemId={itemId} />
           </FormikProvider>

@@ -1,22 +1,23 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {getStoredText} from '../../../test/support/createFakePlatform';
 import {buildAccount, buildItem, buildLibrary} from '../../../test/support/fixtures';
 import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 
-async function openCategory() {
+async function openCategory(platform?) {
   server.setReply('GET /me', buildAccount('leader'));
-  const platform = renderApp();
+  const usedPlatform = renderApp(platform);
   await pressLabel('Library');
   await pressText('Just curious');
-  return platform;
+  return usedPlatform;
 }
 
-async function openEditor(itemOverrides = {}) {
+async function openEditor(itemOverrides = {}, platform?) {
   server.setReply('GET /library', buildLibrary([buildItem(itemOverrides)]));
-  const platform = await openCategory();
+  const usedPlatform = await openCategory(platform);
   await pressText('First hello');
   await pressLabel('Edit item');
-  return platform;
+  return usedPlatform;
 }
 
 test('a retried creation saves the text that was edited in between', async () => {
@@ -65,6 +66,29 @@ test('a save that finishes after the editor was closed closes no other screen', 
   expect(screen.getByLabelText('Edit item')).toBeOnTheScreen();
 });
 
+test('a deletion that finishes after the editor was closed closes no other screen', async () => {
+  await openEditor();
+  let sendReply;
+  server.setReply('DELETE /items/item-1', () => new Promise(resolve => (sendReply = resolve)));
+  await pressLabel('Delete');
+  await pressLabel('Delete item');
+  await waitFor(() => expect(sendReply).toBeDefined());
+  await pressLabel('Back');
+  await pressLabel('Back');
+  await pressLabel('New item');
+
+  sendReply({});
+
+  await screen.findByText('Nothing here yet', {includeHiddenElements: true});
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+});
+
+test('the message counter counts an emoji as one character', async () => {
+  await openEditor();
+  await fillField('Message', '😀'.repeat(600));
+  expect(screen.getByText('600 of 2,000 characters')).toBeOnTheScreen();
+});
+
 test('a guide without text is not sent', async () => {
   await openEditor({type: 'guide', guideBody: 'Step one'});
   await fillField('Guide', ' ');
@@ -106,4 +130,83 @@ test('a draft cannot be shared', async () => {
 
   await screen.findByText(/Only you can see this/);
   expect(screen.queryByLabelText('Share')).not.toBeOnTheScreen();
+});
+
+describe('unsaved text', () => {
+  async function typeStoredTitle(platform) {
+    await fillField('Title', 'My title');
+    await waitFor(() => expect(getStoredText(platform)).toContain('My title'));
+  }
+
+  async function reopenEditorAfterRestart(itemOverrides = {}) {
+    const platform = await openEditor();
+    await typeStoredTitle(platform);
+    await screen.unmountAsync();
+    await openEditor(itemOverrides, platform);
+  }
+
+  test('of an existing item is restored after a restart', async () => {
+    await reopenEditorAfterRestart();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('My title');
+  });
+
+  test('of a new item is restored after a restart', async () => {
+    const platform = await openCategory();
+    await pressLabel('New item');
+    await typeStoredTitle(platform);
+    await screen.unmountAsync();
+
+    await openCategory(platform);
+    await pressLabel('New item');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('My title');
+  });
+
+  test('is saved against the revision that it was edited from', async () => {
+    await reopenEditorAfterRestart({revision: 2});
+
+    await pressLabel('Save');
+
+    await screen.findByText(/can't reach Pitchkey/);
+    expect(server.getRequests('PUT /items/item-1')).toMatchObject([{body: {revision: 1}}]);
+  });
+
+  test('can be replaced with the saved item', async () => {
+    await reopenEditorAfterRestart();
+
+    await pressLabel('Discard');
+    await pressLabel('Discard changes');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('First hello');
+  });
+
+  test('is erased when the leader leaves without saving', async () => {
+    const platform = await openEditor();
+    await typeStoredTitle(platform);
+
+    await pressLabel('Back');
+    await pressLabel('Discard');
+
+    await waitFor(() => expect(getStoredText(platform)).not.toContain('My title'));
+  });
+
+  test('is erased when the item is saved', async () => {
+    const platform = await openEditor();
+    server.setReply('PUT /items/item-1', buildItem({revision: 2}));
+    await typeStoredTitle(platform);
+
+    await pressLabel('Save');
+
+    await waitFor(() => expect(getStoredText(platform)).not.toContain('My title'));
+  });
+
+  test('is erased when the session ends', async () => {
+    const platform = await openEditor();
+    await typeStoredTitle(platform);
+    server.setProblem('GET /me', 401, 'not_signed_in', 'Sign in.');
+
+    await server.emitEvent('team:updated', {teamId: 'team-1'});
+
+    await waitFor(() => expect(getStoredText(platform)).not.toContain('My title'));
+  });
 });

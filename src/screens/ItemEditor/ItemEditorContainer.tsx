@@ -5,8 +5,6 @@ import {Banner} from '../../components/Banner';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {SubmitButton} from '../../components/SubmitButton';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {useForm} from '../../hooks/useForm';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectItem} from '../../services/slices/library.slice';
 import {StackScreen} from '../common/AppScreen';
@@ -17,9 +15,10 @@ import {DeleteItemButton} from './DeleteItemButton';
 import {FileCard} from './FileCard';
 import {FollowUpCard} from './FollowUpCard';
 import {GuideCard} from './GuideCard';
-import {convertToFormValues, createNewItemValues, itemFormSchema} from './itemForm';
+import type {ItemFormValues} from './itemForm';
 import {LinkPreviewCard} from './LinkPreviewCard';
-import {useItemSaving} from './useItemSaving';
+import {RestoredTextBanner} from './RestoredTextBanner';
+import {useItemForm} from './useItemForm';
 import {VersionList} from './VersionList';
 
 export function ItemEditorContainer({
@@ -31,40 +30,28 @@ export function ItemEditorContainer({
   // The item as it was when the editor opened. Later changes must not replace typed text.
   const [openedItem] = useState(latestItem);
   const savedItem = openedItem && latestItem;
-  const {hasConflict, resolveConflict, saveItem} = useItemSaving(itemId, openedItem);
-
-  const form = useForm({
-    initialValues: openedItem
-      ? convertToFormValues(openedItem)
-      : createNewItemValues(('categoryId' in params && params.categoryId) || ''),
-    validationSchema: itemFormSchema,
-    async onSubmit(values) {
-      await saveItem(values);
-      // The leader may have left this screen while the request was in flight.
-      if (!navigation.isFocused()) {
-        return;
-      }
-      allowRemoval();
-      if (!openedItem && (values.file || values.thumbnail)) {
-        // Item Detail shows the upload's progress.
-        navigation.replace('ItemDetail', {itemId});
-      } else {
-        navigation.goBack();
-      }
-    },
-  });
-  const allowRemoval = useDiscardGuard(form.dirty);
+  const {form, isRestored, hasConflict, allowRemoval, discardChanges, overwriteLatest} =
+    useItemForm({
+      itemId,
+      openedItem,
+      categoryId: ('categoryId' in params && params.categoryId) || '',
+      onSaved: closeAfterSave,
+    });
   const {type, file} = form.values;
   const takesFile = type === 'video' || type === 'pdf';
 
-  function overwriteOtherChange(): void {
-    resolveConflict();
-    form.submitForm();
-  }
-
-  function loadOtherChange(): void {
-    const item = resolveConflict();
-    form.resetForm({values: item && convertToFormValues(item)});
+  function closeAfterSave(values: ItemFormValues): void {
+    // The leader may have left this screen while the request was in flight.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    allowRemoval();
+    if (!openedItem && (values.file || values.thumbnail)) {
+      // Item Detail shows the upload's progress.
+      navigation.replace('ItemDetail', {itemId});
+    } else {
+      navigation.goBack();
+    }
   }
 
   function closeAfterDeletion(): void {
@@ -78,6 +65,7 @@ export function ItemEditorContainer({
     <StackScreen title={openedItem ? 'Edit item' : 'New item'}>
       <FormikProvider value={form}>
         <ScrollBody>
+          {isRestored && <RestoredTextBanner onDiscard={discardChanges} />}
           <BasicsCard isNew={!openedItem} />
           {takesFile && <FileCard key={type} type={type} item={savedItem} />}
           {type === 'guide' && <GuideCard />}
@@ -87,11 +75,9 @@ export function ItemEditorContainer({
           {openedItem && <DeleteItemButton itemId={itemId} onDeleted={closeAfterDeletion} />}
         </ScrollBody>
         <ScreenFooter>
-          {form.submitCount > 0 && !form.isValid && (
-            <Banner message="Check the marked fields above." />
-          )}
+          {form.submitCount > 0 && !form.isValid && <Banner message="Check the marked fields." />}
           {hasConflict ? (
-            <ConflictActions onOverwrite={overwriteOtherChange} onLoad={loadOtherChange} />
+            <ConflictActions onOverwrite={overwriteLatest} onLoad={discardChanges} />
           ) : (
             <SubmitButton
               form={form}

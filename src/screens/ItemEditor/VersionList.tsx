@@ -43,9 +43,7 @@ export function VersionList(): ReactElement {
           label={versions.length > 0 ? 'Add a version' : 'Add a message to go with it'}
           icon={Plus}
           variant="surface"
-          onPress={() =>
-            setFieldValue('versions', [...versions, createEmptyVersion(versions.length)])
-          }
+          onPress={() => setFieldValue('versions', [...versions, createEmptyVersion(versions)])}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import {changeItemType, createNewItemValues} from './itemForm';
+import {changeItemType, createEmptyVersion, createNewItemValues} from './itemForm';
 
 const values = createNewItemValues('category-1');
 
@@ -14,4 +14,8 @@ test('changing the type keeps typed text', () => {
 test("changing the type drops the other type's file", () => {
   const file = {uri: 'file:///cache/a', name: 'a.mp4', size: 1};
   expect(changeItemType({...values, type: 'video', file}, 'pdf').file).toBeNull();
+});
+
+test("a new version's label differs from the remaining ones", () => {
+  expect(createEmptyVersion([{label: 'Version 2', body: 'Hi'}]).label).toBe('Version 3');
 });

@@ -2,20 +2,13 @@ import {array, object, string} from 'yup';
 import type {LocalFile} from '../../platform/files';
 import type {Item, ItemType, VersionInput} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
+import type {ItemTextValues} from '../../services/slices/unsavedText.slice';
 import {createRequiredTextSchema, createTextSchema} from '../../utils/validation';
 
 /** A script's own title is often private, such as an objection. */
 const SCRIPT_RECIPIENT_TITLE = 'A message for you';
 
-export interface ItemFormValues {
-  categoryId: string;
-  type: ItemType;
-  title: string;
-  recipientTitle: string;
-  url: string;
-  guideBody: string;
-  followUpItemId: string | null;
-  versions: VersionInput[];
+export interface ItemFormValues extends ItemTextValues {
   /** Newly chosen files, which upload after the item is saved. */
   file: LocalFile | null;
   thumbnail: LocalFile | null;
@@ -42,10 +35,16 @@ export const itemFormSchema = object({
   ),
 });
 
-const unchangedFiles = {file: null, thumbnail: null, removesThumbnail: false};
+export const unchangedFiles = {file: null, thumbnail: null, removesThumbnail: false};
 
-export function createEmptyVersion(index: number): VersionInput {
-  return {label: `Version ${index + 1}`, body: ''};
+/** A version whose default label differs from those of `otherVersions`. */
+export function createEmptyVersion(otherVersions: VersionInput[] = []): VersionInput {
+  const usedLabels = new Set(otherVersions.map(({label}) => label));
+  let versionNumber = otherVersions.length + 1;
+  while (usedLabels.has(`Version ${versionNumber}`)) {
+    versionNumber += 1;
+  }
+  return {label: `Version ${versionNumber}`, body: ''};
 }
 
 export function createNewItemValues(categoryId: string): ItemFormValues {
@@ -57,7 +56,7 @@ export function createNewItemValues(categoryId: string): ItemFormValues {
     url: '',
     guideBody: '',
     followUpItemId: null,
-    versions: [createEmptyVersion(0)],
+    versions: [createEmptyVersion()],
     ...unchangedFiles,
   };
 }
@@ -76,6 +75,12 @@ export function convertToFormValues(item: Item): ItemFormValues {
   };
 }
 
+export function getTextValues(values: ItemFormValues): ItemTextValues {
+  const {categoryId, type, title, recipientTitle, url, guideBody, followUpItemId, versions} =
+    values;
+  return {categoryId, type, title, recipientTitle, url, guideBody, followUpItemId, versions};
+}
+
 /** Applies the defaults of `type` to a new item, and keeps everything that was typed. */
 export function changeItemType(values: ItemFormValues, type: ItemType): ItemFormValues {
   const isScript = type === 'script';
@@ -87,6 +92,6 @@ export function changeItemType(values: ItemFormValues, type: ItemType): ItemForm
     type,
     file: type === values.type ? values.file : null,
     recipientTitle: hasDefaultTitle ? defaultTitle : values.recipientTitle,
-    versions: isScript && writtenVersions.length === 0 ? [createEmptyVersion(0)] : writtenVersions,
+    versions: isScript && writtenVersions.length === 0 ? [createEmptyVersion()] : writtenVersions,
   };
 }

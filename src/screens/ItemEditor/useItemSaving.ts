@@ -11,20 +11,22 @@ import {cancelItemUpload} from '../../services/uploads/uploadJobs';
 import type {ItemFormValues} from './itemForm';
 
 interface ItemSaving {
-  /** The item was changed elsewhere, so saving fails until `resolveConflict`. */
+  /** The item was changed elsewhere, so saving fails until `rebaseOnLatest`. */
   hasConflict: boolean;
+  /** The revision that the next save replaces. Undefined until a new item is created. */
+  getBaseRevision: () => number | undefined;
   /** Bases the next save on the item's latest revision, and returns that item. */
-  resolveConflict: () => Item | undefined;
+  rebaseOnLatest: () => Item | undefined;
   saveItem: (values: ItemFormValues) => Promise<void>;
 }
 
-/** `openedItem` is the item as the editor first showed it, or undefined for a new one. */
-export function useItemSaving(itemId: string, openedItem: Item | undefined): ItemSaving {
+/** `initialRevision` is the revision that the form's values come from, or undefined for a new item. */
+export function useItemSaving(itemId: string, initialRevision: number | undefined): ItemSaving {
   const dispatch = useAppDispatch();
   const latestItem = useAppSelector(state => selectItem(state, itemId));
   const [deleteThumbnail] = useDeleteItemThumbnailMutation();
   const [hasConflict, setHasConflict] = useState(false);
-  const baseRevision = useRef(openedItem?.revision);
+  const baseRevision = useRef(initialRevision);
   const creationCount = useRef(0);
 
   async function saveFields(fields: ItemFields): Promise<Item> {
@@ -45,7 +47,8 @@ export function useItemSaving(itemId: string, openedItem: Item | undefined): Ite
 
   return {
     hasConflict,
-    resolveConflict() {
+    getBaseRevision: () => baseRevision.current,
+    rebaseOnLatest() {
       baseRevision.current = latestItem?.revision ?? baseRevision.current;
       setHasConflict(false);
       return latestItem;

@@ -1,0 +1,30 @@
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import type {ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {useDialogs} from '../../components/DialogProvider';
+
+export function RestoredTextBanner({onDiscard}: {onDiscard: () => void}): ReactElement {
+  const dialogs = useDialogs();
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Discard your changes?',
+      message: "What you entered here hasn't been saved.",
+      confirmLabel: 'Discard changes',
+      cancelLabel: 'Keep editing',
+    });
+    if (isConfirmed) {
+      onDiscard();
+    }
+  }
+
+  return (
+    <Banner
+      tone="info"
+      icon={RotateCcwClock}
+      message="We kept your unsaved text."
+      action={<Button label="Discard" variant="plain" tone="info" onPress={confirmDiscard} />}
+    />
+  );
+}
