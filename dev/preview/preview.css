@@ -33,6 +33,10 @@ body {
 svg {
   flex-shrink: 0;
 }
+/* As on the phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
 dialog {
   max-width: 320px;
   border: 0;

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {metrics, radius, useColors, type Tone} from '../theme';
+import {useAnnouncement} from './announcements';
 import {Text} from './Text';
 
 interface Props {
@@ -23,6 +24,7 @@ export function Banner({
   pinned,
 }: Props): ReactElement {
   const {text, fill} = useColors().tones[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, {backgroundColor: fill}]}>
       <Icon size={18} color={text} />

@@ -1,10 +1,17 @@
-import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View, type ViewProps} from 'react-native';
+import {useEffect, useRef, useState, type ReactElement, type Ref} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type ViewProps,
+} from 'react-native';
 import {metrics, radius, useColors} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   /** If defined, the chip is announced as one of several tabs. */
   selected?: boolean;
@@ -12,7 +19,7 @@ interface ChipProps {
   onPress: () => void;
 }
 
-export function Chip({label, selected, onGradient, onPress}: ChipProps): ReactElement {
+export function Chip({label, selected, onGradient, ...handlers}: ChipProps): ReactElement {
   const colors = useColors();
   const [selectedColors, unselectedColors] = onGradient
     ? [
@@ -28,8 +35,8 @@ export function Chip({label, selected, onGradient, onPress}: ChipProps): ReactEl
     <Touchable
       role={selected === undefined ? 'button' : 'tab'}
       aria-selected={selected}
-      onPress={onPress}
-      style={styles.target}>
+      style={styles.target}
+      {...handlers}>
       <View style={[styles.chip, {backgroundColor: fill}]}>
         <Text variant={selected ? 'label' : 'control'} numberOfLines={1} style={{color: text}}>
           {label}
@@ -40,14 +47,16 @@ export function Chip({label, selected, onGradient, onPress}: ChipProps): ReactEl
 }
 
 interface ChipRowProps extends Pick<ViewProps, 'role' | 'children'> {
+  ref?: Ref<ScrollView>;
   onGradient?: boolean;
 }
 
 /** One line of chips. If they do not fit, it scrolls to the edge of its card or of the screen. */
-export function ChipRow({role, onGradient, children}: ChipRowProps): ReactElement {
+export function ChipRow({ref, role, onGradient, children}: ChipRowProps): ReactElement {
   const inset = onGradient ? metrics.gutter : metrics.cardPadding;
   return (
     <ScrollView
+      ref={ref}
       role={role}
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -66,21 +75,36 @@ interface ChipTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A `ChipRow` in which one of `options` is selected. */
+/** A `ChipRow` in which one of `options` is selected. The row scrolls to keep that chip in view. */
 export function ChipTabs<Value extends string>({
   options,
   value,
   onGradient,
   onChange,
 }: ChipTabsProps<Value>): ReactElement {
+  const row = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+  const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+  const selectedLayout = value && layouts[value];
+
+  useEffect(() => {
+    if (selectedLayout) {
+      const centeredOffset = selectedLayout.x + (selectedLayout.width - windowWidth) / 2;
+      row.current?.scrollTo({x: Math.max(0, centeredOffset), animated: false});
+    }
+  }, [selectedLayout, windowWidth]);
+
   return (
-    <ChipRow role="tablist" onGradient={onGradient}>
+    <ChipRow ref={row} role="tablist" onGradient={onGradient}>
       {options.map(option => (
         <Chip
           key={option.value}
           label={option.label}
           selected={option.value === value}
           onGradient={onGradient}
+          onLayout={({nativeEvent: {layout}}) =>
+            setLayouts(current => ({...current, [option.value]: layout}))
+          }
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,12 +1,15 @@
 import type {LucideIcon} from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {radius, useColors, type Tone} from '../theme';
 import {Button} from './Button';
 import {Card} from './Card';
 import {IconTile} from './IconTile';
 import {Text} from './Text';
+
+/** Below this window height, the full-size icon would push the buttons off the screen. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -25,10 +28,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const haloColor = `${useColors().tones[tone].fill}66`;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <Card style={styles.card}>
-      <View style={[styles.halo, {backgroundColor: haloColor}]}>
-        <IconTile icon={icon} tone={tone} size={88} round />
+    <Card style={!isCompact && styles.spaciousCard}>
+      <View style={[styles.halo, isCompact && styles.compactHalo, {backgroundColor: haloColor}]}>
+        <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 88} round />
       </View>
       <View style={styles.texts}>
         <Text variant="title" role="heading" centered>
@@ -58,7 +62,8 @@ export function ErrorState({
 }
 
 const styles = StyleSheet.create({
-  card: {paddingTop: 40, paddingBottom: 28, paddingHorizontal: 28},
+  spaciousCard: {paddingTop: 40, paddingBottom: 28, paddingHorizontal: 28},
   halo: {alignSelf: 'center', padding: 20, borderRadius: radius.full},
+  compactHalo: {padding: 10},
   texts: {gap: 6, paddingVertical: 8},
 });

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from './announcements';
 import {Text} from './Text';
 
 export interface FieldProps {
@@ -18,6 +19,7 @@ export function Field({
   error,
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label">

@@ -11,6 +11,8 @@ interface Props {
   /** Shown directly after the title. */
   titleAccessory?: ReactNode;
   subtitle?: string;
+  /** Shown below the subtitle. */
+  status?: ReactNode;
   leading?: ReactNode;
   /** Defaults to a chevron if the row is pressable. Null shows nothing. */
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ export function ListRow({
   titleTone,
   titleAccessory,
   subtitle,
+  status,
   leading,
   trailing,
   onPress,
@@ -46,6 +49,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {status && <View style={styles.status}>{status}</View>}
       </View>
       {showsChevron ? <ChevronRight size={18} color={colors.textMuted} /> : trailing}
     </Container>
@@ -58,5 +62,6 @@ const styles = StyleSheet.create({
   // With large text, a `trailing` wider than an icon button moves to a line of its own.
   wrappingRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 4},
   wideTexts: {minWidth: '55%'},
+  status: {alignItems: 'flex-start', paddingTop: 4},
   titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

@@ -1,17 +1,28 @@
 import {Fragment, useMemo, type ReactElement, type ReactNode} from 'react';
-import {Text as NativeText, View} from 'react-native';
-import {createStyles, fonts, radius} from '../theme';
+import {Text as NativeText, useWindowDimensions, View} from 'react-native';
+import {createStyles, fonts, metrics, radius} from '../theme';
 import {parseMarkdown, type MarkdownNode} from '../utils/markdown';
 import {Divider} from './Card';
 import {openUrl} from './openUrl';
 import {Text} from './Text';
 
 const OPENABLE_URL = /^(https?|mailto|tel):/i;
+const MARKER_WIDTH = 18;
 
 type Styles = ReturnType<typeof useStyles>;
 
 function renderNodes(nodes: MarkdownNode[], styles: Styles): ReactNode {
   return nodes.map((node, index) => <Fragment key={index}>{renderNode(node, styles)}</Fragment>);
+}
+
+function ListMarker({text}: {text: string}): ReactElement {
+  const styles = useStyles();
+  const minWidth = MARKER_WIDTH * Math.min(useWindowDimensions().fontScale, metrics.maxFontScale);
+  return (
+    <Text variant="message" color="link" style={[styles.marker, {minWidth}]}>
+      {text}
+    </Text>
+  );
 }
 
 function renderList({token, children}: MarkdownNode, styles: Styles): ReactElement {
@@ -20,9 +31,7 @@ function renderList({token, children}: MarkdownNode, styles: Styles): ReactEleme
     <View role="list" style={styles.list}>
       {children.map((entry, index) => (
         <View key={index} role="listitem" style={styles.row}>
-          <Text variant="message" color="link" style={styles.marker}>
-            {token.tag === 'ol' ? `${firstNumber + index}.` : '•'}
-          </Text>
+          <ListMarker text={token.tag === 'ol' ? `${firstNumber + index}.` : '•'} />
           <View style={styles.cell}>{renderNodes(entry.children, styles)}</View>
         </View>
       ))}
@@ -101,7 +110,7 @@ const useStyles = createStyles(colors => ({
   list: {gap: 6},
   row: {flexDirection: 'row', gap: 8},
   cell: {flex: 1, gap: 6},
-  marker: {flexShrink: 0, minWidth: 18, fontFamily: fonts.semiBold},
+  marker: {flexShrink: 0, fontFamily: fonts.semiBold},
   quote: {gap: 12, paddingLeft: 14, borderLeftWidth: 3, borderLeftColor: colors.link},
   codeBlock: {padding: 12, borderRadius: radius.tile, backgroundColor: colors.surfaceMuted},
   code: {backgroundColor: colors.surfaceMuted},

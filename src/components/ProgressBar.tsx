@@ -28,6 +28,6 @@ export function ProgressBar({label, percent, color}: Props): ReactElement {
 }
 
 const useStyles = createStyles(colors => ({
-  track: {overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.border},
+  track: {overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.track},
   bar: {height: 8, borderRadius: radius.full},
 }));

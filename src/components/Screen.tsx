@@ -1,14 +1,15 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, metrics, radius} from '../theme';
-import {Banner} from './Banner';
+import {darkColors} from '../theme/colors';
 import {Gradient} from './Gradient';
 import {Text} from './Text';
 
 /** The space that the tallest `PageHeading` takes at the default text size. */
 const HEADING_HEIGHT = 144;
+const OFFLINE_NOTICE_HEIGHT = 28;
 
 export interface ScreenProps {
   title: string;
@@ -24,8 +25,7 @@ export function Screen({title, leading, actions, isOffline, children}: ScreenPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {fontScale} = useWindowDimensions();
-  const [bannerHeight, setBannerHeight] = useState(0);
-  const bodyTop = insets.top + metrics.headerHeight + (isOffline ? bannerHeight : 0);
+  const bodyTop = insets.top + metrics.headerHeight + (isOffline ? OFFLINE_NOTICE_HEIGHT : 0);
   return (
     <View style={styles.screen}>
       <Gradient
@@ -45,19 +45,18 @@ export function Screen({title, leading, actions, isOffline, children}: ScreenPro
           </Text>
           {actions}
         </View>
+        {isOffline && (
+          <View role="alert" aria-live="polite" style={styles.offlineNotice}>
+            <WifiOff size={14} color={darkColors.tones.warning.text} />
+            <Text
+              variant="captionStrong"
+              maxFontSizeMultiplier={metrics.barFontScale}
+              style={styles.offlineText}>
+              You're offline
+            </Text>
+          </View>
+        )}
       </View>
-      {isOffline && (
-        <View
-          style={styles.banner}
-          onLayout={({nativeEvent}) => setBannerHeight(nativeEvent.layout.height)}>
-          <Banner
-            tone="warning"
-            icon={WifiOff}
-            pinned
-            message="You're offline. Showing what's saved."
-          />
-        </View>
-      )}
       {children}
     </View>
   );
@@ -80,5 +79,16 @@ const useStyles = createStyles(colors => ({
   },
   titleIndent: {width: 8},
   title: {flex: 1},
-  banner: {paddingHorizontal: metrics.gutter, paddingTop: metrics.gutter},
+  offlineNotice: {
+    height: OFFLINE_NOTICE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+    // The header is dark in both themes.
+    backgroundColor: darkColors.tones.warning.fill,
+  },
+  offlineText: {color: darkColors.tones.warning.text},
 }));

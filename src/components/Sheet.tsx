@@ -1,11 +1,22 @@
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode} from 'react';
-import {Modal, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type HostInstance,
+} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, metrics, radius} from '../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+
+/** The space above a focused field that stays visible, for its label. */
+const FIELD_CLEARANCE = 96;
 
 interface Props {
   visible: boolean;
@@ -15,6 +26,39 @@ interface Props {
   /** The sheet is gone. iOS cannot present another modal, such as the share sheet, before that. */
   onClosed?: () => void;
   children: ReactNode;
+}
+
+/** Keeps the focused field in view when the keyboard makes the sheet shorter than its content. */
+function SheetScrollView({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const focusedField = useRef<HostInstance>(undefined);
+
+  function revealFocusedField(): void {
+    if (content.current) {
+      focusedField.current?.measureLayout(content.current, (_x, y) =>
+        scrollView.current?.scrollTo({y: Math.max(0, y - FIELD_CLEARANCE), animated: false}),
+      );
+    }
+  }
+
+  return (
+    <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" onLayout={revealFocusedField}>
+      <View
+        ref={content}
+        onFocus={({target}) => {
+          focusedField.current = target;
+        }}
+        onBlur={() => {
+          focusedField.current = undefined;
+        }}
+        style={[styles.content, {paddingBottom: insets.bottom + 16}]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
 }
 
 export function Sheet({visible, title, onRequestClose, onClosed, children}: Props): ReactElement {
@@ -48,9 +92,7 @@ export function Sheet({visible, title, onRequestClose, onClosed, children}: Prop
           onPress={onRequestClose}
         />
         <View style={[styles.sheet, {marginTop: insets.top + 24}]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + 16}]}>
+          <SheetScrollView>
             <View style={styles.titleRow}>
               <Text variant="title" role="heading" style={styles.title}>
                 {title}
@@ -63,7 +105,7 @@ export function Sheet({visible, title, onRequestClose, onClosed, children}: Prop
               />
             </View>
             {children}
-          </ScrollView>
+          </SheetScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -31,14 +31,20 @@ export function Skeleton({height, children}: {height: number; children: ReactNod
   );
 }
 
-export function ListSkeleton({rowCount = 5}: {rowCount?: number}): ReactElement {
+interface ListSkeletonProps {
+  rowCount?: number;
+  /** For rows that start with an avatar. */
+  round?: boolean;
+}
+
+export function ListSkeleton({rowCount = 5, round}: ListSkeletonProps): ReactElement {
   const offsets = Array.from({length: rowCount}, (_, index) => index * ROW_HEIGHT);
   return (
     <Card>
       <Skeleton height={rowCount * ROW_HEIGHT - 24}>
         {offsets.map(offset => (
           <Fragment key={offset}>
-            <Rect y={offset} width={44} height={44} rx={radius.tile} />
+            <Rect y={offset} width={44} height={44} rx={round ? 22 : radius.tile} />
             <Rect x={56} y={offset + 6} width={160} height={14} rx={7} />
             <Rect x={56} y={offset + 28} width={96} height={10} rx={5} />
           </Fragment>

@@ -1,4 +1,4 @@
-import {useField} from 'formik';
+import {useField, useFormikContext} from 'formik';
 import type {LucideIcon} from 'lucide-react-native';
 import {useState, type ReactElement, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
@@ -46,13 +46,21 @@ export function TextField({
   );
 }
 
+interface FormTextFieldProps extends Props {
+  name: string;
+  /** The keyboard's Enter key submits the form. */
+  submitsForm?: boolean;
+}
+
 /** A `TextField` bound to the field `name` of the enclosing Formik form. */
-export function FormTextField({name, ...props}: Props & {name: string}): ReactElement {
+export function FormTextField({name, submitsForm, ...props}: FormTextFieldProps): ReactElement {
   const [{value}, {error, touched}, {setValue}] = useField<string>(name);
+  const {isSubmitting, submitForm} = useFormikContext();
   return (
     <TextField
       value={value}
       onChangeText={text => setValue(text)}
+      onSubmitEditing={submitsForm && !isSubmitting ? submitForm : undefined}
       error={touched ? error : undefined}
       {...props}
     />

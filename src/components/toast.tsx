@@ -5,6 +5,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {createStyles, metrics, radius} from '../theme';
+import {announceMessage} from './announcements';
 import {Banner} from './Banner';
 
 const NO_ANIMATION = {type: 'timing', duration: 0} as const;
@@ -14,6 +15,7 @@ export function showErrorToast(message: string): void {
 }
 
 export function showSuccessToast(message: string): void {
+  announceMessage(message);
   Toast.show({type: 'success', text1: message, visibilityTime: 2500});
 }
 

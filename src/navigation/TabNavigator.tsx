@@ -19,7 +19,7 @@ import {SharesContainer} from '../screens/Shares/SharesContainer';
 import {StatsContainer} from '../screens/Stats/StatsContainer';
 import {selectIsTeamCreator} from '../services/slices/onboarding.slice';
 import {selectReadyShareCount} from '../services/slices/shareQueue.slice';
-import {createStyles, radius, typography, useColors} from '../theme';
+import {createStyles, fonts, radius, typography, useColors} from '../theme';
 import {LibraryStack} from './LibraryStack';
 import {useNotificationNavigation} from './useNotificationNavigation';
 
@@ -112,7 +112,13 @@ const useStyles = createStyles(colors => ({
     boxShadow: `0 -2px 16px ${colors.shadow}`,
   },
   pill: {width: 52, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: 16},
-  badge: {color: colors.onBrand, backgroundColor: colors.primary},
+  badge: {
+    fontFamily: fonts.semiBold,
+    fontSize: 12,
+    includeFontPadding: false,
+    color: colors.onBrand,
+    backgroundColor: colors.primary,
+  },
   focusedPill: {backgroundColor: colors.tones.info.fill},
-  label: {...typography.caption, fontFamily: typography.control.fontFamily, marginTop: 2},
+  label: {...typography.caption, fontFamily: fonts.medium, marginTop: 2},
 }));

@@ -34,6 +34,8 @@ export const lightColors = {
   textMuted: '#5B6678',
   border: '#E3E9F1',
   inputBorder: '#8794A8',
+  /** The empty part of a progress bar, on either surface color. */
+  track: '#D9E1EC',
   link: '#1463D6',
   shadow: '#14192224',
   tones: {
@@ -60,6 +62,7 @@ export const darkColors: Colors = {
   textMuted: '#9AA6B8',
   border: '#273142',
   inputBorder: '#62718A',
+  track: '#36435A',
   link: '#6AAEFF',
   shadow: '#000000A6',
   tones: {

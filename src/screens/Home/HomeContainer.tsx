@@ -45,7 +45,7 @@ export function HomeContainer(): ReactElement {
       ) : (
         <>
           <GoalsSkeleton />
-          <ListSkeleton rowCount={3} />
+          <ListSkeleton round rowCount={3} />
         </>
       );
     }

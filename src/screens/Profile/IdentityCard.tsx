@@ -50,6 +50,7 @@ export function IdentityCard({user}: {user: Account['user']}): ReactElement {
           autoCapitalize="words"
           autoFocus
           enterKeyHint="done"
+          submitsForm
         />
       </FormSheet>
     </>

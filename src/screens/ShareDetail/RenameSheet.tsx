@@ -37,6 +37,7 @@ export function RenameSheet({share, visible, onClose}: Props): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
+        submitsForm
       />
     </FormSheet>
   );

@@ -76,7 +76,7 @@ export function ShareDetailContainer({
     ) : (
       <>
         <SummarySkeleton />
-        <ListSkeleton rowCount={3} />
+        <ListSkeleton round rowCount={3} />
       </>
     );
   }

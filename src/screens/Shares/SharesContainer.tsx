@@ -53,7 +53,7 @@ export function SharesContainer({
     return error ? (
       <ErrorState message={getErrorMessage(error)} onRetry={refreshList} />
     ) : (
-      <ListSkeleton />
+      <ListSkeleton round />
     );
   }
 

@@ -38,7 +38,7 @@ export function MemberList({status, renderHeader, renderMember, emptyState}: Pro
       return errorMessage ? (
         <ErrorState message={errorMessage} onRetry={refetch} />
       ) : (
-        <ListSkeleton />
+        <ListSkeleton round />
       );
     }
     return isEmpty ? (

@@ -96,6 +96,7 @@ export function TeamNameRow({team}: {team: Team}): ReactElement {
           autoCapitalize="words"
           autoFocus
           enterKeyHint="done"
+          submitsForm
         />
       </FormSheet>
     </>

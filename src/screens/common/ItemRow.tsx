@@ -40,7 +40,7 @@ export const ItemRow = memo(function ItemRowView({
           <IconTile {...itemTypeAppearances[item.type]} />
         )
       }
-      trailing={uploadState && <Badge label={uploadState.label} tone={uploadState.tone} />}
+      status={uploadState && <Badge label={uploadState.label} tone={uploadState.tone} />}
       onPress={() => onOpen(item.id)}
     />
   );

@@ -3,7 +3,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {Card, DividedRows} from '../../components/Card';
 import {IconTile, type IconAppearance} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
-import {useColors} from '../../theme';
+import {useColors, useIsTextLarge} from '../../theme';
 
 interface SettingsRowProps extends IconAppearance {
   title: string;
@@ -23,11 +23,12 @@ export function SettingsRow({
   ...texts
 }: SettingsRowProps): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
       {...texts}
       titleTone={tone === 'danger' ? tone : undefined}
-      leading={<IconTile icon={icon} tone={tone} size={40} />}
+      leading={!isTextLarge && <IconTile icon={icon} tone={tone} size={40} />}
       trailing={busy ? <ActivityIndicator aria-label="Working" color={colors.link} /> : trailing}
       onPress={busy ? undefined : onPress}
     />

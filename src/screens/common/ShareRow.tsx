@@ -74,7 +74,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
 }
 
 const styles = StyleSheet.create({
-  statusColumn: {maxWidth: '42%', alignItems: 'flex-end', gap: 2},
+  statusColumn: {maxWidth: 112, alignItems: 'flex-end', gap: 2},
   statusLine: {
     width: '100%',
     flexDirection: 'row',

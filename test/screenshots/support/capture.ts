@@ -1,4 +1,4 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {getVisibleText} from '../../e2e/support/app';
 import {findControlFaults, listConsoleWarnings} from './checks';
 import {setColorScheme, setTextScale, waitForPaint} from './emulation';
@@ -11,9 +11,10 @@ const LARGE_TEXT_PHONE = {width: 375, height: 1300, insets: {top: 20, bottom: 0}
 /**
  * Saves `screenshots/<name>.<theme>.<width>.png` for both themes and both phone sizes, and
  * `<name>.large-text.png` at 200% text size. Fails the test if the page has logged a warning, or
- * has a control that is unnamed or too small. Ends on the default size and theme.
+ * has a control that is unnamed or too small. Ends on the default size and theme. Every picture
+ * is scrolled to `scrollTarget`.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, scrollTarget?: Locator) {
   const session = await page.context().newCDPSession(page);
 
   async function setPhone({width, height, insets}) {
@@ -22,6 +23,7 @@ export async function captureScreen(page: Page, name: string) {
   }
   async function savePicture(variant: string) {
     await waitForPaint(page);
+    await scrollTarget?.evaluate(element => element.scrollIntoView({block: 'center'}));
     await page.screenshot({path: `screenshots/${name}.${variant}.png`, animations: 'disabled'});
   }
 

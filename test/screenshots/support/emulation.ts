@@ -5,7 +5,15 @@ export function waitForPaint(page: Page) {
   return page.evaluate(async () => {
     // Loads the unused weights too, before a test goes offline.
     await Promise.allSettled([...document.fonts].map(font => font.load()));
-    await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    const waitForFrames = () =>
+      new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    await waitForFrames();
+    // react-native-safe-area-context reads new insets when a CSS transition ends.
+    const transitions = document
+      .getAnimations()
+      .filter(animation => animation instanceof CSSTransition);
+    await Promise.allSettled(transitions.map(transition => transition.finished));
+    await waitForFrames();
   });
 }
 
