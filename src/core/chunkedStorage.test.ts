@@ -1,4 +1,4 @@
-import {createMemoryStorage} from '../../test/support/createFakePlatform';
+import {createMemoryStorage, getStoredText} from '../../test/support/createFakePlatform';
 import {createChunkedStorage} from './chunkedStorage';
 
 const largeValue = `a${'😀'.repeat(300_000)}${'語'.repeat(400_000)}`;
@@ -23,4 +23,17 @@ test('an interrupted write keeps the previous value', async () => {
   jest.spyOn(deviceStorage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
   await storage.setItem('library', largeValue).catch(() => undefined);
   expect(await storage.getItem('library')).toBe('previous');
+});
+
+test('the next write removes the rows that an interrupted write left', async () => {
+  const keyValueStorage = createMemoryStorage();
+  const storage = createChunkedStorage(keyValueStorage);
+  await storage.setItem('library', largeValue);
+  jest.spyOn(keyValueStorage, 'removeItem').mockRejectedValue(new Error('Killed'));
+  await storage.setItem('library', 'interrupted').catch(() => undefined);
+  keyValueStorage.removeItem.mockRestore();
+
+  await storage.setItem('library', 'next');
+
+  expect(getStoredText({keyValueStorage})).not.toMatch(/😀|語/);
 });

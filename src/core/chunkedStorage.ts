@@ -8,8 +8,8 @@ interface Manifest {
   chunkCount: number;
 }
 
-function listChunkKeys(key: string, {generation, chunkCount}: Manifest): string[] {
-  return Array.from({length: chunkCount}, (_, index) => `${key}:${generation}:${index}`);
+function getChunkKey(key: string, generation: number, index: number): string {
+  return `${key}:${generation}:${index}`;
 }
 
 /** Never splits a surrogate pair, because half of one cannot be stored as UTF-8. */
@@ -43,24 +43,39 @@ export function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage 
   }
 
   async function readValue(key: string): Promise<string | null> {
-    const chunkKeys = listChunkKeys(key, await readManifest(key));
-    const chunks = await Promise.all(chunkKeys.map(chunkKey => storage.getItem(chunkKey)));
+    const {generation, chunkCount} = await readManifest(key);
+    const chunks = await Promise.all(
+      Array.from({length: chunkCount}, (_, index) =>
+        storage.getItem(getChunkKey(key, generation, index)),
+      ),
+    );
     return chunks.join('') || null;
+  }
+
+  /**
+   * Also removes the rows that an interrupted write left after `chunkCount`. Rows are written in
+   * ascending order and removed in descending order, so their indexes never have a gap.
+   */
+  async function removeChunks(key: string, {generation, chunkCount}: Manifest): Promise<void> {
+    let rowCount = chunkCount;
+    while ((await storage.getItem(getChunkKey(key, generation, rowCount))) !== null) {
+      rowCount += 1;
+    }
+    for (let index = rowCount - 1; index >= 0; index -= 1) {
+      await storage.removeItem(getChunkKey(key, generation, index));
+    }
   }
 
   async function writeValue(key: string, value: string): Promise<void> {
     const previousManifest = await readManifest(key);
+    const generation = 1 - previousManifest.generation;
     const chunks = splitIntoChunks(value);
-    const manifest = {generation: 1 - previousManifest.generation, chunkCount: chunks.length};
-    await Promise.all(
-      listChunkKeys(key, manifest).map((chunkKey, index) =>
-        storage.setItem(chunkKey, chunks[index] ?? ''),
-      ),
-    );
-    await storage.setItem(key, JSON.stringify(manifest));
-    await Promise.all(
-      listChunkKeys(key, previousManifest).map(chunkKey => storage.removeItem(chunkKey)),
-    );
+    await removeChunks(key, {generation, chunkCount: 0});
+    for (const [index, chunk] of chunks.entries()) {
+      await storage.setItem(getChunkKey(key, generation, index), chunk);
+    }
+    await storage.setItem(key, JSON.stringify({generation, chunkCount: chunks.length}));
+    await removeChunks(key, previousManifest);
   }
 
   return {
