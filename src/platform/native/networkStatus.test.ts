@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import {networkStatus} from './networkStatus';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -17,10 +19,17 @@ test.each([
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
-test("subscribing returns the library's unsubscribe function", () => {
+test("unsubscribing removes the library's listener", () => {
   const unsubscribe = jest.fn();
   NetInfo.addEventListener.mockImplementation(() => unsubscribe);
-  expect(networkStatus.subscribe(jest.fn())).toBe(unsubscribe);
+  networkStatus.subscribe(jest.fn())();
+  expect(unsubscribe).toHaveBeenCalled();
+});
+
+test('the state is read again when the app returns to the foreground', () => {
+  networkStatus.subscribe(jest.fn());
+  AppState.addEventListener.mock.lastCall[1]('active');
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('the third-party reachability probe is off', () => {
