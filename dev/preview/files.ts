@@ -35,8 +35,12 @@ export const fileSystem: FileSystem = {
     const directory = await navigator.storage.getDirectory();
     await directory.removeEntry(uri.slice(URI_PREFIX.length)).catch(() => undefined);
   },
-  // The browser keeps no copy of an export or a PDF for the app.
-  deleteCachedDocuments: async () => undefined,
+  async deleteCachedFiles() {
+    const directory = await navigator.storage.getDirectory();
+    for await (const name of directory.keys()) {
+      await fileSystem.deleteFile(URI_PREFIX + name);
+    }
+  },
 };
 
 export const filePicker: FilePicker = {

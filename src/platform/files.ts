@@ -20,8 +20,8 @@ export interface FileSystem {
   readChunk(uri: string, start: number, end: number): Promise<FileChunk>;
   /** Does nothing if the file no longer exists. */
   deleteFile(uri: string): Promise<void>;
-  /** Deletes the exported CSV files and the viewed PDF. */
-  deleteCachedDocuments(): Promise<void>;
+  /** Deletes every picked, recorded, exported and downloaded file, those of pending uploads too. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 /** `image` and `galleryVideo` come from the photo library, the others from the file browser. */

@@ -1,10 +1,10 @@
 import {waitFor} from '@testing-library/react-native';
-import {getStoredText} from '../../test/support/createFakePlatform';
+import {createFakePlatform, getStoredText} from '../../test/support/createFakePlatform';
 import {buildAccount} from '../../test/support/fixtures';
 import {server} from '../../test/support/server';
 import {launchStore, startStore} from '../../test/support/startStore';
 import {accountApi} from './account.api';
-import {appForegrounded} from './actions';
+import {accessChanged, appForegrounded} from './actions';
 import {signIn, signOut} from './session';
 import {queueShare, sendShare} from './shareQueue';
 import {selectAccessState, selectAccount} from './slices/session.slice';
@@ -98,8 +98,25 @@ test('a share that is answered after sign-out opens no share sheet', async () =>
   expect(app.platform.shareSheet.shareText).not.toHaveBeenCalled();
 });
 
-test('signing out deletes the cached documents', async () => {
+test('signing out deletes the cached files', async () => {
   const app = await startStore(server);
+  app.platform.fileSystem.addFile('library.csv', 'Title');
   await app.dispatch(signOut());
-  expect(app.platform.fileSystem.deleteCachedDocuments).toHaveBeenCalled();
+  expect(app.platform.fileSystem.files.size).toBe(0);
+});
+
+test('losing access to the team deletes the cached files', async () => {
+  const app = await startStore(server);
+  app.platform.fileSystem.addFile('library.csv', 'Title');
+  server.setReply('GET /me', {...buildAccount(), team: null});
+  app.dispatch(accessChanged());
+  await waitForAccessState(app, 'noTeam');
+  expect(app.platform.fileSystem.files.size).toBe(0);
+});
+
+test('a signed-out launch deletes the files that an interrupted sign-out left', async () => {
+  const platform = createFakePlatform(null);
+  platform.fileSystem.addFile('library.csv', 'Title');
+  await waitForAccessState(await launchStore(server, platform), 'signedOut');
+  expect(platform.fileSystem.files.size).toBe(0);
 });

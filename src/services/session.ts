@@ -101,9 +101,14 @@ export function registerSessionListeners(startListening: StartListening): void {
       const previousTeamId = selectActiveTeamId(previousState);
       return previousTeamId !== null && previousTeamId !== selectActiveTeamId(state);
     },
-    async effect(_action, {dispatch, extra}) {
+    effect(_action, {dispatch}) {
       dispatch(teamAccessEnded());
-      await extra.platform.fileSystem.deleteCachedDocuments();
     },
+  });
+
+  // `sessionEnded` also fires at a signed-out launch, which completes an interrupted sign-out.
+  startListening({
+    matcher: isAnyOf(sessionEnded, teamAccessEnded),
+    effect: (_action, {extra}) => extra.platform.fileSystem.deleteCachedFiles(),
   });
 }

@@ -21,7 +21,7 @@ export function createFakeFileSystem() {
     readChunk: jest.fn(async (uri, start, end) =>
       Object.assign(getContent(uri).subarray(start, end), {size: end - start}),
     ),
-    deleteCachedDocuments: jest.fn(async () => undefined),
+    deleteCachedFiles: async () => files.clear(),
     deleteFile: async uri => {
       files.delete(uri);
     },

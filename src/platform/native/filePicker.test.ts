@@ -1,4 +1,4 @@
-import {moveFile} from '@dr.pogodin/react-native-fs';
+import {moveFile, readDir, unlink} from '@dr.pogodin/react-native-fs';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {filePicker} from './filePicker';
@@ -6,6 +6,8 @@ import {filePicker} from './filePicker';
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   moveFile: jest.fn(),
+  readDir: jest.fn(),
+  unlink: jest.fn(),
   stat: async () => ({size: 42}),
 }));
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
@@ -18,6 +20,8 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 
 beforeEach(() => {
+  unlink.mockClear();
+  readDir.mockResolvedValue([]);
   pick.mockResolvedValue([{uri: 'content://files/1', name: 'Łódź #1.mp4'}]);
   keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///cache/copy'}]);
 });
@@ -67,4 +71,15 @@ test('picking a gallery video twice gives two URIs', async () => {
 test('a photo library error rejects', async () => {
   launchImageLibrary.mockResolvedValue({errorCode: 'permission'});
   await expect(filePicker.pickFile('image')).rejects.toThrow('permission');
+});
+
+test.each([
+  ['a pick', {assets: [{uri: 'file:///cache/rn_image_picker_lib_temp_2.mp4'}]}],
+  ['a failed pick', {errorCode: 'others'}],
+])("after %s, only the photo picker's extra copies are deleted", async (_description, response) => {
+  const names = ['rn_image_picker_lib_temp_1.mp4', 'pending-upload.mp4'];
+  readDir.mockResolvedValue(names.map(name => ({name, path: `/cache/${name}`})));
+  launchImageLibrary.mockResolvedValue(response);
+  await Promise.allSettled([filePicker.pickFile('galleryVideo')]);
+  expect(unlink.mock.calls).toEqual([['/cache/rn_image_picker_lib_temp_1.mp4']]);
 });

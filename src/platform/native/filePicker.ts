@@ -9,11 +9,21 @@ import {
 import {launchImageLibrary, type ImageLibraryOptions} from 'react-native-image-picker';
 import {v4 as generateUuid} from 'uuid';
 import type {FileKind, FilePicker, LocalFile} from '../files';
+import {deleteEntries} from './cacheDirectory';
 import {fileSystem} from './fileSystem';
 
 type PickedFile = Omit<LocalFile, 'size'>;
 
-async function pickFromGallery(options: ImageLibraryOptions): Promise<PickedFile | null> {
+/** On Android the photo picker makes up to three copies with this prefix, and reports only one. */
+const PICKER_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+
+function pickFromGallery(options: ImageLibraryOptions): Promise<PickedFile | null> {
+  return openPhotoPicker(options).finally(() =>
+    deleteEntries(CachesDirectoryPath, ({name}) => name.startsWith(PICKER_COPY_PREFIX)),
+  );
+}
+
+async function openPhotoPicker(options: ImageLibraryOptions): Promise<PickedFile | null> {
   const {didCancel, assets, errorCode, errorMessage} = await launchImageLibrary(options);
   if (didCancel) {
     return null;

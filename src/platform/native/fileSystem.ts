@@ -1,20 +1,9 @@
-import {
-  CachesDirectoryPath,
-  exists,
-  read,
-  readdir,
-  readFile,
-  stat,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import {read, readFile, stat, writeFile} from '@dr.pogodin/react-native-fs';
 import type {FileSystem} from '../files';
+import {deleteCachedFiles, deletePath} from './cacheDirectory';
 
 /** Hermes provides this global, which React Native's types omit. */
 declare function atob(base64: string): string;
-
-/** `fileSharing` and `PdfViewer` write these to the root of the cache directory. */
-const DOCUMENT_NAME_PATTERN = /\.(csv|pdf)$/;
 
 function getChunkUri(uri: string): string {
   return `${uri}.chunk`;
@@ -33,16 +22,7 @@ export const fileSystem: FileSystem = {
     return chunk;
   },
   async deleteFile(uri) {
-    for (const fileUri of [uri, getChunkUri(uri)]) {
-      if (await exists(fileUri)) {
-        await unlink(fileUri);
-      }
-    }
+    await Promise.all([deletePath(uri), deletePath(getChunkUri(uri))]);
   },
-
-  async deleteCachedDocuments() {
-    const names = await readdir(CachesDirectoryPath);
-    const documentNames = names.filter(name => DOCUMENT_NAME_PATTERN.test(name));
-    await Promise.all(documentNames.map(name => unlink(`${CachesDirectoryPath}/${name}`)));
-  },
+  deleteCachedFiles,
 };

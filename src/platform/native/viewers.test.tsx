@@ -1,8 +1,13 @@
+import {unlink} from '@dr.pogodin/react-native-fs';
 import {act, render, screen} from '@testing-library/react-native';
 import Pdf from 'react-native-pdf';
 import Video from 'react-native-video';
 import {PdfViewer, VideoPlayer} from './viewers';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  unlink: jest.fn(),
+}));
 jest.mock('react-native-pdf', () => jest.fn(() => null));
 jest.mock('react-native-video', () => jest.fn(() => null));
 
@@ -36,7 +41,17 @@ test('the PDF viewer checks certificates', () => {
   expect(Pdf.mock.lastCall[0].trustAllCerts).toBe(false);
 });
 
-test('every PDF is downloaded to the same file', () => {
+function renderPdfViewer() {
   render(<PdfViewer {...props} />);
-  expect(Pdf.mock.lastCall[0].source.cacheFileName).toBe('preview.pdf');
+  return Pdf.mock.lastCall[0].source.cacheFileName;
+}
+
+test('two PDF viewers download to different files', () => {
+  expect(renderPdfViewer()).not.toBe(renderPdfViewer());
+});
+
+test('closing the PDF viewer deletes its file', () => {
+  const fileName = renderPdfViewer();
+  screen.unmount();
+  expect(unlink).toHaveBeenLastCalledWith(`/cache/${fileName}`);
 });

@@ -1,9 +1,12 @@
-import {useState, type ReactElement} from 'react';
+import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {useEffect, useState, type ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Pdf from 'react-native-pdf';
 import Video from 'react-native-video';
+import {v4 as generateUuid} from 'uuid';
 import {useColors} from '../../theme';
 import type {ViewerProps} from '../viewers';
+import {deletePath} from './cacheDirectory';
 
 export function VideoPlayer({url, label, onError}: ViewerProps): ReactElement {
   const colors = useColors();
@@ -34,11 +37,18 @@ export function VideoPlayer({url, label, onError}: ViewerProps): ReactElement {
 
 export function PdfViewer({url, label, onError}: ViewerProps): ReactElement {
   const colors = useColors();
+  // The library lets a closed viewer's download finish, which would corrupt a file of the same name.
+  const [cacheFileName] = useState(() => `${generateUuid()}.pdf`);
+  useEffect(
+    () => () => {
+      deletePath(`${CachesDirectoryPath}/${cacheFileName}`);
+    },
+    [cacheFileName],
+  );
   return (
     <View aria-label={label} style={styles.viewer}>
       <Pdf
-        // The default name is the URL's hash, so each signed URL would leave another file behind.
-        source={{uri: url, cacheFileName: 'preview.pdf'}}
+        source={{uri: url, cacheFileName}}
         // The library skips certificate checks by default.
         trustAllCerts={false}
         fitPolicy={0}
