@@ -72,7 +72,8 @@ describe('sources', () => {
 
   test('each import from the keyboard core names a public declaration', () => {
     const coreText = listFiles('android/keyboard-core/src/main', '.kt').map(readText).join('\n');
-    const declarationPattern = /^(?:data |enum |sealed |const )?(?:class|interface|val) (\w+)/gm;
+    const declarationPattern =
+      /^(?:data |enum |sealed |const )?(?:class|interface|val|fun) (\w+)/gm;
     const importedNames = findCaptures(sourceText, /import app\.pitchkey\.keyboard\.core\.(\w+)/g);
 
     expect(findCaptures(coreText, declarationPattern)).toEqual(

@@ -17,6 +17,7 @@
     <color name="keyboard_surface">#212A39</color>
     <color name="keyboard_surface_muted">#303B4E</color>
     <color name="keyboard_key">#303B4E</color>
+    <color name="keyboard_key_shadow">#80000000</color>
     <color name="keyboard_function_key">#1C2431</color>
     <color name="keyboard_hint">#B9C3D2</color>
     <color name="keyboard_pressed">#40FFFFFF</color>

@@ -20,6 +20,7 @@
     <color name="keyboard_surface">#FFFFFF</color>
     <color name="keyboard_surface_muted">#EEF3F8</color>
     <color name="keyboard_key">#FFFFFF</color>
+    <color name="keyboard_key_shadow">#40141922</color>
     <color name="keyboard_function_key">#B8C0CE</color>
     <color name="keyboard_hint">#4A5567</color>
     <color name="keyboard_pressed">#40141922</color>
