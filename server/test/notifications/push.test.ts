@@ -1,8 +1,10 @@
-import {eq, sql} from 'drizzle-orm';
-import {afterEach, beforeEach, expect, test, vi} from 'vitest';
+import {eq} from 'drizzle-orm';
+import {afterEach, beforeEach, expect, onTestFinished, test, vi} from 'vitest';
+import {connectClient} from '../../src/db/connect.ts';
 import {deviceTokens, pushMessages} from '../../src/db/schema/notifications.ts';
+import {shares} from '../../src/db/schema/shares.ts';
 import {composeMessage} from '../../src/modules/notifications/composeMessage.ts';
-import {pushOpens} from '../../src/modules/notifications/pushOpens.ts';
+import {recordOpen} from '../../src/modules/tracking/recordOpen.ts';
 import {
   createItem,
   createLeader,
@@ -13,12 +15,13 @@ import {
 import {connectSocket} from '../support/sockets.ts';
 import {anonymousClient, database, dependencies} from '../support/testServer.ts';
 
+const BLOCKED_SQL = `select from pg_stat_activity
+  where datname = current_database() and wait_event_type = 'Lock'`;
+
 let leader;
 let item;
 let share;
-let querySpy;
 beforeEach(async () => {
-  querySpy = vi.spyOn(dependencies.pool, 'query');
   leader = await createLeader();
   item = await createItem(leader);
   share = await createShare(leader, item, {recipientName: 'Sam'});
@@ -39,21 +42,18 @@ function registerDevice(user = leader) {
   return user.client.put('/device-token').send({token: 'device-1', platform: 'ios'}).expect(204);
 }
 
-function describeOpen(openedShare = share) {
-  return {...openedShare, userId: leader.userId, itemType: 'script'};
-}
-
-function ageMessage(interval) {
-  return database
+async function ageMessage(ageMinutes) {
+  const pushedAt = new Date(Date.now() - ageMinutes * 60_000);
+  await database.update(shares).set({pushedAt}).where(eq(shares.id, share.id));
+  await database
     .update(pushMessages)
-    .set({createdAt: sql`now() - ${interval}::interval`})
+    .set({createdAt: pushedAt})
     .where(eq(pushMessages.shareId, share.id));
 }
 
-/** Resolves once the statements of the pushes that earlier opens scheduled have finished. */
-async function waitForPushes() {
-  await new Promise(resolve => setImmediate(resolve));
-  await Promise.all(querySpy.mock.results.map(result => result.value));
+async function removeOnlyOpen() {
+  const {events} = (await leader.client.get(`/shares/${share.id}`)).body;
+  await leader.client.delete(`/shares/${share.id}/events/${events[0].id}`).expect(200);
 }
 
 test('a human open pushes to the sharer', async () => {
@@ -65,40 +65,83 @@ test('a human open pushes to the sharer', async () => {
 
 test('a preview bot pushes nothing', async () => {
   await openLink(share, 'WhatsApp/2');
-  await waitForPushes();
   expect(await listSentMessages()).toEqual([]);
 });
 
 test('100 simultaneous opens give an openCount of 100 and one push', async () => {
   await Promise.all(Array.from({length: 100}, () => openLink(share).expect(200)));
-  await waitForPushes();
   expect((await leader.client.get(`/shares/${share.id}`)).body.openCount).toBe(100);
   expect(await listSentMessages()).toHaveLength(1);
 });
 
 test.each([
-  ['59 minutes', 1],
-  ['61 minutes', 2],
-])('an open %s after a push makes %i in total', async (interval, expectedCount) => {
-  await pushOpens(dependencies, [describeOpen()]);
-  await ageMessage(interval);
-  await pushOpens(dependencies, [describeOpen()]);
+  [59, 1],
+  [61, 2],
+])('an open %i minutes after a push makes %i in total', async (ageMinutes, expectedCount) => {
+  await openLink(share);
+  await ageMessage(ageMinutes);
+  await openLink(share);
   expect(await listSentMessages()).toHaveLength(expectedCount);
+});
+
+test("an open that waited for another process's push sends none", async () => {
+  const otherProcess = await connectClient(dependencies.config.DATABASE_URL);
+  onTestFinished(() => otherProcess.end());
+  await otherProcess.query('begin');
+  await otherProcess.query('update shares set pushed_at = now() where id = $1', [share.id]);
+  const open = openLink(share).then(response => response.status);
+  await expect.poll(async () => (await dependencies.pool.query(BLOCKED_SQL)).rowCount).toBe(1);
+  await otherProcess.query('commit');
+  expect(await open).toBe(200);
+  expect(await listSentMessages()).toEqual([]);
 });
 
 test('a batch pushes once for each share in it', async () => {
   const otherShare = await createShare(leader, item);
-  await pushOpens(dependencies, [share, otherShare, share].map(describeOpen));
+  await Promise.all(
+    [share, otherShare, share].map(({slug}) =>
+      recordOpen(dependencies, {slug, userAgentClass: 'human'}),
+    ),
+  );
   expect(await listSentMessages()).toHaveLength(2);
 });
 
 test('removing the only open lets the next open push', async () => {
   await openLink(share);
-  await waitForPushes();
-  const {events} = (await leader.client.get(`/shares/${share.id}`)).body;
-  await leader.client.delete(`/shares/${share.id}/events/${events[0].id}`).expect(200);
+  await removeOnlyOpen();
   await openLink(share);
-  await expect.poll(listSentMessages).toHaveLength(2);
+  expect(await listSentMessages()).toHaveLength(2);
+});
+
+test('removing the only open withdraws its stored message', async () => {
+  await registerDevice();
+  await openLink(share);
+  await removeOnlyOpen();
+  expect(await listStoredMessages()).toEqual([]);
+});
+
+test("another user's share that reuses a deleted share's ID is not a recent open", async () => {
+  await openLink(share);
+  await removeOnlyOpen();
+  await leader.client.delete(`/shares/${share.id}`).expect(204);
+  await openLink(await createShare(await createMember(leader), item, {id: share.id}));
+  expect((await leader.client.get('/share-summary')).body.recentOpens).toEqual([]);
+});
+
+test('a share that pushed twice has one stored message', async () => {
+  await registerDevice();
+  await database.update(deviceTokens).set({createdAt: new Date(0)});
+  await openLink(share);
+  await ageMessage(61);
+  await openLink(share);
+  expect(await listStoredMessages()).toHaveLength(1);
+});
+
+test('a message that the sender failed to deliver is stored', async () => {
+  await registerDevice();
+  vi.spyOn(dependencies.pushSender, 'sendMessages').mockRejectedValue(new Error('unavailable'));
+  await openLink(share);
+  expect(await listStoredMessages()).toHaveLength(1);
 });
 
 test('a failing sender leaves the open recorded', async () => {
@@ -128,21 +171,21 @@ test('the socket and the fetch deliver the same message', async () => {
 
 test('a stored message is composed from the current name', async () => {
   await registerDevice();
-  await pushOpens(dependencies, [describeOpen()]);
+  await openLink(share);
   await leader.client.patch(`/shares/${share.id}`).send({recipientName: null});
   expect(await listStoredMessages()).toMatchObject([{title: 'Someone opened your message'}]);
 });
 
 test('a device receives no message from before it registered', async () => {
-  await pushOpens(dependencies, [describeOpen()]);
-  await ageMessage('1 minute');
+  await openLink(share);
+  await ageMessage(1);
   await registerDevice();
   expect(await listStoredMessages()).toEqual([]);
 });
 
 test('registering again keeps the pending messages', async () => {
   await registerDevice();
-  await pushOpens(dependencies, [describeOpen()]);
+  await openLink(share);
   await registerDevice();
   expect(await listStoredMessages()).toHaveLength(1);
 });
@@ -150,7 +193,7 @@ test('registering again keeps the pending messages', async () => {
 test("a teammate receives none of the sharer's messages", async () => {
   const member = await createMember(leader);
   await registerDevice(member);
-  await pushOpens(dependencies, [describeOpen()]);
+  await openLink(share);
   expect(await listStoredMessages(member)).toEqual([]);
 });
 

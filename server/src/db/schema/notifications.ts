@@ -1,7 +1,6 @@
-import {index, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {pgEnum, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 import {createdAtColumn} from '../columns.ts';
 import {sessions} from './accounts.ts';
-import {shares} from './shares.ts';
 
 export const devicePlatform = pgEnum('device_platform', ['ios', 'android']);
 
@@ -15,16 +14,17 @@ export const deviceTokens = pgTable('device_tokens', {
   createdAt: createdAtColumn,
 });
 
-/** The latest push message of each share. Writing the row is also the hourly claim. */
+/**
+ * A log of pushes, which finds a user's latest ones. Only the row whose `createdAt` equals its
+ * share's `pushedAt` is current. It has no foreign keys, because each would cost every open a lock
+ * or an index entry, so whatever deletes a share or an account deletes its rows here.
+ */
 export const pushMessages = pgTable(
   'push_messages',
   {
-    shareId: uuid()
-      .primaryKey()
-      .references(() => shares.id, {onDelete: 'cascade'}),
-    /** A copy of `shares.userId`. A foreign key would lock the user's row on every first open. */
+    shareId: uuid().notNull(),
     userId: uuid().notNull(),
     createdAt: createdAtColumn,
   },
-  table => [index('push_messages_user_index').on(table.userId, table.createdAt)],
+  table => [primaryKey({columns: [table.userId, table.createdAt, table.shareId]})],
 );

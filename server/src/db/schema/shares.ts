@@ -21,6 +21,9 @@ export const activityKind = pgEnum('activity_kind', ['share', 'follow_up', 'conv
  * A share outlives its team, item and version, because its link was already sent. Those columns
  * have no foreign key, so that a deletion neither rewrites nor locks the history. Read the item
  * through `isSharedItem`.
+ *
+ * A migration sets the table's `fillfactor` to 90, which Drizzle cannot declare. The free space
+ * lets an update that changes no indexed column, such as a repeated open, skip every index.
  */
 export const shares = pgTable(
   'shares',
@@ -45,6 +48,8 @@ export const shares = pgTable(
     convertedAt: timestamp(timestampOptions),
     /** When the sender last dismissed this share's recipient from the follow-up suggestions. */
     dismissedAt: timestamp(timestampOptions),
+    /** When an open last pushed to the sender. It enforces the limit of one push an hour. */
+    pushedAt: timestamp(timestampOptions),
   },
   table => [
     // The search key lets a search run through a user's history without reading the table.

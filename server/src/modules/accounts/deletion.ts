@@ -1,4 +1,4 @@
-import {and, eq, inArray, isNotNull} from 'drizzle-orm';
+import {and, eq, isNotNull} from 'drizzle-orm';
 import {z} from 'zod';
 import {computeHmac} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
@@ -27,14 +27,7 @@ async function erasePersonalData(transaction: Database, userId: string): Promise
     .update(shares)
     .set({recipientName: null})
     .where(and(eq(shares.userId, userId), isNotNull(shares.recipientName)));
-  // Locked in the order of `pushOpens`, whose batch would otherwise deadlock and lose its pushes.
-  const lockedShareIds = transaction
-    .select({shareId: pushMessages.shareId})
-    .from(pushMessages)
-    .where(eq(pushMessages.userId, userId))
-    .orderBy(pushMessages.shareId)
-    .for('update');
-  await transaction.delete(pushMessages).where(inArray(pushMessages.shareId, lockedShareIds));
+  await transaction.delete(pushMessages).where(eq(pushMessages.userId, userId));
 
   const isOwnSubscription = eq(subscriptions.userId, userId);
   await transaction

@@ -33,7 +33,10 @@ export async function listPushMessages(database: Database, caller: Caller): Prom
     })
     .from(pushMessages)
     .innerJoin(deviceTokens, eq(deviceTokens.sessionId, caller.sessionId))
-    .innerJoin(shares, eq(shares.id, pushMessages.shareId))
+    .innerJoin(
+      shares,
+      and(eq(shares.id, pushMessages.shareId), eq(shares.pushedAt, pushMessages.createdAt)),
+    )
     .leftJoin(items, isSharedItem)
     .where(
       and(

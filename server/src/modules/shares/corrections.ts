@@ -1,4 +1,4 @@
-import {and, count, eq, max, min} from 'drizzle-orm';
+import {and, count, eq, gte, max, min} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
 import {pushMessages} from '../../db/schema/notifications.ts';
@@ -29,7 +29,7 @@ export async function deleteShare(
   shareId: string,
 ): Promise<void> {
   await database.transaction(async transaction => {
-    const {openCount} = await lockShare(transaction, userId, shareId);
+    const {openCount, createdAt} = await lockShare(transaction, userId, shareId);
     if (openCount > 0) {
       throw new ApiError({
         status: 409,
@@ -39,6 +39,15 @@ export async function deleteShare(
       });
     }
     await transaction.delete(shares).where(eq(shares.id, shareId));
+    await transaction
+      .delete(pushMessages)
+      .where(
+        and(
+          eq(pushMessages.userId, userId),
+          gte(pushMessages.createdAt, createdAt),
+          eq(pushMessages.shareId, shareId),
+        ),
+      );
   });
 }
 
@@ -59,8 +68,8 @@ async function recomputeProgress(transaction: Database, shareId: string): Promis
     .set({...progress, maxWatchPct: progress.maxWatchPct ?? 0})
     .where(eq(shares.id, shareId));
   if (progress.openCount === 0) {
-    // Releases the hourly claim, so that the recipient's own first open still pushes.
-    await transaction.delete(pushMessages).where(eq(pushMessages.shareId, shareId));
+    // Resets the hourly limit, so that the recipient's own first open still pushes.
+    await transaction.update(shares).set({pushedAt: null}).where(eq(shares.id, shareId));
   }
 }
 

@@ -1,7 +1,7 @@
 import {TIME_ORDERED_ID_SQL} from '../../db/columns.ts';
 import {prepareOnce} from '../../db/prepareOnce.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {schedulePush} from '../notifications/pushOpens.ts';
+import {sendPushes} from '../notifications/sendPushes.ts';
 import {PROGRESS_COLUMNS_SQL, publishProgress, type ProgressColumns} from '../shares/progress.ts';
 import {SHARE_BODY_SQL, SHARE_CONTENT_JOINS_SQL} from '../shares/queries.ts';
 import type {UserAgentClass} from './classifyRequest.ts';
@@ -18,13 +18,16 @@ type OpenedShare = ProgressColumns & {
   userId: string;
   openId: string;
   recipientName: string | null;
+  /** Null unless the open's batch stored a push message for the share. */
+  pushedAt: Date | null;
 } & (PageContent | {itemType: null});
 
 /** The subqueries hide the arrays' lengths, so that PostgreSQL keeps one plan for every batch. */
 function buildRecordOpensSql(lockOption: LockOption): string {
   return `
   with opens as (
-    select shares.id as share_id, class, ordinality::int - 1 as index, ${TIME_ORDERED_ID_SQL} as id
+    select shares.id as share_id, class, ordinality::int - 1 as index, ${TIME_ORDERED_ID_SQL} as id,
+      class = 'human' and coalesce(pushed_at <= now() - interval '1 hour', true) as is_push_due
     from unnest((select $1::text[]), (select $2::user_agent_class[]))
       with ordinality as requests (slug, class)
     join shares using (slug)
@@ -35,15 +38,21 @@ function buildRecordOpensSql(lockOption: LockOption): string {
     update shares set
       open_count = open_count + human_count,
       first_opened_at = coalesce(first_opened_at, case when human_count > 0 then now() end),
-      last_opened_at = greatest(last_opened_at, case when human_count > 0 then now() end)
+      last_opened_at = greatest(last_opened_at, case when human_count > 0 then now() end),
+      pushed_at = case when is_pushed then now() else pushed_at end
     from (
-      select share_id, count(*) filter (where class = 'human') as human_count
+      select share_id, count(*) filter (where class = 'human') as human_count,
+        bool_or(is_push_due) as is_pushed
       from opens group by share_id
     ) as counts
     where id = share_id
-    returning shares.*
+    returning shares.*, is_pushed
+  ), pushes as (
+    insert into push_messages (share_id, user_id, created_at)
+    select id, user_id, pushed_at from opened where is_pushed
   )
   select opens.index, opens.id as "openId", user_id as "userId", recipient_name as "recipientName",
+    case when is_pushed then pushed_at end as "pushedAt",
     ${PROGRESS_COLUMNS_SQL}, ${SHARE_BODY_SQL} as body, ${PAGE_COLUMNS_SQL}
   from opens
   join opened as shares on shares.id = opens.share_id
@@ -64,10 +73,8 @@ async function recordOpens(
   });
   const humanOpens = rows.filter(row => opens[row.index]?.userAgentClass === 'human');
   const openedShares = [...new Map(humanOpens.map(share => [share.id, share])).values()];
-  if (openedShares.length > 0) {
-    openedShares.forEach(share => publishProgress(dependencies.publisher, share));
-    schedulePush(dependencies, openedShares);
-  }
+  openedShares.forEach(share => publishProgress(dependencies.publisher, share));
+  sendPushes(dependencies, openedShares);
   const rowsByIndex = new Map(rows.map(row => [row.index, row]));
   return opens.map((_open, index) => rowsByIndex.get(index));
 }
@@ -76,7 +83,10 @@ const getBatcher = prepareOnce((dependencies: Dependencies) =>
   createShareBatcher((opens: Open[], lockOption) => recordOpens(dependencies, opens, lockOption)),
 );
 
-/** Commits the open and reads the page's content in one statement. Undefined if `slug` is unknown. */
+/**
+ * Commits the open with its push message, and reads the page's content, in one statement.
+ * Undefined if `slug` is unknown.
+ */
 export function recordOpen(
   dependencies: Dependencies,
   open: Open,
