@@ -8,7 +8,7 @@ import {
   shareDemoItem,
   uploadFile,
 } from '../e2e/support/media';
-import {captureScreen, failRequests} from './support/capture';
+import {captureScreen, captureWithText, failRequests} from './support/capture';
 
 async function capturePage(page, url: string, name: string) {
   await page.goto(url, {waitUntil: 'networkidle'});
@@ -53,6 +53,29 @@ test('recipient page: thumbnail', async ({page}) => {
 test('recipient page: preview with a video that fails to load', async ({page}) => {
   await failRequests(page, /video\.mp4/);
   await capturePage(page, await getDemoPreviewUrl('video'), 'preview-error');
+});
+
+test('recipient page: a playing video', async ({page}) => {
+  await page.goto((await shareDemoItem('video')).url);
+  await page.getByRole('button', {name: /^Play video/}).click();
+  await expect(page.locator('video')).toHaveJSProperty('paused', false);
+  await captureScreen(page, 'recipient-video-playing');
+});
+
+test('recipient page: a PDF that fails to load', async ({page}) => {
+  await failRequests(page, /document\.pdf/);
+  await page.goto((await shareDemoItem('pdf')).url);
+  await captureWithText(page, /We couldn't show every page/, 'recipient-pdf-error');
+});
+
+test('recipient page: an expired preview', async ({page}) => {
+  const url = new URL(await getDemoPreviewUrl('script'));
+  url.searchParams.set('expires', '1');
+  await capturePage(page, url.href, 'preview-expired');
+});
+
+test('recipient page: a malformed address', async ({page}) => {
+  await capturePage(page, `${serverUrl}/previews/%E0/%E0`, 'error');
 });
 
 test('recipient page: item removed', async ({page}) => {

@@ -100,7 +100,8 @@ svg {
   text-decoration: none;
 }
 .button svg {
-  width: 20px;
+  width: 1.25em;
+  height: 1.25em;
   margin-right: 8px;
 }
 .button:active,
@@ -222,7 +223,7 @@ svg {
 }
 .guide ul,
 .guide ol {
-  padding-inline-start: 26px;
+  padding-inline-start: 1.75em;
 }
 .guide li + li {
   margin-top: 6px;

@@ -1,10 +1,17 @@
 /* The invite and legal pages. Fonts, colors and the page background come from page.css. */
 
 .site-name {
+  display: flex;
+  align-items: center;
   padding: 0 12px 16px;
   color: #fff;
   font-size: 1.125rem;
   font-weight: 600;
+}
+.site-name img {
+  margin-right: 10px;
+  border-radius: 10px;
+  box-shadow: 0 0 0 1px rgba(255, 255, 255, 0.35);
 }
 .site-card {
   margin-bottom: 12px;
@@ -120,5 +127,5 @@
 }
 .legal ul,
 .legal ol {
-  padding-left: 22px;
+  padding-left: 1.5em;
 }
