@@ -1,20 +1,6 @@
-import {existsSync} from 'node:fs';
-import path from 'node:path';
 import {defineConfig, devices} from '@playwright/test';
+import {findChromium} from './scripts/findChromium';
 import {MIDDAY_TIME_ZONE} from './test/e2e/support/timeZone';
-
-function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap(directory =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map(name => path.join(directory, name)),
-    );
-  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
-}
 
 export default defineConfig({
   globalSetup: './test/e2e/support/servePreview.ts',

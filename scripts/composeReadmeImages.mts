@@ -1,0 +1,25 @@
+// Builds docs/images/ from the output of `npm run capture:screenshots`.
+import {readFile} from 'node:fs/promises';
+import {chromium} from '@playwright/test';
+import {findChromium} from './findChromium';
+
+const screenshotNamesByImage = {
+  screens: ['home.light', 'library.light', 'item-detail.light', 'shares-list.light'],
+  'more-screens': ['share-detail.light', 'stats.light', 'feed.dark', 'recipient-video.light'],
+};
+
+async function buildImageTag(screenshotName: string): Promise<string> {
+  const base64 = await readFile(`screenshots/${screenshotName}.390.png`, 'base64');
+  return `<img src="data:image/png;base64,${base64}" style="border-radius: 32px">`;
+}
+
+const browser = await chromium.launch({executablePath: findChromium()});
+const page = await browser.newPage();
+for (const [imageName, screenshotNames] of Object.entries(screenshotNamesByImage)) {
+  const imageTags = await Promise.all(screenshotNames.map(buildImageTag));
+  await page.setContent(
+    `<main style="display: inline-flex; gap: 24px; padding: 24px; background: #d9e0ea">${imageTags.join('')}</main>`,
+  );
+  await page.locator('main').screenshot({path: `docs/images/${imageName}.png`});
+}
+await browser.close();
