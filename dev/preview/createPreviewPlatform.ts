@@ -1,4 +1,5 @@
 import {createPushService} from '../../src/platform/createPushService';
+import {createIncomingLinks} from '../../src/platform/native/incomingLinks';
 import type {
   KeyValueStorage,
   NetworkStatus,
@@ -51,6 +52,7 @@ export function createPreviewPlatform(): Platform {
     filePicker,
     fileSharing,
     fileSystem,
+    incomingLinks: createIncomingLinks(null),
     keyboardBridge: new FakeKeyboardBridge(),
     keyValueStorage,
     networkStatus,

@@ -1,6 +1,6 @@
-import {useEffect, useEffectEvent} from 'react';
-import {Linking} from 'react-native';
+import {useEffect} from 'react';
 import {showErrorToast} from '../components/toast';
+import {usePlatform} from '../hooks/useEnvironment';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {
   inviteDiscarded,
@@ -17,22 +17,21 @@ import {parseInviteLink} from './linking';
  */
 export function useInviteLinks(): void {
   const dispatch = useAppDispatch();
+  const {incomingLinks} = usePlatform();
   const pendingInvite = useAppSelector(selectPendingInvite);
   const isInviteUsed = useAppSelector(selectIsInviteUsed);
   const teamName = useAppSelector(state => selectAccount(state)?.team?.name);
 
-  const handleUrl = useEffectEvent((url: string | null | undefined) => {
-    const inviteToken = url && parseInviteLink(url);
-    if (inviteToken) {
-      dispatch(inviteReceived({inviteToken}));
-    }
-  });
-
-  useEffect(() => {
-    Linking.getInitialURL().then(handleUrl);
-    const subscription = Linking.addEventListener('url', ({url}) => handleUrl(url));
-    return () => subscription.remove();
-  }, []);
+  useEffect(
+    () =>
+      incomingLinks.subscribe(url => {
+        const inviteToken = parseInviteLink(url);
+        if (inviteToken) {
+          dispatch(inviteReceived({inviteToken}));
+        }
+      }),
+    [dispatch, incomingLinks],
+  );
 
   useEffect(() => {
     if (pendingInvite && teamName !== undefined) {

@@ -24,6 +24,11 @@ export interface NetworkStatus {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+export interface IncomingLinks {
+  /** Reports the link that opened the app and every later one. Returns the function that unsubscribes. */
+  subscribe(listener: (url: string) => void): () => void;
+}
+
 export interface Clipboard {
   setText(text: string): void;
 }
@@ -43,6 +48,7 @@ export interface Platform {
   filePicker: FilePicker;
   fileSharing: FileSharing;
   fileSystem: FileSystem;
+  incomingLinks: IncomingLinks;
   keyboardBridge: KeyboardBridge;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;

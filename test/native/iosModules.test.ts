@@ -31,6 +31,7 @@ beforeAll(() => {
 });
 
 describe.each([
+  {moduleName: 'IncomingLinks', protocolName: 'NativeIncomingLinksSpec'},
   {moduleName: 'KeyboardBridge', protocolName: 'NativeKeyboardBridgeSpec'},
   {moduleName: 'StoreKitBilling', protocolName: 'NativeStoreKitSpec'},
 ])('the TurboModule $moduleName', ({moduleName, protocolName}) => {

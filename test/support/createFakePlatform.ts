@@ -1,5 +1,6 @@
 import {FakeBilling} from '../../dev/FakeBilling';
 import {FakeKeyboardBridge} from '../../dev/FakeKeyboardBridge';
+import {createIncomingLinks} from '../../src/platform/native/incomingLinks';
 import {createFakeFileSystem} from './createFakeFileSystem';
 import {createFakeAudioRecorder, FakeAudioPlayer} from './fakeAudio';
 import {createFakePushCapabilities} from './fakePush';
@@ -60,6 +61,7 @@ export function createFakePlatform(token: string | null = 'test-token') {
     filePicker: {pickFile: jest.fn(async () => null)},
     fileSharing: {shareCsvFile: jest.fn(async () => undefined)},
     fileSystem,
+    incomingLinks: createIncomingLinks(null),
     keyboardBridge: new FakeKeyboardBridge(),
     keyValueStorage,
     ...createFakePushCapabilities(keyValueStorage),

@@ -10,10 +10,12 @@ import {clipboard} from './clipboard';
 import {filePicker} from './filePicker';
 import {fileSharing} from './fileSharing';
 import {fileSystem} from './fileSystem';
+import {createIncomingLinks} from './incomingLinks';
 import {keyboardBridge} from './keyboardBridge';
 import {networkStatus} from './networkStatus';
 import {createNotifications} from './notifications';
 import {shareSheet} from './shareSheet';
+import NativeIncomingLinks from './specs/NativeIncomingLinks';
 import NativeStoreKit from './specs/NativeStoreKit';
 import {tokenStorage, unrevokedTokenStorage} from './tokenStorage';
 import {PdfViewer, VideoPlayer} from './viewers';
@@ -29,6 +31,7 @@ export function createNativePlatform(): Platform {
     filePicker,
     fileSharing,
     fileSystem,
+    incomingLinks: createIncomingLinks(NativeIncomingLinks),
     keyboardBridge,
     keyValueStorage,
     networkStatus,
