@@ -95,6 +95,7 @@ test('a finished upload reports its full offset', async () => {
 test('a resume completes an upload whose parts were stored but not joined', async () => {
   const pdf = generatePdf();
   vi.spyOn(S3.prototype, 'completeMultipartUpload').mockRejectedValueOnce(new Error('Timeout'));
+  vi.spyOn(server.dependencies.logger, 'error').mockReturnValue();
   const {location, response} = await sendFile(leader, await createDraft(leader), pdf);
   expect(response.status).toBe(503);
   await getUploadOffset(leader, location);
@@ -122,9 +123,11 @@ test('cancelling removes the multipart upload', async () => {
 test('a store that refuses writes gives 503 with the cause', async () => {
   const readOnlyServer = await startTemporaryServer(store.readOnlyEnvironment);
   onTestFinished(() => readOnlyServer.close());
+  const logError = vi.spyOn(readOnlyServer.dependencies.logger, 'error').mockReturnValue();
   const user = await createLeader(readOnlyServer);
   expect((await postUpload(user, await createDraft(user), 10)).body).toMatchObject({
     status: 503,
     code: 'storage_unavailable',
   });
+  expect(logError).toHaveBeenCalled();
 });

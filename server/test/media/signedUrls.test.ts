@@ -40,6 +40,18 @@ test.each(['source/data', '../../x/document.pdf', 'document.exe'])(
   },
 );
 
+test("a member's URL stops working when they are removed", async () => {
+  const member = await createMember(leader);
+  const memberPath = await getSignedPath(member, mediaPath);
+  await leader.client.delete(`/team/members/${member.userId}`).expect(204);
+  expect((await anonymousClient.get(memberPath)).status).toBe(403);
+});
+
+test("a member's URL without its membershipId gives 403", async () => {
+  const editedPath = signedPath.replace(/&membershipId=.+/, '');
+  expect((await anonymousClient.get(editedPath)).status).toBe(403);
+});
+
 test('the stable path alone gives 403', async () => {
   expect((await anonymousClient.get(mediaPath)).status).toBe(403);
 });
@@ -48,7 +60,9 @@ test.each([
   [23, 200],
   [26, 403],
 ])('a URL that was signed %i hours ago gives %i', async (ageHours, status) => {
-  const {signedPath: oldPath} = signPath(SECRET_KEY, mediaPath, Date.now() - ageHours * HOUR_MS);
+  const {signedPath: oldPath} = signPath(SECRET_KEY, mediaPath, {
+    nowMs: Date.now() - ageHours * HOUR_MS,
+  });
   expect((await anonymousClient.get(oldPath)).status).toBe(status);
 });
 

@@ -1,6 +1,9 @@
 import {pipeline} from 'node:stream/promises';
+import {and, eq} from 'drizzle-orm';
 import express, {type Request, type Router} from 'express';
+import {isActiveMembership, memberships} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {accessProblems} from '../../http/access.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {createFileNotFoundError} from './errors.ts';
 import {parseMediaPath} from './keys.ts';
@@ -18,17 +21,29 @@ function parseRange(request: Request, sizeBytes: number): ByteRange | 'unsatisfi
     : undefined;
 }
 
-/** Serves published media by signed URL, with range requests. */
-export function createFileRouter({config, mediaStore}: Dependencies): Router {
-  return express.Router().get('/files/*key', async (request, response) => {
-    if (!hasValidSignature(config.SECRET_KEY, request.path, request.query)) {
-      throw new ApiError({
-        status: 403,
-        code: 'url_expired',
-        title: 'This address has expired. Go back and open the file again.',
-        detail: 'query.signature is invalid, or query.expires is in the past',
-      });
+async function authorizeRequest({config, database}: Dependencies, request: Request): Promise<void> {
+  if (!hasValidSignature(config.SECRET_KEY, request.path, request.query)) {
+    throw new ApiError({
+      status: 403,
+      code: 'url_expired',
+      title: 'This address has expired. Go back and open the file again.',
+      detail: 'query.signature is invalid, or query.expires is in the past',
+    });
+  }
+  const {membershipId} = request.query;
+  if (typeof membershipId === 'string') {
+    const isActive = and(eq(memberships.id, membershipId), isActiveMembership);
+    if ((await database.$count(memberships, isActive)) === 0) {
+      throw new ApiError(accessProblems.membership);
     }
+  }
+}
+
+/** Serves published media by signed URL, with range requests. */
+export function createFileRouter(dependencies: Dependencies): Router {
+  const {mediaStore} = dependencies;
+  return express.Router().get('/files/*key', async (request, response) => {
+    await authorizeRequest(dependencies, request);
     const file = parseMediaPath(request.path);
     const sizeBytes = file && (await mediaStore.getSize(file.key));
     if (!file || !sizeBytes) {

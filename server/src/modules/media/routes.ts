@@ -13,6 +13,6 @@ export const mediaRoutes = [
     body: z.object({path: z.string().max(200)}).meta({id: 'MediaUrlRequest'}),
     result: z.object({url: z.string(), expiresAt: dateTimeSchema}).meta({id: 'MediaUrl'}),
     handle: async ({dependencies, caller, body}) =>
-      createMediaUrl(dependencies.config, caller.team.id, body.path),
+      createMediaUrl(dependencies.config, caller, body.path),
   }),
 ];

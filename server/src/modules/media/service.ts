@@ -19,13 +19,15 @@ interface VoiceNote {
 
 export function createMediaUrl(
   config: Config,
-  teamId: string,
+  caller: MemberCaller,
   mediaPath: string,
 ): {url: string; expiresAt: Date} {
-  if (parseMediaPath(mediaPath)?.teamId !== teamId) {
+  if (parseMediaPath(mediaPath)?.teamId !== caller.team.id) {
     throw createFileNotFoundError();
   }
-  const {signedPath, expiresAt} = signPath(config.SECRET_KEY, mediaPath);
+  const {signedPath, expiresAt} = signPath(config.SECRET_KEY, mediaPath, {
+    membershipId: caller.membership.id,
+  });
   return {url: config.PUBLIC_URL + signedPath, expiresAt};
 }
 
