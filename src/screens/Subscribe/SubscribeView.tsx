@@ -52,7 +52,7 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
               onRestore={step.restore}
             />
           </OfferCard>
-          <LegalLinks introduction="Renews automatically until you cancel in the store. See the" />
+          <LegalLinks introduction="Renews automatically until you cancel in the store." />
         </>
       );
     case 'unavailable':

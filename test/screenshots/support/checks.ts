@@ -14,7 +14,9 @@ export async function listConsoleWarnings(page: Page) {
 /** Describes each visible control that has no name or is smaller than a touch target. */
 export function findControlFaults(page: Page) {
   return page
-    .locator('button, input, textarea, [role=button], [role=tab], [role=radio], [role=slider]')
+    .locator(
+      'button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=slider]',
+    )
     .filter({visible: true})
     .evaluateAll(
       (controls, minSize) =>
