@@ -1,5 +1,6 @@
-import {createUser, generateEmail, getLatestCode} from '../e2e/support/api';
+import {createLeader, createUser, generateEmail, getLatestCode} from '../e2e/support/api';
 import {expect, getField, pressButton, test} from '../e2e/support/app';
+import {openInviteLink} from '../e2e/support/teams';
 import {captureScreen, captureWithText, failRequests} from './support/capture';
 
 test('sign-in', async ({openApp}) => {
@@ -21,9 +22,19 @@ test('sign-in', async ({openApp}) => {
   await expect(getField(app, 'Code')).toBeVisible();
   await captureScreen(app, 'sign-in-code');
 
-  await getField(app, 'Code').fill(await getLatestCode(email));
+  const code = await getLatestCode(email);
+  await getField(app, 'Code').fill(code === '111111' ? '222222' : '111111');
+  await captureWithText(app, /That code is wrong/, 'sign-in-wrong-code');
+
+  await getField(app, 'Code').fill(code);
   await expect(getField(app, 'Your name')).toBeVisible();
   await captureScreen(app, 'sign-in-name');
+});
+
+test('sign-in with an invite', async ({openApp}) => {
+  const app = await openApp();
+  await openInviteLink(app, (await createLeader()).team.inviteUrl);
+  await captureWithText(app, 'Sign in to join your team', 'sign-in-invited');
 });
 
 test('launch without a saved account', async ({openApp}) => {

@@ -8,6 +8,7 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useForm} from '../../hooks/useForm';
+import {getErrorMessage, hasProblemCode} from '../../services/problem';
 import {SignInLayout} from './SignInLayout';
 
 const CODE_LENGTH = 6;
@@ -16,11 +17,22 @@ const validationSchema = object({
   code: string().required(CODE_MESSAGE).length(CODE_LENGTH, CODE_MESSAGE),
 });
 
+/** The digits of `text`. Typing or pasting after a complete `previousCode` starts a new code. */
+function extractCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isAppended =
+    previousCode.length === CODE_LENGTH &&
+    digits.length > CODE_LENGTH &&
+    digits.startsWith(previousCode);
+  return digits.slice(isAppended ? CODE_LENGTH : 0).slice(0, CODE_LENGTH);
+}
+
 interface Props {
   email: string;
   isResending: boolean;
   onSubmit: (code: string) => Promise<void>;
-  onResend: () => void;
+  /** Resolves to whether a new code was sent. */
+  onResend: () => Promise<boolean>;
   onChangeEmail: () => void;
 }
 
@@ -34,7 +46,16 @@ export function CodeStep({
   const form = useForm({
     initialValues: {code: ''},
     validationSchema,
-    onSubmit: ({code}) => onSubmit(code),
+    async onSubmit({code}) {
+      try {
+        await onSubmit(code);
+      } catch (error) {
+        if (!hasProblemCode(error, 'invalid_code')) {
+          throw error;
+        }
+        form.setFieldError('code', getErrorMessage(error));
+      }
+    },
   });
   const {submitForm} = form;
   const {code} = form.values;
@@ -47,6 +68,12 @@ export function CodeStep({
 
   useAndroidBack(onChangeEmail);
 
+  async function resendCode(): Promise<void> {
+    if (await onResend()) {
+      form.resetForm();
+    }
+  }
+
   return (
     <SignInLayout title="Check your email" subtitle={`We sent a six-digit code to ${email}.`}>
       <FormikProvider value={form}>
@@ -58,15 +85,13 @@ export function CodeStep({
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          onChangeText={text =>
-            form.setFieldValue('code', text.replace(/\D/g, '').slice(0, CODE_LENGTH))
-          }
+          onChangeText={text => form.setFieldValue('code', extractCode(text, code))}
           style={styles.code}
         />
       </FormikProvider>
       <SubmitButton form={form} label="Sign in" />
       <View style={styles.links}>
-        <Button label="Resend code" variant="plain" busy={isResending} onPress={onResend} />
+        <Button label="Resend code" variant="plain" busy={isResending} onPress={resendCode} />
         <Button label="Change email" variant="plain" onPress={onChangeEmail} />
       </View>
     </SignInLayout>

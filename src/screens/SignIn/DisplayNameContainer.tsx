@@ -1,14 +1,19 @@
 import {FormikProvider} from 'formik';
 import User from 'lucide-react-native/icons/user';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
 import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
+import {useAppDispatch} from '../../hooks/useStore';
 import {useUpdateAccountMutation} from '../../services/account.api';
+import {signOut} from '../../services/session';
 import {displayNameFormSchema} from '../common/nameSchemas';
 import {SignInLayout} from './SignInLayout';
 
 export function DisplayNameContainer(): ReactElement {
+  const dispatch = useAppDispatch();
   const [updateAccount] = useUpdateAccountMutation();
   const form = useForm({
     initialValues: {displayName: ''},
@@ -22,6 +27,7 @@ export function DisplayNameContainer(): ReactElement {
           name="displayName"
           label="Your name"
           icon={User}
+          placeholder="First and last name"
           autoComplete="name"
           autoCapitalize="words"
           autoFocus
@@ -30,6 +36,15 @@ export function DisplayNameContainer(): ReactElement {
         />
       </FormikProvider>
       <SubmitButton form={form} label="Continue" />
+      <Button
+        label="Use a different email"
+        variant="plain"
+        disabled={form.isSubmitting}
+        style={styles.link}
+        onPress={() => dispatch(signOut())}
+      />
     </SignInLayout>
   );
 }
+
+const styles = StyleSheet.create({link: {margin: -8}});

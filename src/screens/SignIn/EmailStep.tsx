@@ -15,17 +15,21 @@ const validationSchema = object({
 
 interface Props {
   initialEmail: string;
+  /** The user arrived through an invite link. */
+  isInvited: boolean;
   onSubmit: (email: string) => Promise<void>;
 }
 
-export function EmailStep({initialEmail, onSubmit}: Props): ReactElement {
+export function EmailStep({initialEmail, isInvited, onSubmit}: Props): ReactElement {
   const form = useForm({
     initialValues: {email: initialEmail},
     validationSchema,
     onSubmit: ({email}) => onSubmit(email.trim()),
   });
   return (
-    <SignInLayout title="Welcome to Pitchkey" subtitle="We'll email you a six-digit code.">
+    <SignInLayout
+      title={isInvited ? 'Sign in to join your team' : 'Welcome to Pitchkey'}
+      subtitle="We'll email you a six-digit code.">
       <FormikProvider value={form}>
         <FormTextField
           name="email"

@@ -1,6 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
-import {fillField, pressLabel, renderApp} from '../../../test/support/renderApp';
+import {buildAccount} from '../../../test/support/fixtures';
+import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 
 async function submitEmail(email = 'maya@example.com') {
@@ -21,12 +23,29 @@ test('an unreachable server shows an error and keeps the email', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
 });
 
-test("a wrong code shows the server's message", async () => {
-  server.setReply('POST /auth/code', undefined, 204);
-  server.setProblem('POST /auth/verify', 401, 'invalid_code', 'That code is wrong.');
-  await submitEmail();
-  await fillField('Code', '012345');
-  expect(await screen.findByText('That code is wrong.')).toBeOnTheScreen();
+describe('after a wrong code', () => {
+  beforeEach(async () => {
+    server.setReply('POST /auth/code', undefined, 204);
+    server.setProblem('POST /auth/verify', 401, 'invalid_code', 'That code is wrong.');
+    await submitEmail();
+    await fillField('Code', '012345');
+    await screen.findByText('That code is wrong.');
+  });
+
+  test('the typed code stays, so that one digit can be corrected', () => {
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('012345');
+  });
+
+  test('a code that is pasted after it replaces it', async () => {
+    await fillField('Code', '012345987 654');
+    await waitFor(() => expect(server.getRequests('POST /auth/verify')).toHaveLength(2));
+    expect(server.getRequests('POST /auth/verify')[1].body.code).toBe('987654');
+  });
+
+  test('resending empties the field', async () => {
+    await pressLabel('Resend code');
+    await waitFor(() => expect(screen.getByLabelText('Code')).toHaveDisplayValue(''));
+  });
 });
 
 test('a pasted code signs in and stores the token', async () => {
@@ -41,4 +60,27 @@ test('a revoked session returns to sign-in', async () => {
   server.setProblem('GET /me', 401, 'not_signed_in', 'Please sign in again.');
   renderApp();
   expect(await screen.findByText('Welcome to Pitchkey')).toBeOnTheScreen();
+});
+
+test('an invite link is acknowledged before sign-in', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('pitchkey://join/token-1');
+  renderApp(createFakePlatform(null));
+  expect(await screen.findByText('Sign in to join your team')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Terms of Use', '/terms'],
+  ['Privacy Policy', '/privacy'],
+])('the link "%s" opens %s', async (label, path) => {
+  Linking.openURL.mockResolvedValueOnce(undefined);
+  renderApp(createFakePlatform(null));
+  await pressText(label);
+  expect(Linking.openURL).toHaveBeenCalledWith(server.url + path);
+});
+
+test('a new user can go back for a different email before entering a name', async () => {
+  server.setReply('GET /me', buildAccount('member', {user: {id: 'user-1', displayName: null}}));
+  renderApp();
+  await pressLabel('Use a different email');
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });

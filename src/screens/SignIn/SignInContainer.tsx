@@ -1,14 +1,16 @@
 import {useState, type ReactElement} from 'react';
-import {showErrorToast, showSuccessToast} from '../../components/toast';
-import {useAppDispatch} from '../../hooks/useStore';
+import {showSuccessToast} from '../../components/toast';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useRequestCodeMutation} from '../../services/account.api';
-import {getErrorMessage} from '../../services/problem';
 import {signIn} from '../../services/session';
+import {selectPendingInvite} from '../../services/slices/onboarding.slice';
+import {reportFailure} from '../common/reportFailure';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 
 export function SignInContainer(): ReactElement {
   const dispatch = useAppDispatch();
+  const isInvited = useAppSelector(selectPendingInvite) !== null;
   const [requestCode, {isLoading: isRequestingCode}] = useRequestCodeMutation();
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -19,17 +21,16 @@ export function SignInContainer(): ReactElement {
     setIsCodeSent(true);
   }
 
-  async function resendCode(): Promise<void> {
-    const {error} = await requestCode({email});
-    if (error) {
-      showErrorToast(getErrorMessage(error));
-    } else {
+  async function resendCode(): Promise<boolean> {
+    const isSent = await reportFailure(requestCode({email}));
+    if (isSent) {
       showSuccessToast('We sent you a new code.');
     }
+    return isSent;
   }
 
   if (!isCodeSent) {
-    return <EmailStep initialEmail={email} onSubmit={sendCode} />;
+    return <EmailStep initialEmail={email} isInvited={isInvited} onSubmit={sendCode} />;
   }
   return (
     <CodeStep
