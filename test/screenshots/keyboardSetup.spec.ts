@@ -49,6 +49,6 @@ test('keyboard set-up with an unreadable status', async ({openApp}) => {
   const app = await openGuide(openApp, () => {
     window.platform.keyboardBridge.getStatus = () => Promise.reject(new Error('No container'));
   });
-  await expect(getVisibleText(app, "That didn't load")).toBeVisible();
+  await expect(getVisibleText(app, "We couldn't check your keyboard.")).toBeVisible();
   await captureScreen(app, 'keyboard-setup-error');
 });

@@ -54,6 +54,11 @@ describe('with an unreadable status', () => {
     expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
   });
 
+  test('the steps stay', async () => {
+    await screen.findByLabelText('Try again');
+    expect(screen.getByText('Turn on Pitchkey')).toBeOnTheScreen();
+  });
+
   test('the practice field stays', async () => {
     await screen.findByLabelText('Try again');
     expect(screen.getByLabelText('Practice message')).toBeOnTheScreen();

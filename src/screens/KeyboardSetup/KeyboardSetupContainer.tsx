@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {ErrorState} from '../../components/EmptyState';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {PageHeading} from '../../components/PageHeading';
 import {ScrollBody} from '../../components/ScreenBody';
-import {ListSkeleton} from '../../components/Skeleton';
 import {showErrorToast} from '../../components/toast';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {isKeyboardReady, useGetKeyboardStatusQuery} from '../../services/keyboard.api';
@@ -18,30 +18,16 @@ const STATUS_POLLING_INTERVAL_MS = 1000;
 export function KeyboardSetupContainer(): ReactElement {
   const {keyboardBridge} = usePlatform();
   const guide = guides[keyboardBridge.operatingSystem];
-  const {
-    data: status,
-    error,
-    refetch,
-  } = useGetKeyboardStatusQuery(undefined, {
+  const {data, error, refetch} = useGetKeyboardStatusQuery(undefined, {
     pollingInterval: STATUS_POLLING_INTERVAL_MS,
     refetchOnMountOrArgChange: true,
   });
+  const status = error ? undefined : data;
 
   function openSettings(): void {
     keyboardBridge
       .openSettings()
       .catch(() => showErrorToast("Settings didn't open. Open it from your home screen."));
-  }
-
-  function renderSteps(): ReactElement {
-    if (error) {
-      return <ErrorState message="We couldn't check your keyboard." onRetry={refetch} />;
-    }
-    return status ? (
-      <StepsCard guide={guide} status={status} onOpenSettings={openSettings} />
-    ) : (
-      <ListSkeleton rowCount={guide.steps.length + 1} />
-    );
   }
 
   return (
@@ -51,7 +37,16 @@ export function KeyboardSetupContainer(): ReactElement {
           title={status && isKeyboardReady(status) ? "You're all set" : 'Send from any chat'}
           subtitle="Your library, one tap away."
         />
-        {renderSteps()}
+        {error !== undefined && (
+          <Banner
+            tone="warning"
+            message="We couldn't check your keyboard."
+            action={
+              <Button label="Try again" variant="plain" tone="warning" onPress={() => refetch()} />
+            }
+          />
+        )}
+        <StepsCard guide={guide} status={status} onOpenSettings={openSettings} />
         <TryItCard instruction={guide.switchInstruction} />
         <PrivacyCard />
       </ScrollBody>

@@ -44,14 +44,15 @@ function StepRow({step, stepNumber, isDone}: StepRowProps): ReactElement {
 
 interface Props {
   guide: SetupGuide;
-  status: KeyboardStatus;
+  /** Undefined while it is being read, or if it cannot be. */
+  status: KeyboardStatus | undefined;
   onOpenSettings: () => void;
 }
 
 export function StepsCard({guide, status, onOpenSettings}: Props): ReactElement {
   const styles = useStyles();
-  const isReady = isKeyboardReady(status);
-  const badge = (
+  const isReady = status !== undefined && isKeyboardReady(status);
+  const badge = status && (
     <View aria-live="polite">
       <Badge {...describeStatus(status)} />
     </View>
@@ -63,7 +64,7 @@ export function StepsCard({guide, status, onOpenSettings}: Props): ReactElement 
           key={step.title}
           step={step}
           stepNumber={index + 1}
-          isDone={status[step.statusField]}
+          isDone={status?.[step.statusField] ?? false}
         />
       ))}
       <Button

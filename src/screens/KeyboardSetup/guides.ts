@@ -20,7 +20,7 @@ export const guides: Record<KeyboardBridge['operatingSystem'], SetupGuide> = {
     steps: [
       {
         title: 'Turn on Pitchkey',
-        instruction: 'In the list of on-screen keyboards, switch on Pitchkey. Then come back here.',
+        instruction: 'In the list of on-screen keyboards, switch on Pitchkey and come back.',
         statusField: 'isEnabled',
       },
     ],
@@ -37,7 +37,8 @@ export const guides: Record<KeyboardBridge['operatingSystem'], SetupGuide> = {
       },
       {
         title: 'Allow Full Access',
-        instruction: "It's on the same page. The keyboard needs it to create your tracked links.",
+        instruction:
+          "It's under Keyboards in Settings. Pitchkey needs it to create your tracked links.",
         statusField: 'hasFullAccess',
       },
     ],
