@@ -31,3 +31,7 @@ export function truncateText(text: string, maxLength: number): string {
 export function formatCharacterCount(text: string, maxLength: number): string {
   return `${formatNumber(countCharacters(text))} of ${formatNumber(maxLength)} characters`;
 }
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? '';
+}

@@ -32,17 +32,16 @@ export function CreateTeamContainer({navigation}: ScreenProps<'CreateTeam'>): Re
   return (
     <StackScreen title="Create a team">
       <ScrollBody>
-        <PageHeading
-          title="Name your team"
-          subtitle="You'll get a code and a link to invite members."
-        />
+        <PageHeading title="Name your team" subtitle="Then invite people with a link." />
         <Card>
           <FormikProvider value={form}>
             <FormTextField
               name="name"
               label="Team name"
               icon={Users}
+              hint="Members and the people they message see it. You can change it later."
               autoCapitalize="words"
+              autoFocus
               enterKeyHint="next"
               onSubmitEditing={form.submitForm}
             />

@@ -26,14 +26,14 @@ export function JoinCodeForm({notice, onSubmit}: Props): ReactElement {
   });
   return (
     <>
-      <PageHeading title="Enter your code" subtitle="You'll see the team before you join." />
+      <PageHeading title="Enter your code" subtitle="See the team before you join." />
       <Card>
         {notice !== undefined && <Banner tone="warning" message={notice} />}
         <FormikProvider value={form}>
           <FormTextField
             name="joinCode"
             label="Team code"
-            hint="Six letters and numbers, from your team leader."
+            hint="Six letters and numbers, from your leader."
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}

@@ -37,7 +37,7 @@ export function TeamPreviewCard({
   return (
     <>
       <InviteHeading />
-      <Card>
+      <Card style={styles.card}>
         <View style={styles.team}>
           <Avatar name={preview.teamName} size={88} tone="info" />
           <View>
@@ -81,4 +81,7 @@ export function TeamPreviewSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({team: {alignItems: 'center', gap: 12, paddingVertical: 12}});
+const styles = StyleSheet.create({
+  card: {paddingBottom: 12},
+  team: {alignItems: 'center', gap: 12, paddingVertical: 12},
+});

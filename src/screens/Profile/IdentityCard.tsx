@@ -9,21 +9,23 @@ import {Text} from '../../components/Text';
 import {FormTextField} from '../../components/TextField';
 import {useUpdateAccountMutation} from '../../services/account.api';
 import type {Account} from '../../services/generated/api';
+import {useIsTextLarge} from '../../theme';
 import {FormSheet} from '../common/FormSheet';
 import {displayNameFormSchema} from '../common/nameSchemas';
 
 export function IdentityCard({user}: {user: Account['user']}): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const [updateAccount] = useUpdateAccountMutation();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <Card style={styles.card}>
-        <Avatar name={user.displayName} size={64} tone="info" />
+        {!isTextLarge && <Avatar name={user.displayName} size={56} tone="info" />}
         <View style={styles.texts}>
-          <Text variant="header" role="heading" numberOfLines={3}>
+          <Text variant="heading" role="heading">
             {user.displayName}
           </Text>
-          <Text color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="caption" color="textMuted">
             {user.email}
           </Text>
         </View>
@@ -31,6 +33,7 @@ export function IdentityCard({user}: {user: Account['user']}): ReactElement {
           icon={Pencil}
           label="Edit your name"
           color="link"
+          style={styles.editButton}
           onPress={() => setIsEditing(true)}
         />
       </Card>
@@ -60,4 +63,5 @@ export function IdentityCard({user}: {user: Account['user']}): ReactElement {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', paddingRight: 8},
   texts: {flex: 1},
+  editButton: {marginLeft: -12},
 });

@@ -34,6 +34,11 @@ test('a new name is saved and shown', async () => {
   expect(await screen.findByText('Maya Stone')).toBeOnTheScreen();
 });
 
+test('a name of 60 emoji is within the limit', async () => {
+  await saveName('🌻'.repeat(60));
+  await waitFor(() => expect(server.getRequests('PATCH /me')).toHaveLength(1));
+});
+
 test('a failed save keeps the typed name', async () => {
   await saveName('Maya Stone');
   await screen.findByText(/can't reach Pitchkey/);

@@ -37,21 +37,22 @@ function describePeriod({status, expiresAt}: Subscription): string {
 }
 
 export function SubscriptionGroup({subscription}: {subscription: Subscription}): ReactElement {
+  const badge = BADGES[subscription.status];
   return (
     <SettingsGroup>
       <SettingsRow
         icon={CreditCard}
-        tone="success"
+        tone={badge.tone}
         title={getPlanName(subscription)}
         subtitle={describePeriod(subscription)}
-        trailing={<Badge {...BADGES[subscription.status]} />}
+        trailing={<Badge {...badge} />}
       />
       {subscription.productId !== null && (
         <SettingsRow
           icon={Store}
           tone="neutral"
           title="Manage subscription"
-          subtitle="Change or cancel in the App Store"
+          subtitle="In the App Store"
           onPress={() => openUrl(MANAGEMENT_URL)}
         />
       )}

@@ -11,7 +11,7 @@ export function TeamRow({team, isLeader}: {team: Team; isLeader: boolean}): Reac
       icon={Users}
       tone="info"
       title="Team settings"
-      subtitle={`Invites, members and goals for ${team.name}`}
+      subtitle="Invites, members and goals"
       onPress={() => navigation.navigate('TeamSettings')}
     />
   ) : (

@@ -15,20 +15,22 @@ import {PlanOption} from './PlanOption';
 
 const BENEFITS = [
   {icon: LibraryBig, tone: 'info', label: "Your team's whole library"},
-  {icon: Keyboard, tone: 'accent', label: 'Send from any app with the keyboard'},
-  {icon: Eye, tone: 'success', label: 'See who opened and watched'},
+  {icon: Keyboard, tone: 'accent', label: 'A keyboard for every app'},
+  {icon: Eye, tone: 'success', label: 'Opens and watch time'},
 ] as const;
 
 /** What a subscription gives, above `children`. */
 export function OfferCard({children}: {children: ReactNode}): ReactElement {
   return (
     <Card>
-      {BENEFITS.map(({label, ...appearance}) => (
-        <View key={label} style={styles.benefit}>
-          <IconTile {...appearance} size={38} />
-          <Text variant="control">{label}</Text>
-        </View>
-      ))}
+      <View style={styles.benefits}>
+        {BENEFITS.map(({label, ...appearance}) => (
+          <View key={label} style={styles.benefit}>
+            <IconTile {...appearance} size={36} />
+            <Text variant="control">{label}</Text>
+          </View>
+        ))}
+      </View>
       {children}
     </Card>
   );
@@ -79,12 +81,20 @@ export function PlanPicker({
       </View>
       {banner}
       {planId && <Button label={actionLabel} busy={isBusy} onPress={() => onPurchase(planId)} />}
-      <Button label="Restore purchase" variant="plain" disabled={isBusy} onPress={onRestore} />
+      <Button
+        label="Restore purchase"
+        variant="plain"
+        disabled={isBusy}
+        style={styles.restoreButton}
+        onPress={onRestore}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  benefits: {gap: 8, paddingBottom: 4},
   benefit: {flexDirection: 'row', alignItems: 'center', gap: 12},
   plans: {gap: 12},
+  restoreButton: {marginTop: -4, marginBottom: -8},
 });

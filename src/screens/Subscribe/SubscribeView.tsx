@@ -60,10 +60,10 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
         <EmptyState
           icon={Store}
           title="Purchases aren't available on Android"
-          message="Write to us to arrange a subscription for yourself or your whole team. Then check again here.">
+          message="Write to us to arrange a subscription for you or your whole team.">
+          <OperatorContact />
           {banner}
           <Button label="Check again" busy={isBusy} onPress={step.retry} />
-          <OperatorContact />
         </EmptyState>
       );
     case 'unconfirmed':
@@ -72,7 +72,7 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
           icon={Hourglass}
           tone="warning"
           title="Confirming your purchase"
-          message="The store has your payment, so you won't pay again. We'll keep trying, even after you close the app and come back.">
+          message="The store has your payment, so you won't pay again. We'll keep trying each time you open the app.">
           {banner}
           <Button label={isBusy ? 'Confirming' : 'Try again'} busy={isBusy} onPress={step.retry} />
           <OperatorContact />

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconTile, type IconAppearance} from '../../components/IconTile';
 import {Text} from '../../components/Text';
+import {useIsTextLarge} from '../../theme';
 
 interface Props extends IconAppearance {
   title: string;
@@ -12,10 +13,11 @@ interface Props extends IconAppearance {
 }
 
 export function ChoiceCard({title, message, children, ...appearance}: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.summary}>
-        <IconTile {...appearance} size={56} />
+        {!isTextLarge && <IconTile {...appearance} size={56} />}
         <View style={styles.texts}>
           <Text variant="header" role="heading">
             {title}
@@ -29,7 +31,6 @@ export function ChoiceCard({title, message, children, ...appearance}: Props): Re
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 16},
   summary: {flexDirection: 'row', gap: 16},
   texts: {flex: 1, gap: 2},
 });

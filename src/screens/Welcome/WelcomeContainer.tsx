@@ -9,12 +9,13 @@ import {ScrollBody} from '../../components/ScreenBody';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectFormerTeamName, selectPendingInvite} from '../../services/slices/onboarding.slice';
 import {selectAccount} from '../../services/slices/session.slice';
+import {getFirstName} from '../../utils/text';
 import {TabScreen} from '../common/AppScreen';
 import type {ScreenProps} from '../routes';
 import {ChoiceCard} from './ChoiceCard';
 
 export function WelcomeContainer({navigation}: ScreenProps<'Welcome'>): ReactElement {
-  const firstName = useAppSelector(selectAccount)?.user.displayName?.split(' ')[0] ?? '';
+  const firstName = getFirstName(useAppSelector(selectAccount)?.user.displayName ?? '');
   const formerTeamName = useAppSelector(selectFormerTeamName);
   const pendingInvite = useAppSelector(selectPendingInvite);
 
@@ -35,14 +36,14 @@ export function WelcomeContainer({navigation}: ScreenProps<'Welcome'>): ReactEle
           icon={Ticket}
           tone="info"
           title="I was invited"
-          message="Use the code or link from your leader to get the team's scripts, videos and guides.">
+          message="Get your team's scripts and videos with a code or link.">
           <Button label="Join a team" onPress={() => navigation.navigate('JoinTeam')} />
         </ChoiceCard>
         <ChoiceCard
           icon={Crown}
           tone="accent"
           title="I lead a team"
-          message="Build the library once, invite everyone, and see what gets opened and watched.">
+          message="Build the library, invite everyone and see what works.">
           <Button
             label="Create a team"
             variant="tinted"
