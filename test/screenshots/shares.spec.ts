@@ -1,4 +1,4 @@
-import {createItem, createLeader, createShare, getDemoUser} from '../e2e/support/api';
+import {callApi, createItem, createLeader, createShare, getDemoUser} from '../e2e/support/api';
 import {getVisibleText, openTab, pressButton, test} from '../e2e/support/app';
 import {captureScreen, captureWithText, failRequests, stallRequests} from './support/capture';
 
@@ -38,8 +38,7 @@ test('home, shares and share detail', async ({openApp}) => {
 
 test('empty', async ({openApp}) => {
   const app = await openApp(await createLeader());
-  await getVisibleText(app, 'No opens yet').waitFor();
-  await captureScreen(app, 'home-empty');
+  await captureWithText(app, 'Invite your team', 'home-empty');
   await openTab(app, 'Shares');
   await getVisibleText(app, 'No shares yet').waitFor();
   await captureScreen(app, 'shares-empty');
@@ -75,6 +74,41 @@ test('long names, offline', async ({openApp, page: recipientPage}) => {
   await captureScreen(app, 'shares-long-offline');
   await openTab(app, 'Home');
   await captureScreen(app, 'home-offline');
+});
+
+test('goals met, and shares without a name, an open or an item', async ({
+  openApp,
+  page: recipientPage,
+}) => {
+  const leader = await createLeader();
+  await callApi(leader, 'PATCH', '/team', {dailyShareGoal: 2, dailyFollowUpGoal: 0});
+  const item = await createItem(leader);
+  await recipientPage.goto((await createShare(leader, item)).url);
+  await createShare(leader, item, {recipientName: 'Priya'});
+  const app = await openApp(leader, {reducedMotion: 'reduce'});
+  await captureWithText(app, 'Follow up next', 'home-goals-met');
+
+  await openTab(app, 'Shares');
+  await pressButton(app, /^Priya/);
+  await captureWithText(app, /^Not opened yet/, 'share-detail-sent');
+  await pressButton(app, 'Back');
+
+  await callApi(leader, 'DELETE', `/items/${item.id}`);
+  await pressButton(app, /^No name/);
+  await pressButton(app, 'Mark followed up');
+  await captureWithText(app, 'Undo follow-up', 'share-detail-item-removed');
+});
+
+test('offline before the first load', async ({openApp}) => {
+  const app = await openApp(await getDemoUser('member'));
+  await getVisibleText(app, 'Follow up next').waitFor();
+  await failRequests(app, SHARE_REQUESTS);
+  await app.reload();
+  await getVisibleText(app, "That didn't load").waitFor();
+  await app.context().setOffline(true);
+  await captureWithText(app, 'This needs a connection', 'home-offline-unloaded');
+  await openTab(app, 'Shares');
+  await captureWithText(app, 'This needs a connection', 'shares-offline-unloaded');
 });
 
 for (const [state, interceptRequests] of [

@@ -36,6 +36,10 @@ test('stats of the team', async ({openApp}) => {
   await captureScreen(app, 'stats-items');
   await app.getByRole('searchbox').fill('zebra');
   await captureWithText(app, 'No matches', 'stats-items-no-match');
+
+  await pressButton(app, 'Back');
+  await pressButton(app, 'Previous week');
+  await captureWithText(app, 'Week before', 'stats-team-last-week');
 });
 
 test('stats without activity, after an error and with long names', async ({openApp}) => {
@@ -50,13 +54,18 @@ test('stats without activity, after an error and with long names', async ({openA
   await expect(getVisibleText(app, "That didn't load")).toBeVisible();
   await captureScreen(app, 'stats-error');
 
+  await app.unrouteAll();
+  await pressButton(app, 'Try again');
+  await captureWithText(app, 'Invite members', 'stats-team-empty');
+
   const member = await createMember(
     leader,
     'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz',
   );
   await createShare(member, await createItem(leader));
-  await app.unrouteAll();
-  await pressButton(app, 'Try again');
+  await openTab(app, 'Home');
+  await openTab(app, 'Stats');
+  await getVisibleText(app, 'Most shared').waitFor();
   await pressButton(app, 'See all members');
   await captureScreen(app, 'stats-long-names');
 });

@@ -1,5 +1,5 @@
 import {callApi, createLeader, createMember, createUser, setSubscription} from '../e2e/support/api';
-import {expect, pressButton, test} from '../e2e/support/app';
+import {expect, getField, pressButton, test} from '../e2e/support/app';
 import {
   configureBilling,
   enterJoinCode,
@@ -23,6 +23,9 @@ async function openSubscribe(openApp, billingSettings = {}) {
 test('joining', async ({openApp}) => {
   const app = await openApp(await createUser());
   await captureWithText(app, 'I was invited', 'welcome');
+  await pressButton(app, 'Profile');
+  await captureWithText(app, 'None', 'profile-no-team');
+  await pressButton(app, 'Back');
   await findTeam(app, 'ABC12Z');
   await captureWithText(app, 'Code not found', 'join-not-found');
   await enterJoinCode(app, (await createLeader()).team.joinCode);
@@ -32,6 +35,9 @@ test('joining', async ({openApp}) => {
   await configureBilling(app, {outcome: 'refuse'});
   await pressButton(app, 'Subscribe and join');
   await captureWithText(app, /declined/, 'subscribe-refused');
+  await configureBilling(app, {outcome: 'pending'});
+  await pressButton(app, 'Subscribe and join');
+  await captureWithText(app, /waiting for approval/, 'subscribe-pending');
   await configureBilling(app, {outcome: 'succeed'});
   await failRequests(app, /subscription\/verify/);
   await pressButton(app, 'Subscribe and join');
@@ -66,6 +72,19 @@ test('creating a team', async ({openApp}) => {
   await app.context().setOffline(true);
   await pressButton(app, 'Continue');
   await captureWithText(app, /You're offline/, 'create-team-offline');
+  await app.context().setOffline(false);
+  await getField(app, 'Team name').fill(LONG_TEAM_NAME);
+  await pressButton(app, 'Continue');
+  await captureWithText(app, '$79.99', 'subscribe-create');
+});
+
+test('a removed member with a long name', async ({openApp}) => {
+  const leader = await createLeader('Jordan Okafor', LONG_TEAM_NAME);
+  const member = await createMember(leader, LONG_NAME);
+  const app = await openApp(member);
+  await expect(app.getByRole('tab', {name: 'Library'})).toBeVisible();
+  await callApi(leader, 'DELETE', `/team/members/${member.userId}`);
+  await captureWithText(app, /no longer on/, 'welcome-removed');
 });
 
 test('subscribing without a store', async ({openApp}) => {
@@ -100,6 +119,30 @@ test('profile', async ({openApp}) => {
   await captureWithText(app, /You're offline/, 'profile-offline');
 });
 
+test('profile while a payment is due', async ({openApp}) => {
+  const member = await createMember(await createLeader());
+  await setSubscription(member, 'grace');
+  const app = await openApp(member);
+  await pressButton(app, 'Profile');
+  await captureWithText(app, 'Payment due', 'profile-grace');
+  await pressButton(app, 'Edit your name');
+  await getField(app, 'Your name').fill(`${LONG_NAME} the Third`);
+  await pressButton(app, 'Save');
+  await captureWithText(app, /at most 60/, 'profile-name-invalid');
+});
+
+test('team settings with a long name, offline', async ({openApp}) => {
+  const app = await openApp(await createLeader('Jordan Okafor', LONG_TEAM_NAME));
+  await openTeamSettings(app);
+  await pressButton(app, /^Hand over the team/);
+  await captureWithText(app, 'Nobody to hand over to', 'team-transfer-empty');
+  await pressButton(app, 'Back');
+  await app.context().setOffline(true);
+  await captureWithText(app, /You're offline/, 'team-settings-long-offline');
+  await pressButton(app, 'Delete team');
+  await captureWithText(app, 'Delete the team', 'team-delete');
+});
+
 test('team settings', async ({openApp}) => {
   const leader = await createLeader();
   for (const name of ['Noor Haddad', LONG_NAME, 'Inês Carvalho', 'Maya Rivera']) {
@@ -132,6 +175,8 @@ test('member list states', async ({openApp}) => {
   await openTeamSettings(app);
   await pressButton(app, /^Members/);
   await captureWithText(app, "It's just you so far", 'members-empty');
+  await searchBox.fill('Xavier');
+  await captureWithText(app, 'No matches', 'members-no-match');
   await failRequests(app, /search=failing/);
   await searchBox.fill('failing');
   await captureWithText(app, "That didn't load", 'members-error');

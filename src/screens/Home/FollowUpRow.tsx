@@ -21,7 +21,8 @@ export function FollowUpRow({followUp, onPress, onSend, onDismiss}: Props): Reac
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
   const [isSending, setIsSending] = useState(false);
-  const name = followUp.recipientName ?? `the person you sent ${followUp.itemTitle}`;
+  const {recipientName, itemTitle, reason} = followUp;
+  const name = recipientName ?? `the person you sent ${itemTitle}`;
 
   async function sendFollowUp(): Promise<void> {
     setIsSending(true);
@@ -34,8 +35,8 @@ export function FollowUpRow({followUp, onPress, onSend, onDismiss}: Props): Reac
       <View style={styles.person}>
         <ListRow
           title={getRecipientLabel(followUp)}
-          subtitle={followUp.reason}
-          leading={!isTextLarge && <Avatar name={followUp.recipientName} />}
+          subtitle={recipientName ? reason : `${reason} · ${itemTitle}`}
+          leading={!isTextLarge && <Avatar name={recipientName} />}
           trailing={null}
           onPress={onPress}
         />

@@ -6,6 +6,7 @@ import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import type {TodayStats} from '../../services/generated/api';
 import {useColors} from '../../theme';
+import {getFirstName} from '../../utils/text';
 import {describeGoalProgress, describeStreak, getGoalPercent} from './goals';
 
 interface GoalRingProps {
@@ -37,7 +38,6 @@ export function GoalsCard({
   displayName: string;
 }): ReactElement {
   const colors = useColors();
-  const [firstName] = displayName.split(/\s/);
   return (
     <RingCard
       rings={
@@ -58,7 +58,7 @@ export function GoalsCard({
       }>
       <View>
         <Text variant="heading" centered numberOfLines={3}>
-          {describeGoalProgress(stats)}, {firstName}
+          {describeGoalProgress(stats)}, {getFirstName(displayName)}
         </Text>
         <Text variant="caption" color="textMuted" centered>
           {describeStreak(stats)}

@@ -1,13 +1,13 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
 import {changeAppState, pressLabel, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 import {buildSuggestions, buildTodayStats} from '../../../test/support/shareFixtures';
 
-function serveFollowUp() {
+function serveFollowUp(recipientName = 'Dana') {
   const followUp = {
     shareId: 'share-1',
-    recipientName: 'Dana',
+    recipientName,
     itemTitle: 'Offer',
     reason: 'Opened twice',
     followUpItemId: 'item-1',
@@ -33,6 +33,36 @@ test('a failed load can be retried', async () => {
   await pressLabel('Try again');
 
   expect(await screen.findByText('5 shares to go, Maya')).toBeOnTheScreen();
+});
+
+describe('after an offline launch', () => {
+  async function launchOffline() {
+    server.setReply('GET /stats/today', undefined, 502);
+    const platform = createFakePlatform();
+    platform.networkStatus.setOnline(false);
+    renderApp(platform);
+    await screen.findByText('This needs a connection');
+    return platform;
+  }
+
+  test('Home leads to the library', async () => {
+    await launchOffline();
+    await pressLabel('Open the library');
+    expect(await screen.findByText('Just curious')).toBeOnTheScreen();
+  });
+
+  test('Home loads on reconnect', async () => {
+    const {networkStatus} = await launchOffline();
+    server.setReply('GET /stats/today', buildTodayStats());
+    await act(async () => networkStatus.setOnline(true));
+    expect(await screen.findByText('5 shares to go, Maya')).toBeOnTheScreen();
+  });
+});
+
+test('a follow-up without a name says which item was opened', async () => {
+  serveFollowUp(null);
+  renderApp();
+  expect(await screen.findByText('Opened twice · Offer')).toBeOnTheScreen();
 });
 
 test('a follow-up whose script is gone opens the library', async () => {

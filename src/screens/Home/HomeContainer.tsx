@@ -1,23 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ErrorState} from '../../components/EmptyState';
 import {Logo} from '../../components/Logo';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {refreshFeed} from '../../services/feedSync';
-import {getErrorMessage} from '../../services/problem';
 import {useGetShareSummaryQuery} from '../../services/shares.api';
 import {refreshShares} from '../../services/shareSync';
-import {selectAccount} from '../../services/slices/session.slice';
+import {selectAccount, selectIsLeader} from '../../services/slices/session.slice';
 import {useGetSuggestionsQuery} from '../../services/suggestions.api';
 import {TabScreen} from '../common/AppScreen';
+import {LoadFailure} from '../common/LoadFailure';
 import {NotificationPrompt} from '../common/NotificationPrompt';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {LatestPostCard} from '../Feed/LatestPostCard';
 import {KeyboardInvitationCard} from '../KeyboardSetup/KeyboardInvitationCard';
+import {MemberInvitationCard} from '../TeamSettings/MemberInvitationCard';
 import {FollowUpsCard} from './FollowUpsCard';
 import {GoalsCard, GoalsSkeleton} from './GoalsCard';
 import {RecentOpensCard} from './RecentOpensCard';
@@ -28,6 +28,7 @@ export function HomeContainer(): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow();
   const account = useAppSelector(selectAccount);
+  const isLeader = useAppSelector(selectIsLeader);
   const today = useTodayStats(now);
   const summary = useGetShareSummaryQuery();
   const suggestions = useGetSuggestionsQuery();
@@ -41,7 +42,7 @@ export function HomeContainer(): ReactElement {
     )?.error;
     if (!today.stats || !summary.data) {
       return error ? (
-        <ErrorState message={getErrorMessage(error)} onRetry={refreshHome} />
+        <LoadFailure error={error} onRetry={refreshHome} />
       ) : (
         <>
           <GoalsSkeleton />
@@ -53,6 +54,7 @@ export function HomeContainer(): ReactElement {
       <>
         {error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
         <GoalsCard stats={today.stats} displayName={account?.user.displayName ?? ''} />
+        {isLeader && <MemberInvitationCard />}
         <KeyboardInvitationCard />
         <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
         <RecentOpensCard

@@ -1,10 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
+import {Card} from '../../components/Card';
 import {RowsCard} from '../../components/RowsCard';
 import type {Share} from '../../services/generated/api';
 import {formatTimeAgo} from '../../utils/time';
+import {SettingsRow} from '../common/SettingsRow';
 import {getItemTitle, ShareRow} from '../common/ShareRow';
 
 /** "Opened 5 min ago", "Opened yesterday", "Opened Friday". */
@@ -23,12 +25,15 @@ interface Props {
 export function RecentOpensCard({shares, now, onSeeAll, onOpenLibrary}: Props): ReactElement {
   if (shares.length === 0) {
     return (
-      <EmptyState
-        icon={Eye}
-        title="No opens yet"
-        message="When someone opens a link you sent, you'll see it here right away.">
+      <Card style={styles.emptyCard}>
+        <SettingsRow
+          icon={Eye}
+          tone="info"
+          title="No opens yet"
+          subtitle="Send a link, and see here when it's opened."
+        />
         <Button label="Open the library" onPress={onOpenLibrary} />
-      </EmptyState>
+      </Card>
     );
   }
   return (
@@ -45,3 +50,5 @@ export function RecentOpensCard({shares, now, onSeeAll, onOpenLibrary}: Props): 
     </RowsCard>
   );
 }
+
+const styles = StyleSheet.create({emptyCard: {gap: 4, paddingTop: 8}});

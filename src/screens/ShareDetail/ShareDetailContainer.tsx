@@ -2,13 +2,14 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/DialogProvider';
-import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
-import {getErrorMessage, hasProblemCode} from '../../services/problem';
+import {hasProblemCode} from '../../services/problem';
 import {useDeleteOpenEventMutation, useGetShareQuery} from '../../services/shares.api';
 import {StackScreen} from '../common/AppScreen';
+import {LoadFailure} from '../common/LoadFailure';
 import {NotificationPrompt} from '../common/NotificationPrompt';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {reportFailure} from '../common/reportFailure';
@@ -72,7 +73,7 @@ export function ShareDetailContainer({
       );
     }
     return hasFailed ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      <LoadFailure error={error} onRetry={refetch} />
     ) : (
       <>
         <SummarySkeleton />

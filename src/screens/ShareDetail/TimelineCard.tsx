@@ -12,7 +12,7 @@ import {Card} from '../../components/Card';
 import {IconTile, type IconAppearance} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {metrics, useColors} from '../../theme';
+import {metrics, useColors, useIsTextLarge} from '../../theme';
 import {formatClockTime, formatDay, formatTimeAgo} from '../../utils/time';
 import type {TimelineEntry} from './timelineEntries';
 
@@ -41,16 +41,24 @@ interface RowData extends TimelineEntry {
   onPress?: () => void;
 }
 
-function renderEntry({title, timeText, onPress}: RowData): ReactElement {
+function Entry({title, timeText, onPress}: RowData): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const Container = onPress ? Touchable : View;
   return (
-    <Container accessible style={styles.entry} onPress={onPress}>
+    <Container
+      accessible
+      style={[styles.entry, !isTextLarge && styles.singleLineEntry]}
+      onPress={onPress}>
       <Text variant="control">{title}</Text>
       <Text variant="caption" color="textMuted">
         {timeText}
       </Text>
     </Container>
   );
+}
+
+function renderEntry(row: RowData): ReactElement {
+  return <Entry {...row} />;
 }
 
 function renderCircle({kind}: RowData): ReactElement {
@@ -118,9 +126,8 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   eventDetail: {paddingTop: 0, paddingBottom: 0},
-  entry: {
-    flex: 1,
-    minHeight: metrics.touchTarget,
+  entry: {flex: 1, minHeight: metrics.touchTarget, paddingBottom: 12},
+  singleLineEntry: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -128,7 +135,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
     paddingTop: 5,
-    paddingBottom: 12,
   },
   circle: {position: 'absolute', left: 0},
 });

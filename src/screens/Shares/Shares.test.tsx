@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
-import {changeAppState, pressLabel, renderApp} from '../../../test/support/renderApp';
+import {changeAppState, fillField, pressLabel, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 import {buildShares, buildSuggestions} from '../../../test/support/shareFixtures';
 
@@ -118,6 +118,18 @@ test('a share made in the keyboard appears when the app returns to the foregroun
   await changeAppState('active');
 
   expect(await screen.findByText('Priya')).toBeOnTheScreen();
+});
+
+test("a search is cut to the server's limit in code points", async () => {
+  serveShares(buildShares(1));
+  await openShares();
+  await pressLabel('Search shares');
+
+  await fillField('Search by name', '🌻'.repeat(61));
+
+  await waitFor(() =>
+    expect(server.getRequests('GET /shares').at(-1).query.search).toBe('🌻'.repeat(60)),
+  );
 });
 
 test('a failed older page can be retried', async () => {

@@ -2,7 +2,6 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement} from 'react';
-import {ErrorState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
@@ -10,10 +9,10 @@ import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
 import {useAppDispatch} from '../../hooks/useStore';
-import {getErrorMessage} from '../../services/problem';
 import {useGetShareSummaryQuery} from '../../services/shares.api';
 import {refreshShares} from '../../services/shareSync';
 import {TabScreen} from '../common/AppScreen';
+import {LoadFailure} from '../common/LoadFailure';
 import {QueuedShares} from '../common/QueuedShares';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import type {TabRoutes} from '../routes';
@@ -50,11 +49,7 @@ export function SharesContainer({
         />
       );
     }
-    return error ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={refreshList} />
-    ) : (
-      <ListSkeleton round />
-    );
+    return error ? <LoadFailure error={error} onRetry={refreshList} /> : <ListSkeleton round />;
   }
 
   return (

@@ -1,7 +1,7 @@
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import type {Share} from '../../services/generated/api';
 import type {ShareFilter} from '../../services/shareList';
 import {useGetShareListQuery, useLoadOlderSharesMutation} from '../../services/shares.api';
+import {useNameSearch} from '../common/useNameSearch';
 
 interface ShareListState {
   /** Undefined until the first page of this filter and search has loaded. */
@@ -14,7 +14,7 @@ interface ShareListState {
 }
 
 export function useShareList(filter: ShareFilter, searchText: string): ShareListState {
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const search = useNameSearch(searchText) || undefined;
   const {currentData: list, error, isFetching} = useGetShareListQuery({filter, search});
   const [loadOlderShares, olderPage] = useLoadOlderSharesMutation();
   const cursor = list?.nextCursor;

@@ -79,7 +79,7 @@ export function ComparisonCard({
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Card title={title}>
+    <Card title={title} style={styles.card}>
       <View style={styles.rows}>
         {activityMetrics.map(({key, label}) => (
           <ComparisonRow
@@ -96,6 +96,8 @@ export function ComparisonCard({
 }
 
 const useStyles = createStyles(colors => ({
+  // The half-pills reach the card's edges, so they must end above its rounded corners.
+  card: {paddingBottom: radius.card},
   rows: {gap: 8, marginHorizontal: -metrics.cardPadding},
   row: {flexDirection: 'row', gap: 10},
   previousPill: {
@@ -116,7 +118,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingVertical: 8,
-    paddingLeft: 22,
+    paddingLeft: 20,
     paddingRight: 12,
     borderTopLeftRadius: PILL_RADIUS,
     borderBottomLeftRadius: PILL_RADIUS,

@@ -65,7 +65,12 @@ export function DayChart({title, days, metric, today, dailyGoal = 0}: Props): Re
               style={styles.column}>
               <View style={styles.plot}>
                 {!isFuture && (
-                  <Text variant="captionStrong" allowFontScaling={false} style={styles.count}>
+                  <Text
+                    variant="captionStrong"
+                    allowFontScaling={false}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    style={styles.count}>
                     {count}
                   </Text>
                 )}

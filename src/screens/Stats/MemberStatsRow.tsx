@@ -4,7 +4,7 @@ import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import type {MemberStats} from '../../services/generated/api';
-import {metrics} from '../../theme';
+import {metrics, useIsTextLarge} from '../../theme';
 import {formatNumber} from '../../utils/text';
 import {activityMetrics} from './activityMetrics';
 
@@ -24,6 +24,7 @@ export const MemberStatsRow = memo(function MemberStatsRowView({
   member: MemberStats;
 }): ReactElement {
   const {width, fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const subtitle = describeMember(member);
   const counts = activityMetrics.map(({key, label}) => `${label}: ${member[key]}`);
   return (
@@ -37,7 +38,7 @@ export const MemberStatsRow = memo(function MemberStatsRowView({
           )
         }
         trailing={
-          <View style={styles.counts}>
+          <View style={isTextLarge ? styles.countsLine : styles.counts}>
             {activityMetrics.map(({key}) => (
               <Text
                 key={key}
@@ -59,5 +60,6 @@ export const MemberStatsRow = memo(function MemberStatsRowView({
 
 const styles = StyleSheet.create({
   counts: {flexDirection: 'row', marginLeft: -12},
+  countsLine: {width: '100%', flexDirection: 'row', justifyContent: 'flex-end'},
   count: {width: COUNT_COLUMN_WIDTH, textAlign: 'right'},
 });

@@ -52,8 +52,8 @@ export function MemberTableHeader({sort, onSort}: Props): ReactElement {
       <View aria-hidden style={styles.legend}>
         {activityMetrics.map(({key, label, icon: Icon}) => (
           <View key={key} style={styles.legendEntry}>
-            <Icon size={12} color={colors.textMuted} />
-            <Text variant="caption" color="textMuted">
+            <Icon size={14} color={colors.textMuted} />
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={metrics.barFontScale}>
               {label}
             </Text>
           </View>
@@ -82,7 +82,7 @@ export function MemberTableHeader({sort, onSort}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
   legendEntry: {flexDirection: 'row', alignItems: 'center', gap: 3},
   columns: {flexDirection: 'row'},
   column: {minHeight: metrics.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 1},

@@ -18,7 +18,7 @@ export function MyWeek({stats, onOpenLibrary}: Props): ReactElement {
       <EmptyState
         icon={ChartColumn}
         title="A quiet week"
-        message="Share something from your library and your days fill in here.">
+        message="Your shares, follow-ups and conversions show up here, day by day.">
         <Button label="Open the library" onPress={onOpenLibrary} />
       </EmptyState>
     );

@@ -43,9 +43,11 @@ async function openStats(overrides = {}) {
   await pressLabel('Stats');
 }
 
-async function openTeamStats({members = [], items = []}) {
+async function openTeamStats(overrides) {
   server.setReply('GET /me', buildAccount('leader'));
-  server.setReply('GET /stats/team', ({query}) => buildWeek(query, {members, items}));
+  server.setReply('GET /stats/team', ({query}) =>
+    buildWeek(query, {members: [], items: [], ...overrides}),
+  );
   await openStats();
   await pressText('Team');
 }
@@ -89,6 +91,18 @@ test('the previous arrow is disabled without earlier activity', async () => {
 test('a week without activity points to the library', async () => {
   await openStats({totals: buildCounts()});
   expect(await screen.findByText('A quiet week')).toBeOnTheScreen();
+});
+
+test('two weeks without activity are not compared', async () => {
+  await openStats({totals: buildCounts(), previousTotals: buildCounts()});
+  await screen.findByText('A quiet week');
+  expect(screen.queryByText('This week')).not.toBeOnTheScreen();
+});
+
+test('a team without activity points to the invite', async () => {
+  await openTeamStats({totals: buildCounts()});
+  await pressLabel('Invite members');
+  expect(await screen.findByText('Team settings')).toBeOnTheScreen();
 });
 
 test('a failed request can be retried', async () => {

@@ -2,16 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChipTabs} from '../../components/Chip';
-import {ErrorState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
-import {getErrorMessage} from '../../services/problem';
 import {selectIsLeader} from '../../services/slices/session.slice';
 import {useGetTeamStatsQuery, useGetWeekStatsQuery} from '../../services/stats.api';
 import {getTimeZone} from '../../utils/timeZone';
 import {TabScreen} from '../common/AppScreen';
+import {LoadFailure} from '../common/LoadFailure';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
+import {hasActivity} from './activityMetrics';
 import {ComparisonCard} from './ComparisonCard';
 import {MyWeek} from './MyWeek';
 import {StatsSkeleton} from './StatsSkeleton';
@@ -40,7 +40,7 @@ export function StatsContainer(): ReactElement {
     refetchOnMountOrArgChange: true,
   });
   const {currentData: stats, error, isFetching, refetch} = showsTeam ? teamQuery : myQuery;
-  const errorMessage = error && !isFetching ? getErrorMessage(error) : undefined;
+  const hasFailed = error !== undefined && !isFetching;
 
   // No event announces other members' activity, so returning to the tab refreshes it.
   useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
@@ -58,13 +58,9 @@ export function StatsContainer(): ReactElement {
         </View>
 
         {!stats &&
-          (errorMessage ? (
-            <ErrorState message={errorMessage} onRetry={refetch} />
-          ) : (
-            <StatsSkeleton />
-          ))}
-        {stats && errorMessage && <RefreshErrorBanner onRetry={refetch} />}
-        {stats && (
+          (hasFailed ? <LoadFailure error={error} onRetry={refetch} /> : <StatsSkeleton />)}
+        {stats && hasFailed && <RefreshErrorBanner onRetry={refetch} />}
+        {stats && [stats.totals, stats.previousTotals].some(hasActivity) && (
           <ComparisonCard
             {...describeWeek(weekStart, now)}
             totals={stats.totals}
@@ -80,6 +76,7 @@ export function StatsContainer(): ReactElement {
         {showsTeam && teamQuery.currentData && (
           <TeamWeek
             stats={teamQuery.currentData}
+            onInvite={() => navigation.navigate('TeamSettings')}
             onOpenMembers={() => navigation.navigate('MemberStats', {weekStart})}
             onOpenItems={() => navigation.navigate('ItemStats', {weekStart})}
           />
@@ -92,6 +89,7 @@ export function StatsContainer(): ReactElement {
 const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

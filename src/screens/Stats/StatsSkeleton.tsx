@@ -11,7 +11,7 @@ export function StatsSkeleton(): ReactElement {
   return (
     <>
       <Card>
-        <Skeleton height={238}>
+        <Skeleton height={246}>
           <Rect y={4} width={110} height={16} rx={8} />
           {PILL_OFFSETS.map(offset => (
             <Fragment key={offset}>

@@ -1,16 +1,15 @@
 import {useDeferredValue, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {CardSegment} from '../../components/Card';
-import {ErrorState} from '../../components/EmptyState';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
 import type {TeamStats} from '../../services/generated/api';
-import {getErrorMessage} from '../../services/problem';
 import {useGetTeamStatsQuery} from '../../services/stats.api';
 import {normalizeSearchText} from '../../utils/search';
 import {getTimeZone} from '../../utils/timeZone';
 import {StackScreen} from '../common/AppScreen';
+import {LoadFailure} from '../common/LoadFailure';
 import {NoSearchResults} from '../common/NoSearchResults';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {formatWeekRange} from './weeks';
@@ -64,11 +63,7 @@ export function TeamStatsList<Row>({
     if (currentData) {
       return <NoSearchResults advice="Check the spelling, or try fewer words." />;
     }
-    return hasFailed ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
-    ) : (
-      <ListSkeleton />
-    );
+    return hasFailed ? <LoadFailure error={error} onRetry={refetch} /> : <ListSkeleton />;
   }
 
   return (

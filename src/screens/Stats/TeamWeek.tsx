@@ -1,5 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
-import {type ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {RowsCard} from '../../components/RowsCard';
 import type {TeamStats} from '../../services/generated/api';
@@ -14,11 +15,12 @@ const PREVIEW_ROW_COUNT = 5;
 
 interface Props {
   stats: TeamStats;
+  onInvite: () => void;
   onOpenMembers: () => void;
   onOpenItems: () => void;
 }
 
-export function TeamWeek({stats, onOpenMembers, onOpenItems}: Props): ReactElement {
+export function TeamWeek({stats, onInvite, onOpenMembers, onOpenItems}: Props): ReactElement {
   const {days, today, totals, members, items} = stats;
   return (
     <>
@@ -28,8 +30,9 @@ export function TeamWeek({stats, onOpenMembers, onOpenItems}: Props): ReactEleme
         <EmptyState
           icon={Users}
           title="A quiet week"
-          message="Invite your team and point them to something worth sharing. Their results show up here."
-        />
+          message="Invite your team and point them to something worth sharing. Their results show up here.">
+          <Button label="Invite members" onPress={onInvite} />
+        </EmptyState>
       )}
       <RowsCard
         title="Members"

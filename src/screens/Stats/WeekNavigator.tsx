@@ -44,6 +44,6 @@ export function WeekNavigator({label, onPrevious, onNext}: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: {maxWidth: '62%', flexDirection: 'row', alignItems: 'center', marginRight: -8},
+  row: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -8},
   label: {marginHorizontal: -8, pointerEvents: 'none'},
 });

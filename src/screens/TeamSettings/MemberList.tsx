@@ -5,14 +5,12 @@ import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import type {Member, MemberPage} from '../../services/generated/api';
-import {limits} from '../../services/generated/limits';
 import {getErrorMessage} from '../../services/problem';
 import {useListMemberPagesInfiniteQuery} from '../../services/teams.api';
-import {truncateText} from '../../utils/text';
 import {NoSearchResults} from '../common/NoSearchResults';
 import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
+import {useNameSearch} from '../common/useNameSearch';
 
 interface Props {
   status: Member['status'];
@@ -26,7 +24,7 @@ interface Props {
 /** A searchable list that loads the team a page at a time. */
 export function MemberList({status, renderHeader, renderMember, emptyState}: Props): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(truncateText(searchText, limits.nameLength));
+  const search = useNameSearch(searchText);
   const {data, currentData, error, isFetching, refetch, fetchNextPage, hasNextPage} =
     useListMemberPagesInfiniteQuery({status, search});
   const members = currentData?.pages.flatMap(page => page.members) ?? [];

@@ -14,7 +14,7 @@ export function getMemberName(member: Member): string {
 
 function describeMember({status, isSubscribed, joinedAt}: Member): string {
   if (status === 'removed') {
-    return 'Removed';
+    return "Can't rejoin";
   }
   return isSubscribed ? `Joined ${moment(joinedAt).format('MMM YYYY')}` : 'Subscription ended';
 }

@@ -2,6 +2,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ChipTabs} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -36,7 +37,14 @@ function ActiveMemberRow({member}: {member: Member}): ReactElement {
     });
   }
 
-  const action = <IconButton icon={UserMinus} label={`Remove ${name}`} onPress={confirmRemoval} />;
+  const action = (
+    <IconButton
+      icon={UserMinus}
+      label={`Remove ${name}`}
+      style={styles.removeButton}
+      onPress={confirmRemoval}
+    />
+  );
   return <MemberRow member={member} action={action} busy={isRunning} />;
 }
 
@@ -112,3 +120,5 @@ export function MembersContainer({navigation}: ScreenProps<'Members'>): ReactEle
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({removeButton: {marginHorizontal: -10}});

@@ -91,6 +91,34 @@ test('an expired leader can delete the team', async () => {
   expect(await screen.findByLabelText('Create a team')).toBeOnTheScreen();
 });
 
+test('an expired leader is led to the plans', async () => {
+  await openTeamSettings(buildExpiredAccount('leader'));
+  await pressLabel('See the plans');
+  expect(await screen.findByLabelText('Renew subscription')).toBeOnTheScreen();
+});
+
+describe('the invitation on Home', () => {
+  const leader = buildMember('Maya', {role: 'leader'});
+
+  beforeEach(() => {
+    server.setReply('GET /me', buildLeaderAccount());
+    server.setReply('GET /team/members', buildPage([leader]));
+    renderApp();
+  });
+
+  test('leads a leader without members to the code', async () => {
+    await pressText('Invite your team');
+    expect(await screen.findByText('K7M2QX')).toBeOnTheScreen();
+  });
+
+  test('disappears when someone joins', async () => {
+    await screen.findByText('Invite your team');
+    server.setReply('GET /team/members', buildPage([leader, buildMember('Noor')]));
+    await server.emitEvent('team:updated', {teamId: 'team-1'});
+    await waitFor(() => expect(screen.queryByText('Invite your team')).not.toBeOnTheScreen());
+  });
+});
+
 test('search asks the server, so that it covers members who are not loaded', async () => {
   await openMembers(({query}) =>
     buildPage([buildMember(query.search === 'fel' ? 'Felix' : 'Noor')]),

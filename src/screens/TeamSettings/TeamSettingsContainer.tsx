@@ -1,13 +1,15 @@
 import Crown from 'lucide-react-native/icons/crown';
+import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useAppSelector} from '../../hooks/useStore';
 import {useLazyGetAccountQuery} from '../../services/account.api';
 import {isSubscribed, selectAccount} from '../../services/slices/session.slice';
-import {useDeleteTeamMutation, useListMemberPagesInfiniteQuery} from '../../services/teams.api';
+import {useDeleteTeamMutation, useListMembersQuery} from '../../services/teams.api';
 import {formatCount} from '../../utils/text';
 import {StackScreen} from '../common/AppScreen';
 import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
@@ -21,14 +23,14 @@ export function TeamSettingsContainer({
 }: ScreenProps<'TeamSettings'>): ReactElement | null {
   const account = useAppSelector(selectAccount);
   const [fetchAccount] = useLazyGetAccountQuery();
-  const members = useListMemberPagesInfiniteQuery({status: 'active', search: ''});
+  const members = useListMembersQuery({});
   const [deleteTeam] = useDeleteTeamMutation();
   const [runDeletion, isDeleting] = useConfirmedAction();
   if (!account?.team) {
     return null;
   }
   const {team} = account;
-  const memberCount = members.data?.pages[0]?.activeCount;
+  const memberCount = members.data?.activeCount;
 
   function confirmDeletion(): Promise<void> {
     return runDeletion({
@@ -63,10 +65,13 @@ export function TeamSettingsContainer({
             </SettingsGroup>
           </>
         ) : (
-          <Banner
+          <EmptyState
+            icon={Lock}
             tone="warning"
-            message="Renew your subscription to invite members and change settings. Your members still have access."
-          />
+            title="Renew to manage your team"
+            message="Invites and settings need a subscription. Your members still have access.">
+            <Button label="See the plans" onPress={() => navigation.popTo('Renew')} />
+          </EmptyState>
         )}
         <SettingsGroup>
           <SettingsRow
