@@ -1,8 +1,12 @@
 import {waitFor} from '@testing-library/react-native';
+import {subscribe, unsubscribe} from 'node:diagnostics_channel';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {Server} from 'socket.io';
+
+/** Node publishes both ends of each TCP connection on these channels. */
+const SOCKET_CHANNELS = ['net.client.socket', 'net.server.socket'];
 
 /** A loopback server with scripted replies, which speaks the real server's Socket.IO events. */
 export class FakeServer {
@@ -11,15 +15,23 @@ export class FakeServer {
   private handlers = new Map();
   private httpServer = createServer((request, response) => this.handleRequest(request, response));
   private socketServer = new Server(this.httpServer);
+  private socketClosures = [];
+  private trackSocket = ({socket}) => {
+    this.socketClosures.push(new Promise(resolve => socket.once('close', resolve)));
+  };
 
   async start() {
+    SOCKET_CHANNELS.forEach(channel => subscribe(channel, this.trackSocket));
     await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
     this.url = `http://127.0.0.1:${this.httpServer.address().port}`;
   }
 
+  /** Also waits for each connection's `close` event, until which a WebSocket holds a timer. */
   async close() {
     this.httpServer.closeAllConnections();
     await this.socketServer.close();
+    SOCKET_CHANNELS.forEach(channel => unsubscribe(channel, this.trackSocket));
+    await Promise.all(this.socketClosures);
   }
 
   /** `route` is like `GET /me`. `reply` is a JSON body, or a function from the request to one. */

@@ -1,6 +1,7 @@
 import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 import fc from 'fast-check';
 import {setUpTests} from 'react-native-reanimated';
+import {stopRunningStores} from './runningStores';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -17,6 +18,7 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 
 // The library's own cleanup yields first, and a response would then update the tree outside `act`.
 afterEach(cleanupAsync);
+afterEach(stopRunningStores);
 
 setUpTests();
 configure({asyncUtilTimeout: 30_000});

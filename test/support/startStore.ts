@@ -2,10 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 import {createStore} from '../../src/core/createStore';
 import {accountApi} from '../../src/services/account.api';
 import {createFakePlatform} from './createFakePlatform';
-
-const stopFunctions = [];
-
-afterEach(() => Promise.all(stopFunctions.splice(0).map(stopStore => stopStore())));
+import {storeStopFunctions} from './runningStores';
 
 /** The app's store and services without its screens. Reuse `platform` to simulate a restart. */
 export async function launchStore(server, platform = createFakePlatform()) {
@@ -17,7 +14,7 @@ export async function launchStore(server, platform = createFakePlatform()) {
     stopServices();
     await persistor.flush();
   }
-  stopFunctions.push(stopStore);
+  storeStopFunctions.push(stopStore);
   return {...store, platform, stopStore};
 }
 

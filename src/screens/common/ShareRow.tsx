@@ -1,13 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import type {Share} from '../../services/generated/api';
 import {useColors, useIsTextLarge} from '../../theme';
+
+/** Fits "Watched 100%" at the default text size. */
+const STATUS_WIDTH = 116;
 
 function StatusBadge({
   share,
@@ -48,6 +51,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
   const navigation = useNavigation();
   const {tones} = useColors();
   const isTextLarge = useIsTextLarge();
+  const {fontScale} = useWindowDimensions();
   return (
     <ListRow
       title={getRecipientLabel(share)}
@@ -61,7 +65,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
       subtitle={subtitle}
       leading={<Avatar name={share.recipientName} />}
       trailing={
-        <View style={isTextLarge ? styles.statusLine : styles.statusColumn}>
+        <View style={isTextLarge ? styles.statusLine : [styles.statusColumn, {maxWidth: STATUS_WIDTH * fontScale}]}>
           <StatusBadge share={share} showsConversion={showsConversion} />
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {note}
@@ -74,7 +78,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
 }
 
 const styles = StyleSheet.create({
-  statusColumn: {maxWidth: 112, alignItems: 'flex-end', gap: 2},
+  statusColumn: {alignItems: 'flex-end', gap: 2},
   statusLine: {
     width: '100%',
     flexDirection: 'row',
