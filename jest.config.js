@@ -19,5 +19,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  // A worker's heap grows with each file, and a large one takes longer to free at exit than the
+  // 500 ms that Jest allows.
+  workerIdleMemoryLimit: '300MB',
   testTimeout: 120_000,
 };

@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {metrics, radius, useColors, type Tone} from '../theme';
+import {metrics, radius, useColors, useIsTextLarge, type Tone} from '../theme';
 import {useAnnouncement} from './announcements';
 import {Text} from './Text';
 
@@ -24,18 +24,22 @@ export function Banner({
   pinned,
 }: Props): ReactElement {
   const {text, fill} = useColors().tones[tone];
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, {backgroundColor: fill}]}>
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, isTextLarge && styles.wrappingBanner, {backgroundColor: fill}]}>
       <Icon size={18} color={text} />
       <Text
         variant="control"
         tone={tone}
         maxFontSizeMultiplier={pinned ? metrics.barFontScale : metrics.maxFontScale}
-        style={styles.message}>
+        style={[styles.message, isTextLarge && styles.wideMessage]}>
         {message}
       </Text>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -50,4 +54,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
   },
   message: {flex: 1, paddingVertical: 10},
+  // A button's own padding provides the inset.
+  action: {maxWidth: '100%', marginRight: -12},
+  // With large text, an `action` wider than an icon button moves to a line of its own.
+  wrappingBanner: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0},
+  wideMessage: {minWidth: '65%'},
 });

@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {metrics, radius, useColors, type Tone} from '../theme';
+import {metrics, radius, useColors} from '../theme';
 import {Touchable, type TouchableProps} from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -9,24 +9,22 @@ interface Props extends Omit<TouchableProps, 'children'> {
   /** Read by screen readers. */
   label: string;
   /** `onBrand` in the header. */
-  color?: 'textMuted' | 'link' | 'onBrand';
-  /** Fills the icon, and takes precedence over `color`. */
-  fillTone?: Tone;
+  color?: 'textMuted' | 'link' | 'onBrand' | 'favorite';
+  filled?: boolean;
 }
 
 export function IconButton({
   icon: Icon,
   label,
   color = 'textMuted',
-  fillTone,
+  filled,
   style,
   ...props
 }: Props): ReactElement {
-  const colors = useColors();
-  const fillColor = fillTone && colors.tones[fillTone].text;
+  const iconColor = useColors()[color];
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>
-      <Icon size={22} color={fillColor ?? colors[color]} fill={fillColor ?? 'none'} />
+      <Icon size={22} color={iconColor} fill={filled ? iconColor : 'none'} />
     </Touchable>
   );
 }

@@ -55,7 +55,7 @@ export function Select<Value extends string>({
           onFocus={() => setIsOpen(true)}
           onBlur={() => setIsOpen(false)}
           autoScroll={false}
-          maxHeight={280}
+          maxHeight={300}
           fontFamily={fonts.regular}
           activeColor={colors.tones.info.fill}
           renderItem={renderOption}

@@ -1,6 +1,6 @@
 export type Tone = 'neutral' | 'info' | 'accent' | 'warning' | 'success' | 'danger';
 
-export interface ToneColors {
+interface ToneColors {
   text: string;
   fill: string;
 }
@@ -37,6 +37,7 @@ export const lightColors = {
   /** The empty part of a progress bar, on either surface color. */
   track: '#D9E1EC',
   link: '#1463D6',
+  favorite: '#D97706',
   shadow: '#14192224',
   tones: {
     neutral: {text: '#4A5567', fill: '#E9EEF5'},
@@ -64,6 +65,7 @@ export const darkColors: Colors = {
   inputBorder: '#62718A',
   track: '#36435A',
   link: '#6AAEFF',
+  favorite: '#FFCE7A',
   shadow: '#000000A6',
   tones: {
     neutral: {text: '#B9C3D2', fill: '#273142'},

@@ -18,7 +18,8 @@ export function FavoriteButton({itemId}: {itemId: string}): ReactElement {
     <IconButton
       icon={Star}
       label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
-      fillTone={isFavorite ? 'warning' : undefined}
+      color={isFavorite ? 'favorite' : 'textMuted'}
+      filled={isFavorite}
       style={styles.button}
       onPress={() => reportFailure(isFavorite ? removeFavorite(itemId) : addFavorite(itemId))}
     />

@@ -9,7 +9,7 @@ import {
 } from '../../services/slices/uploads.slice';
 import type {Tone} from '../../theme';
 
-export interface UploadState {
+interface UploadState {
   label: string;
   tone: Tone;
   message: string;
