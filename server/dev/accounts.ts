@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Dependencies} from '../src/dependencies.ts';
 import {authorizeCaller} from '../src/http/access.ts';
 import {updateDisplayName} from '../src/modules/accounts/service.ts';
-import {createSession} from '../src/modules/auth/service.ts';
+import {createSession} from '../src/modules/auth/sessions.ts';
 import {recordPurchase} from '../src/modules/subscriptions/service.ts';
 
 export interface Person {

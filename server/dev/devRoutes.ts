@@ -5,7 +5,7 @@ import type {Database} from '../src/db/client.ts';
 import {ApiError} from '../src/http/ApiError.ts';
 import {parseInput} from '../src/http/validation.ts';
 import {codeRequestSchema, emailSchema} from '../src/modules/auth/schemas.ts';
-import {createSession} from '../src/modules/auth/service.ts';
+import {createSession} from '../src/modules/auth/sessions.ts';
 import type {PushMessage} from '../src/modules/notifications/schemas.ts';
 import type {SmtpInbox} from './smtpInbox.ts';
 

@@ -5,7 +5,7 @@ import {eq, sql} from 'drizzle-orm';
 import {describe, expect, test, vi} from 'vitest';
 import {shares} from '../../src/db/schema/shares.ts';
 import {runDeleteAccountCommand} from '../../src/modules/accounts/command.ts';
-import {createSession} from '../../src/modules/auth/service.ts';
+import {createSession} from '../../src/modules/auth/sessions.ts';
 import {runSubscriptionCommand} from '../../src/modules/subscriptions/command.ts';
 import {findTablesContaining} from '../support/databaseScan.ts';
 import {

@@ -57,6 +57,21 @@ describe('sign-in', () => {
     expect(responses.map(response => response.status).sort()).toEqual([200, 401]);
   });
 
+  test.each(['', '12345', '1234567', 'abcdef'])('the wrong code %j gives 401', async code => {
+    expect((await verifyCode(generateEmail(), code)).body).toMatchObject({
+      status: 401,
+      code: 'invalid_code',
+    });
+  });
+
+  test('an incomplete code uses up no attempt', async () => {
+    const email = generateEmail();
+    const code = await requestCode(email);
+    await submitWrongCodes(email, code, 4);
+    await verifyCode(email, code.slice(1)).expect(401);
+    expect((await verifyCode(email, code)).status).toBe(200);
+  });
+
   test('an expired code gives 401 with a message', async () => {
     const email = generateEmail();
     const code = await requestCode(email);
@@ -77,10 +92,13 @@ describe('sign-in', () => {
     expect((await verifyCode(email, code)).status).toBe(expectedStatus);
   });
 
-  test('an invalid email names the field', async () => {
-    const {body} = await anonymousClient.post('/auth/code').send({email: 'maya'}).expect(400);
-    expect(body.fieldErrors[0].field).toBe('email');
-  });
+  test.each(['maya', 'maya@example', 'maya.rivera@example'])(
+    'the email %s is refused',
+    async email => {
+      const {body} = await anonymousClient.post('/auth/code').send({email}).expect(400);
+      expect(body.fieldErrors[0].field).toBe('email');
+    },
+  );
 
   test('a code keeps its leading zeros', async () => {
     const email = generateEmail();

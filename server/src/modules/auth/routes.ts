@@ -1,6 +1,7 @@
 import {defineRoute} from '../../http/route.ts';
 import {codeRequestSchema, codeVerificationSchema, sessionSchema} from './schemas.ts';
-import {revokeSession, sendSignInCode, verifySignInCode} from './service.ts';
+import {revokeSession} from './sessions.ts';
+import {sendSignInCode, verifySignInCode} from './signInCodes.ts';
 
 export const authRoutes = [
   defineRoute({

@@ -10,7 +10,7 @@ export const emailSchema = z
   .toLowerCase()
   .max(limits.emailLength, EMAIL_MESSAGE)
   .regex(z.regexes.html5Email, EMAIL_MESSAGE)
-  .includes('.', EMAIL_MESSAGE);
+  .refine(email => /@.+\./.test(email), EMAIL_MESSAGE);
 
 export const codeRequestSchema = z.object({email: emailSchema}).meta({id: 'CodeRequest'});
 
@@ -19,9 +19,8 @@ export const codeVerificationSchema = z
     email: emailSchema,
     code: z
       .string()
-      .max(32)
-      .overwrite(code => code.replace(/[\s-]/g, ''))
-      .regex(/^\d{6}$/, 'Enter the six digits from the email.'),
+      .overwrite(code => code.replace(/[\s\p{Dash}]/gu, ''))
+      .describe('Six digits. Spaces and dashes are ignored, and any other text is a wrong code'),
   })
   .meta({id: 'CodeVerification'});
 

@@ -8,7 +8,7 @@ import {teams} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
 import {rooms} from '../../realtime/rooms.ts';
-import {findOrCreateUser} from '../auth/service.ts';
+import {findOrCreateUser} from '../auth/sessions.ts';
 
 function selectUserId(database: Database, email: string): SQLWrapper {
   return database.select({id: users.id}).from(users).where(eq(users.email, email));

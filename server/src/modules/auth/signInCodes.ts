@@ -1,16 +1,24 @@
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
-import {computeHmac, generateRandomString, generateToken, hashToken} from '../../crypto.ts';
-import type {Database} from '../../db/client.ts';
-import {getOnlyRow} from '../../db/rows.ts';
-import {sessions, signInCodes, users} from '../../db/schema/accounts.ts';
+import {computeHmac, generateRandomString} from '../../crypto.ts';
+import {signInCodes} from '../../db/schema/accounts.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
-import {rooms} from '../../realtime/rooms.ts';
 import {codesPerEmail, codesPerIpAddress, wrongCodesPerEmail} from './rateLimits.ts';
 import type {Session} from './schemas.ts';
+import {createSession} from './sessions.ts';
 
+const CODE_PATTERN = /^\d{6}$/;
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
+
+function createInvalidCodeError(detail: string): ApiError {
+  return new ApiError({
+    status: 401,
+    code: 'invalid_code',
+    title: 'That code is wrong or has expired. Check it, or ask for a new one.',
+    detail,
+  });
+}
 
 export async function sendSignInCode(
   {config, database, logger, mailer, rateLimiter}: Dependencies,
@@ -78,49 +86,21 @@ async function redeemCode(
   return deletion.rowCount === 1;
 }
 
-export async function findOrCreateUser(
-  database: Database,
-  email: string,
-): Promise<{id: string; displayName: string | null}> {
-  return getOnlyRow(
-    await database
-      .insert(users)
-      .values({email})
-      .onConflictDoUpdate({target: users.email, set: {email}})
-      .returning({id: users.id, displayName: users.displayName}),
-  );
-}
-
-/** Starts a session for `email`, and creates the account if it is new. */
-export function createSession(database: Database, email: string): Promise<Session> {
-  // The upsert locks the user's row, so the session cannot outlive a concurrent account deletion.
-  return database.transaction(async transaction => {
-    const user = await findOrCreateUser(transaction, email);
-    const token = generateToken(32);
-    await transaction.insert(sessions).values({userId: user.id, tokenHash: hashToken(token)});
-    return {token, user: {...user, email}};
-  });
-}
-
 export async function verifySignInCode(
   dependencies: Dependencies,
   email: string,
   code: string,
 ): Promise<Session> {
+  // It cannot be a guess at the code, so it uses up no attempt.
+  if (!CODE_PATTERN.test(code)) {
+    throw createInvalidCodeError(
+      `body.code is a string of length ${code.length}; expected 6 digits`,
+    );
+  }
   await dependencies.rateLimiter.consume(wrongCodesPerEmail, email);
   if (!(await redeemCode(dependencies, email, code))) {
-    throw new ApiError({
-      status: 401,
-      code: 'invalid_code',
-      title: 'That code is wrong or has expired. Check it, or ask for a new one.',
-      detail: 'body.code does not match an unexpired code for body.email',
-    });
+    throw createInvalidCodeError('body.code does not match an unexpired code for body.email');
   }
   await dependencies.rateLimiter.refund(wrongCodesPerEmail, email);
   return createSession(dependencies.database, email);
-}
-
-export async function revokeSession(dependencies: Dependencies, sessionId: string): Promise<void> {
-  await dependencies.database.delete(sessions).where(eq(sessions.id, sessionId));
-  dependencies.publisher.disconnectRoom(rooms.forSession(sessionId));
 }

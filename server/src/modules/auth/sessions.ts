@@ -1,0 +1,37 @@
+import {eq} from 'drizzle-orm';
+import {generateToken, hashToken} from '../../crypto.ts';
+import type {Database} from '../../db/client.ts';
+import {getOnlyRow} from '../../db/rows.ts';
+import {sessions, users} from '../../db/schema/accounts.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {rooms} from '../../realtime/rooms.ts';
+import type {Session} from './schemas.ts';
+
+export async function findOrCreateUser(
+  database: Database,
+  email: string,
+): Promise<{id: string; displayName: string | null}> {
+  return getOnlyRow(
+    await database
+      .insert(users)
+      .values({email})
+      .onConflictDoUpdate({target: users.email, set: {email}})
+      .returning({id: users.id, displayName: users.displayName}),
+  );
+}
+
+/** Starts a session for `email`, and creates the account if it is new. */
+export function createSession(database: Database, email: string): Promise<Session> {
+  // The upsert locks the user's row, so the session cannot outlive a concurrent account deletion.
+  return database.transaction(async transaction => {
+    const user = await findOrCreateUser(transaction, email);
+    const token = generateToken(32);
+    await transaction.insert(sessions).values({userId: user.id, tokenHash: hashToken(token)});
+    return {token, user: {...user, email}};
+  });
+}
+
+export async function revokeSession(dependencies: Dependencies, sessionId: string): Promise<void> {
+  await dependencies.database.delete(sessions).where(eq(sessions.id, sessionId));
+  dependencies.publisher.disconnectRoom(rooms.forSession(sessionId));
+}
