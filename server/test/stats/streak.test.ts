@@ -1,5 +1,5 @@
 import {eq} from 'drizzle-orm';
-import {beforeEach, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {teams} from '../../src/db/schema/teams.ts';
 import {getTodayStats} from '../../src/modules/stats/today.ts';
 import {getCaller, insertActivities} from '../support/activities.ts';
@@ -109,4 +109,55 @@ test('a request from a zone that is a day ahead does not end the streak', async 
   await insertOnDays([-2, -1]);
   await getStreakDays(0, 'Pacific/Kiritimati');
   expect(await getStreakDays()).toBe(2);
+});
+
+describe('travel', () => {
+  const HOME = 'America/Los_Angeles';
+
+  /** Shares on January 7, 8 and 9 at home. In New York, none of them falls on January 8. */
+  beforeEach(async () => {
+    const times = ['2027-01-07T10:00-08:00', '2027-01-08T22:00-08:00', '2027-01-09T10:00-08:00'];
+    await insertActivities(
+      leader,
+      times.map(at => ({at})),
+    );
+  });
+
+  test('another time zone keeps the days already earned', async () => {
+    await getStreakDays(0, HOME);
+    expect(await getStreakDays(0, 'America/New_York')).toBe(3);
+  });
+
+  test('another time zone keeps the days earned under lower goals', async () => {
+    await getStreakDays(0, HOME);
+    await setGoals(5, 3);
+    expect(await getStreakDays(0, 'America/Vancouver')).toBe(3);
+  });
+
+  test('days earned abroad count at home', async () => {
+    await getStreakDays(0, HOME);
+    // January 10 and 11 in New York, but both on January 10 at home.
+    await insertActivities(leader, [
+      {at: '2027-01-10T10:00-05:00'},
+      {at: '2027-01-11T01:00-05:00'},
+    ]);
+    await getStreakDays(2, 'America/New_York');
+    expect(await getStreakDays(2, HOME)).toBe(5);
+  });
+
+  test('a day missed abroad ends the streak', async () => {
+    await getStreakDays(0, HOME);
+    expect(await getStreakDays(1, 'America/New_York')).toBe(0);
+  });
+});
+
+test('a flight into the previous day keeps the days before it', async () => {
+  // January 7, 8 and 9 in Auckland. In Honolulu, none of them falls on January 7.
+  const times = ['2027-01-07T10:00+13:00', '2027-01-08T23:30+13:00', '2027-01-09T10:00+13:00'];
+  await insertActivities(
+    leader,
+    times.map(at => ({at})),
+  );
+  await getStreakDays(-1, 'Pacific/Auckland');
+  expect(await getStreakDays(-1, 'Pacific/Honolulu')).toBe(2);
 });
