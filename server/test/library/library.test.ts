@@ -1,6 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, test} from 'vitest';
-import {createCategory, createItem, createLeader, createMember} from '../support/factories.ts';
+import {
+  createCategory,
+  createItem,
+  createLeader,
+  createMember,
+  createShare,
+} from '../support/factories.ts';
 import {connectSocket} from '../support/sockets.ts';
 
 let leader;
@@ -58,6 +64,11 @@ describe('items', () => {
     expect(item.versions[0].body).toBe('Hi {first_name}');
   });
 
+  test('no-break spaces in and before a name token are replaced', async () => {
+    const versions = [{label: 'A', body: 'Hi\u00A0{first\u00A0name},'}];
+    expect((await createItem(leader, {versions})).versions[0].body).toBe('Hi {first_name},');
+  });
+
   test('an emoji counts as one character of a message', async () => {
     const body = '😀'.repeat(2_000);
     expect((await createItem(leader, {versions: [{label: 'A', body}]})).versions[0].body).toBe(
@@ -75,7 +86,10 @@ describe('items', () => {
     ['versions', {versions: Array(6).fill({label: 'A', body: 'B'})}],
     ['title', {title: 'x'.repeat(81)}],
     ['title', {title: 'a\0b'}],
+    ['versions.0.label', {versions: [{label: 'x'.repeat(31), body: 'B'}]}],
+    ['versions.0.body', {versions: [{label: 'A', body: 'x'.repeat(2_001)}]}],
     ['guideBody', {type: 'guide'}],
+    ['url', {type: 'link', url: `example.com/${'é'.repeat(400)}`}],
     ['url', {type: 'link', url: 'javascript:alert(1)'}],
     ['url', {type: 'link', url: 'maya@example.com'}],
   ])('an invalid %s is named in the refusal', async (field, changes) => {
@@ -112,6 +126,32 @@ describe('items', () => {
     expect((await saveItem(item, {title: 'Second edit'})).body.code).toBe('item_changed');
   });
 
+  test('a retried save returns the saved item', async () => {
+    const item = await createItem(leader);
+    const changes = {versions: [...item.versions, {label: 'Short', body: 'Hi {firstname}'}]};
+    const {body: savedItem} = await saveItem(item, changes).expect(200);
+    expect((await saveItem(item, changes)).body).toEqual(savedItem);
+  });
+
+  test("an item's type cannot change", async () => {
+    expect((await saveItem(await createItem(leader), {type: 'video'})).body.code).toBe(
+      'item_type_fixed',
+    );
+  });
+
+  test('a new share uses the edited text', async () => {
+    const item = await createItem(leader);
+    await saveItem(item, {versions: [{...item.versions[0], body: 'Edited'}]}).expect(200);
+    expect((await createShare(leader, item)).text).toMatch(/^Edited/);
+  });
+
+  test('deleting a follow-up script keeps the items that named it', async () => {
+    const script = await createItem(leader);
+    const {id} = await createItem(leader, {followUpItemId: script.id});
+    await leader.client.delete(`/items/${script.id}`).expect(204);
+    expect((await getLibrary(leader)).items).toMatchObject([{id, followUpItemId: null}]);
+  });
+
   test('reordering puts omitted items last', async () => {
     const {id: categoryId} = await createCategory(leader);
     const first = await createItem(leader, {categoryId});
@@ -122,6 +162,14 @@ describe('items', () => {
 });
 
 describe('categories', () => {
+  test.each([
+    ['name', {name: 'x'.repeat(41)}],
+    ['icon', {name: 'Skeptical', icon: 'unicorn'}],
+  ])('an invalid %s is named in the refusal', async (field, category) => {
+    const {body} = await leader.client.post('/categories').send(category).expect(400);
+    expect(body.fieldErrors).toMatchObject([{field}]);
+  });
+
   test('a name that differs only in case is refused', async () => {
     await createCategory(leader, 'Skeptical');
     expect((await leader.client.post('/categories').send({name: 'SKEPTICAL'})).status).toBe(409);

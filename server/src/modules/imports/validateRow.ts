@@ -13,7 +13,7 @@ import type {ImportItem} from './schemas.ts';
 const DEFAULT_SCRIPT_RECIPIENT_TITLE = 'A message for you';
 /** `newItemSchema` requires a category ID, and the category may not exist yet. */
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
-const BRACKETED_NAME = /\[ *(?:first[\s_-]?)?name *\]|\{{1,2} *name *\}{1,2}/gi;
+const BRACKETED_NAME = /\[\s*(?:first[\s_-]?)?name\s*\]|\{{1,2}\s*name\s*\}{1,2}/gi;
 
 export type ItemFields = Pick<
   ImportItem,
@@ -27,11 +27,7 @@ interface ValidRow {
 }
 
 export function normalizeMessage(message: string): string {
-  // A share without a name removes the space before the token, but not a no-break space.
-  return normalizeNameTokens(message.replace(BRACKETED_NAME, NAME_TOKEN)).replaceAll(
-    `\u00A0${NAME_TOKEN}`,
-    ` ${NAME_TOKEN}`,
-  );
+  return normalizeNameTokens(message.replace(BRACKETED_NAME, NAME_TOKEN));
 }
 
 function inferType({type, guideText, url}: RowValues): string {

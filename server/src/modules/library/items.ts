@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 import {and, eq, inArray, notInArray, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
@@ -111,6 +112,18 @@ export async function createItem(
   return getOnlyRow(edit.items);
 }
 
+function getContent(input: ItemInput): object {
+  const versionTexts = input.versions.map(({label, body}) => ({label, body}));
+  return {...getEditableColumns(input), type: input.type, versionTexts};
+}
+
+/** Whether `update` repeats a save that succeeded, but whose reply the editor did not receive. */
+function isRepeatedSave(item: Item, update: ItemUpdate): boolean {
+  return (
+    item.revision === update.revision + 1 && isDeepStrictEqual(getContent(item), getContent(update))
+  );
+}
+
 function assertItemIsEditable(item: Item, update: ItemUpdate): void {
   if (item.revision !== update.revision) {
     throw new ApiError({
@@ -139,6 +152,9 @@ export async function updateItem(
   const {teamId} = editor;
   const edit = await editLibrary(dependencies, editor, async transaction => {
     const item = await getItem(transaction, teamId, itemId);
+    if (isRepeatedSave(item, update)) {
+      return {items: [item]};
+    }
     assertItemIsEditable(item, update);
     await assertReferencesExist(transaction, teamId, update);
     const keepsCategory = item.categoryId === update.categoryId;

@@ -123,8 +123,14 @@ function checkTypeRequirements(item: ItemInput, context: z.RefinementCtx): void 
   if (item.type === 'guide' && !item.guideBody) {
     addIssue('guideBody', 'A guide needs some text.');
   }
-  if (item.type === 'link' && !normalizeLinkUrl(item.url ?? '')) {
-    addIssue('url', 'Enter a web address like example.com/page.');
+  if (item.type === 'link') {
+    const url = normalizeLinkUrl(item.url ?? '');
+    if (!url) {
+      addIssue('url', 'Enter a web address like example.com/page.');
+    } else if (url.length > limits.urlLength && context.issues.length === 0) {
+      // Encoding lengthens a URL, and the next save or import sends the stored form.
+      addIssue('url', 'The link can have at most 2,000 characters, and accents count as several.');
+    }
   }
 }
 
