@@ -37,8 +37,8 @@ describe('invite page', () => {
     expect(text).not.toContain('Google Play');
   });
 
-  test('punctuation after the link is ignored', async () => {
-    expect((await getInvitePage((await createLeader()).team, ').')).status).toBe(200);
+  test.each([').', ';', '%20', '%F0%9F%98%80'])('%s after the link is ignored', async suffix => {
+    expect((await getInvitePage((await createLeader()).team, suffix)).status).toBe(200);
   });
 
   test('markup in a name stays text', async () => {

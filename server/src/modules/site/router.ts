@@ -16,8 +16,8 @@ export function createSiteRouter({config, database, logger}: Dependencies): Rout
   const router = express.Router();
 
   router.get('/join/:inviteToken', async (request, response) => {
-    // Messaging apps can include the punctuation that follows a link.
-    const inviteToken = request.params.inviteToken.replace(/[.,)!].*$/, '');
+    // Messaging apps can include the punctuation, space or emoji that follows a link.
+    const inviteToken = request.params.inviteToken.replace(/[^\w-].*$/s, '');
     const invitingTeam = await findInvitingTeam(database, {inviteToken});
     if (!invitingTeam) {
       sendPage(response.status(404), 'site/inviteNotFound', {title: 'This invite no longer works'});
