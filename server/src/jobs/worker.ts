@@ -3,26 +3,34 @@ import type {Dependencies} from '../dependencies.ts';
 import {createMediaMaintenanceTasks, createMediaProcessingTasks} from '../modules/media/jobs.ts';
 import {runDeleteAccountJob} from '../modules/accounts/command.ts';
 import {runErasePersonalDataJob} from '../modules/accounts/deletion.ts';
-import {runDisconnectRoomJob} from '../modules/subscriptions/grants.ts';
 import {runDetachTeamHistoryJob} from '../modules/teams/detachHistory.ts';
+import {runDisconnectRoomJob} from '../realtime/disconnectRoomJob.ts';
 import {deleteExpiredRows} from './deleteExpiredRows.ts';
+import {unlockInterruptedJobs, withRunnerLock} from './interruptedJobs.ts';
 import {superviseRunner} from './superviseRunner.ts';
 
 const crontab = [
   '17 * * * * deleteExpiredRows',
   '37 * * * * deleteExpiredUploads',
   '* * * * * restartStalledProcessing',
+  '* * * * * unlockInterruptedJobs',
 ];
 
+/** Each of these tasks must be safe to run again after an interruption. */
 function createTaskList(dependencies: Dependencies): TaskList {
-  return {
+  const {database} = dependencies;
+  const taskList: TaskList = {
     deleteExpiredRows: () => deleteExpiredRows(dependencies),
     ...createMediaMaintenanceTasks(dependencies),
     deleteAccount: payload => runDeleteAccountJob(dependencies, payload),
     detachTeamHistory: payload => runDetachTeamHistoryJob(dependencies, payload),
     disconnectRoom: payload => runDisconnectRoomJob(dependencies, payload),
     erasePersonalData: payload => runErasePersonalDataJob(dependencies, payload),
+    unlockInterruptedJobs: () => unlockInterruptedJobs(database, Object.keys(taskList)),
   };
+  return Object.fromEntries(
+    Object.entries(taskList).map(([name, task]) => [name, task && withRunnerLock(database, task)]),
+  );
 }
 
 function startRunner({pool, logger}: Dependencies, options: RunnerOptions): Promise<Runner> {

@@ -8,7 +8,7 @@ import {setUserGrant} from '../../src/modules/subscriptions/grants.ts';
 import {sendFile} from './tusClient.ts';
 import {PHONE_USER_AGENT} from './userAgents.ts';
 
-async function withClient({environment}, operation) {
+export async function withClient({environment}, operation) {
   const client = await connectClient(environment.DATABASE_URL);
   try {
     return await operation(client);

@@ -1,22 +1,15 @@
 import {and, eq, inArray, type SQLWrapper} from 'drizzle-orm';
-import {z} from 'zod';
 import {ConfigurationError} from '../../config.ts';
 import type {Database} from '../../db/client.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {subscriptions} from '../../db/schema/subscriptions.ts';
 import {teams} from '../../db/schema/teams.ts';
-import type {Dependencies} from '../../dependencies.ts';
-import {enqueueJob} from '../../jobs/enqueueJob.ts';
+import {enqueueRoomDisconnection} from '../../realtime/disconnectRoomJob.ts';
 import {rooms} from '../../realtime/rooms.ts';
 import {findOrCreateUser} from '../auth/sessions.ts';
 
 function selectUserId(database: Database, email: string): SQLWrapper {
   return database.select({id: users.id}).from(users).where(eq(users.email, email));
-}
-
-/** The operator's command has no socket server, so a running server disconnects for it. */
-export function runDisconnectRoomJob({publisher}: Dependencies, payload: unknown): void {
-  publisher.disconnectRoom(z.object({room: z.string()}).parse(payload).room);
 }
 
 /** Creates the account if `email` has none, so that the grant is there at the first sign-in. */
@@ -37,7 +30,7 @@ export async function setUserGrant(
         expiresAt,
       })
       .onConflictDoUpdate({target: subscriptions.purchaseId, set: {expiresAt}});
-    await enqueueJob(transaction, 'disconnectRoom', {room: rooms.forAccount(userId)});
+    await enqueueRoomDisconnection(transaction, rooms.forAccount(userId));
   });
 }
 
@@ -67,7 +60,7 @@ export async function setTeamGrant(
     if (!team) {
       throw new ConfigurationError(`--team-of: ${leaderEmail} leads no team`);
     }
-    await enqueueJob(transaction, 'disconnectRoom', {room: rooms.forRoster(team.id)});
+    await enqueueRoomDisconnection(transaction, rooms.forRoster(team.id));
     return team.name;
   });
 }
