@@ -1,7 +1,8 @@
 import {sql} from 'drizzle-orm';
 import {users} from '../../src/db/schema/accounts.ts';
 import type {Dependencies} from '../../src/dependencies.ts';
-import {createTeam, insertMembership} from '../../src/modules/teams/service.ts';
+import {insertMembership} from '../../src/modules/teams/members.ts';
+import {createTeam} from '../../src/modules/teams/service.ts';
 import {createSubscribedAccount} from '../accounts.ts';
 import {createDemoLibrary} from './library.ts';
 import {demoLeader, demoMember, otherDemoMembers} from './people.ts';

@@ -73,43 +73,43 @@ function describePastDay(
 
 /** Four shares and two follow-ups today, and three people who need follow-up. */
 function describeLatestShares(now: Date, names: DemoHabits['latestNames']): DemoShare[] {
-  const today = (minutes: number): Date => getTimeToday(now, minutes);
-  const yesterday = (hour: number): Date => getPastTime(now, 1, hour);
+  const getToday = (minutes: number): Date => getTimeToday(now, minutes);
+  const getYesterday = (hour: number): Date => getPastTime(now, 1, hour);
   return [
     {
       recipientName: names[0],
       itemType: 'video',
-      createdAt: today(55),
-      opens: [{openedAt: today(40)}, {openedAt: today(5), watchPct: 84}],
+      createdAt: getToday(55),
+      opens: [{openedAt: getToday(40)}, {openedAt: getToday(5), watchPct: 84}],
     },
     {
       recipientName: names[1],
       itemType: 'pdf',
-      createdAt: today(95),
-      opens: [{openedAt: today(70)}],
+      createdAt: getToday(95),
+      opens: [{openedAt: getToday(70)}],
     },
-    {recipientName: names[2], itemType: 'script', createdAt: today(130), opens: []},
-    {recipientName: null, itemType: 'script', createdAt: today(190), opens: []},
+    {recipientName: names[2], itemType: 'script', createdAt: getToday(130), opens: []},
+    {recipientName: null, itemType: 'script', createdAt: getToday(190), opens: []},
     {
       recipientName: names[3],
       itemType: 'link',
-      createdAt: yesterday(19.2),
-      opens: [{openedAt: yesterday(21)}],
-      followedUpAt: today(150),
-      convertedAt: today(100),
+      createdAt: getYesterday(19.2),
+      opens: [{openedAt: getYesterday(21)}],
+      followedUpAt: getToday(150),
+      convertedAt: getToday(100),
     },
     {
       recipientName: names[4],
       itemType: 'video',
-      createdAt: yesterday(18.2),
-      opens: [{openedAt: yesterday(18.5), watchPct: 42}],
+      createdAt: getYesterday(18.2),
+      opens: [{openedAt: getYesterday(18.5), watchPct: 42}],
     },
     {
       recipientName: 'Tom',
       itemType: 'guide',
-      createdAt: yesterday(17.6),
-      opens: [{openedAt: yesterday(18)}],
-      followedUpAt: today(170),
+      createdAt: getYesterday(17.6),
+      opens: [{openedAt: getYesterday(18)}],
+      followedUpAt: getToday(170),
     },
   ];
 }

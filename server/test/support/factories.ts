@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {createAccount, createSubscribedAccount} from '../../dev/accounts.ts';
-import {insertMembership} from '../../src/modules/teams/service.ts';
+import {insertMembership} from '../../src/modules/teams/members.ts';
 import {anonymousClient, createClient, database, dependencies} from './testServer.ts';
 import {PHONE_USER_AGENT} from './userAgents.ts';
 

@@ -1,3 +1,4 @@
+import {groupBy} from '../../groupBy.ts';
 import type {Category, Item} from '../library/schemas.ts';
 import {getItemKey, getNameKey, listLibraryEntries} from './matching.ts';
 import {planItem, type PlannedItem} from './planItem.ts';
@@ -12,14 +13,9 @@ export interface ImportPlan {
 }
 
 function groupRowsByItem(rows: ImportRow[]): Map<string, ImportRow[]> {
-  const groups = new Map<string, ImportRow[]>();
-  for (const row of rows) {
-    const key = getItemKey(row.values.category, row.values.title, row.values.duplicateNumber);
-    const group = groups.get(key) ?? [];
-    group.push(row);
-    groups.set(key, group);
-  }
-  return groups;
+  return groupBy(rows, ({values}) =>
+    getItemKey(values.category, values.title, values.duplicateNumber),
+  );
 }
 
 /** Works out what `rows` add to a library, without writing anything. */

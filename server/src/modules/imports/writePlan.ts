@@ -3,6 +3,7 @@ import {inArray, sql} from 'drizzle-orm';
 import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
 import type {Database} from '../../db/client.ts';
 import {categories, items, versions} from '../../db/schema/library.ts';
+import {DEFAULT_CATEGORY_ICON} from '../library/categories.ts';
 import type {Category, Item} from '../library/schemas.ts';
 import type {ImportPlan} from './planImport.ts';
 
@@ -41,7 +42,7 @@ export async function writePlan(
   const {teamId} = target;
   const firstCategoryIndex = getNextSortIndex(target.categories);
   const categoryRows = plan.newCategoryNames.map((name, index) => {
-    const icon = icons?.get(name) ?? 'message';
+    const icon = icons?.get(name) ?? DEFAULT_CATEGORY_ICON;
     return {id: randomUUID(), teamId, name, icon, sortIndex: firstCategoryIndex + index};
   });
   const categoryIds = new Map(

@@ -10,6 +10,8 @@ import {createCategoryNotFoundError} from './errors.ts';
 import {listCategories} from './queries.ts';
 import type {Category, CategoryInput, ItemPosition} from './schemas.ts';
 
+export const DEFAULT_CATEGORY_ICON = 'message';
+
 export async function assertCategoryExists(
   database: Database,
   teamId: string,
@@ -58,7 +60,7 @@ export async function positionItems(
 export async function createCategory(
   dependencies: Dependencies,
   editor: LibraryEditor,
-  {name, icon = 'message'}: CategoryInput,
+  {name, icon = DEFAULT_CATEGORY_ICON}: CategoryInput,
 ): Promise<Category> {
   const {teamId} = editor;
   const {category} = await editLibrary(dependencies, editor, async transaction => {

@@ -1,4 +1,5 @@
 import type {ShareRow} from '../../db/schema/shares.ts';
+import {groupBy} from '../../groupBy.ts';
 import type {FollowUp} from './schemas.ts';
 
 interface FollowUpCandidate extends Pick<
@@ -34,14 +35,7 @@ function compareEngagement(first: OpenedCandidate, second: OpenedCandidate): num
 
 /** Each share without a name is a group of its own. */
 function groupByRecipient(candidates: FollowUpCandidate[]): FollowUpCandidate[][] {
-  const groups = new Map<string, FollowUpCandidate[]>();
-  for (const candidate of candidates) {
-    const key = candidate.recipientSearchKey ?? candidate.id;
-    const group = groups.get(key) ?? [];
-    group.push(candidate);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
+  return [...groupBy(candidates, share => share.recipientSearchKey ?? share.id).values()];
 }
 
 /** A follow-up, conversion or dismissal on one of `recipientShares` clears every earlier open. */

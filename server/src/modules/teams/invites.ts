@@ -1,4 +1,4 @@
-import {and, eq, type SQL} from 'drizzle-orm';
+import {eq, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {memberships, teams, type MembershipRow, type TeamRow} from '../../db/schema/teams.ts';
@@ -14,9 +14,8 @@ import {evaluateSubscription, isSubscribed} from '../subscriptions/status.ts';
 import {createAlreadyOnTeamError} from './errors.ts';
 import {parseJoinCode} from './joinCode.ts';
 import {lockTeam} from './lockTeam.ts';
-import {countMembers, publishRosterChange} from './members.ts';
+import {countMembers, filterByUser, insertMembership, publishRosterChange} from './members.ts';
 import type {Invite, InvitePreview} from './schemas.ts';
-import {insertMembership} from './service.ts';
 
 const INVITE_TOKEN_PATTERN = /^[\w-]{1,64}$/;
 
@@ -92,12 +91,7 @@ async function checkEligibility(
   if (caller.membership) {
     throw createAlreadyOnTeamError(userId);
   }
-  const isRemoval = and(
-    eq(memberships.teamId, teamId),
-    eq(memberships.userId, userId),
-    eq(memberships.status, 'removed'),
-  );
-  if ((await database.$count(memberships, isRemoval)) > 0) {
+  if ((await database.$count(memberships, filterByUser(teamId, userId, 'removed'))) > 0) {
     throw new ApiError({
       status: 403,
       code: 'removed_from_team',

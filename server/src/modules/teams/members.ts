@@ -1,10 +1,15 @@
 import {and, eq, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
+import {getOnlyRow, isUniqueViolation} from '../../db/rows.ts';
 import {memberships, type MembershipRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {rooms} from '../../realtime/rooms.ts';
-import {createLeaderRequiredError, createMemberNotFoundError} from './errors.ts';
+import {
+  createAlreadyOnTeamError,
+  createLeaderRequiredError,
+  createMemberNotFoundError,
+} from './errors.ts';
 import {lockTeam, runAsLeader} from './lockTeam.ts';
 
 type MembershipStatus = MembershipRow['status'];
@@ -32,6 +37,21 @@ export async function countMembers(
 /** Only the leader sees the member list, so only the leader's devices are told. */
 export function publishRosterChange({publisher}: Dependencies, teamId: string): void {
   publisher.publishEvent(rooms.forRole(teamId, 'leader'), 'team:updated', {teamId});
+}
+
+export async function insertMembership(
+  database: Database,
+  values: Pick<MembershipRow, 'teamId' | 'userId' | 'role'>,
+): Promise<MembershipRow> {
+  try {
+    return getOnlyRow(await database.insert(memberships).values(values).returning());
+  } catch (error) {
+    const constraintNames = ['memberships_active_user_unique', 'memberships_team_user_unique'];
+    if (constraintNames.some(name => isUniqueViolation(error, name))) {
+      throw createAlreadyOnTeamError(values.userId);
+    }
+    throw error;
+  }
 }
 
 /** Deletes the user's active membership under the team's lock. Throws if they lead the team. */

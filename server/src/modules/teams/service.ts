@@ -2,17 +2,17 @@ import {eq} from 'drizzle-orm';
 import type {Config} from '../../config.ts';
 import {generateToken} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
-import {getOnlyRow, isUniqueViolation, retryOnCollision} from '../../db/rows.ts';
-import {memberships, teams, type MembershipRow, type TeamRow} from '../../db/schema/teams.ts';
+import {getOnlyRow, retryOnCollision} from '../../db/rows.ts';
+import {teams, type TeamRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {rooms} from '../../realtime/rooms.ts';
 import {lockAccount} from '../accounts/lockAccount.ts';
 import {deleteTeamMedia} from '../media/service.ts';
 import {enqueueHistoryDetachment} from './detachHistory.ts';
-import {createAlreadyOnTeamError} from './errors.ts';
 import {generateJoinCode} from './joinCode.ts';
 import {runAsLeader} from './lockTeam.ts';
+import {insertMembership} from './members.ts';
 import type {Team, TeamUpdate} from './schemas.ts';
 
 type InviteColumns = Pick<TeamRow, 'joinCode' | 'inviteToken'>;
@@ -29,21 +29,6 @@ export function presentTeam(config: Config, team: TeamRow, viewerId: string): Te
     inviteToken: isLeader ? team.inviteToken : null,
     inviteUrl: isLeader ? `${config.PUBLIC_URL}/join/${team.inviteToken}` : null,
   };
-}
-
-export async function insertMembership(
-  database: Database,
-  values: Pick<MembershipRow, 'teamId' | 'userId' | 'role'>,
-): Promise<MembershipRow> {
-  try {
-    return getOnlyRow(await database.insert(memberships).values(values).returning());
-  } catch (error) {
-    const constraintNames = ['memberships_active_user_unique', 'memberships_team_user_unique'];
-    if (constraintNames.some(name => isUniqueViolation(error, name))) {
-      throw createAlreadyOnTeamError(values.userId);
-    }
-    throw error;
-  }
 }
 
 export async function createTeam(
