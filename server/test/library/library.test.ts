@@ -69,6 +69,11 @@ describe('items', () => {
     expect((await createItem(leader, {versions})).versions[0].body).toBe('Hi {first_name},');
   });
 
+  test('a link item needs no version', async () => {
+    const item = await createItem(leader, {type: 'link', url: 'example.com', versions: []});
+    expect(item).toMatchObject({status: 'published', versions: []});
+  });
+
   test('an emoji counts as one character of a message', async () => {
     const body = '😀'.repeat(2_000);
     expect((await createItem(leader, {versions: [{label: 'A', body}]})).versions[0].body).toBe(

@@ -60,6 +60,17 @@ describe('today', () => {
 });
 
 describe('week', () => {
+  test('counts a share, its follow-up and its conversion', async () => {
+    const {id} = await createShare(member, item);
+    await member.client.put(`/shares/${id}/follow-up`).expect(200);
+    await member.client.put(`/shares/${id}/conversion`).expect(200);
+    expect((await getStats(member, 'week')).totals).toEqual({
+      shareCount: 1,
+      followUpCount: 1,
+      conversionCount: 1,
+    });
+  });
+
   test('earlier weeks end at the first activity', async () => {
     await insertActivities(member, [{at: '2024-01-03T12:00Z'}]);
     const secondWeek = await getStats(member, 'week', {weekStart: '2024-01-08'});

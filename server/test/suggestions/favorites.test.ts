@@ -1,5 +1,7 @@
 import {beforeEach, expect, test} from 'vitest';
 import {createItem, createLeader, createMember} from '../support/factories.ts';
+import {getSuggestions} from '../support/suggestions.ts';
+import {changeTeam} from '../support/teams.ts';
 
 let leader;
 let member;
@@ -9,10 +11,6 @@ beforeEach(async () => {
   member = await createMember(leader);
   item = await createItem(leader);
 });
-
-async function getSuggestions(user) {
-  return (await user.client.get('/suggestions').expect(200)).body;
-}
 
 test('adding an item twice lists it once', async () => {
   await member.client.put(`/favorites/${item.id}`).expect(204);
@@ -26,6 +24,13 @@ test("removing a favorite keeps another member's", async () => {
   await member.client.delete(`/favorites/${item.id}`).expect(204);
   expect((await getSuggestions(member)).favoriteItemIds).toEqual([]);
   expect((await getSuggestions(leader)).favoriteItemIds).toEqual([item.id]);
+});
+
+test('favorites do not follow a member to another team', async () => {
+  await member.client.put(`/favorites/${item.id}`).expect(204);
+  await changeTeam(member);
+
+  expect((await getSuggestions(member)).favoriteItemIds).toEqual([]);
 });
 
 test("another team's item cannot be a favorite", async () => {

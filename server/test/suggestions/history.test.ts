@@ -1,5 +1,6 @@
 import {beforeEach, expect, test} from 'vitest';
 import {createItem, createLeader, createMember, createShare} from '../support/factories.ts';
+import {getSuggestions} from '../support/suggestions.ts';
 
 let leader;
 let member;
@@ -9,10 +10,6 @@ beforeEach(async () => {
   member = await createMember(leader);
   item = await createItem(leader);
 });
-
-async function getSuggestions(user) {
-  return (await user.client.get('/suggestions').expect(200)).body;
-}
 
 function getLastShare(recipientName) {
   return member.client.get(`/items/${item.id}/last-share`).query({recipientName}).expect(200);

@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {subscriptions} from '../../src/db/schema/subscriptions.ts';
+import {createLeader} from './factories.ts';
 import {database} from './testServer.ts';
 
 export async function getAccount(user) {
@@ -8,6 +9,14 @@ export async function getAccount(user) {
 
 export function postMembership(user, {joinCode}) {
   return user.client.post('/memberships').send({joinCode});
+}
+
+/** Moves `member` to a new team, and returns its leader. */
+export async function changeTeam(member) {
+  const leader = await createLeader();
+  await member.client.delete('/membership').expect(204);
+  await postMembership(member, leader.team).expect(201);
+  return leader;
 }
 
 export function removeMember(leader, member) {

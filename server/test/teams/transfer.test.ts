@@ -1,23 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {eq, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {expect, test, vi} from 'vitest';
 import {teams} from '../../src/db/schema/teams.ts';
 import {createItem, createTeam} from '../support/factories.ts';
+import {countBlockedQueries} from '../support/locks.ts';
 import {connectSocket} from '../support/sockets.ts';
 import {expireSubscription, getAccount, transferTeam} from '../support/teams.ts';
 import {database} from '../support/testServer.ts';
 import {startUpload} from '../support/tusClient.ts';
 import {getLibraryItem} from '../support/uploads.ts';
-
-async function waitForBlockedRequests(requestCount) {
-  const blockedQuery = sql`select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  await vi.waitUntil(
-    async () => (await database.execute(blockedQuery)).rowCount >= requestCount,
-    20_000,
-  );
-}
 
 /** Lets both requests pass their access check, and then run in the given order. */
 async function runOverlapping(team, firstRequest, secondRequest) {
@@ -26,7 +18,7 @@ async function runOverlapping(team, firstRequest, secondRequest) {
     await transaction.select().from(teams).where(eq(teams.id, team.id)).for('no key update');
     for (const request of [firstRequest, secondRequest]) {
       responses.push(Promise.resolve(request));
-      await waitForBlockedRequests(responses.length);
+      await vi.waitUntil(async () => (await countBlockedQueries()) >= responses.length, 20_000);
     }
   });
   return (await Promise.all(responses)).map(response => response.status);
