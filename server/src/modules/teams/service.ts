@@ -1,7 +1,6 @@
 import {eq} from 'drizzle-orm';
 import type {Config} from '../../config.ts';
 import {generateToken} from '../../crypto.ts';
-import type {Database} from '../../db/client.ts';
 import {getOnlyRow, retryOnCollision} from '../../db/rows.ts';
 import {teams, type TeamRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
