@@ -919,6 +919,7 @@ export type Session = {
 };
 export type CodeVerification = {
   email: string;
+  /** Six digits. Spaces and dashes are ignored, and any other text is a wrong code */
   code: string;
 };
 export type CsvFile = {
