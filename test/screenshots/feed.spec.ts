@@ -20,6 +20,12 @@ test('feed and composer', async ({openApp}) => {
   await pressButton(app, 'Post to the team');
   await expect(getVisibleText(app, /can't reach Pitchkey/)).toBeVisible();
   await captureScreen(app, 'post-composer-error');
+
+  await app.reload();
+  await openTab(app, 'Feed');
+  await captureScreen(app, 'feed-unsaved-text');
+  await pressButton(app, /^Draft:/);
+  await captureScreen(app, 'post-composer-restored');
 });
 
 test('feed while offline', async ({openApp}) => {

@@ -23,7 +23,7 @@ export function ComposerBar({onWrite, onRecord}: Props): ReactElement {
           color={unsavedText ? 'text' : 'textMuted'}
           numberOfLines={1}
           maxFontSizeMultiplier={metrics.barFontScale}>
-          {unsavedText ? `Draft: ${unsavedText}` : 'Share an update with your team'}
+          {unsavedText ? `Draft: ${unsavedText}` : 'Share an update'}
         </Text>
       </Touchable>
       <IconButton

@@ -25,7 +25,7 @@ export function PostCard({post, now, isByLeader, isDeleting, onDelete}: Props): 
       <View style={styles.header}>
         <Avatar name={post.authorName} />
         <View style={styles.author}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {post.authorName}
           </Text>
           <Text variant="caption" color="textMuted">

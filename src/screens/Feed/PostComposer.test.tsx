@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 async function submitText(text) {
-  await pressText('Share an update with your team');
+  await pressText('Share an update');
   await fillField('Your update', text);
   await pressLabel('Post to the team');
 }
@@ -121,7 +121,7 @@ test('allowing the microphone in Settings enables recording again', async () => 
 
 describe('unsaved text', () => {
   beforeEach(async () => {
-    await pressText('Share an update with your team');
+    await pressText('Share an update');
     await fillField('Your update', 'Well done');
     await waitFor(() => expect(getStoredText(platform)).toContain('Well done'));
   });

@@ -5,8 +5,8 @@ import {Keyboard} from 'react-native';
 import {object} from 'yup';
 import {Card} from '../../components/Card';
 import {useDialogs} from '../../components/DialogProvider';
-import {IconButton} from '../../components/IconButton';
 import {ScrollBody} from '../../components/ScreenBody';
+import {ScreenFooter} from '../../components/ScreenFooter';
 import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -88,26 +88,27 @@ export function PostComposerContainer({
     }
   }
 
+  const recorderCard = (
+    <RecorderCard
+      state={recorder.state}
+      disabled={form.isSubmitting}
+      onStart={handleStart}
+      onStop={recorder.stopRecording}
+      onDiscard={handleDiscard}
+      onOpenSettings={() => audioRecorder.openSettings()}
+    />
+  );
+
   return (
-    <StackScreen
-      title="New post"
-      actions={
-        // The keyboard covers the button below the form.
-        <IconButton
-          icon={SendHorizontal}
-          label="Post"
-          color="onBrand"
-          disabled={!canPost || form.isSubmitting}
-          onPress={handlePost}
-        />
-      }>
+    <StackScreen title="New post">
       <ScrollBody>
+        {startsRecording && recorderCard}
         <FormikProvider value={form}>
           <Card>
             <FormTextField
               name="text"
               label="Your update"
-              placeholder="A tip, a win or a thank-you for the team"
+              placeholder="A tip, a win or a thank-you"
               hint={formatCharacterCount(form.values.text, limits.postTextLength)}
               multiline
               autoFocus={!startsRecording}
@@ -115,21 +116,17 @@ export function PostComposerContainer({
             />
           </Card>
         </FormikProvider>
-        <RecorderCard
-          state={recorder.state}
-          disabled={form.isSubmitting}
-          onStart={handleStart}
-          onStop={recorder.stopRecording}
-          onDiscard={handleDiscard}
-          onOpenSettings={() => audioRecorder.openSettings()}
-        />
+        {!startsRecording && recorderCard}
+      </ScrollBody>
+      <ScreenFooter followsKeyboard>
         <SubmitButton
           form={form}
           label="Post to the team"
+          icon={SendHorizontal}
           disabled={!canPost}
           onPress={handlePost}
         />
-      </ScrollBody>
+      </ScreenFooter>
     </StackScreen>
   );
 }

@@ -1,6 +1,6 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import Square from 'lucide-react-native/icons/square';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -65,7 +65,7 @@ export function RecorderCard({
               label="Stop recording"
               variant="tinted"
               tone="danger"
-              icon={Square}
+              icon={CircleStop}
               busy={state.status === 'stopping'}
               onPress={onStop}
             />
