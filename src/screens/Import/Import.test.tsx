@@ -72,6 +72,23 @@ test('going back from the preview keeps the pasted cells', async () => {
   expect(await screen.findByDisplayValue(CSV)).toBeOnTheScreen();
 });
 
+test('a finished import of pasted cells closes the screen without a question', async () => {
+  await openImport();
+  server.setReply('POST /library/imports', {addedItemCount: 1, extendedItemCount: 0});
+  await previewCells();
+  await pressLabel('Import 1 item');
+  expect(await screen.findByText('What do they need?')).toBeOnTheScreen();
+});
+
+test('editing the pasted cells clears their error', async () => {
+  await openImport();
+  server.setProblem(PREVIEW_ROUTE, 400, 'invalid_request', 'A column is missing.');
+  await previewCells();
+  await screen.findByText('A column is missing.');
+  await fillField('Or paste cells', `${CSV}!`);
+  expect(screen.queryByText('A column is missing.')).not.toBeOnTheScreen();
+});
+
 test('leaving with pasted cells asks first', async () => {
   await openImport();
   await fillField('Or paste cells', CSV);

@@ -1,6 +1,5 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {useState, type ReactElement} from 'react';
-import {IconButton} from '../../components/IconButton';
+import {usePreventRemove} from '@react-navigation/native';
+import {useRef, useState, type ReactElement} from 'react';
 import {ScrollBody} from '../../components/ScreenBody';
 import {showSuccessToast} from '../../components/toast';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -25,7 +24,14 @@ export function ImportContainer({navigation}: ScreenProps<'Import'>): ReactEleme
   const [pastedText, setPastedText] = useState('');
   const {state, chooseFile, previewText, clearDraft} = useImportDraft();
   const [importContent, importRequest] = useImportContentMutation();
-  const allowRemoval = useDiscardGuard(pastedText.trim() !== '');
+  const isPreviewOpen = state.status === 'ready';
+  const isImported = useRef(false);
+  const allowRemoval = useDiscardGuard(!isPreviewOpen && pastedText.trim() !== '');
+
+  // The preview is a step of this route, so the back button and the back gestures close only it.
+  usePreventRemove(isPreviewOpen, ({data}) =>
+    isImported.current ? navigation.dispatch(data.action) : closePreview(),
+  );
 
   async function confirmImport({content}: ImportDraft): Promise<void> {
     const {data: result} = await importContent(content);
@@ -39,6 +45,7 @@ export function ImportContainer({navigation}: ScreenProps<'Import'>): ReactEleme
       itemCount > 0 ? `Imported ${formatCount(itemCount, 'item')}.` : 'Your library is up to date.',
     );
     if (navigation.isFocused()) {
+      isImported.current = true;
       allowRemoval();
       navigation.goBack();
     }
@@ -49,13 +56,16 @@ export function ImportContainer({navigation}: ScreenProps<'Import'>): ReactEleme
     clearDraft();
   }
 
-  if (state.status === 'ready') {
+  function changePastedText(text: string): void {
+    setPastedText(text);
+    if (state.status === 'failed') {
+      clearDraft();
+    }
+  }
+
+  if (isPreviewOpen) {
     return (
-      <StackScreen
-        title="Preview"
-        leading={
-          <IconButton icon={ChevronLeft} label="Back" color="onBrand" onPress={closePreview} />
-        }>
+      <StackScreen title="Preview">
         <PreviewList
           draft={state.draft}
           isOnline={isOnline}
@@ -75,7 +85,7 @@ export function ImportContainer({navigation}: ScreenProps<'Import'>): ReactEleme
           state={state}
           isOnline={isOnline}
           pastedText={pastedText}
-          onChangePastedText={setPastedText}
+          onChangePastedText={changePastedText}
           onChooseFile={chooseFile}
           onPreviewText={() => previewText(pastedText)}
         />

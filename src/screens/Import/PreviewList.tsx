@@ -8,7 +8,6 @@ import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {ListBody} from '../../components/ScreenBody';
 import {Text} from '../../components/Text';
-import {useAndroidBack} from '../../hooks/useAndroidBack';
 import type {ImportItem, RowProblem} from '../../services/generated/api';
 import {formatCount} from '../../utils/text';
 import {ImportItemRow, ProblemRow} from './PreviewRows';
@@ -50,7 +49,6 @@ export function PreviewList({
   const rows: (ImportItem | RowProblem)[] = sections[sectionName];
   const {heading, emptyMessage} = sectionTexts[sectionName];
   const {skippedSheetNames} = preview;
-  useAndroidBack(onBack);
 
   const summary = (
     <Card style={styles.summary}>

@@ -6,6 +6,8 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
+import {limits} from '../../services/generated/limits';
+import {formatFileSize} from '../../utils/fileSize';
 import {ExampleTable} from './ExampleTable';
 import type {DraftState, ImportSource} from './useImportDraft';
 
@@ -53,14 +55,15 @@ export function SourceCards({
         />
         <Text variant="caption" color="textMuted" centered>
           {isOnline
-            ? 'Excel, CSV or TSV, up to 5 MB. You see a preview first.'
+            ? `Excel, CSV or TSV, up to ${formatFileSize(limits.importBytes)}. You see a preview first.`
             : 'Connect to the internet to import or export.'}
         </Text>
       </Card>
       <Card>
         <TextField
           label="Or paste cells"
-          placeholder="Copy the cells with their column names, and paste them here"
+          placeholder="Paste here"
+          hint="Copy the cells together with their column names."
           multiline
           autoCapitalize="none"
           autoCorrect={false}

@@ -5,6 +5,7 @@ import type {ImportPreview} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
 import {usePreviewContentMutation, type ImportContent} from '../../services/imports.api';
 import {getErrorMessage} from '../../services/problem';
+import {formatFileSize} from '../../utils/fileSize';
 
 export type ImportSource = 'file' | 'paste';
 
@@ -70,7 +71,9 @@ export function useImportDraft(): DraftControls {
       if (content) {
         await loadDraft('file', file.name, content);
       } else {
-        showError('That file is over 5 MB. Remove its pictures, or split it into smaller files.');
+        showError(
+          `That file is over ${formatFileSize(limits.importBytes)}. Remove its pictures, or split it into smaller files.`,
+        );
       }
     } catch {
       showError("We couldn't open that file. Save a copy on this phone and try again.");
