@@ -1,6 +1,6 @@
 import {callApi} from './support/api';
 import {expect, getField, getVisibleText, openItem, pressButton, test} from './support/app';
-import {createLibrary, openCategory, startNewItem} from './support/library';
+import {createLibrary, getItemByTitle, openCategory, startNewItem} from './support/library';
 
 test('a guide is saved and read in the app', async ({openApp}) => {
   const app = await openApp((await createLibrary()).leader);
@@ -75,4 +75,53 @@ test('"Insert their name" adds the token at the cursor', async ({openApp}) => {
   await getField(app, 'Message').press('ArrowLeft');
   await pressButton(app, 'Insert their name');
   await expect(getField(app, 'Message')).toHaveValue('Hi {first_name}!');
+});
+
+test('saving normalizes the name token and keeps the version ID', async ({openApp}) => {
+  const {leader, item} = await createLibrary();
+  const app = await openApp(leader);
+  await openItem(app);
+  await pressButton(app, 'Edit item');
+  await getField(app, 'Message').fill('Hey { First Name }!');
+
+  await pressButton(app, 'Save');
+
+  await expect(getVisibleText(app, 'Hey {first_name}!')).toBeVisible();
+  expect((await getItemByTitle(leader, item.title)).versions[0].id).toBe(item.versions[0].id);
+});
+
+test('a title of 80 emoji is saved whole', async ({openApp}) => {
+  const title = '😀'.repeat(80);
+  const app = await openApp((await createLibrary()).leader);
+  await openItem(app);
+  await pressButton(app, 'Edit item');
+  await getField(app, 'Title').fill(title);
+
+  await pressButton(app, 'Save');
+
+  await expect(app.getByRole('heading', {name: title})).toBeVisible();
+});
+
+test('a sixth version cannot be added', async ({openApp}) => {
+  const app = await openApp((await createLibrary()).leader);
+  await openItem(app);
+  await pressButton(app, 'Edit item');
+
+  for (let versionCount = 1; versionCount < 5; versionCount += 1) {
+    await pressButton(app, 'Add a version');
+  }
+
+  await expect(getField(app, 'Message')).toHaveCount(5);
+  await expect(app.getByRole('button', {name: 'Add a version'})).toBeHidden();
+});
+
+test('deleting an item returns to its category', async ({openApp}) => {
+  const app = await openApp((await createLibrary()).leader);
+  await openItem(app);
+  await pressButton(app, 'Edit item');
+
+  await pressButton(app, 'Delete this item');
+  await pressButton(app, 'Delete item');
+
+  await expect(getVisibleText(app, /hello$/)).toHaveText(['Second hello']);
 });

@@ -36,7 +36,11 @@ export function BasicsCard({isNew}: {isNew: boolean}): ReactElement {
           onChange={type => setValues(currentValues => changeItemType(currentValues, type))}
         />
       )}
-      <FormTextField name="title" label="Title" placeholder={TITLE_EXAMPLES[values.type]} />
+      <FormTextField
+        name="title"
+        label="Title"
+        placeholder={`e.g. ${TITLE_EXAMPLES[values.type]}`}
+      />
       <Select
         label="Category"
         placeholder="Choose a category"

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/DialogProvider';
@@ -33,8 +34,9 @@ export function DeleteItemButton({itemId, onDeleted}: Props): ReactElement {
 
   return (
     <Button
-      label="Delete"
-      variant="plain"
+      label="Delete this item"
+      icon={Trash}
+      variant="surface"
       tone="danger"
       busy={isLoading}
       onPress={confirmDeletion}

@@ -3,7 +3,9 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {ChipTabs} from '../../components/Chip';
+import {Field} from '../../components/Field';
 import {Markdown} from '../../components/Markdown';
+import {Text} from '../../components/Text';
 import {FormTextField} from '../../components/TextField';
 import {limits} from '../../services/generated/limits';
 import {formatCharacterCount} from '../../utils/text';
@@ -14,15 +16,20 @@ const MODES = [
 ];
 
 export function GuideCard(): ReactElement {
-  const [{value: guideBody}, {error}] = useField<string>('guideBody');
-  const [isPreviewChosen, setIsPreviewChosen] = useState(false);
-  const canPreview = guideBody.trim() !== '' && !error;
-  const showsPreview = isPreviewChosen && canPreview;
+  const [{value: guideBody}, {error, touched}] = useField<string>('guideBody');
+  const [mode, setMode] = useState('write');
   const characterCount = formatCharacterCount(guideBody, limits.guideBodyLength);
   return (
     <Card>
-      {showsPreview ? (
-        <Markdown source={guideBody} />
+      <ChipTabs options={MODES} value={mode} onChange={setMode} />
+      {mode === 'preview' ? (
+        <Field label="Guide" error={touched ? error : undefined}>
+          {guideBody.trim() ? (
+            <Markdown source={guideBody} />
+          ) : (
+            <Text color="textMuted">Nothing to preview yet.</Text>
+          )}
+        </Field>
       ) : (
         <FormTextField
           name="guideBody"
@@ -31,13 +38,6 @@ export function GuideCard(): ReactElement {
           multiline
           hint={`Use ## for a heading, - for a list and **stars** for bold. ${characterCount}.`}
           style={styles.input}
-        />
-      )}
-      {canPreview && (
-        <ChipTabs
-          options={MODES}
-          value={showsPreview ? 'preview' : 'write'}
-          onChange={mode => setIsPreviewChosen(mode === 'preview')}
         />
       )}
     </Card>

@@ -70,7 +70,7 @@ test('a deletion that finishes after the editor was closed closes no other scree
   await openEditor();
   let sendReply;
   server.setReply('DELETE /items/item-1', () => new Promise(resolve => (sendReply = resolve)));
-  await pressLabel('Delete');
+  await pressLabel('Delete this item');
   await pressLabel('Delete item');
   await waitFor(() => expect(sendReply).toBeDefined());
   await pressLabel('Back');
@@ -87,6 +87,16 @@ test('the message counter counts an emoji as one character', async () => {
   await openEditor();
   await fillField('Message', '😀'.repeat(600));
   expect(screen.getByText('600 of 2,000 characters')).toBeOnTheScreen();
+});
+
+test('a refused save names the invalid fields, which may be off screen', async () => {
+  await openEditor();
+  await fillField('Title', '');
+  await pressLabel('Add a version');
+
+  await pressLabel('Save');
+
+  expect(await screen.findByText('Please check: Title, Version 2')).toBeOnTheScreen();
 });
 
 test('a guide without text is not sent', async () => {

@@ -1,7 +1,6 @@
 import {FormikProvider} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import {Banner} from '../../components/Banner';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {SubmitButton} from '../../components/SubmitButton';
@@ -15,6 +14,7 @@ import {DeleteItemButton} from './DeleteItemButton';
 import {FileCard} from './FileCard';
 import {FollowUpCard} from './FollowUpCard';
 import {GuideCard} from './GuideCard';
+import {InvalidFieldsBanner} from './InvalidFieldsBanner';
 import type {ItemFormValues} from './itemForm';
 import {LinkPreviewCard} from './LinkPreviewCard';
 import {RestoredTextBanner} from './RestoredTextBanner';
@@ -75,7 +75,7 @@ export function ItemEditorContainer({
           {openedItem && <DeleteItemButton itemId={itemId} onDeleted={closeAfterDeletion} />}
         </ScrollBody>
         <ScreenFooter>
-          {form.submitCount > 0 && !form.isValid && <Banner message="Check the marked fields." />}
+          <InvalidFieldsBanner />
           {hasConflict ? (
             <ConflictActions onOverwrite={overwriteLatest} onLoad={discardChanges} />
           ) : (

@@ -26,6 +26,7 @@ export function LinkPreviewCard({item}: {item?: Item}): ReactElement {
         name="recipientTitle"
         label="Title for recipients"
         optional
+        placeholder={values.title}
         hint="Shown on the link instead of your own title."
       />
       <Field label="Picture" optional hint="A wide picture works best." error={error}>

@@ -40,7 +40,7 @@ export function VersionList(): ReactElement {
       ))}
       {versions.length < limits.versionsPerItem && (
         <Button
-          label={versions.length > 0 ? 'Add a version' : 'Add a message to go with it'}
+          label={versions.length > 0 ? 'Add a version' : 'Add a message'}
           icon={Plus}
           variant="surface"
           onPress={() => setFieldValue('versions', [...versions, createEmptyVersion(versions)])}
