@@ -1,4 +1,11 @@
-import {callApi, createItem, createLeader, getDemoUser} from '../e2e/support/api';
+import {
+  callApi,
+  createItem,
+  createLeader,
+  createMember,
+  createShare,
+  getDemoUser,
+} from '../e2e/support/api';
 import {getField, getVisibleText, openItem, openTab, pressButton, test} from '../e2e/support/app';
 import {
   chooseFile,
@@ -9,12 +16,8 @@ import {
 } from '../e2e/support/library';
 import {captureScreen, captureWithText, failRequests, stallRequests} from './support/capture';
 
-async function captureScrolledScreen(app, name, text) {
-  await getVisibleText(app, text)
-    .last()
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen(app, name);
-}
+const LONG_TITLE =
+  '“I would need to talk it over with my partner and my accountant before deciding”';
 
 test('browsing', async ({openApp}) => {
   const app = await openApp(await getDemoUser('member'));
@@ -35,7 +38,17 @@ test('browsing', async ({openApp}) => {
   await pressButton(app, /It costs too much/);
   await getVisibleText(app, 'Results across your team').waitFor();
   await captureScreen(app, 'item-detail');
-  await captureScrolledScreen(app, 'item-detail-results', 'Results across your team');
+  await captureScreen(app, 'item-detail-results', getVisibleText(app, 'Results across your team'));
+  await pressButton(app, 'Dana');
+  await pressButton(app, 'Add to favorites');
+  await captureScreen(app, 'item-detail-named');
+  await pressButton(app, 'Remove from favorites');
+  await pressButton(app, 'Back');
+  await pressButton(app, /Starter plan/);
+  await captureScreen(app, 'item-detail-link');
+  await pressButton(app, 'Back');
+  await app.getByRole('searchbox', {name: 'Search this category'}).fill('want');
+  await captureScreen(app, 'category-search');
 });
 
 test('previews', async ({openApp}) => {
@@ -77,10 +90,17 @@ test('organizing', async ({openApp}) => {
   await openItem(app, 'Asking about price', 'It costs too much');
   await pressButton(app, 'Edit item');
   await captureScreen(app, 'item-editor');
-  await captureScrolledScreen(app, 'item-editor-end', 'Link preview');
+  await captureScreen(app, 'item-editor-end', getVisibleText(app, 'Choose a script'));
+  await pressButton(app, 'Choose a script');
+  await captureScreen(app, 'item-editor-follow-up');
+  await pressButton(app, 'Close');
+  await pressButton(app, 'Delete this item');
+  await captureWithText(app, 'Delete this item?', 'item-editor-delete');
+  await pressButton(app, 'Cancel');
   await pressButton(app, 'Back');
   await pressButton(app, 'Back');
   await pressButton(app, 'Category options');
+  await captureScreen(app, 'category-menu');
   await pressButton(app, 'Delete');
   await getVisibleText(app, /Where should/).waitFor();
   await captureScreen(app, 'category-delete');
@@ -95,7 +115,7 @@ test('uploading', async ({openApp, page}) => {
   const pdf = await generatePdf(page, 9 * 1024 * 1024);
   await chooseFile(app, 'Choose a PDF', 'Prices for spring and summer, final version.pdf', pdf);
   await getVisibleText(app, /Uploads when you save/).waitFor();
-  await captureScreen(app, 'item-editor-file');
+  await captureScreen(app, 'item-editor-file', getVisibleText(app, 'Choose another PDF'));
   await pressButton(app, 'Save');
   await getVisibleText(app, 'Uploading 44%').waitFor();
   await captureScreen(app, 'item-detail-uploading');
@@ -103,17 +123,76 @@ test('uploading', async ({openApp, page}) => {
   await captureScreen(app, 'category-uploading');
 });
 
+test('a draft and a failed upload', async ({openApp}) => {
+  const leader = await createLeader();
+  await createItem(leader, {type: 'pdf', title: 'Price guide', versions: []});
+  const app = await openApp(leader);
+  await openItem(app, 'Just curious', 'Price guide');
+  await captureScreen(app, 'item-detail-draft');
+  await pressButton(app, 'Choose a file');
+  await chooseFile(app, 'Choose a PDF', 'Prices.pdf', Buffer.from('Not a PDF'));
+  await getVisibleText(app, /Uploads when you save/).waitFor();
+  await pressButton(app, 'Save');
+  await captureWithText(app, 'Upload failed', 'item-detail-upload-failed');
+});
+
+test('writing a guide, across a restart', async ({openApp}) => {
+  const leader = await createLeader();
+  await createItem(leader);
+  const app = await openApp(leader);
+  await startNewItem(app, 'Guide', 'How it works');
+  await getField(app, 'Guide').fill('## Three steps\n\n1. **Pick** a roast\n2. Brew it');
+  await openTab(app, 'Preview');
+  await captureScreen(app, 'item-editor-guide', getVisibleText(app, 'Three steps'));
+
+  await app.reload();
+  await openCategory(app);
+  await pressButton(app, 'New item');
+  await captureWithText(app, 'We kept your unsaved text.', 'item-editor-restored');
+  await app.context().setOffline(true);
+  await pressButton(app, 'Save');
+  await captureWithText(app, /can't reach Pitchkey/, 'item-editor-offline');
+});
+
+test('reordering long titles offline', async ({openApp}) => {
+  const leader = await createLeader();
+  const {categoryId} = await createItem(leader, {title: LONG_TITLE});
+  await createItem(leader, {categoryId});
+  const app = await openApp(leader);
+  await openCategory(app);
+  await pressButton(app, 'Category options');
+  await pressButton(app, 'Reorder items');
+  await pressButton(app, 'Move First hello up');
+  await app.context().setOffline(true);
+  await captureScreen(app, 'reorder-long-offline');
+});
+
+test('choosing a follow-up', async ({openApp, page: recipientPage}) => {
+  const leader = await createLeader();
+  const share = await createShare(leader, await createItem(leader), {recipientName: 'Dana'});
+  await recipientPage.goto(share.url);
+  const app = await openApp(leader);
+  await openTab(app, 'Home');
+  await pressButton(app, /Follow up with Dana/);
+  await captureWithText(app, 'Choose what to send Dana', 'library-follow-up');
+});
+
+test("a new member's empty library", async ({openApp}) => {
+  const app = await openApp(await createMember(await createLeader()));
+  await openTab(app, 'Library');
+  await captureWithText(app, 'Nothing here yet', 'library-empty-member');
+});
+
 test('long names, a conflict and offline', async ({openApp}) => {
   const leader = await createLeader();
   const name = 'People who asked a friend of a friend';
-  const title = '“I would need to talk it over with my partner and my accountant before deciding”';
   const category = await callApi(leader, 'POST', '/categories', {name});
-  const item = await createItem(leader, {categoryId: category.id, title});
+  const item = await createItem(leader, {categoryId: category.id, title: LONG_TITLE});
   const app = await openApp(leader);
-  await openItem(app, name, title);
+  await openItem(app, name, LONG_TITLE);
   await pressButton(app, 'Edit item');
   await pressButton(app, 'Choose a script');
-  await captureScreen(app, 'item-editor-follow-up');
+  await captureScreen(app, 'item-editor-follow-up-empty');
   await app.getByRole('button', {name: 'Close'}).click();
   await callApi(leader, 'PUT', `/items/${item.id}`, item);
   await pressButton(app, 'Save');
@@ -125,6 +204,7 @@ test('long names, a conflict and offline', async ({openApp}) => {
   await getField(app, 'Who is it for?').fill('Maximiliana Featherstonehaugh-Cholmondeley');
   await captureScreen(app, 'item-detail-long-offline');
   await pressButton(app, /^Share with/);
+  await captureScreen(app, 'item-detail-queued', getVisibleText(app, 'Not sent yet'));
   await pressButton(app, 'Back');
   await captureScreen(app, 'category-long-offline');
   await pressButton(app, 'Back');
@@ -150,7 +230,7 @@ test('a removed item, an empty category and a new item', async ({openApp}) => {
   await app.getByLabel('Type', {exact: true}).click();
   await getVisibleText(app, 'Guide').last().click();
   await pressButton(app, 'Save');
-  await captureWithText(app, /Check the marked fields/, 'item-editor-invalid');
+  await captureWithText(app, /^Please check/, 'item-editor-invalid');
   await pressButton(app, 'Back');
   await captureWithText(app, 'Keep editing', 'item-editor-discard');
 });

@@ -26,4 +26,4 @@ export function FavoriteButton({itemId}: {itemId: string}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({button: {marginRight: -10}});
+const styles = StyleSheet.create({button: {marginTop: -16, marginBottom: -10, marginRight: -10}});

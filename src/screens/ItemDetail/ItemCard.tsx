@@ -42,20 +42,22 @@ export function ItemCard({
       <View style={styles.summary}>
         {!isTextLarge && <IconTile {...itemTypeAppearances[item.type]} />}
         <View style={styles.texts}>
-          <Text variant="caption" color="textMuted">
-            {describeItemType(item)} · Updated {updatedDay}
-          </Text>
+          <View style={styles.captionLine}>
+            <Text variant="caption" color="textMuted">
+              {`${describeItemType(item)} · Updated\u00a0${updatedDay}`}
+            </Text>
+            {isPublished && <FavoriteButton itemId={item.id} />}
+          </View>
           <Text variant="header" role="heading">
             {item.title}
           </Text>
         </View>
-        {isPublished && <FavoriteButton itemId={item.id} />}
       </View>
       <UploadStatus item={item} uploadType="item" onChooseFile={onEdit} />
       <UploadStatus item={item} uploadType="thumbnail" />
       {isPublished && <ContentButton item={item} />}
       {item.url !== null && (
-        <Text color="textMuted" numberOfLines={2}>
+        <Text variant="caption" color="textMuted" centered numberOfLines={2}>
           Opens {item.url}
         </Text>
       )}
@@ -74,5 +76,12 @@ export function ItemCard({
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
-  texts: {flex: 1},
+  texts: {flex: 1, gap: 2},
+  // The favorite button's touch target overlaps the title, and stays above it.
+  captionLine: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+  },
 });

@@ -43,7 +43,7 @@ export function MessagePreview({item, body, recipientName}: Props): ReactElement
             {item.recipientTitle ?? item.title}
           </Text>
           <Text variant="caption" color="textMuted">
-            Your tracked link goes here
+            Your tracked link
           </Text>
         </View>
       </View>

@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type {ReactElement} from 'react';
 import {Linking} from 'react-native';
 import {Button} from '../../components/Button';
+import {openUrl} from '../../components/openUrl';
 import {showErrorToast} from '../../components/toast';
 import type {Item, ItemType} from '../../services/generated/api';
 import {useLazyGetItemPreviewUrlQuery} from '../../services/media.api';
@@ -13,9 +14,10 @@ const CONTENT_LABELS: Partial<Record<ItemType, string>> = {
   video: 'Watch the video',
   pdf: 'Read the PDF',
   guide: 'Read the guide',
+  link: 'Open the link',
 };
 
-/** Opens the item's video, PDF or guide inside the app. */
+/** Opens the item's video, PDF or guide inside the app, and its link in the browser. */
 export function ContentButton({item}: {item: Item}): ReactElement | null {
   const navigation = useNavigation();
   const label = CONTENT_LABELS[item.type];
@@ -27,7 +29,9 @@ export function ContentButton({item}: {item: Item}): ReactElement | null {
       tone={tone}
       variant="tinted"
       compact
-      onPress={() => navigation.navigate('ItemPreview', {itemId: item.id})}
+      onPress={() =>
+        item.url ? openUrl(item.url) : navigation.navigate('ItemPreview', {itemId: item.id})
+      }
     />
   ) : null;
 }

@@ -1,17 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Rect} from 'react-native-svg';
-import {Card} from '../../components/Card';
 import {ErrorState} from '../../components/EmptyState';
 import {ScrollBody, useBodyPadding} from '../../components/ScreenBody';
-import {Skeleton} from '../../components/Skeleton';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {useMediaUrl} from '../../hooks/useMediaUrl';
 import type {Item} from '../../services/generated/api';
 import {getErrorMessage} from '../../services/problem';
 import {createStyles, radius} from '../../theme';
-
-const SKELETON_HEIGHT = 360;
+import {MediaSkeleton} from './MediaSkeleton';
 
 export function MediaViewer({item}: {item: Item}): ReactElement {
   const styles = useStyles();
@@ -19,7 +15,8 @@ export function MediaViewer({item}: {item: Item}): ReactElement {
   const {PdfViewer, VideoPlayer} = usePlatform();
   const {url, error, refetch} = useMediaUrl(item.mediaPath);
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
-  const Viewer = item.type === 'video' ? VideoPlayer : PdfViewer;
+  const isVideo = item.type === 'video';
+  const Viewer = isVideo ? VideoPlayer : PdfViewer;
 
   function retryLoading(): void {
     setHasViewerFailed(false);
@@ -34,21 +31,14 @@ export function MediaViewer({item}: {item: Item}): ReactElement {
       </ScrollBody>
     );
   }
-  if (!url) {
-    return (
-      <ScrollBody>
-        <Card>
-          <Skeleton height={SKELETON_HEIGHT}>
-            <Rect width="100%" height={SKELETON_HEIGHT} rx={radius.tile} />
-          </Skeleton>
-        </Card>
-      </ScrollBody>
-    );
-  }
   return (
     <View style={[styles.body, bodyPadding]}>
-      <View style={styles.frame}>
-        <Viewer url={url} label={item.title} onError={() => setHasViewerFailed(true)} />
+      <View style={[styles.frame, isVideo && styles.videoFrame]}>
+        {url ? (
+          <Viewer url={url} label={item.title} onError={() => setHasViewerFailed(true)} />
+        ) : (
+          <MediaSkeleton isVideo={isVideo} />
+        )}
       </View>
     </View>
   );
@@ -56,5 +46,6 @@ export function MediaViewer({item}: {item: Item}): ReactElement {
 
 const useStyles = createStyles(colors => ({
   body: {flex: 1},
-  frame: {flex: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.header},
+  frame: {flex: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.surface},
+  videoFrame: {backgroundColor: colors.header},
 }));

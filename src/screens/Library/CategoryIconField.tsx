@@ -21,8 +21,10 @@ export function CategoryIconField(): ReactElement {
             aria-label={label}
             aria-checked={icon === selectedIcon}
             onPress={() => setValue(icon)}
-            style={[styles.icon, icon === selectedIcon && styles.selectedIcon]}>
-            <IconTile {...appearance} />
+            style={styles.cell}>
+            <View style={[styles.ring, icon === selectedIcon && styles.selectedRing]}>
+              <IconTile {...appearance} size={38} />
+            </View>
           </Touchable>
         ))}
       </View>
@@ -31,7 +33,9 @@ export function CategoryIconField(): ReactElement {
 }
 
 const useStyles = createStyles(colors => ({
-  icons: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
-  icon: {padding: 2, borderWidth: 2, borderColor: colors.surface, borderRadius: 18},
-  selectedIcon: {borderColor: colors.link},
+  icons: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 8},
+  // Six columns.
+  cell: {width: '16.66%', alignItems: 'center'},
+  ring: {padding: 2, borderWidth: 2, borderColor: colors.surface, borderRadius: 16},
+  selectedRing: {borderColor: colors.link},
 }));

@@ -36,7 +36,7 @@ export function LibraryActions({categoryCount, onAddCategory}: Props): ReactElem
     },
     {
       label: 'Import or export',
-      description: 'Bring in a spreadsheet, or save a copy',
+      description: 'From or to a spreadsheet',
       icon: FileSpreadsheet,
       tone: 'success',
       onPress: () => navigation.navigate('Import'),

@@ -60,7 +60,7 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
           categories.length > 0 || results ? (
             <>
               <RecipientBanner />
-              <SearchField placeholder="Search scripts, videos and guides" {...fieldProps} />
+              <SearchField placeholder="Search the library" {...fieldProps} />
               {!results && <ItemShortcuts onOpenItem={openItem} />}
             </>
           ) : null

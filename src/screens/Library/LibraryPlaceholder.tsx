@@ -2,11 +2,11 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
-import {ListSkeleton} from '../../components/Skeleton';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectLibraryError, selectLibraryEtag} from '../../services/slices/library.slice';
 import {selectIsLeader} from '../../services/slices/session.slice';
 import {QuickStartButtons} from '../Import/QuickStartButtons';
+import {LibrarySkeleton} from './LibrarySkeleton';
 
 interface Props {
   onRetry: () => void;
@@ -23,7 +23,7 @@ export function LibraryPlaceholder({onRetry, onAddCategory}: Props): ReactElemen
     return errorMessage ? (
       <ErrorState message={errorMessage} onRetry={onRetry} />
     ) : (
-      <ListSkeleton />
+      <LibrarySkeleton />
     );
   }
   return isLeader ? (

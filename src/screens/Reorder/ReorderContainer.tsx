@@ -104,6 +104,6 @@ export function ReorderContainer({navigation, route}: ScreenProps<'Reorder'>): R
 }
 
 const styles = StyleSheet.create({
-  hint: {padding: metrics.gutter},
+  hint: {padding: metrics.gutter, paddingTop: 16},
   list: {paddingHorizontal: metrics.gutter},
 });

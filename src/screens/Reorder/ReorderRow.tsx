@@ -7,7 +7,7 @@ import {useReorderableDrag} from 'react-native-reorderable-list';
 import {IconButton} from '../../components/IconButton';
 import {IconTile, type IconAppearance} from '../../components/IconTile';
 import {Text} from '../../components/Text';
-import {createStyles, metrics, radius, useColors} from '../../theme';
+import {createStyles, metrics, radius, useColors, useIsTextLarge} from '../../theme';
 
 export const LONG_PRESS_DELAY_MS = 200;
 
@@ -32,6 +32,7 @@ export const ReorderRow = memo(function ReorderRowView({
 }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const startDrag = useReorderableDrag();
   return (
     <View style={styles.row}>
@@ -42,8 +43,8 @@ export const ReorderRow = memo(function ReorderRowView({
         onLongPress={startDrag}
         style={styles.handle}>
         <GripVertical size={18} color={colors.textMuted} />
-        <IconTile icon={icon} tone={tone} size={36} />
-        <Text variant="label" numberOfLines={2} selectable={false}>
+        {!isTextLarge && <IconTile icon={icon} tone={tone} size={36} />}
+        <Text variant="label" numberOfLines={isTextLarge ? 4 : 3} selectable={false}>
           {title}
         </Text>
       </Pressable>
