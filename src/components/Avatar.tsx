@@ -27,10 +27,10 @@ export function Avatar({name, size = 44, tone}: Props): ReactElement {
   }
   const {text, fill} = tones[tone ?? selectTone(name)];
   const shape = {width: size, height: size, borderRadius: size / 2};
-  const lettering = {color: text, fontSize: size * 0.37, lineHeight: size * 0.6};
+  const textStyle = {color: text, fontSize: size * 0.37, lineHeight: size * 0.6};
   return (
     <View aria-hidden style={[styles.avatar, shape, {backgroundColor: fill}]}>
-      <Text variant="label" allowFontScaling={false} style={lettering}>
+      <Text variant="label" allowFontScaling={false} style={textStyle}>
         {getInitials(name)}
       </Text>
     </View>

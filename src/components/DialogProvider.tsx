@@ -14,7 +14,7 @@ import {ListRow} from './ListRow';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
@@ -34,6 +34,8 @@ interface Dialogs {
   confirm(confirmation: Confirmation): Promise<boolean>;
   /** Runs the chosen action after the sheet has closed. */
   showMenu(title: string, actions: MenuAction[]): void;
+  /** Cancels the open confirmation or menu, if there is one. */
+  dismiss(): void;
 }
 
 const DialogContext = createContext<Dialogs | undefined>(undefined);
@@ -91,6 +93,7 @@ export function DialogProvider({children}: {children: ReactNode}): ReactElement 
         ));
         openSheet(title, <View>{rows}</View>);
       },
+      dismiss: () => setIsVisible(false),
     };
   }, []);
 

@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
+import {useDialogs} from '../components/DialogProvider';
 import {LaunchView} from '../components/LaunchView';
 import {useAppSelector} from '../hooks/useStore';
 import {AccountLoader} from '../screens/common/AccountLoader';
@@ -43,7 +44,10 @@ export function RootNavigator(): ReactElement {
   const accessState = useAppSelector(selectAccessState);
   const isLeader = useAppSelector(selectIsLeader);
   const accountQuery = useGetAccountQuery(undefined, {skip: useAppSelector(selectToken) === null});
+  const dialogs = useDialogs();
   useInviteLinks();
+  // A dialog must not outlast the screen that opened it.
+  useEffect(() => dialogs.dismiss(), [accessState, dialogs]);
 
   if (accessState === 'restoring') {
     return <LaunchView />;

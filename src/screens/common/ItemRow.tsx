@@ -26,8 +26,8 @@ export const ItemRow = memo(function ItemRowView({
     showsCategory ? selectCategory(state, item.categoryId)?.name : undefined,
   );
   const fileState = useUploadState(item, 'item');
-  const pictureState = useUploadState(item, 'thumbnail');
-  const uploadState = fileState ?? pictureState;
+  const thumbnailState = useUploadState(item, 'thumbnail');
+  const uploadState = fileState ?? thumbnailState;
   const versionCount = item.versions.length > 1 && formatCount(item.versions.length, 'version');
   return (
     <ListRow

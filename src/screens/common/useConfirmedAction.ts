@@ -1,9 +1,7 @@
 import {useState} from 'react';
-import {useDialogs} from '../../components/DialogProvider';
+import {useDialogs, type Confirmation} from '../../components/DialogProvider';
 import {showErrorToast, showSuccessToast} from '../../components/toast';
 import {getErrorMessage} from '../../services/problem';
-
-type Confirmation = Parameters<ReturnType<typeof useDialogs>['confirm']>[0];
 
 interface ConfirmedAction extends Confirmation {
   perform: () => Promise<unknown>;

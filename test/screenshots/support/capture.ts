@@ -21,24 +21,24 @@ export async function captureScreen(page: Page, name: string, scrollTarget?: Loc
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await page.setViewportSize({width, height});
   }
-  async function savePicture(variant: string) {
+  async function saveScreenshot(variant: string) {
     await waitForPaint(page);
     await scrollTarget?.evaluate(element => element.scrollIntoView({block: 'center'}));
     await page.screenshot({path: `screenshots/${name}.${variant}.png`, animations: 'disabled'});
   }
 
   await setPhone(SMALL_PHONE);
-  await savePicture('light.320');
+  await saveScreenshot('light.320');
   expect.soft(await findControlFaults(page), `controls of ${name}`).toEqual([]);
   await setColorScheme(page, 'dark');
-  await savePicture('dark.320');
+  await saveScreenshot('dark.320');
   await setPhone(DEFAULT_PHONE);
-  await savePicture('dark.390');
+  await saveScreenshot('dark.390');
   await setColorScheme(page, 'light');
-  await savePicture('light.390');
+  await saveScreenshot('light.390');
 
   await setTextScale(page, 2, () => setPhone(LARGE_TEXT_PHONE));
-  await savePicture('large-text');
+  await saveScreenshot('large-text');
   await setTextScale(page, 1, () => setPhone(DEFAULT_PHONE));
   expect.soft(await listConsoleWarnings(page), `console of ${name}`).toEqual([]);
 }
