@@ -8,8 +8,8 @@ test('home, shares and share detail', async ({openApp}) => {
   const app = await openApp(await getDemoUser('member'), {reducedMotion: 'reduce'});
   await getVisibleText(app, 'Follow up next').waitFor();
   await captureScreen(app, 'home');
-  await getVisibleText(app, 'Notify me').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'home-end');
+  await captureScreen(app, 'home-opens', getVisibleText(app, 'Recent opens'));
+  await captureScreen(app, 'home-end', getVisibleText(app, 'Notify me'));
 
   await openTab(app, 'Shares');
   await getVisibleText(app, 'Priya').waitFor();

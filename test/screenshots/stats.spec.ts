@@ -7,6 +7,7 @@ test('stats of a member', async ({openApp}) => {
   await openTab(app, 'Stats');
   await expect(getVisibleText(app, 'This week')).toBeVisible();
   await captureScreen(app, 'stats');
+  await captureScreen(app, 'stats-charts', getVisibleText(app, 'Follow-ups by day'));
 
   await stallRequests(app, /\/stats\/week/);
   await pressButton(app, 'Previous week');
@@ -24,10 +25,7 @@ test('stats of the team', async ({openApp}) => {
   await openTab(app, 'Team');
   await expect(getVisibleText(app, 'This week')).toBeVisible();
   await captureScreen(app, 'stats-team');
-  await getVisibleText(app, 'Most shared').evaluate(element =>
-    element.scrollIntoView({block: 'center'}),
-  );
-  await captureScreen(app, 'stats-team-tables');
+  await captureScreen(app, 'stats-team-tables', getVisibleText(app, 'Most shared'));
 
   await pressButton(app, 'See all members');
   await captureScreen(app, 'stats-members');

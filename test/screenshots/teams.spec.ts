@@ -124,7 +124,7 @@ test('profile while a payment is due', async ({openApp}) => {
   await setSubscription(member, 'grace');
   const app = await openApp(member);
   await pressButton(app, 'Profile');
-  await captureWithText(app, 'Payment due', 'profile-grace');
+  await captureWithText(app, 'Unpaid', 'profile-grace');
   await pressButton(app, 'Edit your name');
   await getField(app, 'Your name').fill(`${LONG_NAME} the Third`);
   await pressButton(app, 'Save');

@@ -43,7 +43,7 @@ export function CreateTeamContainer({navigation}: ScreenProps<'CreateTeam'>): Re
               autoCapitalize="words"
               autoFocus
               enterKeyHint="next"
-              onSubmitEditing={form.submitForm}
+              submitsForm
             />
           </FormikProvider>
           <SubmitButton form={form} label="Continue" />

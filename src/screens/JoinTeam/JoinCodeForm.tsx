@@ -39,7 +39,7 @@ export function JoinCodeForm({notice, onSubmit}: Props): ReactElement {
             autoCorrect={false}
             autoFocus
             enterKeyHint="go"
-            onSubmitEditing={form.submitForm}
+            submitsForm
             style={styles.code}
           />
         </FormikProvider>

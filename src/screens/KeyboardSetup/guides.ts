@@ -37,8 +37,7 @@ export const guides: Record<KeyboardBridge['operatingSystem'], SetupGuide> = {
       },
       {
         title: 'Allow Full Access',
-        instruction:
-          "It's under Keyboards in Settings. Pitchkey needs it to create your tracked links.",
+        instruction: "It's under Keyboards in Settings, and lets Pitchkey create your links.",
         statusField: 'hasFullAccess',
       },
     ],

@@ -17,7 +17,7 @@ const PLAN_NAMES: Record<string, string> = {
 
 const BADGES = {
   active: {label: 'Active', tone: 'success'},
-  grace: {label: 'Payment due', tone: 'warning'},
+  grace: {label: 'Unpaid', tone: 'warning'},
   expired: {label: 'Ended', tone: 'danger'},
   none: {label: 'None', tone: 'neutral'},
 } as const;
@@ -30,22 +30,21 @@ function describePeriod({status, expiresAt}: Subscription): string {
   const date = moment(expiresAt).format('ll');
   return {
     active: `Paid until ${date}`,
-    grace: `Update your payment by ${date}`,
+    grace: `Pay by ${date}`,
     expired: `Ended on ${date}`,
-    none: 'It starts when you join or create a team',
+    none: 'Starts with your first team',
   }[status];
 }
 
 export function SubscriptionGroup({subscription}: {subscription: Subscription}): ReactElement {
-  const badge = BADGES[subscription.status];
   return (
     <SettingsGroup>
       <SettingsRow
         icon={CreditCard}
-        tone={badge.tone}
+        tone={subscription.status === 'active' ? 'success' : 'neutral'}
         title={getPlanName(subscription)}
         subtitle={describePeriod(subscription)}
-        trailing={<Badge {...badge} />}
+        trailing={<Badge {...BADGES[subscription.status]} />}
       />
       {subscription.productId !== null && (
         <SettingsRow

@@ -1,6 +1,6 @@
 import {FormikProvider} from 'formik';
 import User from 'lucide-react-native/icons/user';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {SubmitButton} from '../../components/SubmitButton';
@@ -15,11 +15,18 @@ import {SignInLayout} from './SignInLayout';
 export function DisplayNameContainer(): ReactElement {
   const dispatch = useAppDispatch();
   const [updateAccount] = useUpdateAccountMutation();
+  const [isSigningOut, setIsSigningOut] = useState(false);
   const form = useForm({
     initialValues: {displayName: ''},
     validationSchema: displayNameFormSchema,
     onSubmit: values => updateAccount(values).unwrap(),
   });
+
+  function returnToEmail(): void {
+    setIsSigningOut(true);
+    dispatch(signOut());
+  }
+
   return (
     <SignInLayout title="What's your name?" subtitle="Your team and the people you message see it.">
       <FormikProvider value={form}>
@@ -27,21 +34,22 @@ export function DisplayNameContainer(): ReactElement {
           name="displayName"
           label="Your name"
           icon={User}
-          placeholder="First and last name"
+          placeholder="Full name"
           autoComplete="name"
           autoCapitalize="words"
           autoFocus
           enterKeyHint="done"
-          onSubmitEditing={form.submitForm}
+          submitsForm
         />
       </FormikProvider>
       <SubmitButton form={form} label="Continue" />
       <Button
         label="Use a different email"
         variant="plain"
+        busy={isSigningOut}
         disabled={form.isSubmitting}
         style={styles.link}
-        onPress={() => dispatch(signOut())}
+        onPress={returnToEmail}
       />
     </SignInLayout>
   );

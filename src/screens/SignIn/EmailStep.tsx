@@ -41,7 +41,7 @@ export function EmailStep({initialEmail, isInvited, onSubmit}: Props): ReactElem
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={form.submitForm}
+          submitsForm
         />
       </FormikProvider>
       <SubmitButton form={form} label="Send my code" />

@@ -82,7 +82,7 @@ export function MemberTableHeader({sort, onSort}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
+  legend: {paddingTop: 4, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
   legendEntry: {flexDirection: 'row', alignItems: 'center', gap: 3},
   columns: {flexDirection: 'row'},
   column: {minHeight: metrics.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 1},

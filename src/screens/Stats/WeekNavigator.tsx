@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
-import {metrics} from '../../theme';
+import {metrics, useIsTextLarge} from '../../theme';
 
 interface Props {
   label: string;
@@ -14,8 +14,9 @@ interface Props {
 }
 
 export function WeekNavigator({label, onPrevious, onNext}: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge ? styles.fullWidth : styles.fixedWidth]}>
       <IconButton
         icon={ChevronLeft}
         label="Previous week"
@@ -44,6 +45,9 @@ export function WeekNavigator({label, onPrevious, onNext}: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -8},
-  label: {marginHorizontal: -8, pointerEvents: 'none'},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  // The width does not follow `label`, so that the arrows stay under the thumb from week to week.
+  fixedWidth: {flex: 1, maxWidth: 208, marginHorizontal: -8},
+  fullWidth: {width: '100%'},
+  label: {flex: 1, marginHorizontal: -8, pointerEvents: 'none'},
 });

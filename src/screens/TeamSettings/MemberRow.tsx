@@ -6,7 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import type {Member} from '../../services/generated/api';
-import {useColors} from '../../theme';
+import {useColors, useIsTextLarge} from '../../theme';
 
 export function getMemberName(member: Member): string {
   return member.displayName ?? 'New member';
@@ -28,12 +28,13 @@ interface Props {
 
 export function MemberRow({member, action, busy}: Props): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const control = busy ? <ActivityIndicator aria-label="Working" color={colors.link} /> : action;
   return (
     <ListRow
       title={getMemberName(member)}
       subtitle={describeMember(member)}
-      leading={<Avatar name={member.displayName} />}
+      leading={!isTextLarge && <Avatar name={member.displayName} />}
       trailing={
         member.role === 'leader' ? <Badge icon={Crown} label="You" tone="warning" /> : control
       }

@@ -4,7 +4,7 @@ import {openUrl} from '../../components/openUrl';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useEnvironment} from '../../hooks/useEnvironment';
-import {metrics} from '../../theme';
+import {metrics, useIsTextLarge} from '../../theme';
 
 function PageLink({label, path}: {label: string; path: string}): ReactElement {
   const {apiBaseUrl} = useEnvironment();
@@ -19,12 +19,13 @@ function PageLink({label, path}: {label: string; path: string}): ReactElement {
 
 /** `introduction`, above a line that reads "Terms of Use and Privacy Policy". */
 export function LegalLinks({introduction}: {introduction: string}): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.notice}>
+    <View>
       <Text variant="caption" color="textMuted" centered>
         {introduction}
       </Text>
-      <View style={styles.links}>
+      <View style={[styles.links, isTextLarge ? styles.largeLinks : styles.smallLinks]}>
         <PageLink label="Terms of Use" path="/terms" />
         <Text variant="caption" color="textMuted">
           and
@@ -36,14 +37,14 @@ export function LegalLinks({introduction}: {introduction: string}): ReactElement
 }
 
 const styles = StyleSheet.create({
-  // The links' touch targets reach past their text, over the introduction and the space below.
-  notice: {marginBottom: -12},
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    marginTop: -10,
   },
+  // Small text fills little of its touch target, so the targets overlap the space around them.
+  smallLinks: {marginTop: -10, marginBottom: -12},
+  largeLinks: {columnGap: 4},
   link: {minHeight: metrics.touchTarget, justifyContent: 'center', paddingHorizontal: 4},
 });
