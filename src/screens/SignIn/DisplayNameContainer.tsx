@@ -6,14 +6,16 @@ import {Button} from '../../components/Button';
 import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useUpdateAccountMutation} from '../../services/account.api';
 import {signOut} from '../../services/session';
+import {inviteReceived, selectPendingInvite} from '../../services/slices/onboarding.slice';
 import {displayNameFormSchema} from '../common/nameSchemas';
 import {SignInLayout} from './SignInLayout';
 
 export function DisplayNameContainer(): ReactElement {
   const dispatch = useAppDispatch();
+  const pendingInvite = useAppSelector(selectPendingInvite);
   const [updateAccount] = useUpdateAccountMutation();
   const [isSigningOut, setIsSigningOut] = useState(false);
   const form = useForm({
@@ -22,9 +24,13 @@ export function DisplayNameContainer(): ReactElement {
     onSubmit: values => updateAccount(values).unwrap(),
   });
 
-  function returnToEmail(): void {
+  async function returnToEmail(): Promise<void> {
     setIsSigningOut(true);
-    dispatch(signOut());
+    await dispatch(signOut());
+    // Sign-out clears the invite, but here the same person signs in again.
+    if (pendingInvite) {
+      dispatch(inviteReceived(pendingInvite));
+    }
   }
 
   return (

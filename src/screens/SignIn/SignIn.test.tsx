@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import {buildTeamlessAccount} from '../../../test/support/accounts';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
-import {buildAccount} from '../../../test/support/fixtures';
 import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 
@@ -78,9 +78,21 @@ test.each([
   expect(Linking.openURL).toHaveBeenCalledWith(server.url + path);
 });
 
-test('a new user can go back for a different email before entering a name', async () => {
-  server.setReply('GET /me', buildAccount('member', {user: {id: 'user-1', displayName: null}}));
-  renderApp();
-  await pressLabel('Use a different email');
-  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+describe('choosing a different email at the name step', () => {
+  beforeEach(() =>
+    server.setReply('GET /me', buildTeamlessAccount({user: {id: 'user-1', displayName: null}})),
+  );
+
+  test('returns to the email field', async () => {
+    renderApp();
+    await pressLabel('Use a different email');
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  test('keeps the invite', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('pitchkey://join/token-1');
+    renderApp();
+    await pressLabel('Use a different email');
+    expect(await screen.findByText('Sign in to join your team')).toBeOnTheScreen();
+  });
 });
