@@ -194,7 +194,7 @@ test('long names, a conflict and offline', async ({openApp}) => {
   await pressButton(app, 'Choose a script');
   await captureScreen(app, 'item-editor-follow-up-empty');
   await app.getByRole('button', {name: 'Close'}).click();
-  await callApi(leader, 'PUT', `/items/${item.id}`, item);
+  await callApi(leader, 'PUT', `/items/${item.id}`, {...item, recipientTitle: 'For you'});
   await pressButton(app, 'Save');
   await getVisibleText(app, 'Save mine over it').waitFor();
   await captureScreen(app, 'item-editor-conflict');
