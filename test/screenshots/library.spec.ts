@@ -47,7 +47,7 @@ test('browsing', async ({openApp}) => {
   await pressButton(app, /Starter plan/);
   await captureScreen(app, 'item-detail-link');
   await pressButton(app, 'Back');
-  await app.getByRole('searchbox', {name: 'Search this category'}).fill('want');
+  await app.getByRole('searchbox', {name: 'Search this category'}).fill('you');
   await captureScreen(app, 'category-search');
 });
 

@@ -13,7 +13,8 @@ function describeResult({shareCount, openedCount, conversionCount}: VersionResul
     return 'Not sent yet';
   }
   const opens = `${formatNumber(openedCount)} of ${formatNumber(shareCount)}`;
-  return `${opens} opened · ${formatCount(conversionCount, 'conversion')}`;
+  const conversions = formatCount(conversionCount, 'conversion').replace(' ', '\u00a0');
+  return `${opens} opened · ${conversions}`;
 }
 
 function BestBadge(): ReactElement {

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
 import {memo, type ReactElement} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
@@ -20,17 +21,18 @@ export const ItemShortcuts = memo(function ItemShortcutsView({
   onOpenItem: (itemId: string) => void;
 }): ReactElement | null {
   const styles = useStyles();
-  const {text: starColor} = useColors().tones.warning;
+  const colors = useColors();
   const {width, fontScale} = useWindowDimensions();
   const itemsById = useAppSelector(selectItemsById);
   const {favoriteItemIds = [], recentItemIds = []} = useGetSuggestionsQuery().data ?? {};
   const items = [...new Set([...favoriteItemIds, ...recentItemIds])].flatMap(
     id => itemsById[id] ?? [],
   );
-  // Part of a fourth tile shows that the line scrolls.
-  const visibleTileCount = items.length > 3 ? 3.15 : 3;
+  // Up to three tiles fill the line. Part of a fourth shows that it scrolls.
+  const visibleTileCount = items.length > 3 ? 3.15 : items.length;
+  const gapWidth = (Math.floor(visibleTileCount) - 1) * TILE_GAP;
   const tileWidth = Math.max(
-    (width - 2 * metrics.gutter - 2 * TILE_GAP) / visibleTileCount,
+    (width - 2 * metrics.gutter - gapWidth) / visibleTileCount,
     MIN_TILE_WIDTH * Math.min(fontScale, metrics.maxFontScale),
   );
 
@@ -55,7 +57,11 @@ export const ItemShortcuts = memo(function ItemShortcutsView({
             onPress={() => onOpenItem(item.id)}>
             <View style={styles.icons}>
               <IconTile {...itemTypeAppearances[item.type]} size={34} />
-              {isFavorite && <Star size={14} color={starColor} fill={starColor} />}
+              {isFavorite ? (
+                <Star size={14} color={colors.favorite} fill={colors.favorite} />
+              ) : (
+                <Clock size={14} color={colors.textMuted} />
+              )}
             </View>
             <Text variant="captionStrong" numberOfLines={2} style={styles.title}>
               {item.title}
