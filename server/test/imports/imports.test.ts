@@ -173,6 +173,11 @@ describe('confirming', () => {
     expect(await importFile(leader, csv)).toEqual(NOTHING_ADDED);
   });
 
+  test('repeating an import with no-break spaces adds nothing', async () => {
+    await importFile(leader, buildCsv('A,B,Hi there'));
+    expect(await importFile(leader, buildCsv('A,B,Hi\u00A0there'))).toEqual(NOTHING_ADDED);
+  });
+
   test('concurrent imports add each item once', async () => {
     await Promise.all([importFile(leader, csv), importFile(leader, csv), previewFile(leader, csv)]);
     expect(await listLibraryContent(leader)).toHaveLength(3);

@@ -26,9 +26,10 @@ interface ItemPlan {
   problems: Map<ImportRow, string>;
 }
 
-/** Compares stored text with imported text, after the same normalization. */
+/** Compares stored with imported text, normalized alike and with no-break spaces as spaces. */
 function isSameText(first: string | null, second: string | null): boolean {
-  const normalizeText = (text: string | null): string => normalizeMessage(convertCellToText(text));
+  const normalizeText = (text: string | null): string =>
+    normalizeMessage(convertCellToText(text)).replaceAll('\u00A0', ' ');
   return first === second || normalizeText(first) === normalizeText(second);
 }
 
