@@ -81,13 +81,18 @@ test('a deleted user\'s shares count in team stats as "Former member"', async ()
   expect(text).toMatch(/Former member[^,]*,1,/);
 });
 
-test("the user's other devices are signed out", async () => {
+test("the user's other sessions are revoked", async () => {
   const member = await createMember(await createLeader());
   const {token} = await createSession(database, member.email);
-  const {socket} = await connectSocket({token});
+  await member.client.delete('/me').expect(204);
+  expect((await createClient(token).get('/me')).status).toBe(401);
+});
+
+test("the user's other devices are disconnected", async () => {
+  const member = await createMember(await createLeader());
+  const {socket} = await connectSocket(await createSession(database, member.email));
   await member.client.delete('/me').expect(204);
   await expect.poll(() => socket.connected).toBe(false);
-  expect((await createClient(token).get('/me')).status).toBe(401);
 });
 
 test('the same email starts a new account', async () => {

@@ -151,7 +151,7 @@ describe('travel', () => {
   });
 });
 
-test('a flight into the previous day keeps the days before it', async () => {
+test('a zone that is a day behind keeps the days already earned', async () => {
   // January 7, 8 and 9 in Auckland. In Honolulu, none of them falls on January 7.
   const times = ['2027-01-07T10:00+13:00', '2027-01-08T23:30+13:00', '2027-01-09T10:00+13:00'];
   await insertActivities(

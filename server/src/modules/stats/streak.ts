@@ -55,7 +55,7 @@ async function* iterateDaysBackward(
   }
 }
 
-/** After a flight to the west, `checkpoint` can be a day ahead. Its streak covers `lastDate` too. */
+/** A `checkpoint` from a zone to the east can be a day ahead. Its streak covers `lastDate` too. */
 function rewindCheckpoint(checkpoint: StreakCheckpoint, lastDate: string): StreakCheckpoint {
   const isDayAhead = checkpoint.lastDate === addDays(lastDate, 1) && checkpoint.dayCount > 0;
   return isDayAhead ? {...checkpoint, lastDate, dayCount: checkpoint.dayCount - 1} : checkpoint;
