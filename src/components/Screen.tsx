@@ -9,7 +9,6 @@ import {Text} from './Text';
 
 /** The space that the tallest `PageHeading` takes at the default text size. */
 const HEADING_HEIGHT = 144;
-const OFFLINE_NOTICE_HEIGHT = 28;
 
 export interface ScreenProps {
   title: string;
@@ -25,7 +24,7 @@ export function Screen({title, leading, actions, isOffline, children}: ScreenPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {fontScale} = useWindowDimensions();
-  const bodyTop = insets.top + metrics.headerHeight + (isOffline ? OFFLINE_NOTICE_HEIGHT : 0);
+  const bodyTop = insets.top + metrics.headerHeight + (isOffline ? metrics.offlineNoticeHeight : 0);
   return (
     <View style={styles.screen}>
       <Gradient
@@ -80,7 +79,7 @@ const useStyles = createStyles(colors => ({
   titleIndent: {width: 8},
   title: {flex: 1},
   offlineNotice: {
-    height: OFFLINE_NOTICE_HEIGHT,
+    height: metrics.offlineNoticeHeight,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

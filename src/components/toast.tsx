@@ -44,7 +44,7 @@ export function ToastHost(): ReactElement {
     <Toast
       config={toastConfig}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      topOffset={insets.top + metrics.headerHeight + metrics.gutter}
+      topOffset={insets.top + metrics.headerHeight + metrics.offlineNoticeHeight + 4}
     />
   );
 }

@@ -7,6 +7,7 @@ export const metrics = {
   controlHeight: 52,
   touchTarget: 44,
   headerHeight: 56,
+  offlineNoticeHeight: 28,
   pressedOpacity: 0.6,
   disabledOpacity: 0.45,
   maxFontScale: 2,
