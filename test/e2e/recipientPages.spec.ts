@@ -136,6 +136,23 @@ for (const type of itemTypes) {
   });
 }
 
+test('a link that the browser prefetched counts one open when it is followed', async ({page}) => {
+  const leader = await createLeader();
+  const share = await createShare(leader, await createItem(leader));
+  const rules = JSON.stringify({prefetch: [{urls: [share.url]}]});
+  await page.goto(`${serverUrl}/dev/push-notifications`);
+  const prefetch = page.waitForResponse(share.url);
+  await page.setContent(
+    `<script type="speculationrules">${rules}</script><a href="${share.url}">Link</a>`,
+  );
+  await prefetch;
+
+  await page.getByRole('link').click();
+  await expect(page.getByRole('heading', {level: 1})).toBeVisible();
+
+  expect(await callApi(leader, 'GET', `/shares/${share.id}`)).toMatchObject({openCount: 1});
+});
+
 const urlGetters = {
   ...Object.fromEntries(itemTypes.map(type => [type, async () => (await shareDemoItem(type)).url])),
   removed: getRemovedItemUrl,

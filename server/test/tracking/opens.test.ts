@@ -40,6 +40,16 @@ test('a preview bot leaves openCount at 0', async () => {
   expect(await getListedShare()).toMatchObject({status: 'sent', openCount: 0});
 });
 
+test.each(['Sec-Purpose', 'Purpose', 'X-Moz'])('a %s prefetch is not an open', async headerName => {
+  await openLink(share).set(headerName, 'prefetch').expect(503);
+  expect(await getListedShare()).toMatchObject({status: 'sent', openCount: 0});
+});
+
+test('a preview bot that prefetches receives the preview tags', async () => {
+  const {text} = await openLink(share, 'WhatsApp/2').set('Purpose', 'prefetch');
+  expect(text).toContain('og:title');
+});
+
 test('a preview bot is recorded as a bot event', async () => {
   await openLink(share, 'WhatsApp/2').expect(200);
   const events = await database.select().from(openEvents).where(eq(openEvents.shareId, share.id));

@@ -15,15 +15,12 @@ export function classifyUserAgent(userAgent: string): UserAgentClass {
   return isBrowser && !isbot(userAgent) ? 'human' : 'bot';
 }
 
-function isPrefetch(headers: IncomingHttpHeaders): boolean {
+export function isPrefetch(headers: IncomingHttpHeaders): boolean {
   const purpose = headers['sec-purpose'] ?? headers.purpose ?? headers['x-moz'];
   return purpose?.includes('prefetch') ?? false;
 }
 
 /** Only a `human` request counts as an open. */
 export function classifyRequest(method: string, headers: IncomingHttpHeaders): UserAgentClass {
-  if (method !== 'GET' || isPrefetch(headers)) {
-    return 'bot';
-  }
-  return classifyUserAgent(headers['user-agent'] ?? '');
+  return method === 'GET' ? classifyUserAgent(headers['user-agent'] ?? '') : 'bot';
 }

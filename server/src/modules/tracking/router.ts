@@ -8,7 +8,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {createPageErrorHandler} from '../../web/pageErrorHandler.ts';
 import {sendNoticePage} from '../../web/pages.ts';
 import {hasValidSignature} from '../media/signedUrls.ts';
-import {classifyRequest} from './classifyRequest.ts';
+import {classifyRequest, isPrefetch} from './classifyRequest.ts';
 import {sendItemPage} from './itemPage.ts';
 import {findPageContent} from './pageContent.ts';
 import {unknownSlugsPerIpAddress} from './rateLimits.ts';
@@ -25,6 +25,11 @@ function redirectToLink(response: Response, linkUrl: string): void {
     .end();
 }
 
+/** A browser shows a prefetched page without another request. After an error it requests it anew. */
+function refusePrefetch(response: Response): void {
+  response.writeHead(503, {'Cache-Control': 'no-store'}).end();
+}
+
 /** Handlers, not a router: a nested router adds its cost to the most frequent request. */
 export function createTrackingHandlers(
   dependencies: Dependencies,
@@ -33,6 +38,10 @@ export function createTrackingHandlers(
     const slug = SLUG_PATH.exec(request.path)?.[1];
     const userAgentClass = classifyRequest(request.method, request.headers);
     const isHuman = userAgentClass === 'human';
+    if (isHuman && isPrefetch(request.headers)) {
+      refusePrefetch(response);
+      return;
+    }
     const share = slug && (await recordOpen(dependencies, {slug, userAgentClass}));
     if (!share) {
       await dependencies.rateLimiter.consume(unknownSlugsPerIpAddress, request.ip ?? '');
