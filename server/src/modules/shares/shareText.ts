@@ -1,7 +1,9 @@
 import {NAME_TOKEN} from '../library/nameToken.ts';
 
-/** A token that starts a line, with the punctuation and space that would be left over. */
-const LEADING_TOKEN = /^ *\{first_name\}[,;:.!?]* ?/gm;
+const POSSESSIVE_TOKEN = /\{first_name\}['’]s\b/g;
+/** A token that starts a line, with leftover punctuation that is not a smiley or a minus sign. */
+const LEADING_TOKEN =
+  /^ *\{first_name\}(?: *[\p{Terminal_Punctuation}…]+(?![()])| *\p{Dash}+(?!\d))? ?/gmu;
 /** A token between a comma and other punctuation or the end of a line, as in `Thanks, {first_name}!`. */
 const TOKEN_AFTER_COMMA = /, *\{first_name\}(?=[,;:.!?…]| *$)/gm;
 const TOKEN_WITH_ADJACENT_SPACE = / \{first_name\}|\{first_name\} ?/g;
@@ -12,6 +14,7 @@ export function personalizeBody(body: string, recipientName: string | null): str
     return body.replaceAll(NAME_TOKEN, () => name);
   }
   return body
+    .replace(POSSESSIVE_TOKEN, NAME_TOKEN)
     .replace(LEADING_TOKEN, '')
     .replace(TOKEN_AFTER_COMMA, '')
     .replace(TOKEN_WITH_ADJACENT_SPACE, '')
