@@ -126,6 +126,12 @@ describe('followUpShareId', () => {
     expect(await listActivityKinds()).toEqual(['follow_up', 'share']);
   });
 
+  test('a deleted share does not refuse the new one', async () => {
+    await leader.client.delete(path).expect(204);
+    const {id} = await createShare(leader, item, {followUpShareId: share.id});
+    expect((await leader.client.get('/shares')).body.shares).toMatchObject([{id}]);
+  });
+
   test("another user's share refuses the whole request", async () => {
     const member = await createMember(leader);
     await postShare(member, item, {followUpShareId: share.id}).expect(404);

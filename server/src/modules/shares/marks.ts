@@ -35,13 +35,18 @@ async function removeMark(transaction: Database, share: ShareRow, kind: MarkKind
     .where(and(eq(activities.shareId, share.id), eq(activities.kind, kind)));
 }
 
-/** Marks a share as followed up inside the caller's `transaction`. */
+/**
+ * Marks a share as followed up inside the caller's `transaction`. A share that was deleted, such as
+ * while its follow-up waited for a connection, is skipped.
+ */
 export async function logFollowUp(
   transaction: Database,
   userId: string,
   shareId: string,
 ): Promise<void> {
-  await addMark(transaction, await lockShare(transaction, userId, shareId), 'follow_up');
+  if ((await transaction.$count(shares, eq(shares.id, shareId))) > 0) {
+    await addMark(transaction, await lockShare(transaction, userId, shareId), 'follow_up');
+  }
 }
 
 export function markShare(
