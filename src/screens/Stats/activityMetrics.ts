@@ -4,7 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type {ActivityCounts} from '../../services/generated/api';
 
-export interface ActivityMetric {
+interface ActivityMetric {
   key: keyof ActivityCounts;
   label: string;
   icon: LucideIcon;

@@ -14,7 +14,7 @@ export interface ItemTextValues {
   versions: VersionInput[];
 }
 
-export interface UnsavedItem {
+interface UnsavedItem {
   values: ItemTextValues;
   /** The revision that `values` were edited from. Undefined for a new item. */
   baseRevision: number | undefined;
