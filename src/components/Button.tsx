@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {metrics, radius, useColors, type Colors} from '../theme';
+import {metrics, radius, useColors, useIsTextLarge, type Colors} from '../theme';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -13,6 +13,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   variant?: Variant;
   /** Colors the `tinted`, `surface` and `plain` variants. */
   tone?: keyof Colors['tones'];
+  /** Decorative. With large text, the label needs its width. */
   icon?: LucideIcon;
   compact?: boolean;
   busy?: boolean;
@@ -45,6 +46,7 @@ export function Button({
   ...props
 }: Props): ReactElement {
   const {text, fill} = getVariantColors(useColors(), variant, tone);
+  const isTextLarge = useIsTextLarge();
   const isCompact = compact || variant === 'plain';
   return (
     <Touchable
@@ -56,7 +58,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={text} />
       ) : (
-        Icon && <Icon size={isCompact ? 18 : 20} color={text} />
+        Icon && !isTextLarge && <Icon size={isCompact ? 18 : 20} color={text} />
       )}
       <Text
         variant={isCompact ? 'label' : 'heading'}

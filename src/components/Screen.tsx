@@ -2,8 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {type ReactElement, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createStyles, metrics, radius} from '../theme';
-import {darkColors} from '../theme/colors';
+import {createStyles, metrics, radius, useColors} from '../theme';
 import {Gradient} from './Gradient';
 import {Text} from './Text';
 
@@ -22,6 +21,7 @@ export interface ScreenProps {
 /** The header and gradient around every screen's content. */
 export function Screen({title, leading, actions, isOffline, children}: ScreenProps): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const {fontScale} = useWindowDimensions();
   const bodyTop = insets.top + metrics.headerHeight + (isOffline ? metrics.offlineNoticeHeight : 0);
@@ -46,7 +46,7 @@ export function Screen({title, leading, actions, isOffline, children}: ScreenPro
         </View>
         {isOffline && (
           <View role="alert" aria-live="polite" style={styles.offlineNotice}>
-            <WifiOff size={14} color={darkColors.tones.warning.text} />
+            <WifiOff size={14} color={colors.tones.warning.text} />
             <Text
               variant="captionStrong"
               maxFontSizeMultiplier={metrics.barFontScale}
@@ -86,8 +86,7 @@ const useStyles = createStyles(colors => ({
     gap: 6,
     borderBottomLeftRadius: radius.panel,
     borderBottomRightRadius: radius.panel,
-    // The header is dark in both themes.
-    backgroundColor: darkColors.tones.warning.fill,
+    backgroundColor: colors.tones.warning.fill,
   },
-  offlineText: {color: darkColors.tones.warning.text},
+  offlineText: {color: colors.tones.warning.text},
 }));

@@ -2,7 +2,7 @@ import {useField, useFormikContext} from 'formik';
 import type {LucideIcon} from 'lucide-react-native';
 import {useState, type ReactElement, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {createStyles, fonts, metrics, radius, useColors} from '../theme';
+import {createStyles, fonts, metrics, radius, useColors, useIsTextLarge} from '../theme';
 import {Field, type FieldProps} from './Field';
 
 /** The native `maxLength` counts UTF-16 units, so it would cut text that the server accepts. */
@@ -23,12 +23,13 @@ export function TextField({
 }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} optional={optional} hint={hint} error={error}>
       <View
         style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}>
-        {Icon && <Icon size={20} color={colors.textMuted} />}
+        {Icon && !isTextLarge && <Icon size={20} color={colors.textMuted} />}
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={metrics.maxFontScale}

@@ -65,7 +65,12 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
       subtitle={subtitle}
       leading={<Avatar name={share.recipientName} />}
       trailing={
-        <View style={isTextLarge ? styles.statusLine : [styles.statusColumn, {maxWidth: STATUS_WIDTH * fontScale}]}>
+        <View
+          style={
+            isTextLarge
+              ? styles.statusLine
+              : [styles.statusColumn, {maxWidth: STATUS_WIDTH * fontScale}]
+          }>
           <StatusBadge share={share} showsConversion={showsConversion} />
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {note}
