@@ -4,9 +4,10 @@ import {z} from 'zod';
 import type {Database} from '../src/db/client.ts';
 import {ApiError} from '../src/http/ApiError.ts';
 import {parseInput} from '../src/http/validation.ts';
-import {codeRequestSchema, emailSchema} from '../src/modules/auth/schemas.ts';
+import {codeRequestSchema} from '../src/modules/auth/schemas.ts';
 import {createSession} from '../src/modules/auth/sessions.ts';
 import type {PushMessage} from '../src/modules/notifications/schemas.ts';
+import {emailSchema} from '../src/modules/users/schemas.ts';
 import type {SmtpInbox} from './smtpInbox.ts';
 
 const loopbackAddresses = new BlockList();

@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 import {createOpenApiDocument} from '../src/http/openApi.ts';
-import {uploadOperations} from '../src/modules/media/uploads/openApi.ts';
+import {uploadOperations} from '../src/modules/ingestion/uploads/openApi.ts';
 import {resolvePackagePath} from '../src/paths.ts';
 import {apiRoutes} from '../src/routes.ts';
 

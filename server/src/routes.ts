@@ -2,12 +2,13 @@ import type {Route} from './http/route.ts';
 import {accountRoutes} from './modules/accounts/routes.ts';
 import {authRoutes} from './modules/auth/routes.ts';
 import {exportRoutes} from './modules/exports/routes.ts';
+import {favoriteRoutes} from './modules/favorites/routes.ts';
 import {feedRoutes} from './modules/feed/routes.ts';
 import {healthRoutes} from './modules/health/routes.ts';
 import {importRoutes} from './modules/imports/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
-import {notificationRoutes} from './modules/notifications/routes.ts';
 import {mediaRoutes} from './modules/media/routes.ts';
+import {notificationRoutes} from './modules/notifications/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
 import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
@@ -22,6 +23,7 @@ export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...exportRoutes,
+  ...favoriteRoutes,
   ...feedRoutes,
   ...healthRoutes,
   ...importRoutes,

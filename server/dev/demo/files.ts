@@ -7,9 +7,9 @@ import {getOnlyRow} from '../../src/db/rows.ts';
 import {teams} from '../../src/db/schema/teams.ts';
 import {uploads, type UploadRow} from '../../src/db/schema/uploads.ts';
 import type {Dependencies} from '../../src/dependencies.ts';
+import {processUpload} from '../../src/modules/ingestion/processing/processUpload.ts';
+import {publishUpload} from '../../src/modules/ingestion/processing/publishUpload.ts';
 import {getOutputKey, getSourceKey} from '../../src/modules/media/keys.ts';
-import {processUpload} from '../../src/modules/media/processing/processUpload.ts';
-import {publishUpload} from '../../src/modules/media/processing/publishUpload.ts';
 import {composePdf} from './composePdf.ts';
 
 const priceGuide = composePdf([

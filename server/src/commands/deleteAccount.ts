@@ -1,4 +1,4 @@
-import {runDeleteAccountCommand} from '../modules/accounts/command.ts';
+import {runDeleteAccountCommand} from '../modules/operator/deleteAccountCommand.ts';
 import {runCommand} from './runCommand.ts';
 
 await runCommand(runDeleteAccountCommand);

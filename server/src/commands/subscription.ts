@@ -1,4 +1,4 @@
-import {runSubscriptionCommand} from '../modules/subscriptions/command.ts';
+import {runSubscriptionCommand} from '../modules/operator/subscriptionCommand.ts';
 import {runCommand} from './runCommand.ts';
 
 await runCommand(runSubscriptionCommand);

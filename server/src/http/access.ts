@@ -1,5 +1,6 @@
 import type {Database} from '../db/client.ts';
 import {isSubscribed} from '../modules/subscriptions/status.ts';
+import type {Permission} from '../permissions.ts';
 import {ApiError} from './ApiError.ts';
 import {findCaller, type Caller, type MemberCaller} from './caller.ts';
 
@@ -10,26 +11,22 @@ export interface CallerByAccess {
   subscribed: Caller;
   member: MemberCaller;
   subscribedMember: MemberCaller;
-  leader: MemberCaller;
-  subscribedLeader: MemberCaller;
 }
 
 export type Access = keyof CallerByAccess;
 type ProtectedAccess = Exclude<Access, 'public'>;
-type Requirement = 'membership' | 'leadership' | 'subscription';
+type Requirement = 'membership' | 'permission' | 'subscription';
 
 const requirementsByAccess: Record<ProtectedAccess, Requirement[]> = {
   signedIn: [],
   subscribed: ['subscription'],
-  member: ['membership'],
-  subscribedMember: ['membership', 'subscription'],
-  leader: ['membership', 'leadership'],
-  subscribedLeader: ['membership', 'leadership', 'subscription'],
+  member: ['membership', 'permission'],
+  subscribedMember: ['membership', 'permission', 'subscription'],
 };
 
-const predicates: Record<Requirement, (caller: Caller) => boolean> = {
+const predicates: Record<Requirement, (caller: Caller, permission?: Permission) => boolean> = {
   membership: caller => caller.membership !== null,
-  leadership: caller => caller.membership?.role === 'leader',
+  permission: (caller, permission) => !permission || caller.permissions.includes(permission),
   subscription: caller => isSubscribed(caller.subscription),
 };
 
@@ -46,11 +43,11 @@ export const accessProblems = {
     title: "You're not on a team.",
     detail: 'The user has no active membership',
   },
-  leadership: {
+  permission: {
     status: 403,
     code: 'not_the_leader',
     title: 'Only your team leader can do that.',
-    detail: 'membership.role is "member"; expected "leader"',
+    detail: 'The membership lacks the permission that this operation requires',
   },
   subscription: {
     status: 402,
@@ -60,8 +57,14 @@ export const accessProblems = {
   },
 };
 
-function findUnmetRequirement(caller: Caller, access: ProtectedAccess): Requirement | undefined {
-  return requirementsByAccess[access].find(requirement => !predicates[requirement](caller));
+function findUnmetRequirement(
+  caller: Caller,
+  access: ProtectedAccess,
+  permission?: Permission,
+): Requirement | undefined {
+  return requirementsByAccess[access].find(
+    requirement => !predicates[requirement](caller, permission),
+  );
 }
 
 export function hasAccess<Level extends ProtectedAccess>(
@@ -71,11 +74,12 @@ export function hasAccess<Level extends ProtectedAccess>(
   return findUnmetRequirement(caller, access) === undefined;
 }
 
-/** Returns the caller behind an `Authorization` header, or throws if they lack `access`. */
+/** Returns the caller behind an `Authorization` header, or throws if they lack `access` or `permission`. */
 export async function authorizeCaller<Level extends Access>(
   database: Database,
   authorization: string | undefined,
   access: Level,
+  permission?: Permission,
 ): Promise<CallerByAccess[Level]> {
   if (access === 'public') {
     return undefined as CallerByAccess[Level];
@@ -85,7 +89,7 @@ export async function authorizeCaller<Level extends Access>(
   if (!caller) {
     throw new ApiError(accessProblems.session);
   }
-  const unmetRequirement = findUnmetRequirement(caller, access);
+  const unmetRequirement = findUnmetRequirement(caller, access, permission);
   if (unmetRequirement) {
     throw new ApiError(accessProblems[unmetRequirement]);
   }

@@ -1,8 +1,8 @@
 import {and, eq, sql} from 'drizzle-orm';
 import {hashToken} from '../crypto.ts';
 import type {Database} from '../db/client.ts';
+import {filterByTextArray} from '../db/columns.ts';
 import {createBatcher} from '../db/createBatcher.ts';
-import {prepareOnce} from '../db/prepareOnce.ts';
 import {sessions, users} from '../db/schema/accounts.ts';
 import {subscriptions} from '../db/schema/subscriptions.ts';
 import {
@@ -12,8 +12,10 @@ import {
   type MembershipRow,
   type TeamRow,
 } from '../db/schema/teams.ts';
+import {memoizeByOwner} from '../memoizeByOwner.ts';
 import type {Subscription} from '../modules/subscriptions/schemas.ts';
 import {evaluateSubscription, isCurrentSubscription} from '../modules/subscriptions/status.ts';
+import {listPermissions, type Permission} from '../permissions.ts';
 
 /** The signed-in user behind a request or socket, as the database has them at that moment. */
 export interface Caller {
@@ -22,6 +24,7 @@ export interface Caller {
   subscription: Subscription;
   membership: MembershipRow | null;
   team: TeamRow | null;
+  permissions: Permission[];
 }
 
 export interface MemberCaller extends Caller {
@@ -29,9 +32,7 @@ export interface MemberCaller extends Caller {
   team: TeamRow;
 }
 
-const getBatcher = prepareOnce(database => {
-  // The subquery hides the array's length, so that PostgreSQL keeps one plan for every batch.
-  const tokenHashes = sql`(select ${sql.placeholder('tokenHashes')}::text[])::text[]`;
+const getBatcher = memoizeByOwner((database: Database) => {
   const query = database
     .select({
       tokenHash: sessions.tokenHash,
@@ -46,7 +47,7 @@ const getBatcher = prepareOnce(database => {
     .leftJoin(subscriptions, isCurrentSubscription)
     .leftJoin(memberships, and(eq(memberships.userId, users.id), isActiveMembership))
     .leftJoin(teams, eq(teams.id, memberships.teamId))
-    .where(sql`${sessions.tokenHash} = any(${tokenHashes})`)
+    .where(filterByTextArray(sessions.tokenHash, 'tokenHashes'))
     .prepare('find_callers');
 
   return createBatcher(async (hashes: string[]) => {
@@ -60,6 +61,7 @@ const getBatcher = prepareOnce(database => {
           user,
           membership,
           team,
+          permissions: listPermissions(team, membership),
           subscription: evaluateSubscription(subscription, team, now),
         },
       ]),

@@ -5,6 +5,7 @@ import {
 } from '@asteasolutions/zod-to-openapi';
 import {z} from 'zod';
 import {limits} from '../limits.ts';
+import type {Permission} from '../permissions.ts';
 import {serverEventSchemas} from '../realtime/events.ts';
 import type {Access} from './access.ts';
 import {problemSchema} from './ApiError.ts';
@@ -28,8 +29,12 @@ export const refusalResponses: RouteConfig['responses'] = {
   '4XX': {description: 'Refusal', content: {'application/problem+json': {schema: problemSchema}}},
 };
 
-export function describeAccess(access: Access): Partial<RouteConfig> {
-  return {'x-access': access, security: access === 'public' ? [] : [{bearerToken: []}]};
+export function describeAccess(access: Access, permission?: Permission): Partial<RouteConfig> {
+  return {
+    'x-access': access,
+    'x-permission': permission,
+    security: access === 'public' ? [] : [{bearerToken: []}],
+  };
 }
 
 function describeRoute(route: Route): RouteConfig {
@@ -47,7 +52,7 @@ function describeRoute(route: Route): RouteConfig {
     summary: route.summary,
     method: route.method,
     path: route.path.replace(/:(\w+)/g, '{$1}'),
-    ...describeAccess(route.access),
+    ...describeAccess(route.access, route.permission),
     request: {
       params: route.params,
       query: route.query,

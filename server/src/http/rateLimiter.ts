@@ -1,14 +1,18 @@
+import {lt} from 'drizzle-orm';
 import type pg from 'pg';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {computeHmac} from '../crypto.ts';
+import type {Database} from '../db/client.ts';
+import {rateLimits} from '../db/schema/rateLimits.ts';
+import {formatCount} from '../format.ts';
 import {ApiError} from './ApiError.ts';
 
 export interface RateLimit {
   name: string;
   maxCount: number;
   windowSec: number;
-  /** The refusal that the user sees. */
-  title: string;
+  /** Returns the refusal that the user sees. `maxCount` is formatted. */
+  formatTitle(maxCount: string): string;
 }
 
 export interface RateLimiter {
@@ -50,7 +54,7 @@ export function createRateLimiter(pool: pg.Pool, secretKey: string): RateLimiter
         throw new ApiError({
           status: 429,
           code: 'rate_limited',
-          title: limit.title,
+          title: limit.formatTitle(formatCount(limit.maxCount)),
           detail: `${limit.name} allows ${limit.maxCount} requests in ${limit.windowSec} s`,
           retryAfterSec: Math.ceil(error.msBeforeNext / 1000),
         });
@@ -60,4 +64,8 @@ export function createRateLimiter(pool: pg.Pool, secretKey: string): RateLimiter
       await getStore(limit).reward(computeHmac(secretKey, subject));
     },
   };
+}
+
+export async function deleteExpiredRateLimits(database: Database): Promise<void> {
+  await database.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
 }

@@ -2,6 +2,7 @@ import express, {type IRouter, type Request, type RequestHandler, type Response}
 import {z} from 'zod';
 import type {Dependencies} from '../dependencies.ts';
 import {limits} from '../limits.ts';
+import type {Permission} from '../permissions.ts';
 import {authorizeCaller, type Access, type CallerByAccess} from './access.ts';
 import {parseInput} from './validation.ts';
 
@@ -29,6 +30,8 @@ export interface Route<
   /** An Express path, such as `/items/:id`. */
   path: string;
   access: Level;
+  /** What the member must be allowed to do, with the access level `member` or `subscribedMember`. */
+  permission?: Level extends 'member' | 'subscribedMember' ? Permission : never;
   params?: Params;
   query?: Query;
   headers?: z.ZodObject;
@@ -67,6 +70,7 @@ function createHandlers(route: Route, dependencies: Dependencies): RequestHandle
       dependencies.database,
       authorization,
       route.access,
+      route.permission,
     );
     next();
   };

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {formatCount} from '../format.ts';
 import {ApiError} from './ApiError.ts';
 
 const DEFAULT_MESSAGE = "That value isn't valid.";
@@ -16,7 +17,7 @@ export function createTextSchema(label: string, maxLength: number): z.ZodString 
   return z
     .string(`${label} is required.`)
     .trim()
-    .max(maxLength, `${label} can have at most ${maxLength.toLocaleString('en-US')} characters.`)
+    .max(maxLength, `${label} can have at most ${formatCount(maxLength)} characters.`)
     .refine(isStorableText, `${label} contains a character that can't be saved.`);
 }
 

@@ -1,9 +1,8 @@
-import {lt} from 'drizzle-orm';
-import {signInCodes} from '../db/schema/accounts.ts';
-import {rateLimits} from '../db/schema/rateLimits.ts';
 import type {Dependencies} from '../dependencies.ts';
+import {deleteExpiredRateLimits} from '../http/rateLimiter.ts';
+import {deleteExpiredSignInCodes} from '../modules/auth/signInCodes.ts';
 
 export async function deleteExpiredRows({database}: Dependencies): Promise<void> {
-  await database.delete(signInCodes).where(lt(signInCodes.expiresAt, new Date()));
-  await database.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+  await deleteExpiredSignInCodes(database);
+  await deleteExpiredRateLimits(database);
 }

@@ -1,9 +1,12 @@
 import {Logger, run, type Runner, type RunnerOptions, type TaskList} from 'graphile-worker';
 import type {Dependencies} from '../dependencies.ts';
-import {createMediaMaintenanceTasks, createMediaProcessingTasks} from '../modules/media/jobs.ts';
-import {runDeleteAccountJob} from '../modules/accounts/command.ts';
 import {runErasePersonalDataJob} from '../modules/accounts/deletion.ts';
-import {runDetachTeamHistoryJob} from '../modules/teams/detachHistory.ts';
+import {
+  createMediaMaintenanceTasks,
+  createMediaProcessingTasks,
+} from '../modules/ingestion/jobs.ts';
+import {runDeleteAccountJob} from '../modules/operator/deleteAccountCommand.ts';
+import {runDetachTeamHistoryJob} from '../modules/shares/detachTeamHistory.ts';
 import {runDisconnectRoomJob} from '../realtime/disconnectRoomJob.ts';
 import {deleteExpiredRows} from './deleteExpiredRows.ts';
 import {unlockInterruptedJobs, withRunnerLock} from './interruptedJobs.ts';

@@ -1,12 +1,32 @@
-import type {MembershipRow} from '../db/schema/teams.ts';
+import type {LibraryScope, Permission} from '../permissions.ts';
 
-/** Room names. The member, team and role rooms need library access. */
-export const rooms = {
-  forSession: (sessionId: string): string => `session:${sessionId}`,
-  forAccount: (userId: string): string => `account:${userId}`,
-  forMember: (userId: string): string => `member:${userId}`,
-  /** Every member, subscribed or not. It carries no team content. */
-  forRoster: (teamId: string): string => `roster:${teamId}`,
-  forTeam: (teamId: string): string => `team:${teamId}`,
-  forRole: (teamId: string, role: MembershipRow['role']): string => `team:${teamId}:${role}`,
-};
+export function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
+}
+
+export function getAccountRoom(userId: string): string {
+  return `account:${userId}`;
+}
+
+/** Every member, subscribed or not. It carries no team content. */
+export function getAllMembersRoom(teamId: string): string {
+  return `all-members:${teamId}`;
+}
+
+// The rooms below hold subscribed members only.
+
+export function getMemberRoom(userId: string): string {
+  return `member:${userId}`;
+}
+
+export function getTeamRoom(teamId: string): string {
+  return `team:${teamId}`;
+}
+
+export function getLibraryRoom(teamId: string, scope: LibraryScope): string {
+  return `library:${teamId}:${scope}`;
+}
+
+export function getPermissionRoom(teamId: string, permission: Permission): string {
+  return `permission:${teamId}:${permission}`;
+}

@@ -6,24 +6,34 @@ import {authorizeCaller, hasAccess} from '../http/access.ts';
 import {ApiError} from '../http/ApiError.ts';
 import type {Caller} from '../http/caller.ts';
 import {isSubscribed} from '../modules/subscriptions/status.ts';
-import {rooms} from './rooms.ts';
+import {getLibraryScope} from '../permissions.ts';
+import {
+  getAccountRoom,
+  getAllMembersRoom,
+  getLibraryRoom,
+  getMemberRoom,
+  getPermissionRoom,
+  getSessionRoom,
+  getTeamRoom,
+} from './rooms.ts';
 
 /** The longest delay that `setTimeout` accepts. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 function listRooms(caller: Caller): string[] {
-  const accountRooms = [rooms.forSession(caller.sessionId), rooms.forAccount(caller.user.id)];
+  const accountRooms = [getSessionRoom(caller.sessionId), getAccountRoom(caller.user.id)];
   if (caller.team) {
-    accountRooms.push(rooms.forRoster(caller.team.id));
+    accountRooms.push(getAllMembersRoom(caller.team.id));
   }
   if (!hasAccess(caller, 'subscribedMember')) {
     return accountRooms;
   }
   return [
     ...accountRooms,
-    rooms.forMember(caller.user.id),
-    rooms.forTeam(caller.team.id),
-    rooms.forRole(caller.team.id, caller.membership.role),
+    getMemberRoom(caller.user.id),
+    getTeamRoom(caller.team.id),
+    getLibraryRoom(caller.team.id, getLibraryScope(caller.permissions)),
+    ...caller.permissions.map(permission => getPermissionRoom(caller.team.id, permission)),
   ];
 }
 

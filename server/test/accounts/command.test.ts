@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {runDeleteAccountCommand} from '../../src/modules/accounts/command.ts';
+import {runDeleteAccountCommand} from '../../src/modules/operator/deleteAccountCommand.ts';
 import {findTablesContaining} from '../support/databaseScan.ts';
 import {createLeader, createMember} from '../support/factories.ts';
 import {database} from '../support/testServer.ts';

@@ -1,7 +1,7 @@
 import {beforeEach, expect, onTestFinished, test, vi} from 'vitest';
 import {createDatabase} from '../../src/db/client.ts';
 import {connectClient} from '../../src/db/connect.ts';
-import {runDeleteAccountCommand} from '../../src/modules/accounts/command.ts';
+import {runDeleteAccountCommand} from '../../src/modules/operator/deleteAccountCommand.ts';
 import {queryRows, signIn, withClient} from '../support/processUsers.ts';
 import {createInstallation, startServerProcess} from '../support/serverProcess.ts';
 

@@ -2,7 +2,7 @@ import {readdir} from 'node:fs/promises';
 import {eq, sql} from 'drizzle-orm';
 import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {uploads} from '../../src/db/schema/uploads.ts';
-import {deleteExpiredUploads, restartStalledProcessing} from '../../src/modules/media/jobs.ts';
+import {deleteExpiredUploads, restartStalledProcessing} from '../../src/modules/ingestion/jobs.ts';
 import {getSourceKey} from '../../src/modules/media/keys.ts';
 import {createItem, createLeader} from '../support/factories.ts';
 import {createImage, generateAudio, generatePdf} from '../support/mediaFiles.ts';

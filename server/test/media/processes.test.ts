@@ -2,8 +2,8 @@ import {copyFile, mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
-import {runProcess} from '../../src/modules/media/processing/conversion.ts';
-import {probeFile} from '../../src/modules/media/processing/ffmpeg.ts';
+import {runProcess} from '../../src/modules/ingestion/processing/conversion.ts';
+import {probeFile} from '../../src/modules/ingestion/processing/ffmpeg.ts';
 import {resolvePackagePath} from '../../src/paths.ts';
 
 const {signal} = new AbortController();

@@ -59,3 +59,9 @@ test('a draft cannot be shared', async () => {
   const draft = await createItem(leader, {type: 'video'});
   expect((await postShare(leader, draft)).body.code).toBe('item_not_found');
 });
+
+test('of 20 simultaneous shares one below the daily limit, one is created', async () => {
+  await insertActivities(leader, Array(limits.sharesPerDay - 1).fill({at: Date.now()}));
+  const replies = await Promise.all(Array.from({length: 20}, () => postShare(leader, item)));
+  expect(replies.map(reply => reply.status).sort()).toEqual([201, ...Array(19).fill(429)]);
+});

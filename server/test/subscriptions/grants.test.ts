@@ -2,7 +2,7 @@ import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
 import {expect, test} from 'vitest';
 import {createSession} from '../../src/modules/auth/sessions.ts';
-import {runSubscriptionCommand} from '../../src/modules/subscriptions/command.ts';
+import {runSubscriptionCommand} from '../../src/modules/operator/subscriptionCommand.ts';
 import {createLeader, createMember, createUser, generateEmail} from '../support/factories.ts';
 import {connectSocket} from '../support/sockets.ts';
 import {expireSubscription, getAccount, postMembership} from '../support/teams.ts';

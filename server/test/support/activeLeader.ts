@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {vi} from 'vitest';
-import {runSubscriptionCommand} from '../../src/modules/subscriptions/command.ts';
+import {runSubscriptionCommand} from '../../src/modules/operator/subscriptionCommand.ts';
 import {createItem, createLeader, createShare, openLink} from './factories.ts';
 import {anonymousClient, database} from './testServer.ts';
 import {MIDDAY_TIME_ZONE} from './timeZone.ts';

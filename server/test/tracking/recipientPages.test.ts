@@ -1,6 +1,6 @@
 import {beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {rateLimits} from '../../src/db/schema/rateLimits.ts';
-import {formatDuration} from '../../src/modules/tracking/wording.ts';
+import {formatDuration} from '../../src/format.ts';
 import {createItem, createLeader, createShare, openLink} from '../support/factories.ts';
 import {anonymousClient, database, dependencies} from '../support/testServer.ts';
 

@@ -1,4 +1,4 @@
-import {sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {
   index,
   integer,
@@ -12,6 +12,7 @@ import {
 import {createdAtColumn, timeOrderedIdColumn, timestampOptions} from '../columns.ts';
 import {buildSearchKey} from '../searchKey.ts';
 import {users} from './accounts.ts';
+import {items} from './library.ts';
 
 export const shareChannel = pgEnum('share_channel', ['app', 'keyboard']);
 export const userAgentClass = pgEnum('user_agent_class', ['bot', 'human']);
@@ -108,7 +109,6 @@ export const activities = pgTable(
 );
 
 /** Joins `items` to `shares`. Clients choose item IDs, so another team can reuse a deleted one. */
-export const SHARED_ITEM_SQL = 'items.id = shares.item_id and items.team_id = shares.team_id';
-export const isSharedItem = sql.raw(SHARED_ITEM_SQL);
+export const isSharedItem = and(eq(items.id, shares.itemId), eq(items.teamId, shares.teamId));
 
 export type ShareRow = typeof shares.$inferSelect;

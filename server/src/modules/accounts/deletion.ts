@@ -1,40 +1,28 @@
-import {and, eq, isNotNull} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {z} from 'zod';
-import {computeHmac} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
-import {sessions, signInCodes, users} from '../../db/schema/accounts.ts';
-import {pushMessages} from '../../db/schema/notifications.ts';
-import {shares} from '../../db/schema/shares.ts';
-import {subscriptions} from '../../db/schema/subscriptions.ts';
 import {isActiveMembership, memberships} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {Caller} from '../../http/caller.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
-import {rooms} from '../../realtime/rooms.ts';
+import {getAccountRoom} from '../../realtime/rooms.ts';
+import {deleteUserSessions} from '../auth/sessions.ts';
+import {deleteSignInCode} from '../auth/signInCodes.ts';
 import {deleteAuthorPosts, publishPostDeletions} from '../feed/service.ts';
-import {deleteMembership, publishRosterChange} from '../teams/members.ts';
-import {lockAccount} from './lockAccount.ts';
+import {anonymizeUserShares} from '../shares/anonymizeShares.ts';
+import {releaseUserSubscriptions} from '../subscriptions/service.ts';
+import {deleteMembership, deleteUserMemberships, publishMembersChange} from '../teams/members.ts';
+import {lockAccount} from '../users/lockAccount.ts';
+import {anonymizeUser} from '../users/service.ts';
 
 /** Longer than Node's request timeout of 5 minutes. */
 const SECOND_ERASURE_DELAY_SEC = 10 * 60;
 
-/** Shares and activities stay, without names, so that links work and team totals hold. */
 async function erasePersonalData(transaction: Database, userId: string): Promise<void> {
-  // Foreign keys extend these two to device tokens, favorites and streaks.
-  await transaction.delete(sessions).where(eq(sessions.userId, userId));
-  await transaction.delete(memberships).where(eq(memberships.userId, userId));
-  await transaction
-    .update(shares)
-    .set({recipientName: null})
-    .where(and(eq(shares.userId, userId), isNotNull(shares.recipientName)));
-  await transaction.delete(pushMessages).where(eq(pushMessages.userId, userId));
-
-  const isOwnSubscription = eq(subscriptions.userId, userId);
-  await transaction
-    .delete(subscriptions)
-    .where(and(isOwnSubscription, eq(subscriptions.source, 'user_grant')));
-  // The store keeps billing, so a new account can claim the purchase.
-  await transaction.update(subscriptions).set({userId: null}).where(isOwnSubscription);
+  await deleteUserSessions(transaction, userId);
+  await deleteUserMemberships(transaction, userId);
+  await anonymizeUserShares(transaction, userId);
+  await releaseUserSubscriptions(transaction, userId);
 }
 
 /** Erases what was written by requests that had passed their access check before the deletion. */
@@ -58,13 +46,8 @@ export async function deleteAccount(
     if (membership) {
       await deleteMembership(transaction, membership.teamId, userId);
     }
-    await transaction
-      .update(users)
-      .set({email: null, displayName: null, deletedAt: new Date()})
-      .where(eq(users.id, userId));
-    await transaction
-      .delete(signInCodes)
-      .where(eq(signInCodes.emailHash, computeHmac(config.SECRET_KEY, user.email)));
+    await anonymizeUser(transaction, userId);
+    await deleteSignInCode(transaction, config.SECRET_KEY, user.email);
     await erasePersonalData(transaction, userId);
     await enqueueJob(
       transaction,
@@ -74,9 +57,9 @@ export async function deleteAccount(
     );
     return {teamId: membership?.teamId, deletedPosts: await deleteAuthorPosts(transaction, userId)};
   });
-  publisher.disconnectRoom(rooms.forAccount(userId));
+  publisher.disconnectRoom(getAccountRoom(userId));
   publishPostDeletions(publisher, deletedPosts);
   if (teamId) {
-    publishRosterChange(dependencies, teamId);
+    publishMembersChange(dependencies, teamId);
   }
 }

@@ -1,18 +1,17 @@
 import {z} from 'zod';
 import {createRequiredTextSchema} from '../../http/validation.ts';
 import {limits} from '../../limits.ts';
+import {permissionNames} from '../../permissions.ts';
 import {subscriptionSchema} from '../subscriptions/schemas.ts';
 import {membershipSchema, teamSchema} from '../teams/schemas.ts';
-
-export const userSchema = z
-  .object({id: z.uuid(), email: z.string(), displayName: z.string().nullable()})
-  .meta({id: 'User'});
+import {userSchema} from '../users/schemas.ts';
 
 export const accountSchema = z
   .object({
     user: userSchema,
     team: z.union([teamSchema, z.null()]),
     membership: z.union([membershipSchema, z.null()]),
+    permissions: z.array(z.enum(permissionNames).meta({id: 'Permission'})),
     subscription: subscriptionSchema,
     operator: z.object({name: z.string(), email: z.string()}),
   })

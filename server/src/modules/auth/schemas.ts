@@ -1,16 +1,5 @@
 import {z} from 'zod';
-import {limits} from '../../limits.ts';
-import {userSchema} from '../accounts/schemas.ts';
-
-const EMAIL_MESSAGE = 'Enter an email address like you@example.com.';
-
-export const emailSchema = z
-  .string(EMAIL_MESSAGE)
-  .trim()
-  .toLowerCase()
-  .max(limits.emailLength, EMAIL_MESSAGE)
-  .regex(z.regexes.html5Email, EMAIL_MESSAGE)
-  .refine(email => /@.+\./.test(email), EMAIL_MESSAGE);
+import {emailSchema, userSchema} from '../users/schemas.ts';
 
 export const codeRequestSchema = z.object({email: emailSchema}).meta({id: 'CodeRequest'});
 

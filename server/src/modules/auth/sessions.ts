@@ -1,24 +1,11 @@
 import {eq} from 'drizzle-orm';
 import {generateToken, hashToken} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
-import {getOnlyRow} from '../../db/rows.ts';
-import {sessions, users} from '../../db/schema/accounts.ts';
+import {sessions} from '../../db/schema/accounts.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {rooms} from '../../realtime/rooms.ts';
+import {getSessionRoom} from '../../realtime/rooms.ts';
+import {findOrCreateUser} from '../users/service.ts';
 import type {Session} from './schemas.ts';
-
-export async function findOrCreateUser(
-  database: Database,
-  email: string,
-): Promise<{id: string; displayName: string | null}> {
-  return getOnlyRow(
-    await database
-      .insert(users)
-      .values({email})
-      .onConflictDoUpdate({target: users.email, set: {email}})
-      .returning({id: users.id, displayName: users.displayName}),
-  );
-}
 
 /** Starts a session for `email`, and creates the account if it is new. */
 export function createSession(database: Database, email: string): Promise<Session> {
@@ -33,5 +20,10 @@ export function createSession(database: Database, email: string): Promise<Sessio
 
 export async function revokeSession(dependencies: Dependencies, sessionId: string): Promise<void> {
   await dependencies.database.delete(sessions).where(eq(sessions.id, sessionId));
-  dependencies.publisher.disconnectRoom(rooms.forSession(sessionId));
+  dependencies.publisher.disconnectRoom(getSessionRoom(sessionId));
+}
+
+/** A foreign key extends this to the device tokens. */
+export async function deleteUserSessions(transaction: Database, userId: string): Promise<void> {
+  await transaction.delete(sessions).where(eq(sessions.userId, userId));
 }

@@ -1,5 +1,6 @@
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 import {computeHmac, generateRandomString} from '../../crypto.ts';
+import type {Database} from '../../db/client.ts';
 import {signInCodes} from '../../db/schema/accounts.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
@@ -103,4 +104,18 @@ export async function verifySignInCode(
   }
   await dependencies.rateLimiter.refund(wrongCodesPerEmail, email);
   return createSession(dependencies.database, email);
+}
+
+export async function deleteSignInCode(
+  transaction: Database,
+  secretKey: string,
+  email: string,
+): Promise<void> {
+  await transaction
+    .delete(signInCodes)
+    .where(eq(signInCodes.emailHash, computeHmac(secretKey, email)));
+}
+
+export async function deleteExpiredSignInCodes(database: Database): Promise<void> {
+  await database.delete(signInCodes).where(lt(signInCodes.expiresAt, new Date()));
 }

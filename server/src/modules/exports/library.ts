@@ -23,7 +23,7 @@ function listItemRows({category, item, duplicateNumber}: LibraryEntry): RowValue
 }
 
 export async function exportLibrary(database: Database, teamId: string): Promise<CsvFile> {
-  const {categories, items} = await getLibrary(database, teamId, 'leader');
+  const {categories, items} = await getLibrary(database, teamId, 'all');
   const rows = listLibraryEntries(categories, items).flatMap(listItemRows);
   const headers: Partial<RowValues> = {...columnHeaders};
   if (rows.every(row => row.duplicateNumber === '')) {

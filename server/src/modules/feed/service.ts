@@ -7,9 +7,9 @@ import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {filterByCursor, splitPage} from '../../http/cursor.ts';
 import type {Publisher} from '../../realtime/publisher.ts';
-import {rooms} from '../../realtime/rooms.ts';
+import {getTeamRoom} from '../../realtime/rooms.ts';
 import {claimVoiceNote, deleteMedia, getMediaPath} from '../media/service.ts';
-import {runAsLeader} from '../teams/lockTeam.ts';
+import {runWithPermission} from '../teams/lockTeam.ts';
 import type {NewPost, Post, PostPage} from './schemas.ts';
 
 const PAGE_SIZE = 30;
@@ -85,24 +85,29 @@ export async function createPost(
   const teamId = caller.team.id;
   const hasInputId = eq(posts.id, input.id);
   // The team's lock serializes simultaneous retries, so only the first claims the upload.
-  const {post, isNew} = await runAsLeader(database, caller, async transaction => {
-    const isUnusedId = (await transaction.$count(posts, hasInputId)) === 0;
-    if (isUnusedId) {
-      await insertPost(transaction, caller, input);
-    }
-    const [storedPost] = await selectPosts(transaction, teamId, hasInputId, 1);
-    if (storedPost?.authorId !== caller.user.id) {
-      throw new ApiError({
-        status: 409,
-        code: 'post_id_taken',
-        title: "We couldn't post that. Please try again.",
-        detail: `body.id ${input.id} belongs to a post of another user or team`,
-      });
-    }
-    return {post: storedPost, isNew: isUnusedId};
-  });
+  const {post, isNew} = await runWithPermission(
+    database,
+    caller,
+    'publishPosts',
+    async transaction => {
+      const isUnusedId = (await transaction.$count(posts, hasInputId)) === 0;
+      if (isUnusedId) {
+        await insertPost(transaction, caller, input);
+      }
+      const [storedPost] = await selectPosts(transaction, teamId, hasInputId, 1);
+      if (storedPost?.authorId !== caller.user.id) {
+        throw new ApiError({
+          status: 409,
+          code: 'post_id_taken',
+          title: "We couldn't post that. Please try again.",
+          detail: `body.id ${input.id} belongs to a post of another user or team`,
+        });
+      }
+      return {post: storedPost, isNew: isUnusedId};
+    },
+  );
   if (isNew) {
-    publisher.publishEvent(rooms.forTeam(teamId), 'feed:post', post);
+    publisher.publishEvent(getTeamRoom(teamId), 'feed:post', post);
   }
   return post;
 }
@@ -123,7 +128,7 @@ async function deletePosts(transaction: Database, filter: SQL | undefined): Prom
 
 export function publishPostDeletions(publisher: Publisher, deletedPosts: DeletedPost[]): void {
   for (const {id, teamId} of deletedPosts) {
-    publisher.publishEvent(rooms.forTeam(teamId), 'feed:deleted', {postId: id});
+    publisher.publishEvent(getTeamRoom(teamId), 'feed:deleted', {postId: id});
   }
 }
 
@@ -133,7 +138,7 @@ export async function deletePost(
   postId: string,
 ): Promise<void> {
   const teamId = caller.team.id;
-  const deletedPosts = await runAsLeader(database, caller, transaction =>
+  const deletedPosts = await runWithPermission(database, caller, 'publishPosts', transaction =>
     deletePosts(transaction, and(eq(posts.teamId, teamId), eq(posts.id, postId))),
   );
   if (deletedPosts.length === 0) {

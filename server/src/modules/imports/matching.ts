@@ -1,9 +1,5 @@
+import {getNameKey} from '../library/nameKey.ts';
 import type {Category, Item} from '../library/schemas.ts';
-
-/** Category names and titles match regardless of case, spacing and the style of apostrophes. */
-export function getNameKey(name: string): string {
-  return name.normalize('NFC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ');
-}
 
 /** `duplicateNumber` is empty or 1 for the first item with this category and title. */
 export function getItemKey(categoryName: string, title: string, duplicateNumber: string): string {

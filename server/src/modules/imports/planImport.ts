@@ -1,6 +1,7 @@
 import {groupBy} from '../../groupBy.ts';
+import {getNameKey} from '../library/nameKey.ts';
 import type {Category, Item} from '../library/schemas.ts';
-import {getItemKey, getNameKey, listLibraryEntries} from './matching.ts';
+import {getItemKey, listLibraryEntries} from './matching.ts';
 import {planItem, type PlannedItem} from './planItem.ts';
 import type {ImportRow} from './readImportFile.ts';
 import type {RowProblem} from './schemas.ts';

@@ -1,8 +1,8 @@
 import {limits} from '../../limits.ts';
+import {getNameKey} from '../library/nameKey.ts';
 import type {Item} from '../library/schemas.ts';
 import {convertCellToText} from './cells.ts';
 import {columnHeaders, normalizeKeyword, type RowValues} from './columns.ts';
-import {getNameKey} from './matching.ts';
 import type {ImportRow} from './readImportFile.ts';
 import type {ImportItem} from './schemas.ts';
 import {normalizeMessage, validateRow, type ItemFields} from './validateRow.ts';

@@ -1,6 +1,7 @@
 import {Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
 import {CsvError, parse} from 'csv-parse';
+import {formatCount} from '../../format.ts';
 import {createMissingHeaderError, HEADER_SEARCH_ROW_COUNT, isHeaderRow} from './columns.ts';
 import {
   createImportTooLargeError,
@@ -84,7 +85,7 @@ async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
 function assertRecordIsValid(rawRecord: RawRecord, rowNumber: number): void {
   if (rowNumber > MAX_RECORD_COUNT) {
     throw createImportTooLargeError(
-      'This file has more than 30,000 rows. Copy only the filled rows to a new sheet.',
+      `This file has more than ${formatCount(MAX_RECORD_COUNT)} rows. Copy only the filled rows to a new sheet.`,
       `The record count exceeds ${MAX_RECORD_COUNT}`,
     );
   }

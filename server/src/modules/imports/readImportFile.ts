@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {formatCount, formatMegabytes} from '../../format.ts';
 import {limits} from '../../limits.ts';
 import {convertCellToText, exceedsTextLimit, findCellProblem, isBlankCell} from './cells.ts';
 import {
@@ -88,7 +89,7 @@ function assertRowCount(rowCount: number): void {
   }
   if (rowCount > MAX_ROW_COUNT) {
     throw createImportTooLargeError(
-      'An import can have at most 25,000 rows.',
+      `An import can have at most ${formatCount(MAX_ROW_COUNT)} rows.`,
       `rowCount is ${rowCount}; the limit is ${MAX_ROW_COUNT}`,
     );
   }
@@ -99,7 +100,7 @@ export async function readImportFile(bytes: Buffer): Promise<ImportFile> {
   const sheets = isZipArchive(bytes) ? await readWorkbook(bytes) : [await readDelimitedText(bytes)];
   if (exceedsTextLimit(sheets.flatMap(sheet => sheet.rows))) {
     throw createImportTooLargeError(
-      'This workbook holds more text than fits in a library, which is 3 MB.',
+      `This workbook holds more text than fits in a library, which is ${formatMegabytes(limits.libraryTextBytes)}.`,
       'The total length of the cells exceeds twice limits.importBytes',
     );
   }

@@ -2,6 +2,7 @@ import {eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {teams} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {formatCount} from '../../format.ts';
 import {limits} from '../../limits.ts';
 import {assertLibraryCapacity} from '../library/capacity.ts';
 import {editLibrary, type LibraryEditor} from '../library/editLibrary.ts';
@@ -17,7 +18,7 @@ import {writePlan, type CategoryIcons} from './writePlan.ts';
 function assertItemCount({items}: ImportPlan): void {
   if (items.length > limits.itemsPerTeam) {
     throw createLibraryFullError(
-      `This file has ${items.length.toLocaleString('en-US')} items. A library can have at most 5,000.`,
+      `This file has ${formatCount(items.length)} items. A library can have at most ${formatCount(limits.itemsPerTeam)}.`,
       `The file's itemCount is ${items.length}; the limit is ${limits.itemsPerTeam}`,
     );
   }

@@ -1,5 +1,6 @@
-import {normalizeNameTokens, NAME_TOKEN} from '../library/nameToken.ts';
+import {itemTypes} from '../../itemTypes.ts';
 import {getEditableColumns} from '../library/items.ts';
+import {NAME_TOKEN, normalizeNameTokens} from '../library/nameToken.ts';
 import {
   categoryInputSchema,
   itemTypeSchema,
@@ -41,11 +42,13 @@ function inferType({type, guideText, url}: RowValues): string {
 }
 
 function findTypeProblem(type: string, values: RowValues): string | undefined {
-  if (!itemTypeSchema.safeParse(type).success) {
+  const itemType = itemTypeSchema.safeParse(type).data;
+  if (!itemType) {
     return 'The type must be script, guide or link.';
   }
-  if (type === 'video' || type === 'pdf') {
-    return `This ${type === 'pdf' ? 'PDF' : 'video'} needs its file. Add it in the Library and upload the file there.`;
+  const {noun, uploadKind} = itemTypes[itemType];
+  if (uploadKind) {
+    return `This ${noun} needs its file. Add it in the Library and upload the file there.`;
   }
   if (type === 'script' && !values.message) {
     return 'The message is required.';

@@ -1,14 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {inArray, sql} from 'drizzle-orm';
-import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
 import type {Database} from '../../db/client.ts';
-import {categories, items, versions} from '../../db/schema/library.ts';
+import {appendLibraryRows} from '../library/appendRows.ts';
 import {DEFAULT_CATEGORY_ICON} from '../library/categories.ts';
 import type {Category, Item} from '../library/schemas.ts';
 import type {ImportPlan} from './planImport.ts';
-
-/** PostgreSQL allows 65,535 parameters in a statement. */
-const BATCH_SIZE = 500;
 
 interface ImportTarget {
   teamId: string;
@@ -17,16 +12,6 @@ interface ImportTarget {
 }
 
 export type CategoryIcons = ReadonlyMap<string, Category['icon']>;
-
-async function insertInBatches<Table extends PgTable>(
-  transaction: Database,
-  table: Table,
-  rows: PgInsertValue<Table>[],
-): Promise<void> {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
-    await transaction.insert(table).values(rows.slice(startIndex, startIndex + BATCH_SIZE));
-  }
-}
 
 function getNextSortIndex(rows: {sortIndex: number}[]): number {
   return Math.max(-1, ...rows.map(row => row.sortIndex)) + 1;
@@ -76,13 +61,8 @@ export async function writePlan(
       }),
   );
 
-  await insertInBatches(transaction, categories, categoryRows);
-  await insertInBatches(transaction, items, itemRows);
-  await insertInBatches(transaction, versions, versionRows);
-  // A new revision makes an open editor report a conflict, instead of deleting the added versions.
-  const extendedIds = changedItems.filter(item => item.status === 'extended').map(item => item.id);
-  await transaction
-    .update(items)
-    .set({revision: sql`${items.revision} + 1`, updatedAt: new Date()})
-    .where(inArray(items.id, extendedIds));
+  const extendedItemIds = changedItems
+    .filter(item => item.status === 'extended')
+    .map(item => item.id);
+  await appendLibraryRows(transaction, {categoryRows, itemRows, versionRows, extendedItemIds});
 }

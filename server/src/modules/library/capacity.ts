@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
+import {formatCount, formatMegabytes} from '../../format.ts';
 import {limits} from '../../limits.ts';
 import {createLibraryFullError} from './errors.ts';
 
@@ -21,19 +22,19 @@ export async function assertLibraryCapacity(transaction: Database, teamId: strin
 
   if (categoryCount > limits.categoriesPerTeam) {
     throw createLibraryFullError(
-      'A library can have at most 200 categories.',
+      `A library can have at most ${formatCount(limits.categoriesPerTeam)} categories.`,
       `categoryCount would be ${categoryCount}; the limit is ${limits.categoriesPerTeam}`,
     );
   }
   if (itemCount > limits.itemsPerTeam) {
     throw createLibraryFullError(
-      'A library can have at most 5,000 items.',
+      `A library can have at most ${formatCount(limits.itemsPerTeam)} items.`,
       `itemCount would be ${itemCount}; the limit is ${limits.itemsPerTeam}`,
     );
   }
   if (textBytes > limits.libraryTextBytes) {
     throw createLibraryFullError(
-      'A library can hold at most 3 MB of text. Delete or shorten something first.',
+      `A library can hold at most ${formatMegabytes(limits.libraryTextBytes)} of text. Delete or shorten something first.`,
       `textBytes would be ${textBytes}; the limit is ${limits.libraryTextBytes}`,
     );
   }

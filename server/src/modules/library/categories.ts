@@ -7,6 +7,7 @@ import {ApiError} from '../../http/ApiError.ts';
 import {assertLibraryCapacity} from './capacity.ts';
 import {editLibrary, type LibraryEditor} from './editLibrary.ts';
 import {createCategoryNotFoundError} from './errors.ts';
+import {getNameKey} from './nameKey.ts';
 import {listCategories} from './queries.ts';
 import type {Category, CategoryInput, ItemPosition} from './schemas.ts';
 
@@ -24,7 +25,7 @@ export async function assertCategoryExists(
 }
 
 function assertNameIsFree(otherCategories: Category[], name: string): void {
-  if (otherCategories.some(category => category.name.toLowerCase() === name.toLowerCase())) {
+  if (otherCategories.some(category => getNameKey(category.name) === getNameKey(name))) {
     const title = 'You already have a category with that name.';
     throw new ApiError({
       status: 409,

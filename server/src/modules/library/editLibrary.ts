@@ -1,16 +1,17 @@
-import {eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
-import {membershipRole, teams} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {accessProblems} from '../../http/access.ts';
 import {ApiError} from '../../http/ApiError.ts';
-import {rooms} from '../../realtime/rooms.ts';
-import {formatLibraryEtag} from './queries.ts';
+import {libraryScopes} from '../../permissions.ts';
+import {getLibraryRoom} from '../../realtime/rooms.ts';
+import {incrementLibraryRevision} from '../teams/libraryRevision.ts';
+import {assertPermission} from '../teams/lockTeam.ts';
+import {formatLibraryEtag, isItemInScope} from './queries.ts';
 import type {LibraryChange} from './schemas.ts';
 
 export interface LibraryEditor {
   teamId: string;
-  /** The leader who requests the edit. Omitted for the server's own edits, such as a job's. */
+  /** The user who requests the edit. Omitted for the server's own edits, such as a job's. */
   userId?: string;
 }
 
@@ -29,28 +30,23 @@ export async function editLibrary<Edit extends LibraryEdit>(
   applyEdit: (transaction: Database) => Promise<Edit>,
 ): Promise<Edit> {
   const {revision, edit} = await database.transaction(async transaction => {
-    const [team] = await transaction
-      .update(teams)
-      .set({libraryRevision: sql`${teams.libraryRevision} + 1`})
-      .where(eq(teams.id, teamId))
-      .returning({revision: teams.libraryRevision, leaderId: teams.leaderId});
+    const team = await incrementLibraryRevision(transaction, teamId);
     if (!team) {
       throw new ApiError(accessProblems.membership);
     }
-    // The team may have been transferred since the request's access check.
-    if (userId !== undefined && userId !== team.leaderId) {
-      throw new ApiError(accessProblems.leadership);
+    if (userId !== undefined) {
+      await assertPermission(transaction, team, userId, 'editLibrary');
     }
-    return {revision: team.revision, edit: await applyEdit(transaction)};
+    return {revision: team.libraryRevision, edit: await applyEdit(transaction)};
   });
 
   const {categories, items = [], itemPositions = [], deletedItemIds = []} = edit;
-  for (const role of membershipRole.enumValues) {
-    publisher.publishEvent(rooms.forRole(teamId, role), 'item:updated', {
-      previousEtag: edit.requiresRefetch ? '' : formatLibraryEtag(teamId, revision - 1, role),
-      etag: formatLibraryEtag(teamId, revision, role),
+  for (const scope of libraryScopes) {
+    publisher.publishEvent(getLibraryRoom(teamId, scope), 'item:updated', {
+      previousEtag: edit.requiresRefetch ? '' : formatLibraryEtag(teamId, revision - 1, scope),
+      etag: formatLibraryEtag(teamId, revision, scope),
       categories,
-      items: items.filter(item => role === 'leader' || item.status === 'published'),
+      items: items.filter(item => isItemInScope(item, scope)),
       itemPositions,
       deletedItemIds,
     });

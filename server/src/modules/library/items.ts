@@ -7,6 +7,7 @@ import {items, versions, type ItemRow} from '../../db/schema/library.ts';
 import {uploads} from '../../db/schema/uploads.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {itemTypes} from '../../itemTypes.ts';
 import {deleteMedia, discardUploads} from '../media/service.ts';
 import {assertLibraryCapacity} from './capacity.ts';
 import {assertCategoryExists} from './categories.ts';
@@ -91,7 +92,6 @@ export async function createItem(
   const edit = await editLibrary(dependencies, editor, async transaction => {
     await assertReferencesExist(transaction, teamId, input);
     const id = input.id ?? randomUUID();
-    const needsFile = input.type === 'video' || input.type === 'pdf';
     const insertion = await transaction
       .insert(items)
       .values({
@@ -99,7 +99,7 @@ export async function createItem(
         id,
         teamId,
         type: input.type,
-        status: needsFile ? 'draft' : 'published',
+        status: itemTypes[input.type].uploadKind ? 'draft' : 'published',
         sortIndex: selectNextSortIndex(input.categoryId),
       })
       .onConflictDoNothing();

@@ -2,20 +2,27 @@ import {and, asc, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Database} from '../../db/client.ts';
 import {categories, items} from '../../db/schema/library.ts';
-import {teams, type MembershipRow} from '../../db/schema/teams.ts';
+import {teams} from '../../db/schema/teams.ts';
 import {accessProblems} from '../../http/access.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {itemUploadKinds} from '../../itemTypes.ts';
+import type {LibraryScope} from '../../permissions.ts';
 import {getMediaPath} from '../media/service.ts';
 import {createItemNotFoundError} from './errors.ts';
 import {itemSchema, type Category, type Item, type Library} from './schemas.ts';
 
-export type Role = MembershipRow['role'];
-
 const compiledItemSchema = z.compile(itemSchema);
 
-/** The role is part of the ETag, because only the leader's library holds drafts. */
-export function formatLibraryEtag(teamId: string, libraryRevision: number, role: Role): string {
-  return `"${teamId}.${libraryRevision}.${role}"`;
+export function isItemInScope(item: Item, scope: LibraryScope): boolean {
+  return scope === 'all' || item.status === 'published';
+}
+
+export function formatLibraryEtag(
+  teamId: string,
+  libraryRevision: number,
+  scope: LibraryScope,
+): string {
+  return `"${teamId}.${libraryRevision}.${scope}"`;
 }
 
 export function listCategories(database: Database, teamId: string): Promise<Category[]> {
@@ -38,7 +45,7 @@ export async function listItems(database: Database, teamId: string, filter?: SQL
         from versions where versions.item_id = items.id)`,
       upload: sql<Item['upload']>`(
         select json_build_object('id', id, 'status', status, 'errorMessage', error_message)
-        from uploads where uploads.item_id = items.id and kind in ('video', 'pdf'))`,
+        from uploads where uploads.item_id = items.id and kind in ${itemUploadKinds})`,
     })
     .from(items)
     .where(and(eq(items.teamId, teamId), filter))
@@ -63,18 +70,21 @@ export async function getItem(database: Database, teamId: string, itemId: string
 }
 
 /** Reads from one snapshot, so that the ETag matches the content. */
-export function getLibrary(database: Database, teamId: string, role: Role): Promise<Library> {
+export function getLibrary(
+  database: Database,
+  teamId: string,
+  scope: LibraryScope,
+): Promise<Library> {
   return database.transaction(
     async transaction => {
       const [team] = await transaction.select().from(teams).where(eq(teams.id, teamId));
       if (!team) {
         throw new ApiError(accessProblems.membership);
       }
-      const filter = role === 'leader' ? undefined : eq(items.status, 'published');
       return {
-        etag: formatLibraryEtag(teamId, team.libraryRevision, role),
+        etag: formatLibraryEtag(teamId, team.libraryRevision, scope),
         categories: await listCategories(transaction, teamId),
-        items: await listItems(transaction, teamId, filter),
+        items: (await listItems(transaction, teamId)).filter(item => isItemInScope(item, scope)),
       };
     },
     {isolationLevel: 'repeatable read', accessMode: 'read only'},

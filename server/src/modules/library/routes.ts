@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema, idSchema} from '../../http/validation.ts';
+import {getLibraryScope} from '../../permissions.ts';
 import {createCategory, deleteCategory, updateCategory} from './categories.ts';
 import {createItem, deleteItem, updateItem} from './items.ts';
 import {createPreviewUrl} from './previewUrl.ts';
@@ -27,14 +28,15 @@ export const libraryRoutes = [
     access: 'subscribedMember',
     headers: z.object({'If-None-Match': z.string().optional()}),
     result: librarySchema,
-    async handle({dependencies, caller: {team, membership}, request, response}) {
-      const currentEtag = formatLibraryEtag(team.id, team.libraryRevision, membership.role);
+    async handle({dependencies, caller: {team, permissions}, request, response}) {
+      const scope = getLibraryScope(permissions);
+      const currentEtag = formatLibraryEtag(team.id, team.libraryRevision, scope);
       // A compressing proxy prefixes the tag with `W/`.
       if (request.headers['if-none-match']?.includes(currentEtag)) {
         response.status(304).set('ETag', currentEtag).end();
         return undefined;
       }
-      const {etag, json} = await getSerializedLibrary(dependencies.database, team, membership.role);
+      const {etag, json} = await getSerializedLibrary(dependencies.database, team, scope);
       response.set('ETag', etag).type('json').send(json);
       return undefined;
     },
@@ -44,7 +46,8 @@ export const libraryRoutes = [
     summary: 'Add a category',
     method: 'post',
     path: '/categories',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     body: categoryInputSchema,
     result: categorySchema,
     successStatus: 201,
@@ -55,7 +58,8 @@ export const libraryRoutes = [
     summary: "Change a category's name or icon",
     method: 'patch',
     path: '/categories/:id',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     params: idParamsSchema,
     body: categoryInputSchema,
     result: categorySchema,
@@ -67,7 +71,8 @@ export const libraryRoutes = [
     summary: 'Delete a category, moving its items to another',
     method: 'delete',
     path: '/categories/:id',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     params: idParamsSchema,
     query: z.object({moveItemsTo: idSchema.optional()}),
     handle: ({dependencies, caller, params, query}) =>
@@ -78,7 +83,8 @@ export const libraryRoutes = [
     summary: 'Set the order of the categories',
     method: 'put',
     path: '/library/category-order',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     body: sortOrderSchema,
     handle: ({dependencies, caller, body}) =>
       reorderCategories(dependencies, caller.membership, body.ids),
@@ -88,7 +94,8 @@ export const libraryRoutes = [
     summary: "Set the order of a category's items",
     method: 'put',
     path: '/categories/:id/item-order',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     params: idParamsSchema,
     body: sortOrderSchema,
     handle: ({dependencies, caller, params, body}) =>
@@ -99,7 +106,8 @@ export const libraryRoutes = [
     summary: 'Add an item. A video or PDF is a draft until its file is confirmed',
     method: 'post',
     path: '/items',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     body: newItemSchema,
     result: itemSchema,
     successStatus: 201,
@@ -110,7 +118,8 @@ export const libraryRoutes = [
     summary: 'Replace the editable fields of an item, or 409 if it changed meanwhile',
     method: 'put',
     path: '/items/:id',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     params: idParamsSchema,
     body: itemUpdateSchema,
     result: itemSchema,
@@ -122,7 +131,8 @@ export const libraryRoutes = [
     summary: 'Delete an item. Its links then show "Item removed"',
     method: 'delete',
     path: '/items/:id',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     params: idParamsSchema,
     handle: ({dependencies, caller, params}) =>
       deleteItem(dependencies, caller.membership, params.id),
@@ -132,7 +142,8 @@ export const libraryRoutes = [
     summary: 'Remove the picture that the leader chose. A video or PDF returns to its poster',
     method: 'delete',
     path: '/items/:id/thumbnail',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'editLibrary',
     params: idParamsSchema,
     result: itemSchema,
     handle: ({dependencies, caller, params}) =>

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {categoryIcon, itemStatus, itemType} from '../../db/schema/library.ts';
+import {formatCount} from '../../format.ts';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -92,7 +93,7 @@ const versionInputSchema = z
     body: createRequiredTextSchema('The message', limits.versionBodyLength)
       .overwrite(normalizeNameTokens)
       .refine(body => [...body].length <= limits.versionBodyLength, {
-        error: 'The message can have at most 2,000 characters.',
+        error: `The message can have at most ${formatCount(limits.versionBodyLength)} characters.`,
         when: payload => payload.issues.length === 0,
       }),
   })
@@ -129,7 +130,10 @@ function checkTypeRequirements(item: ItemInput, context: z.RefinementCtx): void 
       addIssue('url', 'Enter a web address like example.com/page.');
     } else if (url.length > limits.urlLength && context.issues.length === 0) {
       // Encoding lengthens a URL, and the next save or import sends the stored form.
-      addIssue('url', 'The link can have at most 2,000 characters, and accents count as several.');
+      addIssue(
+        'url',
+        `The link can have at most ${formatCount(limits.urlLength)} characters, and accents count as several.`,
+      );
     }
   }
 }

@@ -1,8 +1,9 @@
 import {LRUCache} from 'lru-cache';
 import type {Database} from '../../db/client.ts';
-import {prepareOnce} from '../../db/prepareOnce.ts';
 import type {TeamRow} from '../../db/schema/teams.ts';
-import {formatLibraryEtag, getLibrary, type Role} from './queries.ts';
+import {memoizeByOwner} from '../../memoizeByOwner.ts';
+import type {LibraryScope} from '../../permissions.ts';
+import {formatLibraryEtag, getLibrary} from './queries.ts';
 
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 
@@ -11,14 +12,14 @@ interface SerializedLibrary {
   json: Buffer;
 }
 
-const getCache = prepareOnce(
-  database =>
-    new LRUCache<string, SerializedLibrary, {teamId: string; role: Role}>({
+const getCache = memoizeByOwner(
+  (database: Database) =>
+    new LRUCache<string, SerializedLibrary, {teamId: string; scope: LibraryScope}>({
       maxSize: MAX_CACHE_BYTES,
       sizeCalculation: ({json}) => json.length,
       ignoreFetchAbort: true,
-      async fetchMethod(_etag, _staleLibrary, {context: {teamId, role}}) {
-        const library = await getLibrary(database, teamId, role);
+      async fetchMethod(_etag, _staleLibrary, {context: {teamId, scope}}) {
+        const library = await getLibrary(database, teamId, scope);
         return {etag: library.etag, json: Buffer.from(JSON.stringify(library))};
       },
     }),
@@ -31,8 +32,8 @@ const getCache = prepareOnce(
 export function getSerializedLibrary(
   database: Database,
   team: TeamRow,
-  role: Role,
+  scope: LibraryScope,
 ): Promise<SerializedLibrary> {
-  const etag = formatLibraryEtag(team.id, team.libraryRevision, role);
-  return getCache(database).forceFetch(etag, {context: {teamId: team.id, role}});
+  const etag = formatLibraryEtag(team.id, team.libraryRevision, scope);
+  return getCache(database).forceFetch(etag, {context: {teamId: team.id, scope}});
 }

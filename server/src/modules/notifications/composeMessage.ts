@@ -1,4 +1,5 @@
 import type {ItemType} from '../../db/schema/library.ts';
+import {itemTypes} from '../../itemTypes.ts';
 import type {PushMessage} from './schemas.ts';
 
 export interface PushSubject {
@@ -10,21 +11,13 @@ export interface PushSubject {
   itemType: ItemType | null;
 }
 
-const nounByItemType: Record<ItemType, string> = {
-  script: 'message',
-  video: 'video',
-  guide: 'guide',
-  pdf: 'PDF',
-  link: 'link',
-};
-
 /** Runs on every delivery, so that no stored message holds a name. */
 export function composeMessage(share: PushSubject, createdAt: Date): PushMessage {
   return {
     id: `${share.id}_${createdAt.getTime()}`,
     userId: share.userId,
     shareId: share.id,
-    title: `${share.recipientName ?? 'Someone'} opened your ${nounByItemType[share.itemType ?? 'link']}`,
+    title: `${share.recipientName ?? 'Someone'} opened your ${itemTypes[share.itemType ?? 'link'].noun}`,
     body: 'Now is a good time to follow up.',
   };
 }

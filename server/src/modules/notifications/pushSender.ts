@@ -1,5 +1,5 @@
 import type {Publisher} from '../../realtime/publisher.ts';
-import {rooms} from '../../realtime/rooms.ts';
+import {getMemberRoom} from '../../realtime/rooms.ts';
 import type {PushMessage} from './schemas.ts';
 
 export interface PushSender {
@@ -12,7 +12,7 @@ export function createSocketPushSender(publisher: Publisher): PushSender {
   return {
     async sendMessages(messages) {
       for (const message of messages) {
-        publisher.publishEvent(rooms.forMember(message.userId), 'push:message', message);
+        publisher.publishEvent(getMemberRoom(message.userId), 'push:message', message);
       }
     },
   };

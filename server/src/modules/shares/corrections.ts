@@ -5,17 +5,18 @@ import {pushMessages} from '../../db/schema/notifications.ts';
 import {openEvents, shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import type {MemberCaller} from '../../http/caller.ts';
 import {editShare, lockShare} from './editShare.ts';
 import {filterHumanOpens} from './queries.ts';
 import type {ShareDetail} from './schemas.ts';
 
 export function renameRecipient(
   dependencies: Dependencies,
-  userId: string,
+  caller: MemberCaller,
   shareId: string,
   recipientName: string | null,
 ): Promise<ShareDetail> {
-  return editShare(dependencies, userId, shareId, transaction =>
+  return editShare(dependencies, caller, shareId, transaction =>
     transaction
       .update(shares)
       .set({recipientName: recipientName || null})
@@ -76,11 +77,11 @@ async function recomputeProgress(transaction: Database, shareId: string): Promis
 /** Idempotent: an `eventId` that the share does not have changes nothing. */
 export function deleteOpenEvent(
   dependencies: Dependencies,
-  userId: string,
+  caller: MemberCaller,
   shareId: string,
   eventId: string,
 ): Promise<ShareDetail> {
-  return editShare(dependencies, userId, shareId, async transaction => {
+  return editShare(dependencies, caller, shareId, async transaction => {
     const deletion = await transaction
       .delete(openEvents)
       .where(and(eq(openEvents.id, eventId), filterHumanOpens(shareId)));

@@ -1,111 +1,121 @@
-import {sql} from 'drizzle-orm';
+import {and, asc, eq, gt, sql} from 'drizzle-orm';
 import {generateRandomString} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
-import {prepareOnce} from '../../db/prepareOnce.ts';
-import {getOnlyRow, retryOnCollision} from '../../db/rows.ts';
+import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
+import {getOnlyRow, isUniqueViolation, retryOnCollision} from '../../db/rows.ts';
+import {items, versions} from '../../db/schema/library.ts';
+import {activities, shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {limits} from '../../limits.ts';
 import {createItemNotFoundError} from '../library/errors.ts';
-import {logFollowUp} from './marks.ts';
-import {findShare} from './queries.ts';
+import {lockAccount} from '../users/lockAccount.ts';
+import {
+  createDailyLimitError,
+  createShareIdTakenError,
+  createVersionNotFoundError,
+} from './errors.ts';
+import {logFollowUp} from './outcomes.ts';
+import {presentShare, type SelectedShare} from './presentShare.ts';
+import {findShare, shareColumns, sharedItemColumns} from './queries.ts';
 import type {NewShare, Share} from './schemas.ts';
 
 const SLUG_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
-const errorFactories = {
-  item_not_found: ({itemId}: NewShare) => createItemNotFoundError(itemId),
-  version_not_found: ({itemId, versionId}: NewShare) =>
-    new ApiError({
-      status: 404,
-      code: 'version_not_found',
-      title: 'That version is no longer in the library.',
-      detail: `Item ${itemId} has no version with id ${versionId}`,
-    }),
-  rate_limited: () =>
-    new ApiError({
-      status: 429,
-      code: 'rate_limited',
-      title: 'You can send 2,000 shares a day. Please try again tomorrow.',
-      detail: `The user created ${limits.sharesPerDay} shares in the last 24 hours`,
-    }),
-  share_id_taken: ({id}: NewShare) =>
-    new ApiError({
-      status: 409,
-      code: 'share_id_taken',
-      title: "We couldn't create that link. Please try again.",
-      detail: `body.id ${id} belongs to another user's share`,
-    }),
-};
+const {placeholder} = sql;
 
-type Refusal = keyof typeof errorFactories;
+type ShareContent = Pick<SelectedShare, 'item' | 'versionId' | 'body'>;
 
-/** Checks the item, the version and the daily limit, and inserts the share with its activity. */
-const getInsertQuery = prepareOnce(database => {
-  const {placeholder} = sql;
-  const userId = sql`${placeholder('userId')}::uuid`;
-  const teamId = sql`${placeholder('teamId')}::uuid`;
-  const itemId = sql`${placeholder('itemId')}::uuid`;
-  const versionId = sql`${placeholder('versionId')}::uuid`;
+const getContentQuery = definePreparedQuery(database =>
+  database
+    .select({item: sharedItemColumns, versionId: versions.id, body: versions.body})
+    .from(items)
+    .leftJoin(versions, eq(versions.itemId, items.id))
+    .where(
+      and(
+        eq(items.id, placeholder('itemId')),
+        eq(items.teamId, placeholder('teamId')),
+        eq(items.status, 'published'),
+      ),
+    )
+    .orderBy(asc(versions.sortIndex))
+    .prepare('list_share_contents'),
+);
 
-  const version = database.$with('version', {}).as(sql`
-    select id from versions where item_id = ${itemId} and id = coalesce(${versionId}, id)
-    order by sort_index limit 1`);
-  const checks = database.$with('checks', {refusal: sql<Refusal | null>`refusal`.as('refusal')})
-    .as(sql`
-    select case
-      when not exists (
-        select from items where id = ${itemId} and team_id = ${teamId} and status = 'published'
-      ) then 'item_not_found'
-      when ${versionId} is not null and not exists (select from version) then 'version_not_found'
-      when ${limits.sharesPerDay} <= (
-        select count(*) from shares
-        where user_id = ${userId} and created_at > now() - interval '1 day'
-      ) then 'rate_limited'
-    end as refusal`);
-  const share = database.$with('inserted_share', {}).as(sql`
-    insert into shares (id, user_id, team_id, item_id, version_id, slug, recipient_name, channel)
-    select ${placeholder('id')}, ${userId}, ${teamId}, ${itemId}, (select id from version),
-      ${placeholder('slug')}, nullif(${placeholder('recipientName')}, ''), ${placeholder('channel')}
-    from checks where refusal is null
-    on conflict (id) do nothing
-    returning id, user_id, team_id`);
-  const activity = database.$with('inserted_activity', {}).as(sql`
-    insert into activities (share_id, user_id, team_id, kind)
-    select id, user_id, team_id, 'share' from inserted_share`);
+/** The published item with the version that `input` names, or else its first. */
+async function getShareContent(
+  database: Database,
+  teamId: string,
+  {itemId, versionId}: NewShare,
+): Promise<ShareContent> {
+  const contents = await getContentQuery(database).execute({teamId, itemId});
+  const content = versionId ? contents.find(row => row.versionId === versionId) : contents[0];
+  if (content) {
+    return content;
+  }
+  throw versionId && contents.length > 0
+    ? createVersionNotFoundError(itemId, versionId)
+    : createItemNotFoundError(itemId);
+}
 
+/** Inserts the share with its activity, and counts the user's earlier shares of the last day. */
+const getInsertQuery = definePreparedQuery(database => {
+  const sender = {userId: placeholder('userId'), teamId: placeholder('teamId')};
+  const activity = database
+    .$with('activity')
+    .as(database.insert(activities).values({...sender, shareId: placeholder('id'), kind: 'share'}));
+  const isInLastDay = and(
+    eq(shares.userId, sender.userId),
+    gt(shares.createdAt, sql`now() - interval '1 day'`),
+  );
   return database
-    .with(version, checks, share, activity)
-    .select({
-      refusal: checks.refusal,
-      isInserted: sql<boolean>`exists (select from inserted_share)`,
+    .with(activity)
+    .insert(shares)
+    .values({
+      ...sender,
+      id: placeholder('id'),
+      itemId: placeholder('itemId'),
+      versionId: placeholder('versionId'),
+      slug: placeholder('slug'),
+      recipientName: placeholder('recipientName'),
+      channel: placeholder('channel'),
     })
-    .from(checks)
+    .returning({...shareColumns, earlierShareCount: database.$count(shares, isInLastDay)})
     .prepare('insert_share');
 });
 
 async function insertShare(
-  database: Database,
+  {config, database}: Dependencies,
   caller: MemberCaller,
   input: NewShare,
-): Promise<Refusal | null> {
-  const {refusal, isInserted} = getOnlyRow(
-    await getInsertQuery(database).execute({
-      id: input.id,
-      userId: caller.user.id,
-      teamId: caller.team.id,
-      itemId: input.itemId,
-      versionId: input.versionId,
-      slug: generateRandomString(SLUG_ALPHABET, 8),
-      recipientName: input.recipientName,
-      channel: input.channel,
-    }),
-  );
-  if (isInserted && input.followUpShareId) {
-    await logFollowUp(database, caller.user.id, input.followUpShareId);
-  }
-  return refusal;
+): Promise<Share> {
+  const userId = caller.user.id;
+  const teamId = caller.team.id;
+  const content = await getShareContent(database, teamId, input);
+  return database.transaction(async transaction => {
+    // The lock makes simultaneous shares of one user count each other.
+    await lockAccount(transaction, userId);
+    const share = getOnlyRow(
+      await getInsertQuery(transaction).execute({
+        id: input.id,
+        userId,
+        teamId,
+        itemId: input.itemId,
+        versionId: content.versionId,
+        slug: generateRandomString(SLUG_ALPHABET, 8),
+        recipientName: input.recipientName || null,
+        channel: input.channel,
+      }),
+    );
+    if (share.earlierShareCount >= limits.sharesPerDay) {
+      throw createDailyLimitError();
+    }
+    if (input.followUpShareId) {
+      await logFollowUp(transaction, userId, input.followUpShareId);
+    }
+    return presentShare(config, caller, Object.assign(share, content));
+  });
 }
 
 /** Creates the share once: a repeated `input.id` returns the existing share, despite any refusal. */
@@ -114,16 +124,17 @@ export async function createShare(
   caller: MemberCaller,
   input: NewShare,
 ): Promise<Share> {
-  const {database} = dependencies;
-  // Without a follow-up there is a single statement, which needs no transaction.
-  const refusal = await retryOnCollision('shares_slug_unique', () =>
-    input.followUpShareId
-      ? database.transaction(transaction => insertShare(transaction, caller, input))
-      : insertShare(database, caller, input),
-  );
-  const share = await findShare(dependencies, caller.user.id, input.id);
-  if (!share) {
-    throw errorFactories[refusal ?? 'share_id_taken'](input);
+  try {
+    return await retryOnCollision('shares_slug_unique', () =>
+      insertShare(dependencies, caller, input),
+    );
+  } catch (error) {
+    const isIdTaken = isUniqueViolation(error, 'shares_pkey');
+    const mayBeRepeated = isIdTaken || error instanceof ApiError;
+    const existingShare = mayBeRepeated && (await findShare(dependencies, caller, input.id));
+    if (existingShare) {
+      return existingShare;
+    }
+    throw isIdTaken ? createShareIdTakenError(input.id) : error;
   }
-  return share;
 }

@@ -2,6 +2,7 @@ import {and, eq} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {shares, type ShareRow} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import type {MemberCaller} from '../../http/caller.ts';
 import {createShareNotFoundError} from './errors.ts';
 import {getShare} from './queries.ts';
 import type {ShareDetail} from './schemas.ts';
@@ -26,12 +27,12 @@ export async function lockShare(
 /** Runs `applyEdit` on the locked share in one transaction, and returns the result. */
 export async function editShare(
   dependencies: Dependencies,
-  userId: string,
+  caller: MemberCaller,
   shareId: string,
   applyEdit: (transaction: Database, share: ShareRow) => Promise<unknown>,
 ): Promise<ShareDetail> {
   await dependencies.database.transaction(async transaction => {
-    await applyEdit(transaction, await lockShare(transaction, userId, shareId));
+    await applyEdit(transaction, await lockShare(transaction, caller.user.id, shareId));
   });
-  return getShare(dependencies, userId, shareId);
+  return getShare(dependencies, caller, shareId);
 }

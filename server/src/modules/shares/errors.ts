@@ -1,4 +1,6 @@
+import {formatCount} from '../../format.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {limits} from '../../limits.ts';
 
 export function createShareNotFoundError(shareId: string): ApiError {
   return new ApiError({
@@ -6,5 +8,32 @@ export function createShareNotFoundError(shareId: string): ApiError {
     code: 'share_not_found',
     title: 'That share no longer exists.',
     detail: `The user has no share with id ${shareId}`,
+  });
+}
+
+export function createVersionNotFoundError(itemId: string, versionId: string): ApiError {
+  return new ApiError({
+    status: 404,
+    code: 'version_not_found',
+    title: 'That version is no longer in the library.',
+    detail: `Item ${itemId} has no version with id ${versionId}`,
+  });
+}
+
+export function createDailyLimitError(): ApiError {
+  return new ApiError({
+    status: 429,
+    code: 'rate_limited',
+    title: `You can send ${formatCount(limits.sharesPerDay)} shares a day. Please try again tomorrow.`,
+    detail: `The user created ${limits.sharesPerDay} shares in the last 24 hours`,
+  });
+}
+
+export function createShareIdTakenError(shareId: string): ApiError {
+  return new ApiError({
+    status: 409,
+    code: 'share_id_taken',
+    title: "We couldn't create that link. Please try again.",
+    detail: `body.id ${shareId} belongs to another user's share`,
   });
 }

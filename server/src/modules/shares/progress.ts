@@ -1,6 +1,7 @@
-import {formatIsoTimestamp} from '../../db/columns.ts';
+import {selectIsoTimestamp} from '../../db/columns.ts';
+import {shares} from '../../db/schema/shares.ts';
 import type {Publisher} from '../../realtime/publisher.ts';
-import {rooms} from '../../realtime/rooms.ts';
+import {getMemberRoom} from '../../realtime/rooms.ts';
 import type {Share, ShareProgress} from './schemas.ts';
 
 export type ProgressColumns = Pick<
@@ -8,12 +9,14 @@ export type ProgressColumns = Pick<
   'id' | 'openCount' | 'maxWatchPct' | 'firstOpenedAt' | 'lastOpenedAt' | 'followedUpAt'
 >;
 
-/** Every field of `ProgressColumns`, from the table `shares`. */
-export const PROGRESS_COLUMNS_SQL = `
-  shares.id, open_count as "openCount", max_watch_pct as "maxWatchPct",
-  ${formatIsoTimestamp('first_opened_at')} as "firstOpenedAt",
-  ${formatIsoTimestamp('last_opened_at')} as "lastOpenedAt",
-  ${formatIsoTimestamp('followed_up_at')} as "followedUpAt"`;
+export const progressColumns = {
+  id: shares.id,
+  openCount: shares.openCount,
+  maxWatchPct: shares.maxWatchPct,
+  firstOpenedAt: selectIsoTimestamp(shares.firstOpenedAt),
+  lastOpenedAt: selectIsoTimestamp(shares.lastOpenedAt),
+  followedUpAt: selectIsoTimestamp(shares.followedUpAt),
+};
 
 function getShareStatus({maxWatchPct, openCount}: ProgressColumns): ShareProgress['status'] {
   if (maxWatchPct > 0) {
@@ -38,5 +41,5 @@ export function publishProgress(
   publisher: Publisher,
   share: ProgressColumns & {userId: string},
 ): void {
-  publisher.publishEvent(rooms.forMember(share.userId), 'share:opened', presentProgress(share));
+  publisher.publishEvent(getMemberRoom(share.userId), 'share:opened', presentProgress(share));
 }

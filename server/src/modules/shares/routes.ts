@@ -2,8 +2,9 @@ import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
 import {deleteOpenEvent, deleteShare, renameRecipient} from './corrections.ts';
 import {createShare} from './createShare.ts';
-import {markShare, unmarkConversion, unmarkFollowUp} from './marks.ts';
-import {getShare, listShares} from './queries.ts';
+import {listShares} from './listShares.ts';
+import {markShare, unmarkConversion, unmarkFollowUp} from './outcomes.ts';
+import {getShare} from './queries.ts';
 import {
   conversionQuerySchema,
   newShareSchema,
@@ -37,7 +38,7 @@ export const shareRoutes = [
     access: 'subscribedMember',
     query: shareListQuerySchema,
     result: sharePageSchema,
-    handle: ({dependencies, caller, query}) => listShares(dependencies, caller.user.id, query),
+    handle: ({dependencies, caller, query}) => listShares(dependencies, caller, query),
   }),
   defineRoute({
     operationId: 'getShareSummary',
@@ -46,7 +47,7 @@ export const shareRoutes = [
     path: '/share-summary',
     access: 'subscribedMember',
     result: shareSummarySchema,
-    handle: ({dependencies, caller}) => getShareSummary(dependencies, caller.user.id),
+    handle: ({dependencies, caller}) => getShareSummary(dependencies, caller),
   }),
   defineRoute({
     operationId: 'getShare',
@@ -56,7 +57,7 @@ export const shareRoutes = [
     access: 'subscribedMember',
     params: idParamsSchema,
     result: shareDetailSchema,
-    handle: ({dependencies, caller, params}) => getShare(dependencies, caller.user.id, params.id),
+    handle: ({dependencies, caller, params}) => getShare(dependencies, caller, params.id),
   }),
   defineRoute({
     operationId: 'updateShare',
@@ -68,7 +69,7 @@ export const shareRoutes = [
     body: shareChangeSchema,
     result: shareDetailSchema,
     handle: ({dependencies, caller, params, body}) =>
-      renameRecipient(dependencies, caller.user.id, params.id, body.recipientName),
+      renameRecipient(dependencies, caller, params.id, body.recipientName),
   }),
   defineRoute({
     operationId: 'deleteShare',
@@ -89,7 +90,7 @@ export const shareRoutes = [
     params: openEventParamsSchema,
     result: shareDetailSchema,
     handle: ({dependencies, caller, params}) =>
-      deleteOpenEvent(dependencies, caller.user.id, params.id, params.eventId),
+      deleteOpenEvent(dependencies, caller, params.id, params.eventId),
   }),
   defineRoute({
     operationId: 'markFollowUp',
@@ -100,7 +101,7 @@ export const shareRoutes = [
     params: idParamsSchema,
     result: shareDetailSchema,
     handle: ({dependencies, caller, params}) =>
-      markShare(dependencies, caller.user.id, params.id, 'follow_up'),
+      markShare(dependencies, caller, params.id, 'follow_up'),
   }),
   defineRoute({
     operationId: 'unmarkFollowUp',
@@ -110,8 +111,7 @@ export const shareRoutes = [
     access: 'subscribedMember',
     params: idParamsSchema,
     result: shareDetailSchema,
-    handle: ({dependencies, caller, params}) =>
-      unmarkFollowUp(dependencies, caller.user.id, params.id),
+    handle: ({dependencies, caller, params}) => unmarkFollowUp(dependencies, caller, params.id),
   }),
   defineRoute({
     operationId: 'markConversion',
@@ -122,7 +122,7 @@ export const shareRoutes = [
     params: idParamsSchema,
     result: shareDetailSchema,
     handle: ({dependencies, caller, params}) =>
-      markShare(dependencies, caller.user.id, params.id, 'conversion'),
+      markShare(dependencies, caller, params.id, 'conversion'),
   }),
   defineRoute({
     operationId: 'unmarkConversion',
@@ -134,6 +134,6 @@ export const shareRoutes = [
     query: conversionQuerySchema,
     result: shareDetailSchema,
     handle: ({dependencies, caller, params, query}) =>
-      unmarkConversion(dependencies, caller.user.id, params.id, query.timeZone),
+      unmarkConversion(dependencies, caller, params.id, query.timeZone),
   }),
 ];

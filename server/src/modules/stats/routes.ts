@@ -1,5 +1,7 @@
 import {defineRoute} from '../../http/route.ts';
+import {idParamsSchema} from '../../http/validation.ts';
 import {
+  itemResultsSchema,
   teamStatsSchema,
   todayQuerySchema,
   todayStatsSchema,
@@ -8,6 +10,7 @@ import {
 } from './schemas.ts';
 import {getTeamStats} from './team.ts';
 import {getTodayStats} from './today.ts';
+import {getItemResults} from './versionResults.ts';
 import {getWeekStats} from './week.ts';
 
 export const statsRoutes = [
@@ -37,10 +40,22 @@ export const statsRoutes = [
     summary: "Get the team's totals in a week, with counts per member and rates per item",
     method: 'get',
     path: '/stats/team',
-    access: 'subscribedLeader',
+    access: 'subscribedMember',
+    permission: 'viewTeamStats',
     query: weekQuerySchema,
     result: teamStatsSchema,
     handle: ({dependencies, caller, query}) =>
       getTeamStats(dependencies.database, caller.team.id, query),
+  }),
+  defineRoute({
+    operationId: 'getItemResults',
+    summary: "Count each version's shares, opens and conversions across the team",
+    method: 'get',
+    path: '/items/:id/results',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    result: itemResultsSchema,
+    handle: ({dependencies, caller, params}) =>
+      getItemResults(dependencies.database, caller, params.id),
   }),
 ];

@@ -87,6 +87,21 @@ export const teamStatsSchema = z
   })
   .meta({id: 'TeamStats'});
 
+const versionResultSchema = z
+  .object({
+    versionId: z.uuid(),
+    label: z.string(),
+    shareCount: z.int(),
+    openedCount: z.int().describe('Shares that were opened at least once'),
+    conversionCount: z.int(),
+    isBest: z.boolean(),
+  })
+  .meta({id: 'VersionResult'});
+
+export const itemResultsSchema = z
+  .object({versions: z.array(versionResultSchema)})
+  .meta({id: 'ItemResults'});
+
 export type WeekQuery = z.output<typeof weekQuerySchema>;
 export type ActivityCounts = z.output<typeof activityCountsSchema>;
 export type DayCounts = z.output<typeof dayCountsSchema>;
@@ -96,3 +111,5 @@ export type WeekStats = z.output<typeof weekStatsSchema>;
 export type MemberStats = z.output<typeof memberStatsSchema>;
 export type ItemStats = z.output<typeof itemStatsSchema>;
 export type TeamStats = z.output<typeof teamStatsSchema>;
+export type ItemResults = z.output<typeof itemResultsSchema>;
+export type VersionResult = z.output<typeof versionResultSchema>;

@@ -1,7 +1,7 @@
 import {and, eq, sql} from 'drizzle-orm';
 import {addDays, getLocalDate} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
-import {prepareOnce} from '../../db/prepareOnce.ts';
+import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {getOnlyRow} from '../../db/rows.ts';
 import {activities} from '../../db/schema/shares.ts';
 import {streakCheckpoints} from '../../db/schema/streaks.ts';
@@ -10,7 +10,7 @@ import {activityCountColumns, filterByPeriod, getPeriod} from './activityCounts.
 import type {TodayStats} from './schemas.ts';
 import {advanceStreak, areGoalsMet} from './streak.ts';
 
-const getTodayQuery = prepareOnce(database => {
+const getTodayQuery = definePreparedQuery(database => {
   const counts = database
     .select(activityCountColumns)
     .from(activities)

@@ -3,8 +3,8 @@ import type {Database} from '../../db/client.ts';
 import {subscriptions} from '../../db/schema/subscriptions.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
-import {rooms} from '../../realtime/rooms.ts';
-import {lockAccount, tryLockAccount} from '../accounts/lockAccount.ts';
+import {getAccountRoom} from '../../realtime/rooms.ts';
+import {lockAccount, tryLockAccount} from '../users/lockAccount.ts';
 import type {VerifiedPurchase} from './purchaseVerifier.ts';
 import type {Purchase, Subscription} from './schemas.ts';
 import {getSubscription} from './status.ts';
@@ -34,7 +34,7 @@ async function savePurchase(
   });
   for (const userId of new Set(affectedRows.map(row => row.userId))) {
     if (userId) {
-      publisher.disconnectRoom(rooms.forAccount(userId));
+      publisher.disconnectRoom(getAccountRoom(userId));
     }
   }
 }
@@ -75,7 +75,7 @@ export async function recordPurchase(
   const verifiedPurchase = await purchaseVerifier.verifyPurchase(purchase, userId);
   await savePurchase(dependencies, verifiedPurchase);
   await claimPurchase(database, userId, verifiedPurchase.purchaseId);
-  publisher.disconnectRoom(rooms.forAccount(userId));
+  publisher.disconnectRoom(getAccountRoom(userId));
   return getSubscription(database, userId);
 }
 
@@ -87,4 +87,16 @@ export async function recordNotification(
   if (verifiedPurchase) {
     await savePurchase(dependencies, verifiedPurchase);
   }
+}
+
+/** Deletes the user's grant. The store keeps billing a purchase, so a new account can claim it. */
+export async function releaseUserSubscriptions(
+  transaction: Database,
+  userId: string,
+): Promise<void> {
+  const isOwnSubscription = eq(subscriptions.userId, userId);
+  await transaction
+    .delete(subscriptions)
+    .where(and(isOwnSubscription, eq(subscriptions.source, 'user_grant')));
+  await transaction.update(subscriptions).set({userId: null}).where(isOwnSubscription);
 }

@@ -3,7 +3,6 @@ import type {Database} from '../../db/client.ts';
 import {items} from '../../db/schema/library.ts';
 import {isSharedItem, shares} from '../../db/schema/shares.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {createShareNotFoundError} from '../shares/errors.ts';
 import {rankFollowUps} from './rankFollowUps.ts';
 import type {FollowUp} from './schemas.ts';
 
@@ -42,19 +41,4 @@ export async function listFollowUps(database: Database, caller: MemberCaller): P
       and(eq(latest.teamId, caller.team.id), sql`${lastChangedAt} > now() - interval '14 days'`),
     );
   return rankFollowUps(candidates).slice(0, MAX_FOLLOW_UP_COUNT);
-}
-
-/** Hides the share's recipient from the follow-ups until their next open. It logs no activity. */
-export async function dismissFollowUp(
-  database: Database,
-  userId: string,
-  shareId: string,
-): Promise<void> {
-  const update = await database
-    .update(shares)
-    .set({dismissedAt: sql`now()`})
-    .where(and(eq(shares.id, shareId), eq(shares.userId, userId)));
-  if (update.rowCount === 0) {
-    throw createShareNotFoundError(shareId);
-  }
 }

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {createTextSchema, dateTimeSchema, idSchema} from '../../http/validation.ts';
+import {createTextSchema, dateTimeSchema} from '../../http/validation.ts';
 import {limits} from '../../limits.ts';
 
 const followUpSchema = z
@@ -22,21 +22,6 @@ export const suggestionsSchema = z
   })
   .meta({id: 'Suggestions'});
 
-const versionResultSchema = z
-  .object({
-    versionId: z.uuid(),
-    label: z.string(),
-    shareCount: z.int(),
-    openedCount: z.int().describe('Shares that were opened at least once'),
-    conversionCount: z.int(),
-    isBest: z.boolean(),
-  })
-  .meta({id: 'VersionResult'});
-
-export const itemResultsSchema = z
-  .object({versions: z.array(versionResultSchema)})
-  .meta({id: 'ItemResults'});
-
 export const lastShareSchema = z
   .object({id: z.uuid(), recipientName: z.string(), createdAt: dateTimeSchema})
   .meta({id: 'LastShare'});
@@ -45,10 +30,6 @@ export const lastShareQuerySchema = z.object({
   recipientName: createTextSchema('The name', limits.nameLength),
 });
 
-export const favoriteParamsSchema = z.object({itemId: idSchema});
-
 export type FollowUp = z.output<typeof followUpSchema>;
-export type ItemResults = z.output<typeof itemResultsSchema>;
 export type LastShare = z.output<typeof lastShareSchema>;
 export type Suggestions = z.output<typeof suggestionsSchema>;
-export type VersionResult = z.output<typeof versionResultSchema>;

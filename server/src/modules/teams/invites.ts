@@ -3,18 +3,19 @@ import type {Database} from '../../db/client.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {memberships, teams, type MembershipRow, type TeamRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {formatCount} from '../../format.ts';
 import {accessProblems} from '../../http/access.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {Caller} from '../../http/caller.ts';
 import type {RateLimit} from '../../http/rateLimiter.ts';
 import {limits} from '../../limits.ts';
-import {rooms} from '../../realtime/rooms.ts';
-import {lockAccount} from '../accounts/lockAccount.ts';
+import {getAccountRoom} from '../../realtime/rooms.ts';
 import {evaluateSubscription, isSubscribed} from '../subscriptions/status.ts';
+import {lockAccount} from '../users/lockAccount.ts';
 import {createAlreadyOnTeamError} from './errors.ts';
 import {parseJoinCode} from './joinCode.ts';
 import {lockTeam} from './lockTeam.ts';
-import {countMembers, filterByUser, insertMembership, publishRosterChange} from './members.ts';
+import {countMembers, filterByUser, insertMembership, publishMembersChange} from './members.ts';
 import type {Invite, InvitePreview} from './schemas.ts';
 
 const INVITE_TOKEN_PATTERN = /^[\w-]{1,64}$/;
@@ -23,7 +24,8 @@ const failedLookupsPerUser: RateLimit = {
   name: 'failed_invite_lookups_per_user',
   maxCount: 20,
   windowSec: 60 * 60,
-  title: "You've tried 20 wrong codes in an hour. Check the code with your leader and try later.",
+  formatTitle: maxCount =>
+    `You've tried ${maxCount} wrong codes in an hour. Check the code with your leader and try later.`,
 };
 
 interface InvitingTeam {
@@ -104,7 +106,7 @@ async function checkEligibility(
     throw new ApiError({
       status: 409,
       code: 'team_full',
-      title: `This team is full. A team can have ${limits.membersPerTeam.toLocaleString('en-US')} members.`,
+      title: `This team is full. A team can have ${formatCount(limits.membersPerTeam)} members.`,
       detail: `The team has ${memberCount} active memberships`,
     });
   }
@@ -151,7 +153,7 @@ export async function joinTeam(
     }
     return insertMembership(transaction, {teamId, userId, role: 'member'});
   });
-  dependencies.publisher.disconnectRoom(rooms.forAccount(userId));
-  publishRosterChange(dependencies, teamId);
+  dependencies.publisher.disconnectRoom(getAccountRoom(userId));
+  publishMembersChange(dependencies, teamId);
   return membership;
 }

@@ -4,13 +4,14 @@ import {getOnlyRow, isUniqueViolation} from '../../db/rows.ts';
 import {memberships, type MembershipRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {rooms} from '../../realtime/rooms.ts';
+import {isTeamOwner} from '../../permissions.ts';
+import {getAccountRoom, getPermissionRoom} from '../../realtime/rooms.ts';
 import {
   createAlreadyOnTeamError,
   createLeaderRequiredError,
   createMemberNotFoundError,
 } from './errors.ts';
-import {lockTeam, runAsLeader} from './lockTeam.ts';
+import {lockTeam, runWithPermission} from './lockTeam.ts';
 
 type MembershipStatus = MembershipRow['status'];
 
@@ -34,9 +35,9 @@ export async function countMembers(
   return database.$count(memberships, filterByStatus(teamId, status));
 }
 
-/** Only the leader sees the member list, so only the leader's devices are told. */
-export function publishRosterChange({publisher}: Dependencies, teamId: string): void {
-  publisher.publishEvent(rooms.forRole(teamId, 'leader'), 'team:updated', {teamId});
+/** Tells only those who can see the member list. */
+export function publishMembersChange({publisher}: Dependencies, teamId: string): void {
+  publisher.publishEvent(getPermissionRoom(teamId, 'manageMembers'), 'team:updated', {teamId});
 }
 
 export async function insertMembership(
@@ -54,13 +55,14 @@ export async function insertMembership(
   }
 }
 
-/** Deletes the user's active membership under the team's lock. Throws if they lead the team. */
+/** Deletes the user's active membership under the team's lock. Throws if they own the team. */
 export async function deleteMembership(
   transaction: Database,
   teamId: string,
   userId: string,
 ): Promise<void> {
-  if ((await lockTeam(transaction, teamId))?.leaderId === userId) {
+  const team = await lockTeam(transaction, teamId);
+  if (team && isTeamOwner(team, userId)) {
     throw createLeaderRequiredError(userId);
   }
   await transaction.delete(memberships).where(filterByUser(teamId, userId, 'active'));
@@ -73,8 +75,8 @@ export async function leaveTeam(
   await dependencies.database.transaction(transaction =>
     deleteMembership(transaction, team.id, user.id),
   );
-  dependencies.publisher.disconnectRoom(rooms.forAccount(user.id));
-  publishRosterChange(dependencies, team.id);
+  dependencies.publisher.disconnectRoom(getAccountRoom(user.id));
+  publishMembersChange(dependencies, team.id);
 }
 
 /** The membership stays, with status `removed`, which keeps the user from joining again. */
@@ -86,17 +88,21 @@ export async function removeMember(
   if (userId === caller.user.id) {
     throw createLeaderRequiredError(userId);
   }
-  const {rowCount} = await runAsLeader(dependencies.database, caller, async transaction =>
-    transaction
-      .update(memberships)
-      .set({status: 'removed'})
-      .where(filterByUser(caller.team.id, userId, 'active')),
+  const {rowCount} = await runWithPermission(
+    dependencies.database,
+    caller,
+    'manageMembers',
+    async transaction =>
+      transaction
+        .update(memberships)
+        .set({status: 'removed'})
+        .where(filterByUser(caller.team.id, userId, 'active')),
   );
   if (rowCount === 0) {
     throw createMemberNotFoundError(userId);
   }
-  dependencies.publisher.disconnectRoom(rooms.forAccount(userId));
-  publishRosterChange(dependencies, caller.team.id);
+  dependencies.publisher.disconnectRoom(getAccountRoom(userId));
+  publishMembersChange(dependencies, caller.team.id);
 }
 
 export async function allowRejoin(
@@ -104,11 +110,20 @@ export async function allowRejoin(
   caller: MemberCaller,
   userId: string,
 ): Promise<void> {
-  const {rowCount} = await runAsLeader(dependencies.database, caller, async transaction =>
-    transaction.delete(memberships).where(filterByUser(caller.team.id, userId, 'removed')),
+  const {rowCount} = await runWithPermission(
+    dependencies.database,
+    caller,
+    'manageMembers',
+    async transaction =>
+      transaction.delete(memberships).where(filterByUser(caller.team.id, userId, 'removed')),
   );
   if (rowCount === 0) {
     throw createMemberNotFoundError(userId);
   }
-  publishRosterChange(dependencies, caller.team.id);
+  publishMembersChange(dependencies, caller.team.id);
+}
+
+/** Foreign keys extend this to favorites and streaks. */
+export async function deleteUserMemberships(transaction: Database, userId: string): Promise<void> {
+  await transaction.delete(memberships).where(eq(memberships.userId, userId));
 }

@@ -15,9 +15,9 @@ export const teamSchema = z
     leaderId: z.uuid(),
     dailyShareGoal: z.int(),
     dailyFollowUpGoal: z.int(),
-    joinCode: z.string().nullable().describe('Null unless the caller is the leader'),
-    inviteToken: z.string().nullable().describe('Null unless the caller is the leader'),
-    inviteUrl: z.string().nullable().describe('Null unless the caller is the leader'),
+    joinCode: z.string().nullable().describe('Null without the permission manageMembers'),
+    inviteToken: z.string().nullable().describe('Null without the permission manageMembers'),
+    inviteUrl: z.string().nullable().describe('Null without the permission manageMembers'),
   })
   .meta({id: 'Team'});
 

@@ -5,12 +5,18 @@ import {getOnlyRow, retryOnCollision} from '../../db/rows.ts';
 import {teams, type TeamRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {rooms} from '../../realtime/rooms.ts';
-import {lockAccount} from '../accounts/lockAccount.ts';
+import {enqueueJob} from '../../jobs/enqueueJob.ts';
+import {listPermissions, type Permission} from '../../permissions.ts';
+import {
+  getAccountRoom,
+  getAllMembersRoom,
+  getPermissionRoom,
+  getTeamRoom,
+} from '../../realtime/rooms.ts';
 import {deleteTeamMedia} from '../media/service.ts';
-import {enqueueHistoryDetachment} from './detachHistory.ts';
+import {lockAccount} from '../users/lockAccount.ts';
 import {generateJoinCode} from './joinCode.ts';
-import {runAsLeader} from './lockTeam.ts';
+import {runWithPermission} from './lockTeam.ts';
 import {insertMembership} from './members.ts';
 import type {Team, TeamUpdate} from './schemas.ts';
 
@@ -20,13 +26,13 @@ function generateInvite(): InviteColumns {
   return {joinCode: generateJoinCode(), inviteToken: generateToken(16)};
 }
 
-export function presentTeam(config: Config, team: TeamRow, viewerId: string): Team {
-  const isLeader = team.leaderId === viewerId;
+export function presentTeam(config: Config, team: TeamRow, permissions: Permission[]): Team {
+  const canInvite = permissions.includes('manageMembers');
   return {
     ...team,
-    joinCode: isLeader ? team.joinCode : null,
-    inviteToken: isLeader ? team.inviteToken : null,
-    inviteUrl: isLeader ? `${config.PUBLIC_URL}/join/${team.inviteToken}` : null,
+    joinCode: canInvite ? team.joinCode : null,
+    inviteToken: canInvite ? team.inviteToken : null,
+    inviteUrl: canInvite ? `${config.PUBLIC_URL}/join/${team.inviteToken}` : null,
   };
 }
 
@@ -35,17 +41,23 @@ export async function createTeam(
   leaderId: string,
   name: string,
 ): Promise<Team> {
-  const team = await retryOnCollision('teams_join_code_unique', () =>
+  const {team, membership} = await retryOnCollision('teams_join_code_unique', () =>
     database.transaction(async transaction => {
       await lockAccount(transaction, leaderId);
       const values = {name, leaderId, ...generateInvite()};
       const row = getOnlyRow(await transaction.insert(teams).values(values).returning());
-      await insertMembership(transaction, {teamId: row.id, userId: leaderId, role: 'leader'});
-      return row;
+      return {
+        team: row,
+        membership: await insertMembership(transaction, {
+          teamId: row.id,
+          userId: leaderId,
+          role: 'leader',
+        }),
+      };
     }),
   );
-  publisher.disconnectRoom(rooms.forAccount(leaderId));
-  return presentTeam(config, team, leaderId);
+  publisher.disconnectRoom(getAccountRoom(leaderId));
+  return presentTeam(config, team, listPermissions(team, membership));
 }
 
 export async function updateTeam(
@@ -54,12 +66,13 @@ export async function updateTeam(
   update: TeamUpdate | InviteColumns,
 ): Promise<Team> {
   const teamId = caller.team.id;
-  const team = await runAsLeader(database, caller, async transaction =>
+  const team = await runWithPermission(database, caller, 'manageMembers', async transaction =>
     getOnlyRow(await transaction.update(teams).set(update).where(eq(teams.id, teamId)).returning()),
   );
-  const room = 'joinCode' in update ? rooms.forRole(teamId, 'leader') : rooms.forTeam(teamId);
+  const room =
+    'joinCode' in update ? getPermissionRoom(teamId, 'manageMembers') : getTeamRoom(teamId);
   publisher.publishEvent(room, 'team:updated', {teamId});
-  return presentTeam(config, team, caller.user.id);
+  return presentTeam(config, team, caller.permissions);
 }
 
 /** Replaces the join code and the invite token together. */
@@ -75,10 +88,10 @@ export async function deleteTeam(
   caller: MemberCaller,
 ): Promise<void> {
   const teamId = caller.team.id;
-  await runAsLeader(database, caller, async transaction => {
+  await runWithPermission(database, caller, 'manageOwnership', async transaction => {
     await transaction.delete(teams).where(eq(teams.id, teamId));
     await deleteTeamMedia(transaction, teamId);
-    await enqueueHistoryDetachment(transaction, teamId);
+    await enqueueJob(transaction, 'detachTeamHistory', {teamId});
   });
-  publisher.disconnectRoom(rooms.forRoster(teamId));
+  publisher.disconnectRoom(getAllMembersRoom(teamId));
 }

@@ -1,14 +1,15 @@
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import {memberships, teams} from '../../db/schema/teams.ts';
 import {uploads} from '../../db/schema/uploads.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {rooms} from '../../realtime/rooms.ts';
+import {getAccountRoom, getTeamRoom} from '../../realtime/rooms.ts';
 import {discardUploads} from '../media/service.ts';
 import {getSubscription, isSubscribed} from '../subscriptions/status.ts';
 import {createMemberNotFoundError} from './errors.ts';
-import {runAsLeader} from './lockTeam.ts';
+import {incrementLibraryRevision} from './libraryRevision.ts';
+import {runWithPermission} from './lockTeam.ts';
 import {filterByUser} from './members.ts';
 
 export async function transferTeam(
@@ -17,7 +18,7 @@ export async function transferTeam(
   successorId: string,
 ): Promise<void> {
   const teamId = caller.team.id;
-  await runAsLeader(database, caller, async transaction => {
+  await runWithPermission(database, caller, 'manageOwnership', async transaction => {
     const isSuccessor = filterByUser(teamId, successorId, 'active');
     if ((await transaction.$count(memberships, isSuccessor)) === 0) {
       throw createMemberNotFoundError(successorId);
@@ -40,12 +41,10 @@ export async function transferTeam(
       transaction,
       and(eq(uploads.teamId, teamId), inArray(uploads.status, ['uploading', 'ready'])),
     );
-    await transaction
-      .update(teams)
-      .set({leaderId: successorId, libraryRevision: sql`${teams.libraryRevision} + 1`})
-      .where(eq(teams.id, teamId));
+    await incrementLibraryRevision(transaction, teamId);
+    await transaction.update(teams).set({leaderId: successorId}).where(eq(teams.id, teamId));
   });
-  publisher.disconnectRoom(rooms.forAccount(caller.user.id));
-  publisher.disconnectRoom(rooms.forAccount(successorId));
-  publisher.publishEvent(rooms.forTeam(teamId), 'team:updated', {teamId});
+  publisher.disconnectRoom(getAccountRoom(caller.user.id));
+  publisher.disconnectRoom(getAccountRoom(successorId));
+  publisher.publishEvent(getTeamRoom(teamId), 'team:updated', {teamId});
 }

@@ -1,12 +1,13 @@
 import type {Response} from 'express';
 import type {Config} from '../../config.ts';
+import {formatDuration} from '../../format.ts';
+import {itemTypes} from '../../itemTypes.ts';
 import {getInitials, sendPage} from '../../web/pages.ts';
 import {getMediaPath} from '../media/service.ts';
 import {signPath} from '../media/signedUrls.ts';
 import {personalizeBody} from '../shares/shareText.ts';
 import type {PageContent} from './pageContent.ts';
 import {renderGuide} from './renderGuide.ts';
-import {formatDuration, wordingByItemType} from './wording.ts';
 
 /** One load of a share's link. A page without it is the sender's untracked preview. */
 interface TrackedOpen {
@@ -17,10 +18,10 @@ interface TrackedOpen {
 
 /** The preview tags describe the item alone, so they hold no name. */
 function getPreviewTags({PUBLIC_URL}: Config, content: PageContent, slug: string): object {
-  const {action} = wordingByItemType[content.itemType];
+  const {cardAction} = itemTypes[content.itemType];
   return {
     url: `${PUBLIC_URL}/s/${slug}`,
-    description: `${action} from ${content.teamName}`,
+    description: `${cardAction} from ${content.teamName}`,
     imageUrl: `${PUBLIC_URL}/cards/${content.itemId}/${content.itemUpdatedAt.getTime()}.jpg`,
   };
 }
@@ -36,7 +37,7 @@ export function sendItemPage(
     key && signPath(config.SECRET_KEY, getMediaPath(key)).signedPath;
   sendPage(response, 'share/page', {
     itemType,
-    noun: wordingByItemType[itemType].noun,
+    noun: itemTypes[itemType].noun,
     title: content.title,
     message: personalizeBody(content.body ?? '', open?.recipientName ?? null),
     senderFirstName: senderName?.split(/\s/, 1)[0],

@@ -1,5 +1,13 @@
-import type {ItemType} from '../../db/schema/library.ts';
+import {and, eq, sql} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {filterByTextArray} from '../../db/columns.ts';
+import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
+import {users} from '../../db/schema/accounts.ts';
+import {items, versions, type ItemType} from '../../db/schema/library.ts';
+import {isSharedItem, shares} from '../../db/schema/shares.ts';
+import {isActiveMembership, memberships, teams} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {firstVersionBody, isSharedVersion, shareBody} from '../shares/shareBody.ts';
 
 /** What a recipient may see of an item and its sender. */
 export interface PageContent {
@@ -20,34 +28,89 @@ export interface PageContent {
   videoHeight: number | null;
 }
 
-type UntrackedContent = PageContent & {isSenderOnTeam: boolean};
+/** What a share's link shows. `content` is null once the item is deleted. */
+export interface LinkPage {
+  recipientName: string | null;
+  content: PageContent | null;
+}
 
-/** Every field of `PageContent` but `body`, from the tables `items`, `teams` and `users`. */
-export const PAGE_COLUMNS_SQL = `
-  users.display_name as "senderName", teams.name as "teamName",
-  items.id as "itemId", items.type as "itemType", items.updated_at as "itemUpdatedAt",
-  coalesce(items.recipient_title, items.title) as title,
-  items.url as "linkUrl", items.guide_body as "guideBody", items.media_key as "mediaKey",
-  items.thumbnail_key as "thumbnailKey", items.poster_key as "posterKey",
-  items.duration_sec as "durationSec",
-  items.video_width as "videoWidth", items.video_height as "videoHeight"`;
+const itemColumns = {
+  itemId: items.id,
+  itemType: items.type,
+  itemUpdatedAt: items.updatedAt,
+  title: items.title,
+  recipientTitle: items.recipientTitle,
+  linkUrl: items.url,
+  guideBody: items.guideBody,
+  mediaKey: items.mediaKey,
+  thumbnailKey: items.thumbnailKey,
+  posterKey: items.posterKey,
+  durationSec: items.durationSec,
+  videoWidth: items.videoWidth,
+  videoHeight: items.videoHeight,
+};
+
+const contentColumns = {item: itemColumns, senderName: users.displayName, teamName: teams.name};
+
+type SenderFields = 'senderName' | 'teamName' | 'body';
+type SelectedItem = Omit<PageContent, SenderFields> & {recipientTitle: string | null};
+
+function buildPageContent(
+  item: SelectedItem,
+  {senderName, teamName, body}: Pick<PageContent, SenderFields>,
+): PageContent {
+  return Object.assign(item, {
+    title: item.recipientTitle ?? item.title,
+    senderName,
+    teamName,
+    body,
+  });
+}
+
+const getLinkPagesQuery = definePreparedQuery(database =>
+  database
+    .select({
+      ...contentColumns,
+      slug: shares.slug,
+      recipientName: shares.recipientName,
+      body: shareBody,
+    })
+    .from(shares)
+    .innerJoin(users, eq(users.id, shares.userId))
+    .leftJoin(teams, eq(teams.id, shares.teamId))
+    .leftJoin(items, isSharedItem)
+    .leftJoin(versions, isSharedVersion)
+    .where(filterByTextArray(shares.slug, 'slugs'))
+    .prepare('find_link_pages'),
+);
+
+/** Returns the page of each known slug. */
+export async function findLinkPages(
+  database: Database,
+  slugs: string[],
+): Promise<Map<string, LinkPage>> {
+  const rows = await getLinkPagesQuery(database).execute({slugs});
+  return new Map(
+    rows.map(row => [
+      row.slug,
+      {recipientName: row.recipientName, content: row.item && buildPageContent(row.item, row)},
+    ]),
+  );
+}
 
 /** A published item with its first version, as `senderId` would send it. */
 export async function findPageContent(
-  {pool}: Dependencies,
+  {database}: Dependencies,
   itemId: string,
   senderId: string | null,
-): Promise<UntrackedContent | undefined> {
-  const {rows} = await pool.query<UntrackedContent>(
-    `select ${PAGE_COLUMNS_SQL}, users.id is not null as "isSenderOnTeam",
-      (select body from versions where item_id = items.id order by sort_index limit 1) as body
-    from items
-    join teams on teams.id = items.team_id
-    left join memberships on memberships.team_id = teams.id
-      and memberships.user_id = $2 and memberships.status = 'active'
-    left join users on users.id = memberships.user_id
-    where items.id = $1 and items.status = 'published'`,
-    [itemId, senderId],
-  );
-  return rows[0];
+): Promise<(PageContent & {isSenderOnTeam: boolean}) | undefined> {
+  const isSender = senderId ? eq(memberships.userId, senderId) : sql`false`;
+  const [row] = await database
+    .select({...contentColumns, senderId: users.id, body: firstVersionBody})
+    .from(items)
+    .innerJoin(teams, eq(teams.id, items.teamId))
+    .leftJoin(memberships, and(eq(memberships.teamId, teams.id), isSender, isActiveMembership))
+    .leftJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(items.id, itemId), eq(items.status, 'published')));
+  return row && {...buildPageContent(row.item, row), isSenderOnTeam: row.senderId !== null};
 }

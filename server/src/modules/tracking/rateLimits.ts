@@ -4,5 +4,6 @@ export const unknownSlugsPerIpAddress: RateLimit = {
   name: 'unknown_slugs_per_ip_address',
   maxCount: 600,
   windowSec: 60,
-  title: 'This network opened 600 unknown links in a minute. Please try again shortly.',
+  formatTitle: maxCount =>
+    `This network opened ${maxCount} unknown links in a minute. Please try again shortly.`,
 };

@@ -10,10 +10,10 @@ import {sendNoticePage} from '../../web/pages.ts';
 import {hasValidSignature} from '../media/signedUrls.ts';
 import {classifyRequest, isPrefetch} from './classifyRequest.ts';
 import {sendItemPage} from './itemPage.ts';
+import {notices} from './notices.ts';
 import {findPageContent} from './pageContent.ts';
 import {unknownSlugsPerIpAddress} from './rateLimits.ts';
 import {recordOpen} from './recordOpen.ts';
-import {notices} from './wording.ts';
 
 /** Messaging apps can include the punctuation, space or emoji that follows a link. */
 const SLUG_PATH = /^\/s\/([A-Za-z0-9]{8})(?:[^A-Za-z0-9%]|%[0-9A-Fa-f]{2})*$/;
@@ -46,14 +46,14 @@ export function createTrackingHandlers(
     if (!share) {
       await dependencies.rateLimiter.consume(unknownSlugsPerIpAddress, request.ip ?? '');
       sendNoticePage(response.status(404), notices.linkNotFound);
-    } else if (!share.itemType) {
+    } else if (!share.content) {
       sendNoticePage(response, notices.itemRemoved);
-    } else if (share.linkUrl && isHuman) {
-      redirectToLink(response, share.linkUrl);
+    } else if (share.content.linkUrl && isHuman) {
+      redirectToLink(response, share.content.linkUrl);
     } else {
       // A preview fetcher may cache or index what it reads, so it receives no name.
       const recipientName = isHuman ? share.recipientName : null;
-      sendItemPage(response, dependencies.config, share, {
+      sendItemPage(response, dependencies.config, share.content, {
         slug,
         openId: share.openId,
         recipientName,

@@ -3,9 +3,9 @@ import {z} from 'zod';
 import {ApiError} from '../../http/ApiError.ts';
 import {defineRoute} from '../../http/route.ts';
 import {idSchema} from '../../http/validation.ts';
+import {notices} from './notices.ts';
 import {unknownSlugsPerIpAddress} from './rateLimits.ts';
 import {recordProgress} from './recordProgress.ts';
-import {notices} from './wording.ts';
 
 const progressReportSchema = z
   .object({

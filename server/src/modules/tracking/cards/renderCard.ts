@@ -1,7 +1,9 @@
 import sharp from 'sharp';
 import type {ItemType} from '../../../db/schema/library.ts';
+import {formatDuration} from '../../../format.ts';
+import {itemTypes} from '../../../itemTypes.ts';
 import {iconPaths} from '../../../web/icons.ts';
-import {formatDuration, notices, wordingByItemType} from '../wording.ts';
+import {notices} from '../notices.ts';
 import {clampLines, drawText, getDrawableText, measureText, wrapText} from './textOutlines.ts';
 
 interface CardContent {
@@ -91,11 +93,11 @@ function encodeCard(layers: string[]): Promise<Buffer> {
 /** A title that the font cannot draw becomes a generic line; the `og:title` tag still has it. */
 export async function renderCard(content: CardContent, image?: Buffer): Promise<Buffer> {
   const {itemType, durationSec} = content;
-  const {noun, action} = wordingByItemType[itemType];
+  const {noun, cardAction} = itemTypes[itemType];
   return encodeCard([
     drawTeamName(content.teamName),
     drawTitle(getDrawableText(content.title) ?? `A ${noun} for you`),
-    drawActionPill(durationSec ? `${action} · ${formatDuration(durationSec)}` : action),
+    drawActionPill(durationSec ? `${cardAction} · ${formatDuration(durationSec)}` : cardAction),
     image ? await drawImage(image, itemType) : drawIconBadge(iconPaths[itemType], 116),
   ]);
 }

@@ -1,0 +1,26 @@
+/**
+ * The modules of `src/modules/`, each with the tables that only it may write. A module imports only
+ * from those above it. `eslint.config.js` enforces both rules.
+ */
+export const tablesByModule = {
+  users: ['users'],
+  auth: ['sessions', 'signInCodes'],
+  subscriptions: ['subscriptions'],
+  media: ['uploads'],
+  teams: ['teams', 'memberships'],
+  library: ['categories', 'items', 'versions'],
+  ingestion: [],
+  favorites: ['favorites'],
+  notifications: ['deviceTokens'],
+  shares: ['shares', 'openEvents', 'activities', 'pushMessages'],
+  feed: ['posts'],
+  tracking: [],
+  suggestions: [],
+  stats: ['streakCheckpoints'],
+  imports: [],
+  exports: [],
+  site: [],
+  health: [],
+  accounts: [],
+  operator: [],
+};

@@ -1,0 +1,78 @@
+import {randomUUID} from 'node:crypto';
+import {TUS_RESUMABLE} from '@tus/utils';
+import express, {type Request, type Response, type Router} from 'express';
+import type {UploadRow} from '../../../db/schema/uploads.ts';
+import type {Dependencies} from '../../../dependencies.ts';
+import {authorizeCaller} from '../../../http/access.ts';
+import type {MemberCaller} from '../../../http/caller.ts';
+import {idParamsSchema, parseInput} from '../../../http/validation.ts';
+import {createUploadNotFoundError} from '../../media/errors.ts';
+import {findUpload} from '../../media/uploadRows.ts';
+import {recoverFinishedUpload} from './finishUpload.ts';
+import {cancelUpload, isAbandoned} from './lifecycle.ts';
+import {createTusServer} from './tusServer.ts';
+
+/** The tus 1.0 endpoint, with the creation and termination extensions. */
+export function createUploadRouter(dependencies: Dependencies): Router {
+  const {config, database} = dependencies;
+
+  function authorizeEditor(request: Request): Promise<MemberCaller> {
+    return authorizeCaller(
+      database,
+      request.headers.authorization,
+      'subscribedMember',
+      'editLibrary',
+    );
+  }
+
+  async function getOwnUpload(request: Request): Promise<UploadRow> {
+    const caller = await authorizeEditor(request);
+    const {id} = parseInput(idParamsSchema, request.params, 'params');
+    const upload = await findUpload(database, id);
+    if (upload?.userId !== caller.user.id || upload.teamId !== caller.team.id) {
+      throw createUploadNotFoundError(id);
+    }
+    return upload;
+  }
+
+  async function continueUpload(request: Request, response: Response): Promise<void> {
+    const upload = await getOwnUpload(request);
+    if (isAbandoned(upload)) {
+      throw createUploadNotFoundError(upload.id);
+    }
+    // The database decides, because an S3 store can report offset 0 for a finished upload.
+    const isFinished =
+      upload.status !== 'uploading' ||
+      (request.method === 'HEAD' && (await recoverFinishedUpload(dependencies, upload)));
+    if (isFinished) {
+      response.set({'Upload-Offset': upload.sizeBytes, 'Upload-Length': upload.sizeBytes});
+      response.status(request.method === 'HEAD' ? 200 : 204).end();
+    } else {
+      await createTusServer(dependencies, upload).handle(request, response);
+    }
+  }
+
+  return express
+    .Router()
+    .use((request, response, next) => {
+      response.set({'Tus-Resumable': TUS_RESUMABLE, 'Cache-Control': 'no-store'});
+      // Closes a stalled request, which releases its lock.
+      request.setTimeout(config.UPLOAD_IDLE_TIMEOUT_SEC * 1000);
+      next();
+    })
+    .options('/', (_request, response) => {
+      response.set({'Tus-Version': TUS_RESUMABLE, 'Tus-Extension': 'creation,termination'});
+      response.status(204).end();
+    })
+    .post('/', async (request, response) => {
+      const {user, team} = await authorizeEditor(request);
+      const upload = {id: randomUUID(), teamId: team.id, userId: user.id};
+      await createTusServer(dependencies, upload).handle(request, response);
+    })
+    .head('/:id', continueUpload)
+    .patch('/:id', continueUpload)
+    .delete('/:id', async (request, response) => {
+      await cancelUpload(dependencies, await getOwnUpload(request));
+      response.status(204).end();
+    });
+}

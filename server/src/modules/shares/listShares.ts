@@ -1,0 +1,77 @@
+import {and, desc, eq, inArray, sql, type SQL} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
+import {shares} from '../../db/schema/shares.ts';
+import {buildSearchKey} from '../../db/searchKey.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import type {MemberCaller} from '../../http/caller.ts';
+import {parseCursor, splitPage} from '../../http/cursor.ts';
+import {presentShare, type SelectedShare} from './presentShare.ts';
+import {selectShares, shareFilters} from './queries.ts';
+import type {ShareListQuery, SharePage} from './schemas.ts';
+
+const PAGE_SIZE = 30;
+
+/** The position before every share. */
+const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
+type ShareFilter = ShareListQuery['filter'];
+
+const newestFirst = [desc(shares.createdAt), desc(shares.id)];
+
+function filterPage(filter: ShareFilter): SQL | undefined {
+  return and(
+    eq(shares.userId, sql.placeholder('userId')),
+    sql`(${shares.createdAt}, ${shares.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
+    shareFilters[filter],
+  );
+}
+
+type PageQuery = {execute(values: Record<string, unknown>): Promise<SelectedShare[]>};
+
+function definePageQuery(filter: ShareFilter): (database: Database) => PageQuery {
+  return definePreparedQuery(database =>
+    selectShares(database)
+      .where(filterPage(filter))
+      .orderBy(...newestFirst)
+      .limit(PAGE_SIZE + 1)
+      .prepare(`list_shares_${filter}`),
+  );
+}
+
+const pageQueryGetters: Record<ShareFilter, (database: Database) => PageQuery> = {
+  all: definePageQuery('all'),
+  opened: definePageQuery('opened'),
+  needs_follow_up: definePageQuery('needs_follow_up'),
+};
+
+function buildSearchQuery(database: Database, filter: ShareFilter, search: string): PageQuery {
+  // `strpos`, unlike `like`, gives `%` and `_` no meaning.
+  const matchesName = sql`strpos(${shares.recipientSearchKey}, ${buildSearchKey(sql`${search}::text`)}) > 0`;
+  // The subquery reads only the index.
+  const matchingIds = database
+    .select({id: shares.id})
+    .from(shares)
+    .where(and(filterPage(filter), matchesName))
+    .orderBy(...newestFirst)
+    .limit(PAGE_SIZE + 1);
+  return selectShares(database)
+    .where(inArray(shares.id, matchingIds))
+    .orderBy(...newestFirst);
+}
+
+export async function listShares(
+  {config, database}: Dependencies,
+  caller: MemberCaller,
+  {filter, search, cursor}: ShareListQuery,
+): Promise<SharePage> {
+  const [createdAt, id] = cursor ? parseCursor(cursor) : FIRST_PAGE_CURSOR;
+  const query = search
+    ? buildSearchQuery(database, filter, search)
+    : pageQueryGetters[filter](database);
+  const {page, nextCursor} = splitPage(
+    await query.execute({userId: caller.user.id, createdAt, id}),
+    PAGE_SIZE,
+  );
+  return {shares: page.map(row => presentShare(config, caller, row)), nextCursor};
+}

@@ -1,0 +1,40 @@
+import type {Config} from '../../config.ts';
+import type {ItemRow} from '../../db/schema/library.ts';
+import type {MemberCaller} from '../../http/caller.ts';
+import {presentProgress, type ProgressColumns} from './progress.ts';
+import type {Share} from './schemas.ts';
+import {composeShareText} from './shareText.ts';
+
+export interface SelectedShare
+  extends
+    ProgressColumns,
+    Pick<Share, 'slug' | 'recipientName' | 'channel' | 'createdAt' | 'convertedAt' | 'versionId'> {
+  item: Pick<ItemRow, 'id' | 'teamId' | 'title' | 'recipientTitle' | 'type' | 'durationSec'> | null;
+  body: string | null;
+}
+
+/** A user who left the item's team sees only the title that its link shows. */
+function presentItem(
+  item: NonNullable<SelectedShare['item']>,
+  caller: MemberCaller,
+): Share['item'] {
+  const title = item.teamId === caller.team.id ? item.title : (item.recipientTitle ?? item.title);
+  return {title, type: item.type, durationSec: item.durationSec};
+}
+
+export function presentShare(config: Config, caller: MemberCaller, row: SelectedShare): Share {
+  const url = `${config.PUBLIC_URL}/s/${row.slug}`;
+  return Object.assign(presentProgress(row), {
+    itemId: row.item?.id ?? null,
+    versionId: row.versionId,
+    item: row.item && presentItem(row.item, caller),
+    slug: row.slug,
+    url,
+    text: composeShareText(row.body, row.recipientName, url),
+    recipientName: row.recipientName,
+    channel: row.channel,
+    createdAt: row.createdAt,
+    followedUpAt: row.followedUpAt,
+    convertedAt: row.convertedAt,
+  });
+}

@@ -1,0 +1,40 @@
+import {and, eq, isNull, type SQLWrapper} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {getOnlyRow} from '../../db/rows.ts';
+import {users} from '../../db/schema/accounts.ts';
+
+export async function findOrCreateUser(
+  database: Database,
+  email: string,
+): Promise<{id: string; displayName: string | null}> {
+  return getOnlyRow(
+    await database
+      .insert(users)
+      .values({email})
+      .onConflictDoUpdate({target: users.email, set: {email}})
+      .returning({id: users.id, displayName: users.displayName}),
+  );
+}
+
+export async function setDisplayName(
+  database: Database,
+  userId: string,
+  displayName: string,
+): Promise<void> {
+  await database
+    .update(users)
+    .set({displayName})
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)));
+}
+
+/** The row stays, so that team totals hold. */
+export async function anonymizeUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .update(users)
+    .set({email: null, displayName: null, deletedAt: new Date()})
+    .where(eq(users.id, userId));
+}
+
+export function selectUserId(database: Database, email: string): SQLWrapper {
+  return database.select({id: users.id}).from(users).where(eq(users.email, email));
+}
