@@ -1,5 +1,13 @@
 /** Layers of `src/`, from the top. A layer imports only from those below it. */
-const layers = ['navigation', 'screens', 'hooks', 'core', 'services', 'platform'];
+const layers = [
+  'navigation',
+  'screens',
+  'components/connected',
+  'hooks',
+  'core',
+  'services',
+  'platform',
+];
 const toPath = directory => `./src/${directory}`;
 
 const layerZones = layers.slice(1).map((layer, index) => ({
@@ -16,6 +24,13 @@ module.exports = {
   ignorePatterns: ['server', 'android', 'ios', 'src/services/generated', 'test-results'],
   settings: {'import/ignore': ['node_modules']},
   rules: {
+    'import/order': [
+      'error',
+      {
+        groups: [['builtin', 'external'], 'parent', 'sibling'],
+        alphabetize: {order: 'asc', caseInsensitive: true},
+      },
+    ],
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'react-native/no-color-literals': 'error',
   },
@@ -43,7 +58,10 @@ module.exports = {
           {
             zones: [
               {target: '.', from: ['./dev', './test', './server']},
-              {target: ['components', 'theme', 'utils'].map(toPath), from: layers.map(toPath)},
+              {
+                target: ['components/*.{ts,tsx}', 'theme', 'utils'].map(toPath),
+                from: layers.map(toPath),
+              },
               ...layerZones,
             ],
           },

@@ -1,6 +1,6 @@
 // Builds docs/images/ from the output of `npm run capture:screenshots`.
-import {readFile} from 'node:fs/promises';
 import {chromium} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
 import {findChromium} from './findChromium';
 
 const screenshotNamesByImage = {

@@ -1,6 +1,6 @@
 // Writes src/services/generated/ from server/openapi.json.
-import {readFile, writeFile} from 'node:fs/promises';
 import {generateEndpoints} from '@rtk-query/codegen-openapi';
+import {readFile, writeFile} from 'node:fs/promises';
 
 const SCHEMA_FILE = 'server/openapi.json';
 const OUTPUT_DIRECTORY = 'src/services/generated';

@@ -1,7 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import {Dimensions} from 'react-native';
 import {App} from '../../App';
-import {startPush} from '../../src/services/push';
+import {startPush} from '../../src/services/push/push';
 import {createPreviewPlatform} from './createPreviewPlatform';
 
 const platform = createPreviewPlatform();

@@ -1,5 +1,5 @@
-import path from 'node:path';
 import {transformAsync} from '@babel/core';
+import path from 'node:path';
 import {defineConfig, loadEnv, type Plugin} from 'vite';
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..');

@@ -1,15 +1,15 @@
-import {registerFeedListeners} from '../services/feedSync';
-import {registerKeyboardListeners} from '../services/keyboardSync';
-import {registerLibraryListeners} from '../services/librarySync';
-import {registerPurchaseListeners} from '../services/purchases';
-import {registerPushListeners} from '../services/push';
-import {registerRealtimeListeners} from '../services/realtime';
-import {registerSessionListeners} from '../services/session';
-import {registerRevocationListeners} from '../services/sessionRevocation';
-import {registerShareQueueListeners} from '../services/shareQueue';
-import {registerShareListeners} from '../services/shareSync';
+import {registerFeedListeners} from '../services/feed/feedSync';
+import {registerKeyboardListeners} from '../services/keyboard/keyboardSync';
+import {registerLibraryListeners} from '../services/library/librarySync';
+import {registerPurchaseListeners} from '../services/purchases/purchases';
+import {registerPushListeners} from '../services/push/push';
+import {registerRealtimeListeners} from '../services/realtime/realtime';
+import {registerSessionListeners} from '../services/session/session';
+import {registerRevocationListeners} from '../services/session/sessionRevocation';
+import {registerShareQueueListeners} from '../services/shares/shareQueue';
+import {registerShareListeners} from '../services/shares/shareSync';
 import type {StartListening} from '../services/state';
-import {registerTeamListeners} from '../services/teamSync';
+import {registerTeamListeners} from '../services/teams/teamSync';
 import {registerUploadListeners} from '../services/uploads/uploadJobs';
 
 export function registerListeners(startListening: StartListening): void {

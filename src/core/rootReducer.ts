@@ -1,11 +1,9 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
-import {persistReducer} from 'redux-persist';
+import {createMigrate, persistReducer} from 'redux-persist';
 import type {KeyValueStorage} from '../platform/Platform';
 import {reducers, type RootState} from '../services/state';
 import {createChunkedStorage} from './chunkedStorage';
-
-/** Increment this, and add a `migrate` function, when the shape of a persisted field changes. */
-const PERSISTED_FORMAT_VERSION = 1;
+import {migrationsBySlice, PERSISTED_FORMAT_VERSION} from './migrations';
 
 /** The query cache is never persisted: an eviction or an interrupted refetch would erase it. */
 export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<RootState> {
@@ -17,7 +15,14 @@ export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<Roo
     fields: (keyof State & string)[],
   ): Reducer<State> {
     // With a timeout, redux-persist would give up on a slow read and overwrite the stored value.
-    const config = {key, storage, whitelist: fields, version: PERSISTED_FORMAT_VERSION, timeout: 0};
+    const config = {
+      key,
+      storage,
+      whitelist: fields,
+      version: PERSISTED_FORMAT_VERSION,
+      migrate: createMigrate(migrationsBySlice[key] ?? {}),
+      timeout: 0,
+    };
     return persistReducer(config, reducer) as unknown as Reducer<State>;
   }
 

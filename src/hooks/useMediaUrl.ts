@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect, useEffectEvent} from 'react';
-import {useGetMediaUrlQuery} from '../services/media.api';
-import {selectIsOnline} from '../services/slices/connectivity.slice';
+import {selectIsOnline} from '../services/realtime/connectivity.slice';
+import {useGetMediaUrlQuery} from '../services/uploads/media.api';
 import {useNow} from './useNow';
 import {useAppSelector} from './useStore';
 

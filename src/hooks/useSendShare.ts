@@ -2,9 +2,9 @@ import {useRef} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {showSuccessToast} from '../components/toast';
 import {hasProblemCode} from '../services/problem';
-import {queueShare, sendShare} from '../services/shareQueue';
-import {selectIsOnline} from '../services/slices/connectivity.slice';
-import {selectQueuedShares, type ShareRequest} from '../services/slices/shareQueue.slice';
+import {selectIsOnline} from '../services/realtime/connectivity.slice';
+import {queueShare, sendShare} from '../services/shares/shareQueue';
+import {selectQueuedShares, type ShareRequest} from '../services/shares/shareQueue.slice';
 import {useAppDispatch, useAppSelector} from './useStore';
 
 function getRequestKey({itemId, versionId, recipientName, followUpShareId}: ShareRequest): string {

@@ -3,20 +3,21 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, type ReactElement} from 'react';
 import {useDialogs} from '../components/DialogProvider';
 import {LaunchView} from '../components/LaunchView';
+import {usePermission} from '../hooks/usePermission.ts';
 import {useAppSelector} from '../hooks/useStore';
-import {AccountLoader} from '../screens/common/AccountLoader';
 import {CreateTeamContainer} from '../screens/CreateTeam/CreateTeamContainer';
-import {ImportContainer} from '../screens/Import/ImportContainer';
 import {PostComposerContainer} from '../screens/Feed/PostComposerContainer';
+import {ImportContainer} from '../screens/Import/ImportContainer';
 import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
 import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
 import {ItemPreviewContainer} from '../screens/ItemPreview/ItemPreviewContainer';
-import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
 import {JoinTeamContainer} from '../screens/JoinTeam/JoinTeamContainer';
 import {KeyboardSetupContainer} from '../screens/KeyboardSetup/KeyboardSetupContainer';
 import {ProfileContainer} from '../screens/Profile/ProfileContainer';
+import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
 import type {RootStackRoutes} from '../screens/routes';
 import {ShareDetailContainer} from '../screens/ShareDetail/ShareDetailContainer';
+import {AccountLoader} from '../screens/SignIn/AccountLoader';
 import {DisplayNameContainer} from '../screens/SignIn/DisplayNameContainer';
 import {SignInContainer} from '../screens/SignIn/SignInContainer';
 import {ItemStatsContainer} from '../screens/Stats/ItemStatsContainer';
@@ -30,8 +31,8 @@ import {MembersContainer} from '../screens/TeamSettings/MembersContainer';
 import {TeamSettingsContainer} from '../screens/TeamSettings/TeamSettingsContainer';
 import {TransferTeamContainer} from '../screens/TeamSettings/TransferTeamContainer';
 import {WelcomeContainer} from '../screens/Welcome/WelcomeContainer';
-import {useGetAccountQuery} from '../services/account.api';
-import {selectAccessState, selectIsLeader, selectToken} from '../services/slices/session.slice';
+import {useGetAccountQuery} from '../services/session/account.api';
+import {selectAccessState, selectToken} from '../services/session/session.slice';
 import {useColors} from '../theme';
 import {TabNavigator} from './TabNavigator';
 import {useInviteLinks} from './useInviteLinks';
@@ -42,7 +43,7 @@ const Stack = createNativeStackNavigator<RootStackRoutes>();
 export function RootNavigator(): ReactElement {
   const colors = useColors();
   const accessState = useAppSelector(selectAccessState);
-  const isLeader = useAppSelector(selectIsLeader);
+  const canManageMembers = usePermission('manageMembers');
   const accountQuery = useGetAccountQuery(undefined, {skip: useAppSelector(selectToken) === null});
   const dialogs = useDialogs();
   useInviteLinks();
@@ -100,7 +101,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Group navigationKey={accessState}>
           <Stack.Screen name="Profile" component={ProfileContainer} />
           <Stack.Screen name="KeyboardSetup" component={KeyboardSetupContainer} />
-          {isLeader && (
+          {canManageMembers && (
             <>
               <Stack.Screen name="TeamSettings" component={TeamSettingsContainer} />
               <Stack.Screen name="Members" component={MembersContainer} />

@@ -7,8 +7,8 @@ import {
   inviteReceived,
   selectIsInviteUsed,
   selectPendingInvite,
-} from '../services/slices/onboarding.slice';
-import {selectAccount} from '../services/slices/session.slice';
+} from '../services/session/onboarding.slice';
+import {selectAccount} from '../services/session/session.slice';
 import {parseInviteLink} from './linking';
 
 /**

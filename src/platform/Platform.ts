@@ -2,8 +2,8 @@ import type {ComponentType} from 'react';
 import type {AudioPlayerProps, AudioRecorder} from './audio';
 import type {BillingService} from './billing';
 import type {FilePicker, FileSystem} from './files';
-import type {KeyboardBridge} from './keyboard';
 import type {FileSharing} from './fileSharing';
+import type {KeyboardBridge} from './keyboard';
 import type {BackgroundFetch, Notifications, PushService} from './push';
 import type {ViewerProps} from './viewers';
 

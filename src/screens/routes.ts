@@ -1,7 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Invite, InvitePreview} from '../services/generated/api';
-import type {ShareFilter} from '../services/shareList';
+import type {ShareFilter} from '../services/shares/shareList';
 
 /** Carried through the library when a follow-up has no chosen script. */
 export type RecipientParams = {recipientName?: string; followUpShareId?: string};

@@ -7,16 +7,16 @@ import {
 } from '@reduxjs/toolkit';
 import {baseApi} from './baseApi';
 import type {AppEnvironment} from './environment';
-import {connectivitySlice} from './slices/connectivity.slice';
-import {feedSlice} from './slices/feed.slice';
-import {librarySlice} from './slices/library.slice';
-import {onboardingSlice} from './slices/onboarding.slice';
-import {playbackSlice} from './slices/playback.slice';
-import {purchasesSlice} from './slices/purchases.slice';
-import {sessionSlice} from './slices/session.slice';
-import {shareQueueSlice} from './slices/shareQueue.slice';
-import {unsavedTextSlice} from './slices/unsavedText.slice';
-import {uploadsSlice} from './slices/uploads.slice';
+import {feedSlice} from './feed/feed.slice';
+import {playbackSlice} from './feed/playback.slice';
+import {librarySlice} from './library/library.slice';
+import {purchasesSlice} from './purchases/purchases.slice';
+import {connectivitySlice} from './realtime/connectivity.slice';
+import {onboardingSlice} from './session/onboarding.slice';
+import {sessionSlice} from './session/session.slice';
+import {shareQueueSlice} from './shares/shareQueue.slice';
+import {unsavedTextSlice} from './unsavedText/unsavedText.slice';
+import {uploadsSlice} from './uploads/uploads.slice';
 
 /** The store's reducers before persistence wraps them, declared here so that services have types. */
 export const reducers = {

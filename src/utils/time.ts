@@ -1,9 +1,8 @@
 import moment from 'moment';
 
-/** "1:40" for 100 seconds. */
+/** "1:40", or "1:01:40" from one hour. */
 export function formatDuration(durationSec: number): string {
-  const seconds = Math.floor(durationSec);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return moment.utc(durationSec * 1000).format(durationSec >= 3600 ? 'H:mm:ss' : 'm:ss');
 }
 
 /** "Today", "Yesterday", a weekday within the last week, otherwise a date. */

@@ -1,3 +1,11 @@
+const OWNER_PERMISSIONS = [
+  'editLibrary',
+  'publishPosts',
+  'viewTeamStats',
+  'manageMembers',
+  'manageOwnership',
+];
+
 export function buildAccount(role = 'member', overrides = {}) {
   return {
     user: {id: 'user-1', email: 'maya@example.com', displayName: 'Maya Rivera'},
@@ -11,6 +19,7 @@ export function buildAccount(role = 'member', overrides = {}) {
       inviteUrl: null,
     },
     membership: {id: 'membership-1', teamId: 'team-1', userId: 'user-1', role, status: 'active'},
+    permissions: role === 'leader' ? OWNER_PERMISSIONS : [],
     subscription: {
       status: 'active',
       source: 'store',

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {createStore} from '../../src/core/createStore';
-import {accountApi} from '../../src/services/account.api';
+import {accountApi} from '../../src/services/session/account.api';
 import {createFakePlatform} from './createFakePlatform';
 import {storeStopFunctions} from './runningStores';
 

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {CardSegment} from '../../components/Card';
+import {StackScreen} from '../../components/connected/AppScreen';
+import {RemovedScreen} from '../../components/connected/RemovedScreen';
 import {EmptyState} from '../../components/EmptyState';
+import {NoSearchResults} from '../../components/NoSearchResults';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {Text} from '../../components/Text';
+import {usePermission} from '../../hooks/usePermission.ts';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectCategory, selectItemsByCategory} from '../../services/slices/library.slice';
-import {selectIsLeader} from '../../services/slices/session.slice';
-import {categoryAppearances} from '../common/appearances';
-import {StackScreen} from '../common/AppScreen';
-import {ItemRow} from '../common/ItemRow';
-import {NoSearchResults} from '../common/NoSearchResults';
-import {RemovedScreen} from '../common/RemovedScreen';
+import {selectCategory, selectItemsByCategory} from '../../services/library/library.slice';
+import {categoryAppearances} from '../Library/categoryAppearances';
+import {ItemRow} from '../Library/ItemRow';
 import {RecipientBanner} from '../Library/RecipientBanner';
 import {useItemSearch} from '../Library/useItemSearch';
 import {useLibraryRefresh} from '../Library/useLibraryRefresh';
@@ -22,7 +22,7 @@ import {CategoryActions} from './CategoryActions';
 
 export function CategoryContainer({navigation, route}: ScreenProps<'Category'>): ReactElement {
   const {categoryId} = route.params;
-  const isLeader = useAppSelector(selectIsLeader);
+  const canEditLibrary = usePermission('editLibrary');
   const category = useAppSelector(state => selectCategory(state, categoryId));
   const items = useAppSelector(selectItemsByCategory).get(categoryId);
   const {results, fieldProps} = useItemSearch();
@@ -42,11 +42,11 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
       {...categoryAppearances[category.icon]}
       title="Nothing here yet"
       message={
-        isLeader
+        canEditLibrary
           ? 'Add the message that works best for this moment.'
           : 'What your leader adds appears here right away.'
       }>
-      {isLeader && <Button label="Add an item" onPress={addItem} />}
+      {canEditLibrary && <Button label="Add an item" onPress={addItem} />}
     </EmptyState>
   );
 
@@ -54,7 +54,7 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
     <StackScreen
       title={category.name}
       actions={
-        isLeader && (
+        canEditLibrary && (
           <CategoryActions category={category} itemCount={items.length} onAddItem={addItem} />
         )
       }>

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDialogs} from '../../components/DialogProvider';
 import {showErrorToast} from '../../components/toast';
+import {reportFailure} from '../../hooks/reportFailure';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Category} from '../../services/generated/api';
-import {useDeleteCategoryMutation} from '../../services/library.api';
-import {selectCategories} from '../../services/slices/library.slice';
+import {useDeleteCategoryMutation} from '../../services/library/library.api';
+import {selectCategories} from '../../services/library/library.slice';
 import {formatCount} from '../../utils/text';
-import {categoryAppearances} from '../common/appearances';
-import {reportFailure} from '../common/reportFailure';
+import {categoryAppearances} from '../Library/categoryAppearances';
 
 /** Returns the function that asks where to move the category's items, confirms, and deletes it. */
 export function useCategoryDeletion(category: Category, itemCount: number): () => void {

@@ -2,16 +2,16 @@ import {FormikProvider} from 'formik';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {Card} from '../../components/Card';
+import {StackScreen} from '../../components/connected/AppScreen';
 import {PageHeading} from '../../components/PageHeading';
 import {ScrollBody} from '../../components/ScreenBody';
 import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {useAppSelector} from '../../hooks/useStore';
-import {isSubscribed, selectAccount} from '../../services/slices/session.slice';
-import {useCreateTeamMutation} from '../../services/teams.api';
-import {StackScreen} from '../common/AppScreen';
-import {teamNameFormSchema} from '../common/nameSchemas';
+import {isSubscribed, selectAccount} from '../../services/session/session.slice';
+import {useCreateTeamMutation} from '../../services/teams/teams.api';
+import {teamNameFormSchema} from '../Profile/nameSchemas';
 import type {ScreenProps} from '../routes';
 
 export function CreateTeamContainer({navigation}: ScreenProps<'CreateTeam'>): ReactElement {

@@ -5,7 +5,7 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectUnsavedPostText} from '../../services/slices/unsavedText.slice';
+import {selectUnsavedPostText} from '../../services/unsavedText/unsavedText.slice';
 import {createStyles, metrics, radius} from '../../theme';
 
 interface Props {

@@ -2,21 +2,22 @@ import {useNavigation} from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
+import {TabScreen} from '../../components/connected/AppScreen';
+import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
 import {useDialogs} from '../../components/DialogProvider';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
 import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
 import {showErrorToast} from '../../components/toast';
 import {useNow} from '../../hooks/useNow';
+import {usePermission} from '../../hooks/usePermission.ts';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useDeletePostMutation} from '../../services/feed.api';
-import {loadOlderPosts, refreshFeed} from '../../services/feedSync';
+import {useDeletePostMutation} from '../../services/feed/feed.api';
+import {selectFeedError, selectHasOlderPosts, selectPosts} from '../../services/feed/feed.slice';
+import {loadOlderPosts, refreshFeed} from '../../services/feed/feedSync';
 import {getErrorMessage, hasProblemCode} from '../../services/problem';
-import {selectIsOnline} from '../../services/slices/connectivity.slice';
-import {selectFeedError, selectHasOlderPosts, selectPosts} from '../../services/slices/feed.slice';
-import {selectAccount, selectIsLeader} from '../../services/slices/session.slice';
-import {TabScreen} from '../common/AppScreen';
-import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
+import {selectIsOnline} from '../../services/realtime/connectivity.slice';
+import {selectAccount} from '../../services/session/session.slice';
 import {ComposerBar} from './ComposerBar';
 import {PostCard} from './PostCard';
 import {PostSkeleton} from './PostSkeleton';
@@ -30,7 +31,7 @@ export function FeedContainer(): ReactElement {
   const error = useAppSelector(selectFeedError);
   const hasOlderPosts = useAppSelector(selectHasOlderPosts);
   const isOnline = useAppSelector(selectIsOnline);
-  const isLeader = useAppSelector(selectIsLeader);
+  const canPublishPosts = usePermission('publishPosts');
   const leaderId = useAppSelector(selectAccount)?.team?.leaderId;
   const [deletePost] = useDeletePostMutation();
   const [deletingPostId, setDeletingPostId] = useState<string>();
@@ -61,9 +62,9 @@ export function FeedContainer(): ReactElement {
 
   function renderHeader(): ReactElement | null {
     const showsError = posts !== null && error !== null && !error.isForOlderPosts && isOnline;
-    return isLeader || showsError ? (
+    return canPublishPosts || showsError ? (
       <>
-        {isLeader && (
+        {canPublishPosts && (
           <ComposerBar onWrite={() => openComposer(false)} onRecord={() => openComposer(true)} />
         )}
         {showsError && <RefreshErrorBanner onRetry={handleRefresh} />}
@@ -84,11 +85,13 @@ export function FeedContainer(): ReactElement {
         icon={Megaphone}
         title="No posts yet"
         message={
-          isLeader
+          canPublishPosts
             ? 'Welcome your team with a few words or a voice note.'
             : 'Updates and voice notes from your leader appear here. Check back soon.'
         }>
-        {isLeader && <Button label="Write the first post" onPress={() => openComposer(false)} />}
+        {canPublishPosts && (
+          <Button label="Write the first post" onPress={() => openComposer(false)} />
+        )}
       </EmptyState>
     );
   }
@@ -116,7 +119,7 @@ export function FeedContainer(): ReactElement {
             now={now}
             isByLeader={post.authorId === leaderId}
             isDeleting={post.id === deletingPostId}
-            onDelete={isLeader ? () => handleDelete(post.id) : undefined}
+            onDelete={canPublishPosts ? () => handleDelete(post.id) : undefined}
           />
         )}
       />

@@ -7,8 +7,8 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectLatestPost} from '../../services/slices/feed.slice';
-import {selectAccount} from '../../services/slices/session.slice';
+import {selectLatestPost} from '../../services/feed/feed.slice';
+import {selectAccount} from '../../services/session/session.slice';
 import {metrics, useColors} from '../../theme';
 import {formatPostTime, PostContent} from './PostContent';
 

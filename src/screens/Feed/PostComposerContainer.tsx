@@ -4,6 +4,7 @@ import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {object} from 'yup';
 import {Card} from '../../components/Card';
+import {StackScreen} from '../../components/connected/AppScreen';
 import {useDialogs} from '../../components/DialogProvider';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
@@ -14,10 +15,12 @@ import {usePlatform} from '../../hooks/useEnvironment';
 import {useForm} from '../../hooks/useForm';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {limits} from '../../services/generated/limits';
-import {selectUnsavedPostText, unsavedPostChanged} from '../../services/slices/unsavedText.slice';
+import {
+  selectUnsavedPostText,
+  unsavedPostChanged,
+} from '../../services/unsavedText/unsavedText.slice';
 import {formatCharacterCount} from '../../utils/text';
 import {createTextSchema} from '../../utils/validation';
-import {StackScreen} from '../common/AppScreen';
 import type {ScreenProps} from '../routes';
 import {RecorderCard} from './RecorderCard';
 import {useSendPost} from './useSendPost';

@@ -9,7 +9,7 @@ import {
   playbackStopped,
   playerActivated,
   selectIsActivePlayer,
-} from '../../services/slices/playback.slice';
+} from '../../services/feed/playback.slice';
 import {PlayBar, type PlaybackStatus} from './PlayBar';
 
 interface Props {

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {useAppDispatch} from '../../hooks/useStore';
-import {useCreatePostMutation} from '../../services/feed.api';
+import {useCreatePostMutation} from '../../services/feed/feed.api';
 import {hasProblemCode} from '../../services/problem';
 import {uploadFile} from '../../services/uploads/uploadFile';
 

@@ -3,8 +3,8 @@ import {AppState, type AppStateStatus} from 'react-native';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {useAppDispatch} from '../../hooks/useStore';
 import type {RecordingProgress} from '../../platform/audio';
+import {playbackStopped} from '../../services/feed/playback.slice';
 import {limits} from '../../services/generated/limits';
-import {playbackStopped} from '../../services/slices/playback.slice';
 
 const MIN_DURATION_SEC = 1;
 

@@ -7,7 +7,7 @@ import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import type {FollowUp} from '../../services/generated/api';
 import {createStyles, metrics, radius, useColors, useIsTextLarge} from '../../theme';
-import {getRecipientLabel} from '../common/ShareRow';
+import {getRecipientLabel} from '../Shares/ShareRow';
 
 interface Props {
   followUp: FollowUp;

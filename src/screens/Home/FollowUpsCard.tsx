@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {RowsCard} from '../../components/RowsCard';
+import {reportFailure} from '../../hooks/reportFailure';
+import {useFollowUp} from '../../hooks/useFollowUp';
 import type {FollowUp} from '../../services/generated/api';
-import {useDismissFollowUpMutation} from '../../services/suggestions.api';
-import {reportFailure} from '../common/reportFailure';
-import {useFollowUp} from '../common/useFollowUp';
+import {useDismissFollowUpMutation} from '../../services/suggestions/suggestions.api';
 import {FollowUpRow} from './FollowUpRow';
 
 const COLLAPSED_ROW_COUNT = 3;

@@ -1,25 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {TabScreen} from '../../components/connected/AppScreen';
+import {LoadFailure} from '../../components/connected/LoadFailure';
+import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
 import {Logo} from '../../components/Logo';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
+import {usePermission} from '../../hooks/usePermission.ts';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {refreshFeed} from '../../services/feedSync';
-import {useGetShareSummaryQuery} from '../../services/shares.api';
-import {refreshShares} from '../../services/shareSync';
-import {selectAccount, selectIsLeader} from '../../services/slices/session.slice';
-import {useGetSuggestionsQuery} from '../../services/suggestions.api';
-import {TabScreen} from '../common/AppScreen';
-import {LoadFailure} from '../common/LoadFailure';
-import {NotificationPrompt} from '../common/NotificationPrompt';
-import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
+import {refreshFeed} from '../../services/feed/feedSync';
+import {selectAccount} from '../../services/session/session.slice';
+import {useGetShareSummaryQuery} from '../../services/shares/shares.api';
+import {refreshShares} from '../../services/shares/shareSync';
+import {useGetSuggestionsQuery} from '../../services/suggestions/suggestions.api';
 import {LatestPostCard} from '../Feed/LatestPostCard';
 import {KeyboardInvitationCard} from '../KeyboardSetup/KeyboardInvitationCard';
 import {MemberInvitationCard} from '../TeamSettings/MemberInvitationCard';
 import {FollowUpsCard} from './FollowUpsCard';
 import {GoalsCard, GoalsSkeleton} from './GoalsCard';
+import {NotificationPrompt} from './NotificationPrompt';
 import {RecentOpensCard} from './RecentOpensCard';
 import {useTodayStats} from './useTodayStats';
 
@@ -28,7 +29,7 @@ export function HomeContainer(): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow();
   const account = useAppSelector(selectAccount);
-  const isLeader = useAppSelector(selectIsLeader);
+  const canManageMembers = usePermission('manageMembers');
   const today = useTodayStats(now);
   const summary = useGetShareSummaryQuery();
   const suggestions = useGetSuggestionsQuery();
@@ -54,7 +55,7 @@ export function HomeContainer(): ReactElement {
       <>
         {error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
         <GoalsCard stats={today.stats} displayName={account?.user.displayName ?? ''} />
-        {isLeader && <MemberInvitationCard />}
+        {canManageMembers && <MemberInvitationCard />}
         <KeyboardInvitationCard />
         <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
         <RecentOpensCard

@@ -4,10 +4,10 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {RowsCard} from '../../components/RowsCard';
+import {SettingsRow} from '../../components/SettingsRow';
 import type {Share} from '../../services/generated/api';
 import {formatTimeAgo} from '../../utils/time';
-import {SettingsRow} from '../common/SettingsRow';
-import {getItemTitle, ShareRow} from '../common/ShareRow';
+import {getItemTitle, ShareRow} from '../Shares/ShareRow';
 
 /** "Opened 5 min ago", "Opened yesterday", "Opened Friday". */
 function describeOpen(share: Share, now: number): string {

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {useEffect} from 'react';
 import type {TodayStats} from '../../services/generated/api';
-import {useGetTodayStatsQuery} from '../../services/stats.api';
+import {useGetTodayStatsQuery} from '../../services/stats/stats.api';
 import {getTimeZone} from '../../utils/timeZone';
 
 /** Today's counts, refetched when `now` passes local midnight. */

@@ -5,7 +5,7 @@ import {IconTile, type IconAppearance} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import type {ImportItem, RowProblem} from '../../services/generated/api';
 import {formatCount} from '../../utils/text';
-import {itemTypeAppearances} from '../common/appearances';
+import {itemTypes} from '../Library/itemTypes';
 
 interface PreviewRowProps extends IconAppearance {
   title: string;
@@ -30,13 +30,13 @@ function describeContent({status, type, versions}: ImportItem): string {
   if (status === 'extended') {
     return formatCount(versions.filter(version => version.isNew).length, 'new version');
   }
-  return versions.length > 1 ? `${versions.length} versions` : itemTypeAppearances[type].label;
+  return versions.length > 1 ? `${versions.length} versions` : itemTypes[type].label;
 }
 
 export function ImportItemRow({item}: {item: ImportItem}): ReactElement {
   const version = item.versions.find(({isNew}) => isNew) ?? item.versions.at(0);
   return (
-    <PreviewRow {...itemTypeAppearances[item.type]} title={item.title}>
+    <PreviewRow {...itemTypes[item.type]} title={item.title}>
       <Text variant="caption" color="textMuted" numberOfLines={2}>
         {`${item.category} · ${describeContent(item)}`}
       </Text>

@@ -5,9 +5,9 @@ import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {showErrorToast, showSuccessToast} from '../../components/toast';
 import {useAppDispatch} from '../../hooks/useStore';
-import {useAddStarterLibraryMutation} from '../../services/imports.api';
-import {refreshLibrary} from '../../services/librarySync';
+import {refreshLibrary} from '../../services/library/librarySync';
 import {getErrorMessage} from '../../services/problem';
+import {useAddStarterLibraryMutation} from '../../services/spreadsheets/imports.api';
 
 /** The two ways to fill an empty library without typing. */
 export function QuickStartButtons(): ReactElement {

@@ -3,8 +3,11 @@ import {usePlatform} from '../../hooks/useEnvironment';
 import type {LocalFile} from '../../platform/files';
 import type {ImportPreview} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
-import {usePreviewContentMutation, type ImportContent} from '../../services/imports.api';
 import {getErrorMessage} from '../../services/problem';
+import {
+  usePreviewContentMutation,
+  type ImportContent,
+} from '../../services/spreadsheets/imports.api';
 import {formatFileSize} from '../../utils/fileSize';
 
 export type ImportSource = 'file' | 'paste';

@@ -2,12 +2,12 @@ import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/IconButton';
+import {reportFailure} from '../../hooks/reportFailure';
 import {
   useAddFavoriteMutation,
   useGetSuggestionsQuery,
   useRemoveFavoriteMutation,
-} from '../../services/suggestions.api';
-import {reportFailure} from '../common/reportFailure';
+} from '../../services/suggestions/suggestions.api';
 
 export function FavoriteButton({itemId}: {itemId: string}): ReactElement {
   const isFavorite = useGetSuggestionsQuery().data?.favoriteItemIds.includes(itemId);

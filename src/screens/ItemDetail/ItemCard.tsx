@@ -8,8 +8,8 @@ import {useNow} from '../../hooks/useNow';
 import type {Item, Version, VersionResult} from '../../services/generated/api';
 import {useIsTextLarge} from '../../theme';
 import {formatDay} from '../../utils/time';
-import {describeItemType, itemTypeAppearances} from '../common/appearances';
-import {UploadStatus} from '../common/UploadStatus';
+import {describeItemType, itemTypes} from '../Library/itemTypes';
+import {UploadStatus} from '../Uploads/UploadStatus';
 import {FavoriteButton} from './FavoriteButton';
 import {MessagePreview} from './MessagePreview';
 import {ContentButton} from './PreviewButtons';
@@ -40,7 +40,7 @@ export function ItemCard({
   return (
     <Card>
       <View style={styles.summary}>
-        {!isTextLarge && <IconTile {...itemTypeAppearances[item.type]} />}
+        {!isTextLarge && <IconTile {...itemTypes[item.type]} />}
         <View style={styles.texts}>
           <View style={styles.captionLine}>
             <Text variant="caption" color="textMuted">

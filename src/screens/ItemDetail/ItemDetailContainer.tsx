@@ -4,23 +4,23 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShareIcon from 'lucide-react-native/icons/share';
 import {useState, type ReactElement} from 'react';
 import {object} from 'yup';
+import {StackScreen} from '../../components/connected/AppScreen';
+import {RemovedScreen} from '../../components/connected/RemovedScreen';
 import {IconButton} from '../../components/IconButton';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useForm} from '../../hooks/useForm';
+import {usePermission} from '../../hooks/usePermission.ts';
 import {useSendShare} from '../../hooks/useSendShare';
 import {useAppSelector} from '../../hooks/useStore';
 import {limits} from '../../services/generated/limits';
-import {selectCategory, selectItem} from '../../services/slices/library.slice';
-import {selectIsLeader} from '../../services/slices/session.slice';
-import {useGetItemResultsQuery} from '../../services/suggestions.api';
+import {selectCategory, selectItem} from '../../services/library/library.slice';
+import {useGetItemResultsQuery} from '../../services/suggestions/suggestions.api';
 import {createTextSchema} from '../../utils/validation';
-import {StackScreen} from '../common/AppScreen';
-import {QueuedShares} from '../common/QueuedShares';
-import {RemovedScreen} from '../common/RemovedScreen';
 import {useLibraryRefresh} from '../Library/useLibraryRefresh';
 import type {ScreenProps} from '../routes';
+import {QueuedShares} from '../Shares/QueuedShares';
 import {ItemCard} from './ItemCard';
 import {RecipientPageButton} from './PreviewButtons';
 import {RecipientCard} from './RecipientCard';
@@ -30,7 +30,7 @@ const validationSchema = object({recipientName: createTextSchema('The name', lim
 
 export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail'>): ReactElement {
   const {itemId, followUpShareId, recipientName: initialName = ''} = route.params;
-  const isLeader = useAppSelector(selectIsLeader);
+  const canEditLibrary = usePermission('editLibrary');
   const item = useAppSelector(state => selectItem(state, itemId));
   const category = useAppSelector(state => item && selectCategory(state, item.categoryId));
   const isPublished = item?.status === 'published';
@@ -67,7 +67,7 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
     <StackScreen
       title={category?.name ?? 'Library'}
       actions={
-        isLeader && (
+        canEditLibrary && (
           <IconButton icon={Pencil} label="Edit item" color="onBrand" onPress={editItem} />
         )
       }>

@@ -5,7 +5,7 @@ import {Text} from '../../components/Text';
 import type {Item} from '../../services/generated/api';
 import {createStyles, fonts, radius} from '../../theme';
 import {NAME_TOKEN} from '../../utils/nameToken';
-import {ItemThumbnail} from '../common/ItemThumbnail';
+import {ItemThumbnail} from '../Library/ItemThumbnail';
 
 interface Props {
   item: Item;

@@ -6,9 +6,9 @@ import {Button} from '../../components/Button';
 import {openUrl} from '../../components/openUrl';
 import {showErrorToast} from '../../components/toast';
 import type {Item, ItemType} from '../../services/generated/api';
-import {useLazyGetItemPreviewUrlQuery} from '../../services/media.api';
 import {getErrorMessage} from '../../services/problem';
-import {itemTypeAppearances} from '../common/appearances';
+import {useLazyGetItemPreviewUrlQuery} from '../../services/uploads/media.api';
+import {itemTypes} from '../Library/itemTypes';
 
 const CONTENT_LABELS: Partial<Record<ItemType, string>> = {
   video: 'Watch the video',
@@ -21,7 +21,7 @@ const CONTENT_LABELS: Partial<Record<ItemType, string>> = {
 export function ContentButton({item}: {item: Item}): ReactElement | null {
   const navigation = useNavigation();
   const label = CONTENT_LABELS[item.type];
-  const {icon, tone} = itemTypeAppearances[item.type];
+  const {icon, tone} = itemTypes[item.type];
   return label ? (
     <Button
       label={label}

@@ -9,7 +9,10 @@ import {Chip, ChipRow} from '../../components/Chip';
 import {FormTextField} from '../../components/TextField';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useNow} from '../../hooks/useNow';
-import {useGetLastShareQuery, useGetSuggestionsQuery} from '../../services/suggestions.api';
+import {
+  useGetLastShareQuery,
+  useGetSuggestionsQuery,
+} from '../../services/suggestions/suggestions.api';
 import {normalizeSearchText} from '../../utils/search';
 import {formatDay} from '../../utils/time';
 

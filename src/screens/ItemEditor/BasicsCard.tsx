@@ -6,8 +6,8 @@ import {Select} from '../../components/Select';
 import {FormTextField} from '../../components/TextField';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ItemType} from '../../services/generated/api';
-import {selectCategories} from '../../services/slices/library.slice';
-import {itemTypeAppearances} from '../common/appearances';
+import {selectCategories} from '../../services/library/library.slice';
+import {itemTypes} from '../Library/itemTypes';
 import {changeItemType, type ItemFormValues} from './itemForm';
 
 const TITLE_EXAMPLES: Record<ItemType, string> = {
@@ -18,7 +18,7 @@ const TITLE_EXAMPLES: Record<ItemType, string> = {
   link: 'Starter plan',
 };
 
-const typeOptions = Object.entries(itemTypeAppearances).map(([type, {label}]) => ({
+const typeOptions = Object.entries(itemTypes).map(([type, {label}]) => ({
   value: type as ItemType,
   label,
 }));

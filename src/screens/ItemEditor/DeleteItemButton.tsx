@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/DialogProvider';
 import {showErrorToast} from '../../components/toast';
-import {useDeleteItemMutation} from '../../services/library.api';
+import {useDeleteItemMutation} from '../../services/library/library.api';
 import {getErrorMessage, hasProblemCode} from '../../services/problem';
 
 interface Props {

@@ -8,20 +8,24 @@ import {useDialogs} from '../../components/DialogProvider';
 import {Field} from '../../components/Field';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
-import type {Item} from '../../services/generated/api';
-import {limits} from '../../services/generated/limits';
+import type {Item, ItemType} from '../../services/generated/api';
 import {formatFileSize} from '../../utils/fileSize';
-import {describeItemType, itemTypeAppearances} from '../common/appearances';
-import {UploadStatus} from '../common/UploadStatus';
+import {describeItemType, itemTypes, type ItemFileDefinition} from '../Library/itemTypes';
+import {UploadStatus} from '../Uploads/UploadStatus';
 import {useFileChoice} from './useFileChoice';
 
-export function FileCard({type, item}: {type: 'video' | 'pdf'; item?: Item}): ReactElement {
+interface FileCardProps {
+  type: ItemType;
+  fileDefinition: ItemFileDefinition;
+  item?: Item;
+}
+
+export function FileCard({type, fileDefinition, item}: FileCardProps): ReactElement {
   const dialogs = useDialogs();
-  const {file, error, isChoosing, chooseFile} = useFileChoice('file');
-  const isVideo = type === 'video';
-  const noun = isVideo ? 'video' : 'PDF';
-  const tile = <IconTile {...itemTypeAppearances[type]} />;
-  const sizeLimit = formatFileSize(isVideo ? limits.videoBytes : limits.pdfBytes);
+  const {noun, uploadKind, maxBytes} = fileDefinition;
+  const {file, error, isChoosing, chooseFile} = useFileChoice('file', maxBytes);
+  const tile = <IconTile {...itemTypes[type]} />;
+  const sizeLimit = formatFileSize(maxBytes);
   const hint = item?.mediaPath
     ? `Up to ${sizeLimit}. The current ${noun} stays live until a new one is ready.`
     : `Up to ${sizeLimit}. Your team sees this item once the ${noun} is ready.`;
@@ -35,7 +39,7 @@ export function FileCard({type, item}: {type: 'video' | 'pdf'; item?: Item}): Re
 
   return (
     <Card>
-      <Field label={isVideo ? 'Video' : 'PDF'} hint={hint} error={error}>
+      <Field label={itemTypes[type].label} hint={hint} error={error}>
         {file && (
           <ListRow
             title={file.name}
@@ -52,7 +56,7 @@ export function FileCard({type, item}: {type: 'video' | 'pdf'; item?: Item}): Re
           icon={Upload}
           variant="tinted"
           busy={isChoosing}
-          onPress={isVideo ? chooseVideoSource : () => chooseFile('pdf')}
+          onPress={uploadKind === 'video' ? chooseVideoSource : () => chooseFile(uploadKind)}
         />
       </Field>
     </Card>

@@ -9,8 +9,8 @@ import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectItem} from '../../services/slices/library.slice';
-import {itemTypeAppearances} from '../common/appearances';
+import {selectItem} from '../../services/library/library.slice';
+import {itemTypes} from '../Library/itemTypes';
 import {ScriptChooser} from './ScriptChooser';
 
 export function FollowUpCard({itemId}: {itemId: string}): ReactElement {
@@ -33,7 +33,7 @@ export function FollowUpCard({itemId}: {itemId: string}): ReactElement {
         {scriptId ? (
           <ListRow
             title={script?.title ?? 'Script removed'}
-            leading={<IconTile {...itemTypeAppearances.script} />}
+            leading={<IconTile {...itemTypes.script} />}
             trailing={
               <IconButton
                 icon={X}

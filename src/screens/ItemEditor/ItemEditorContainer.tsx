@@ -1,12 +1,13 @@
 import {FormikProvider} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {v4 as generateUuid} from 'uuid';
+import {StackScreen} from '../../components/connected/AppScreen';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectItem} from '../../services/slices/library.slice';
-import {StackScreen} from '../common/AppScreen';
+import {selectItem} from '../../services/library/library.slice';
+import {itemTypes} from '../Library/itemTypes.ts';
 import type {ScreenProps} from '../routes';
 import {BasicsCard} from './BasicsCard';
 import {ConflictActions} from './ConflictActions';
@@ -38,7 +39,7 @@ export function ItemEditorContainer({
       onSaved: closeAfterSave,
     });
   const {type, file} = form.values;
-  const takesFile = type === 'video' || type === 'pdf';
+  const fileDefinition = itemTypes[type].file;
 
   function closeAfterSave(values: ItemFormValues): void {
     // The leader may have left this screen while the request was in flight.
@@ -67,7 +68,9 @@ export function ItemEditorContainer({
         <ScrollBody>
           {isRestored && <RestoredTextBanner onDiscard={discardChanges} />}
           <BasicsCard isNew={!openedItem} />
-          {takesFile && <FileCard key={type} type={type} item={savedItem} />}
+          {fileDefinition && (
+            <FileCard key={type} type={type} fileDefinition={fileDefinition} item={savedItem} />
+          )}
           {type === 'guide' && <GuideCard />}
           <VersionList />
           <LinkPreviewCard item={savedItem} />
@@ -81,7 +84,7 @@ export function ItemEditorContainer({
           ) : (
             <SubmitButton
               form={form}
-              label={takesFile && !file && !openedItem ? 'Save as draft' : 'Save'}
+              label={fileDefinition && !file && !openedItem ? 'Save as draft' : 'Save'}
             />
           )}
         </ScreenFooter>

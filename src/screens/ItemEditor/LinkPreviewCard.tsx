@@ -8,15 +8,16 @@ import {Field} from '../../components/Field';
 import {IconButton} from '../../components/IconButton';
 import {FormTextField} from '../../components/TextField';
 import type {Item} from '../../services/generated/api';
-import {ItemThumbnail} from '../common/ItemThumbnail';
-import {UploadStatus} from '../common/UploadStatus';
+import {limits} from '../../services/generated/limits.ts';
+import {ItemThumbnail} from '../Library/ItemThumbnail';
+import {UploadStatus} from '../Uploads/UploadStatus';
 import type {ItemFormValues} from './itemForm';
 import {useFileChoice} from './useFileChoice';
 
 /** The title and picture that recipients see on the link. */
 export function LinkPreviewCard({item}: {item?: Item}): ReactElement {
   const {values, setValues} = useFormikContext<ItemFormValues>();
-  const {file, error, isChoosing, chooseFile} = useFileChoice('thumbnail');
+  const {file, error, isChoosing, chooseFile} = useFileChoice('thumbnail', limits.thumbnailBytes);
   const hasSavedPicture = Boolean(item?.hasCustomThumbnail);
   const hasPicture = file !== null || (hasSavedPicture && !values.removesThumbnail);
 

@@ -4,9 +4,9 @@ import {DividedRows} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectSearchIndex} from '../../services/slices/library.slice';
+import {selectSearchIndex} from '../../services/library/library.slice';
 import {searchItems} from '../../utils/search';
-import {ItemRow} from '../common/ItemRow';
+import {ItemRow} from '../Library/ItemRow';
 
 const MAX_ROW_COUNT = 20;
 

@@ -2,7 +2,7 @@ import {array, object, string} from 'yup';
 import type {LocalFile} from '../../platform/files';
 import type {Item, ItemType, VersionInput} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
-import type {ItemTextValues} from '../../services/slices/unsavedText.slice';
+import type {ItemTextValues} from '../../services/unsavedText/unsavedText.slice';
 import {createRequiredTextSchema, createTextSchema} from '../../utils/validation';
 
 /** A script's own title is often private, such as an objection. */

@@ -3,19 +3,11 @@ import {useEffect, useState} from 'react';
 import {useStore} from 'react-redux';
 import {usePlatform} from '../../hooks/useEnvironment';
 import type {FileKind, LocalFile} from '../../platform/files';
-import {limits} from '../../services/generated/limits';
-import {selectUploadJobs} from '../../services/slices/uploads.slice';
 import type {RootState} from '../../services/state';
+import {selectUploadJobs} from '../../services/uploads/uploads.slice';
 import {formatFileSize} from '../../utils/fileSize';
 
 type ItemFileKind = Exclude<FileKind, 'spreadsheet'>;
-
-const MAX_BYTES_BY_KIND: Record<ItemFileKind, number> = {
-  galleryVideo: limits.videoBytes,
-  video: limits.videoBytes,
-  pdf: limits.pdfBytes,
-  image: limits.thumbnailBytes,
-};
 
 interface FileChoice {
   file: LocalFile | null;
@@ -34,7 +26,7 @@ function getSizeError({size}: LocalFile, maxBytes: number): string | undefined {
 }
 
 /** Binds the file picker to a field of the item form. */
-export function useFileChoice(fieldName: 'file' | 'thumbnail'): FileChoice {
+export function useFileChoice(fieldName: 'file' | 'thumbnail', maxBytes: number): FileChoice {
   const {filePicker, fileSystem} = usePlatform();
   const store = useStore<RootState>();
   const [{value: file}, , {setValue}] = useField<LocalFile | null>(fieldName);
@@ -57,7 +49,7 @@ export function useFileChoice(fieldName: 'file' | 'thumbnail'): FileChoice {
       const pickedFile = await filePicker.pickFile(kind);
       if (pickedFile) {
         pickedUris.add(pickedFile.uri);
-        const sizeError = getSizeError(pickedFile, MAX_BYTES_BY_KIND[kind]);
+        const sizeError = getSizeError(pickedFile, maxBytes);
         setError(sizeError);
         await setValue(sizeError ? file : pickedFile);
       }

@@ -8,7 +8,7 @@ import {
   selectUnsavedItem,
   unsavedItemChanged,
   unsavedItemRemoved,
-} from '../../services/slices/unsavedText.slice';
+} from '../../services/unsavedText/unsavedText.slice';
 import {
   convertToFormValues,
   createNewItemValues,

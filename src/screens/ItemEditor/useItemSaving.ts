@@ -1,13 +1,13 @@
 import {useRef, useState} from 'react';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {Item} from '../../services/generated/api';
-import {useDeleteItemThumbnailMutation} from '../../services/library.api';
-import {refreshLibrary} from '../../services/librarySync';
+import {useDeleteItemThumbnailMutation} from '../../services/library/library.api';
+import {selectItem} from '../../services/library/library.slice';
+import {refreshLibrary} from '../../services/library/librarySync';
+import {saveExistingItem, saveNewItem, type ItemFields} from '../../services/library/saveItem';
 import {hasProblemCode} from '../../services/problem';
-import {saveExistingItem, saveNewItem, type ItemFields} from '../../services/saveItem';
-import {selectItem} from '../../services/slices/library.slice';
-import {uploadQueued} from '../../services/slices/uploads.slice';
 import {cancelItemUpload} from '../../services/uploads/uploadJobs';
+import {uploadQueued} from '../../services/uploads/uploads.slice';
 import type {ItemFormValues} from './itemForm';
 
 interface ItemSaving {

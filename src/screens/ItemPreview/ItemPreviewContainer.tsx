@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {Card} from '../../components/Card';
+import {StackScreen} from '../../components/connected/AppScreen';
+import {RemovedScreen} from '../../components/connected/RemovedScreen';
 import {Markdown} from '../../components/Markdown';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectItem} from '../../services/slices/library.slice';
-import {StackScreen} from '../common/AppScreen';
-import {RemovedScreen} from '../common/RemovedScreen';
+import {selectItem} from '../../services/library/library.slice';
 import {useLibraryRefresh} from '../Library/useLibraryRefresh';
 import type {ScreenProps} from '../routes';
 import {MediaViewer} from './MediaViewer';

@@ -1,5 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, type ReactElement} from 'react';
+import {StackScreen} from '../../components/connected/AppScreen';
 import {ErrorState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -9,14 +10,13 @@ import {
   inviteDiscarded,
   inviteReceived,
   selectPendingInvite,
-} from '../../services/slices/onboarding.slice';
-import {isSubscribed, selectAccount} from '../../services/slices/session.slice';
+} from '../../services/session/onboarding.slice';
+import {isSubscribed, selectAccount} from '../../services/session/session.slice';
 import {
   useGetInvitePreviewQuery,
   useJoinTeamMutation,
   useLazyGetInvitePreviewQuery,
-} from '../../services/teams.api';
-import {StackScreen} from '../common/AppScreen';
+} from '../../services/teams/teams.api';
 import type {ScreenProps} from '../routes';
 import {JoinCodeForm} from './JoinCodeForm';
 import {TeamPreviewCard, TeamPreviewSkeleton} from './TeamPreviewCard';

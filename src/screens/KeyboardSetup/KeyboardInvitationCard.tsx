@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type {ReactElement} from 'react';
-import {isKeyboardReady, useGetKeyboardStatusQuery} from '../../services/keyboard.api';
-import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
+import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
+import {isKeyboardReady, useGetKeyboardStatusQuery} from '../../services/keyboard/keyboard.api';
 
 /** Renders nothing once the keyboard is set up. */
 export function KeyboardInvitationCard(): ReactElement | null {

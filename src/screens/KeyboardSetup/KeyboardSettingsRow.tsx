@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type {ReactElement} from 'react';
-import {useGetKeyboardStatusQuery} from '../../services/keyboard.api';
-import {SettingsRow} from '../common/SettingsRow';
+import {SettingsRow} from '../../components/SettingsRow';
+import {useGetKeyboardStatusQuery} from '../../services/keyboard/keyboard.api';
 import {describeStatus} from './guides';
 
 export function KeyboardSettingsRow(): ReactElement {

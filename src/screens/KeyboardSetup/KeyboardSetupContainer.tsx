@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {StackScreen} from '../../components/connected/AppScreen';
 import {PageHeading} from '../../components/PageHeading';
 import {ScrollBody} from '../../components/ScreenBody';
 import {showErrorToast} from '../../components/toast';
 import {usePlatform} from '../../hooks/useEnvironment';
-import {isKeyboardReady, useGetKeyboardStatusQuery} from '../../services/keyboard.api';
-import {StackScreen} from '../common/AppScreen';
+import {isKeyboardReady, useGetKeyboardStatusQuery} from '../../services/keyboard/keyboard.api';
 import {guides} from './guides';
 import {PrivacyCard} from './PrivacyCard';
 import {StepsCard} from './StepsCard';

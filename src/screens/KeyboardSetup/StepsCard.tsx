@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import type {KeyboardStatus} from '../../platform/keyboard';
-import {isKeyboardReady} from '../../services/keyboard.api';
+import {isKeyboardReady} from '../../services/keyboard/keyboard.api';
 import {createStyles, radius} from '../../theme';
 import {describeStatus, type SetupGuide, type SetupStep} from './guides';
 

@@ -1,5 +1,5 @@
-import type {Tone} from '../../theme';
 import type {KeyboardBridge, KeyboardStatus} from '../../platform/keyboard';
+import type {Tone} from '../../theme';
 
 export interface SetupStep {
   title: string;

@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {object} from 'yup';
+import {FormSheet} from '../../components/connected/FormSheet';
 import {FormTextField} from '../../components/TextField';
 import type {Category} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
-import {useCreateCategoryMutation, useUpdateCategoryMutation} from '../../services/library.api';
+import {
+  useCreateCategoryMutation,
+  useUpdateCategoryMutation,
+} from '../../services/library/library.api';
 import {createRequiredTextSchema} from '../../utils/validation';
-import {FormSheet} from '../common/FormSheet';
 import {CategoryIconField} from './CategoryIconField';
 
 const validationSchema = object({

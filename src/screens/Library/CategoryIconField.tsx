@@ -5,7 +5,7 @@ import {Field} from '../../components/Field';
 import {IconTile} from '../../components/IconTile';
 import {Touchable} from '../../components/Touchable';
 import {createStyles} from '../../theme';
-import {categoryAppearances} from '../common/appearances';
+import {categoryAppearances} from './categoryAppearances';
 
 /** The `icon` field of the enclosing form. */
 export function CategoryIconField(): ReactElement {

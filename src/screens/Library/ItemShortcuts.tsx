@@ -6,10 +6,10 @@ import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectItemsById} from '../../services/slices/library.slice';
-import {useGetSuggestionsQuery} from '../../services/suggestions.api';
+import {selectItemsById} from '../../services/library/library.slice';
+import {useGetSuggestionsQuery} from '../../services/suggestions/suggestions.api';
 import {createStyles, metrics, radius, useColors} from '../../theme';
-import {describeItemType, itemTypeAppearances} from '../common/appearances';
+import {describeItemType, itemTypes} from './itemTypes';
 
 const TILE_GAP = 8;
 const MIN_TILE_WIDTH = 108;
@@ -56,7 +56,7 @@ export const ItemShortcuts = memo(function ItemShortcutsView({
             style={[styles.tile, {width: tileWidth}]}
             onPress={() => onOpenItem(item.id)}>
             <View style={styles.icons}>
-              <IconTile {...itemTypeAppearances[item.type]} size={34} />
+              <IconTile {...itemTypes[item.type]} size={34} />
               {isFavorite ? (
                 <Star size={14} color={colors.favorite} fill={colors.favorite} />
               ) : (

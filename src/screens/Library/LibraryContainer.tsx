@@ -1,21 +1,21 @@
 import {useState, type ReactElement} from 'react';
 import {CardSegment} from '../../components/Card';
+import {TabScreen} from '../../components/connected/AppScreen';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
+import {NoSearchResults} from '../../components/NoSearchResults';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {Text} from '../../components/Text';
+import {usePermission} from '../../hooks/usePermission.ts';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Category, Item} from '../../services/generated/api';
-import {selectCategories, selectItemsByCategory} from '../../services/slices/library.slice';
-import {selectIsLeader} from '../../services/slices/session.slice';
+import {selectCategories, selectItemsByCategory} from '../../services/library/library.slice';
 import {formatCount} from '../../utils/text';
-import {categoryAppearances} from '../common/appearances';
-import {TabScreen} from '../common/AppScreen';
-import {ItemRow} from '../common/ItemRow';
-import {NoSearchResults} from '../common/NoSearchResults';
 import type {ScreenProps} from '../routes';
+import {categoryAppearances} from './categoryAppearances';
 import {CategoryFormSheet} from './CategoryFormSheet';
+import {ItemRow} from './ItemRow';
 import {ItemShortcuts} from './ItemShortcuts';
 import {LibraryActions} from './LibraryActions';
 import {LibraryPlaceholder} from './LibraryPlaceholder';
@@ -25,7 +25,7 @@ import {useLibraryRefresh} from './useLibraryRefresh';
 import {usePendingRecipient} from './usePendingRecipient';
 
 export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactElement {
-  const isLeader = useAppSelector(selectIsLeader);
+  const canEditLibrary = usePermission('editLibrary');
   const categories = useAppSelector(selectCategories);
   const itemsByCategory = useAppSelector(selectItemsByCategory);
   const {results, fieldProps} = useItemSearch();
@@ -51,7 +51,9 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
     <TabScreen
       title="Library"
       actions={
-        isLeader && <LibraryActions categoryCount={categories.length} onAddCategory={addCategory} />
+        canEditLibrary && (
+          <LibraryActions categoryCount={categories.length} onAddCategory={addCategory} />
+        )
       }>
       <ListBody
         data={rows}

@@ -2,9 +2,9 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {usePermission} from '../../hooks/usePermission.ts';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectLibraryError, selectLibraryEtag} from '../../services/slices/library.slice';
-import {selectIsLeader} from '../../services/slices/session.slice';
+import {selectLibraryError, selectLibraryEtag} from '../../services/library/library.slice';
 import {QuickStartButtons} from '../Import/QuickStartButtons';
 import {LibrarySkeleton} from './LibrarySkeleton';
 
@@ -15,7 +15,7 @@ interface Props {
 
 /** The loading, error and empty states of a library without categories. */
 export function LibraryPlaceholder({onRetry, onAddCategory}: Props): ReactElement {
-  const isLeader = useAppSelector(selectIsLeader);
+  const canEditLibrary = usePermission('editLibrary');
   const isLoaded = useAppSelector(selectLibraryEtag) !== null;
   const errorMessage = useAppSelector(selectLibraryError);
 
@@ -26,7 +26,7 @@ export function LibraryPlaceholder({onRetry, onAddCategory}: Props): ReactElemen
       <LibrarySkeleton />
     );
   }
-  return isLeader ? (
+  return canEditLibrary ? (
     <EmptyState
       icon={LibraryBig}
       title="Build your library"

@@ -5,8 +5,8 @@ import {useEffect, type ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
 import {useAppDispatch} from '../../hooks/useStore';
-import {sharesApi} from '../../services/shares.api';
-import {shareQueued} from '../../services/slices/shareQueue.slice';
+import {shareQueued} from '../../services/shares/shareQueue.slice';
+import {sharesApi} from '../../services/shares/shares.api';
 import {usePendingRecipient} from './usePendingRecipient';
 
 const isShareMade = isAnyOf(sharesApi.endpoints.createShare.matchFulfilled, shareQueued);

@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Item} from '../../services/generated/api';
-import {selectSearchIndex} from '../../services/slices/library.slice';
+import {selectSearchIndex} from '../../services/library/library.slice';
 import {searchItems} from '../../utils/search';
 
 interface ItemSearch {

@@ -1,10 +1,10 @@
 import {useStore} from 'react-redux';
 import {showErrorToast} from '../../components/toast';
 import {useAppDispatch} from '../../hooks/useStore';
-import {refreshLibrary} from '../../services/librarySync';
-import {selectLibraryError, selectLibraryEtag} from '../../services/slices/library.slice';
+import {selectLibraryError, selectLibraryEtag} from '../../services/library/library.slice';
+import {refreshLibrary} from '../../services/library/librarySync';
 import type {RootState} from '../../services/state';
-import {suggestionsApi} from '../../services/suggestions.api';
+import {suggestionsApi} from '../../services/suggestions/suggestions.api';
 
 /** The handler for pull to refresh. A failure is a toast, because the saved library stays visible. */
 export function useLibraryRefresh(): () => Promise<void> {

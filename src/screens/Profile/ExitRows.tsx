@@ -4,11 +4,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useDialogs} from '../../components/DialogProvider';
+import {SettingsRow} from '../../components/SettingsRow';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useAppDispatch} from '../../hooks/useStore';
-import {deleteAccount, signOut} from '../../services/session';
-import {useLeaveTeamMutation} from '../../services/teams.api';
-import {SettingsRow} from '../common/SettingsRow';
-import {useConfirmedAction} from '../common/useConfirmedAction';
+import {deleteAccount, signOut} from '../../services/session/session';
+import {useLeaveTeamMutation} from '../../services/teams/teams.api';
 
 export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();

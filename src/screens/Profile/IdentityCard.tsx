@@ -4,14 +4,14 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
+import {FormSheet} from '../../components/connected/FormSheet';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {FormTextField} from '../../components/TextField';
-import {useUpdateAccountMutation} from '../../services/account.api';
 import type {Account} from '../../services/generated/api';
+import {useUpdateAccountMutation} from '../../services/session/account.api';
 import {useIsTextLarge} from '../../theme';
-import {FormSheet} from '../common/FormSheet';
-import {displayNameFormSchema} from '../common/nameSchemas';
+import {displayNameFormSchema} from './nameSchemas';
 
 export function IdentityCard({user}: {user: Account['user']}): ReactElement {
   const isTextLarge = useIsTextLarge();

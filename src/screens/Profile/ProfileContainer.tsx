@@ -1,18 +1,18 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
+import {StackScreen} from '../../components/connected/AppScreen';
 import {openUrl} from '../../components/openUrl';
 import {ScrollBody} from '../../components/ScreenBody';
+import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
 import {useEnvironment} from '../../hooks/useEnvironment';
 import {useAppSelector} from '../../hooks/useStore';
-import {useLazyGetAccountQuery} from '../../services/account.api';
-import {selectAccount} from '../../services/slices/session.slice';
-import {StackScreen} from '../common/AppScreen';
-import {OperatorContact} from '../common/OperatorContact';
-import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
+import {useLazyGetAccountQuery} from '../../services/session/account.api';
+import {selectAccount} from '../../services/session/session.slice';
 import {KeyboardSettingsRow} from '../KeyboardSetup/KeyboardSettingsRow';
 import {DeleteAccountRow, LeaveTeamRow, SignOutRow} from './ExitRows';
 import {IdentityCard} from './IdentityCard';
+import {OperatorContact} from './OperatorContact';
 import {SubscriptionGroup} from './SubscriptionGroup';
 import {TeamRow} from './TeamRow';
 
@@ -23,8 +23,8 @@ export function ProfileContainer(): ReactElement | null {
   if (!account) {
     return null;
   }
-  const {user, team, membership, subscription} = account;
-  const isLeader = membership?.role === 'leader';
+  const {user, team, permissions, subscription} = account;
+  const isOwner = permissions.includes('manageOwnership');
 
   return (
     <StackScreen title="Profile">
@@ -32,7 +32,7 @@ export function ProfileContainer(): ReactElement | null {
         <IdentityCard user={user} />
         {team && (
           <SettingsGroup>
-            <TeamRow team={team} isLeader={isLeader} />
+            <TeamRow team={team} canManageMembers={permissions.includes('manageMembers')} />
             <KeyboardSettingsRow />
           </SettingsGroup>
         )}
@@ -54,8 +54,8 @@ export function ProfileContainer(): ReactElement | null {
         </SettingsGroup>
         <SettingsGroup>
           <SignOutRow />
-          {team && !isLeader && <LeaveTeamRow teamName={team.name} />}
-          <DeleteAccountRow ledTeamName={isLeader ? team?.name : undefined} />
+          {team && !isOwner && <LeaveTeamRow teamName={team.name} />}
+          <DeleteAccountRow ledTeamName={isOwner ? team?.name : undefined} />
         </SettingsGroup>
       </ScrollBody>
     </StackScreen>

@@ -4,8 +4,8 @@ import moment from 'moment';
 import type {ReactElement} from 'react';
 import {Badge} from '../../components/Badge';
 import {openUrl} from '../../components/openUrl';
+import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
 import type {Subscription} from '../../services/generated/api';
-import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
 
 /** Every store purchase is the App Store's, whichever phone the user holds now. */
 const MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';

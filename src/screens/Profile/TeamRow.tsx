@@ -1,12 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
+import {SettingsRow} from '../../components/SettingsRow';
 import type {Team} from '../../services/generated/api';
-import {SettingsRow} from '../common/SettingsRow';
 
-export function TeamRow({team, isLeader}: {team: Team; isLeader: boolean}): ReactElement {
+export function TeamRow({
+  team,
+  canManageMembers,
+}: {
+  team: Team;
+  canManageMembers: boolean;
+}): ReactElement {
   const navigation = useNavigation();
-  return isLeader ? (
+  return canManageMembers ? (
     <SettingsRow
       icon={Users}
       tone="info"

@@ -5,15 +5,19 @@ import {Gesture, type PanGesture} from 'react-native-gesture-handler';
 import ReorderableList, {reorderItems} from 'react-native-reorderable-list';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {StackScreen} from '../../components/connected/AppScreen';
 import {ScreenFooter} from '../../components/ScreenFooter';
+import {reportFailure} from '../../hooks/reportFailure';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useAppSelector} from '../../hooks/useStore';
-import {useReorderCategoriesMutation, useReorderItemsMutation} from '../../services/library.api';
-import {selectCategories, selectItemsByCategory} from '../../services/slices/library.slice';
+import {
+  useReorderCategoriesMutation,
+  useReorderItemsMutation,
+} from '../../services/library/library.api';
+import {selectCategories, selectItemsByCategory} from '../../services/library/library.slice';
 import {metrics} from '../../theme';
-import {categoryAppearances, itemTypeAppearances} from '../common/appearances';
-import {StackScreen} from '../common/AppScreen';
-import {reportFailure} from '../common/reportFailure';
+import {categoryAppearances} from '../Library/categoryAppearances';
+import {itemTypes} from '../Library/itemTypes';
 import type {ScreenProps} from '../routes';
 import {LONG_PRESS_DELAY_MS, ReorderRow, type ReorderEntry} from './ReorderRow';
 
@@ -33,7 +37,7 @@ function useInitialEntries(categoryId: string | undefined): ReorderEntry[] {
   const [entries] = useState(() =>
     categoryId
       ? (itemsByCategory.get(categoryId) ?? []).map(({id, title, type}) => ({
-          ...itemTypeAppearances[type],
+          ...itemTypes[type],
           id,
           title,
         }))

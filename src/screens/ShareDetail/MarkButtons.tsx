@@ -4,15 +4,15 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import moment from 'moment';
 import {useState, type ComponentProps, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
+import {reportFailure, type MutationRequest} from '../../hooks/reportFailure';
 import type {Share} from '../../services/generated/api';
 import {
   useMarkConversionMutation,
   useMarkFollowUpMutation,
   useUnmarkConversionMutation,
   useUnmarkFollowUpMutation,
-} from '../../services/shares.api';
+} from '../../services/shares/shares.api';
 import {getTimeZone} from '../../utils/timeZone';
-import {reportFailure, type MutationRequest} from '../common/reportFailure';
 
 type RequestButtonProps = ComponentProps<typeof Button> & {sendRequest: () => MutationRequest};
 

@@ -1,12 +1,12 @@
 import User from 'lucide-react-native/icons/user';
 import type {ReactElement} from 'react';
 import {object} from 'yup';
+import {FormSheet} from '../../components/connected/FormSheet';
 import {FormTextField} from '../../components/TextField';
 import type {Share} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
-import {useUpdateShareMutation} from '../../services/shares.api';
+import {useUpdateShareMutation} from '../../services/shares/shares.api';
 import {createTextSchema} from '../../utils/validation';
-import {FormSheet} from '../common/FormSheet';
 
 const validationSchema = object({recipientName: createTextSchema('The name', limits.nameLength)});
 

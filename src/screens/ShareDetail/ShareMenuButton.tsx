@@ -9,15 +9,15 @@ import {useState, type ReactElement} from 'react';
 import {useDialogs, type MenuAction} from '../../components/DialogProvider';
 import {IconButton} from '../../components/IconButton';
 import {showErrorToast, showSuccessToast} from '../../components/toast';
+import {reportFailure} from '../../hooks/reportFailure';
 import {usePlatform} from '../../hooks/useEnvironment';
+import {useFollowUp} from '../../hooks/useFollowUp';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Share} from '../../services/generated/api';
+import {selectItem} from '../../services/library/library.slice';
 import {getErrorMessage} from '../../services/problem';
-import {useDeleteShareMutation} from '../../services/shares.api';
-import {selectItem} from '../../services/slices/library.slice';
-import {reportFailure} from '../common/reportFailure';
-import {getRecipientLabel} from '../common/ShareRow';
-import {useFollowUp} from '../common/useFollowUp';
+import {useDeleteShareMutation} from '../../services/shares/shares.api';
+import {getRecipientLabel} from '../Shares/ShareRow';
 import {RenameSheet} from './RenameSheet';
 
 export function ShareMenuButton({share}: {share: Share}): ReactElement {

@@ -11,8 +11,8 @@ import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import type {Share} from '../../services/generated/api';
 import {radius, useColors} from '../../theme';
-import {describeItemType} from '../common/appearances';
-import {getItemTitle} from '../common/ShareRow';
+import {describeItemType} from '../Library/itemTypes';
+import {getItemTitle} from '../Shares/ShareRow';
 import {describeEngagement} from './describeEngagement';
 
 function EngagementRing({share}: {share: Share}): ReactElement {

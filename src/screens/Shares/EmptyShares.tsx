@@ -4,8 +4,8 @@ import Send from 'lucide-react-native/icons/send';
 import type {ComponentProps, ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import type {ShareFilter} from '../../services/shareList';
-import {NoSearchResults} from '../common/NoSearchResults';
+import {NoSearchResults} from '../../components/NoSearchResults';
+import type {ShareFilter} from '../../services/shares/shareList';
 
 const contentByFilter: Record<ShareFilter, ComponentProps<typeof EmptyState>> = {
   all: {

@@ -4,7 +4,7 @@ import {CardSegment} from '../../components/Card';
 import {Text} from '../../components/Text';
 import type {Share} from '../../services/generated/api';
 import {formatClockTime, formatDay, formatTimeAgo} from '../../utils/time';
-import {getItemTitle, ShareRow} from '../common/ShareRow';
+import {getItemTitle, ShareRow} from './ShareRow';
 
 interface Props {
   share: Share;

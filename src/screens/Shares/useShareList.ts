@@ -1,7 +1,7 @@
+import {useNameSearch} from '../../hooks/useNameSearch';
 import type {Share} from '../../services/generated/api';
-import type {ShareFilter} from '../../services/shareList';
-import {useGetShareListQuery, useLoadOlderSharesMutation} from '../../services/shares.api';
-import {useNameSearch} from '../common/useNameSearch';
+import type {ShareFilter} from '../../services/shares/shareList';
+import {useGetShareListQuery, useLoadOlderSharesMutation} from '../../services/shares/shares.api';
 
 interface ShareListState {
   /** Undefined until the first page of this filter and search has loaded. */

@@ -7,10 +7,10 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useUpdateAccountMutation} from '../../services/account.api';
-import {signOut} from '../../services/session';
-import {inviteReceived, selectPendingInvite} from '../../services/slices/onboarding.slice';
-import {displayNameFormSchema} from '../common/nameSchemas';
+import {useUpdateAccountMutation} from '../../services/session/account.api';
+import {inviteReceived, selectPendingInvite} from '../../services/session/onboarding.slice';
+import {signOut} from '../../services/session/session';
+import {displayNameFormSchema} from '../Profile/nameSchemas';
 import {SignInLayout} from './SignInLayout';
 
 export function DisplayNameContainer(): ReactElement {

@@ -2,10 +2,10 @@ import {FormikProvider} from 'formik';
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
 import {object, string} from 'yup';
+import {LegalLinks} from '../../components/connected/LegalLinks';
 import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
-import {LegalLinks} from '../common/LegalLinks';
 import {SignInLayout} from './SignInLayout';
 
 const EMAIL_MESSAGE = 'Enter an email address like you@example.com.';

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {showSuccessToast} from '../../components/toast';
+import {reportFailure} from '../../hooks/reportFailure';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useRequestCodeMutation} from '../../services/account.api';
-import {signIn} from '../../services/session';
-import {selectPendingInvite} from '../../services/slices/onboarding.slice';
-import {reportFailure} from '../common/reportFailure';
+import {useRequestCodeMutation} from '../../services/session/account.api';
+import {selectPendingInvite} from '../../services/session/onboarding.slice';
+import {signIn} from '../../services/session/session';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 

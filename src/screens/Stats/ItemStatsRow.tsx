@@ -7,7 +7,7 @@ import {Text} from '../../components/Text';
 import type {ItemStats} from '../../services/generated/api';
 import {useColors} from '../../theme';
 import {formatNumber} from '../../utils/text';
-import {itemTypeAppearances} from '../common/appearances';
+import {itemTypes} from '../Library/itemTypes';
 
 const REMOVED_APPEARANCE: IconAppearance = {icon: Archive, tone: 'neutral'};
 
@@ -39,7 +39,7 @@ export const ItemStatsRow = memo(function ItemStatsRowView({
   item: ItemStats;
 }): ReactElement {
   const colors = useColors();
-  const {icon, tone} = item.type ? itemTypeAppearances[item.type] : REMOVED_APPEARANCE;
+  const {icon, tone} = item.type ? itemTypes[item.type] : REMOVED_APPEARANCE;
   return (
     <View accessible style={styles.row}>
       <IconTile icon={icon} tone={tone} size={40} />

@@ -2,15 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChipTabs} from '../../components/Chip';
+import {TabScreen} from '../../components/connected/AppScreen';
+import {LoadFailure} from '../../components/connected/LoadFailure';
+import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useNow} from '../../hooks/useNow';
-import {useAppSelector} from '../../hooks/useStore';
-import {selectIsLeader} from '../../services/slices/session.slice';
-import {useGetTeamStatsQuery, useGetWeekStatsQuery} from '../../services/stats.api';
+import {usePermission} from '../../hooks/usePermission.ts';
+import {useGetTeamStatsQuery, useGetWeekStatsQuery} from '../../services/stats/stats.api';
 import {getTimeZone} from '../../utils/timeZone';
-import {TabScreen} from '../common/AppScreen';
-import {LoadFailure} from '../common/LoadFailure';
-import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {hasActivity} from './activityMetrics';
 import {ComparisonCard} from './ComparisonCard';
 import {MyWeek} from './MyWeek';
@@ -27,11 +26,11 @@ const SCOPES = [
 export function StatsContainer(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const isLeader = useAppSelector(selectIsLeader);
+  const canViewTeamStats = usePermission('viewTeamStats');
   const [scope, setScope] = useState<'me' | 'team'>('me');
   const [weekOffset, setWeekOffset] = useState(0);
 
-  const showsTeam = isLeader && scope === 'team';
+  const showsTeam = canViewTeamStats && scope === 'team';
   const weekStart = addWeeks(getWeekStart(now), weekOffset);
   const queryArguments = {timeZone: getTimeZone(), weekStart};
   const myQuery = useGetWeekStatsQuery(queryArguments, {skip: showsTeam});
@@ -48,8 +47,10 @@ export function StatsContainer(): ReactElement {
   return (
     <TabScreen title="Stats">
       <ScrollBody onRefresh={refetch}>
-        <View style={[styles.controls, !isLeader && styles.centeredControls]}>
-          {isLeader && <ChipTabs options={SCOPES} value={scope} onGradient onChange={setScope} />}
+        <View style={[styles.controls, !canViewTeamStats && styles.centeredControls]}>
+          {canViewTeamStats && (
+            <ChipTabs options={SCOPES} value={scope} onGradient onChange={setScope} />
+          )}
           <WeekNavigator
             label={formatWeekRange(weekStart, now)}
             onPrevious={stats?.previousWeekStart ? () => setWeekOffset(weekOffset - 1) : undefined}

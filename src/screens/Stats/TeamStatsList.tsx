@@ -1,17 +1,17 @@
 import {useDeferredValue, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {CardSegment} from '../../components/Card';
+import {StackScreen} from '../../components/connected/AppScreen';
+import {LoadFailure} from '../../components/connected/LoadFailure';
+import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
+import {NoSearchResults} from '../../components/NoSearchResults';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
 import type {TeamStats} from '../../services/generated/api';
-import {useGetTeamStatsQuery} from '../../services/stats.api';
+import {useGetTeamStatsQuery} from '../../services/stats/stats.api';
 import {normalizeSearchText} from '../../utils/search';
 import {getTimeZone} from '../../utils/timeZone';
-import {StackScreen} from '../common/AppScreen';
-import {LoadFailure} from '../common/LoadFailure';
-import {NoSearchResults} from '../common/NoSearchResults';
-import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
 import {formatWeekRange} from './weeks';
 
 interface Props<Row> {

@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {RowsCard} from '../../components/RowsCard';
 import type {TeamStats} from '../../services/generated/api';
-import {ExportStatsButton} from '../Import/ExportStatsButton';
+import {ExportStatsButton} from '../Export/ExportStatsButton';
 import {hasActivity} from './activityMetrics';
 import {DayChart} from './DayChart';
 import {ItemStatsRow} from './ItemStatsRow';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useAppSelector} from '../../hooks/useStore';
 import {hasProblemCode} from '../../services/problem';
-import {selectAccount} from '../../services/slices/session.slice';
-import {useCreateTeamMutation, useJoinTeamMutation} from '../../services/teams.api';
+import {selectAccount} from '../../services/session/session.slice';
+import {useCreateTeamMutation, useJoinTeamMutation} from '../../services/teams/teams.api';
 import type {ScreenProps} from '../routes';
 import {SubscribeView} from './SubscribeView';
 import {useCheckout} from './useCheckout';

@@ -4,13 +4,13 @@ import Store from 'lucide-react-native/icons/store';
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {AccountButton} from '../../components/connected/AccountButton';
+import {StackScreen} from '../../components/connected/AppScreen';
+import {LegalLinks} from '../../components/connected/LegalLinks';
 import {EmptyState} from '../../components/EmptyState';
 import {PageHeading} from '../../components/PageHeading';
 import {ScrollBody} from '../../components/ScreenBody';
-import {AccountButton} from '../common/AccountButton';
-import {StackScreen} from '../common/AppScreen';
-import {LegalLinks} from '../common/LegalLinks';
-import {OperatorContact} from '../common/OperatorContact';
+import {OperatorContact} from '../Profile/OperatorContact';
 import {OfferCard, PlanPicker, PlanSkeleton} from './OfferCard';
 import type {Checkout} from './useCheckout';
 

@@ -7,11 +7,11 @@ import {
   type PurchaseResult,
   type RestoreResult,
 } from '../../platform/billing';
-import {useLazyGetAccountQuery} from '../../services/account.api';
 import {getErrorMessage, hasProblemCode} from '../../services/problem';
-import {confirmPurchase} from '../../services/purchases';
-import {selectUnconfirmedPurchase} from '../../services/slices/purchases.slice';
-import {isSubscribed, selectAccount} from '../../services/slices/session.slice';
+import {confirmPurchase} from '../../services/purchases/purchases';
+import {selectUnconfirmedPurchase} from '../../services/purchases/purchases.slice';
+import {useLazyGetAccountQuery} from '../../services/session/account.api';
+import {isSubscribed, selectAccount} from '../../services/session/session.slice';
 
 /** Only the `choosing` step can start a payment. */
 export type CheckoutStep =

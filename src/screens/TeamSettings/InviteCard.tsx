@@ -8,12 +8,12 @@ import {Card, Divider} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {showErrorToast, showSuccessToast} from '../../components/toast';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {usePlatform} from '../../hooks/useEnvironment';
 import type {Team} from '../../services/generated/api';
 import {getErrorMessage} from '../../services/problem';
-import {useRegenerateInviteMutation} from '../../services/teams.api';
+import {useRegenerateInviteMutation} from '../../services/teams/teams.api';
 import {createStyles, metrics, radius} from '../../theme';
-import {useConfirmedAction} from '../common/useConfirmedAction';
 
 export function InviteCard({team}: {team: Team}): ReactElement | null {
   const styles = useStyles();

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type {ReactElement} from 'react';
-import {useListMembersQuery} from '../../services/teams.api';
-import {SettingsGroup, SettingsRow} from '../common/SettingsRow';
+import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
+import {useListMembersQuery} from '../../services/teams/teams.api';
 
 /** For the leader. Renders nothing once someone has joined. */
 export function MemberInvitationCard(): ReactElement | null {

@@ -1,16 +1,16 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {CardSegment} from '../../components/Card';
+import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
 import {ErrorState} from '../../components/EmptyState';
+import {NoSearchResults} from '../../components/NoSearchResults';
 import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
+import {useNameSearch} from '../../hooks/useNameSearch';
 import type {Member, MemberPage} from '../../services/generated/api';
 import {getErrorMessage} from '../../services/problem';
-import {useListMemberPagesInfiniteQuery} from '../../services/teams.api';
-import {NoSearchResults} from '../common/NoSearchResults';
-import {RefreshErrorBanner} from '../common/RefreshErrorBanner';
-import {useNameSearch} from '../common/useNameSearch';
+import {useListMemberPagesInfiniteQuery} from '../../services/teams/teams.api';
 
 interface Props {
   status: Member['status'];

@@ -2,15 +2,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Target from 'lucide-react-native/icons/target';
 import {useState, type ReactElement} from 'react';
 import {object, string} from 'yup';
+import {FormSheet} from '../../components/connected/FormSheet';
+import {SettingsRow} from '../../components/SettingsRow';
 import {Text} from '../../components/Text';
 import {FormTextField} from '../../components/TextField';
 import type {Team} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
-import {useUpdateTeamMutation} from '../../services/teams.api';
+import {useUpdateTeamMutation} from '../../services/teams/teams.api';
 import {formatCount} from '../../utils/text';
-import {FormSheet} from '../common/FormSheet';
-import {teamNameFormSchema} from '../common/nameSchemas';
-import {SettingsRow} from '../common/SettingsRow';
+import {teamNameFormSchema} from '../Profile/nameSchemas';
 
 const goalSchema = string()
   .trim()

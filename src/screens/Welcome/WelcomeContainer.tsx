@@ -4,13 +4,13 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import {useEffect, type ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {TabScreen} from '../../components/connected/AppScreen';
 import {PageHeading} from '../../components/PageHeading';
 import {ScrollBody} from '../../components/ScreenBody';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectFormerTeamName, selectPendingInvite} from '../../services/slices/onboarding.slice';
-import {selectAccount} from '../../services/slices/session.slice';
+import {selectFormerTeamName, selectPendingInvite} from '../../services/session/onboarding.slice';
+import {selectAccount} from '../../services/session/session.slice';
 import {getFirstName} from '../../utils/text';
-import {TabScreen} from '../common/AppScreen';
 import type {ScreenProps} from '../routes';
 import {ChoiceCard} from './ChoiceCard';
 

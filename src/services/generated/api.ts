@@ -235,6 +235,21 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    addFavorite: build.mutation<AddFavoriteApiResponse, AddFavoriteApiArg>({
+      query: (queryArg) => ({
+        url: `/favorites/${encodeURIComponent(String(queryArg))}`,
+        method: "PUT",
+      }),
+    }),
+    removeFavorite: build.mutation<
+      RemoveFavoriteApiResponse,
+      RemoveFavoriteApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/favorites/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
     listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
       query: (queryArg) => ({
         url: `/posts`,
@@ -330,6 +345,14 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getItemResults: build.query<
+      GetItemResultsApiResponse,
+      GetItemResultsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg))}/results`,
+      }),
+    }),
     verifyPurchase: build.mutation<
       VerifyPurchaseApiResponse,
       VerifyPurchaseApiArg
@@ -356,21 +379,6 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/suggestions` }),
     }),
-    addFavorite: build.mutation<AddFavoriteApiResponse, AddFavoriteApiArg>({
-      query: (queryArg) => ({
-        url: `/favorites/${encodeURIComponent(String(queryArg))}`,
-        method: "PUT",
-      }),
-    }),
-    removeFavorite: build.mutation<
-      RemoveFavoriteApiResponse,
-      RemoveFavoriteApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/favorites/${encodeURIComponent(String(queryArg))}`,
-        method: "DELETE",
-      }),
-    }),
     dismissFollowUp: build.mutation<
       DismissFollowUpApiResponse,
       DismissFollowUpApiArg
@@ -378,14 +386,6 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/shares/${encodeURIComponent(String(queryArg))}/dismissal`,
         method: "PUT",
-      }),
-    }),
-    getItemResults: build.query<
-      GetItemResultsApiResponse,
-      GetItemResultsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/items/${encodeURIComponent(String(queryArg))}/results`,
       }),
     }),
     getLastShare: build.query<GetLastShareApiResponse, GetLastShareApiArg>({
@@ -562,6 +562,10 @@ export type ExportTeamStatsApiArg = {
   weekStart?: string;
   table: "members" | "items";
 };
+export type AddFavoriteApiResponse = unknown;
+export type AddFavoriteApiArg = string;
+export type RemoveFavoriteApiResponse = unknown;
+export type RemoveFavoriteApiArg = string;
 export type ListPostsApiResponse = /** status 200 Success */ PostPage;
 export type ListPostsApiArg = string | undefined;
 export type CreatePostApiResponse = /** status 201 Success */ Post;
@@ -603,20 +607,16 @@ export type GetTeamStatsApiArg = {
   /** A Monday in the years 2000 to 2999. Defaults to the current week's */
   weekStart?: string;
 };
+export type GetItemResultsApiResponse = /** status 200 Success */ ItemResults;
+export type GetItemResultsApiArg = string;
 export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
 export type VerifyPurchaseApiArg = Purchase;
 export type ReceiveStoreNotificationApiResponse = unknown;
 export type ReceiveStoreNotificationApiArg = StoreNotification;
 export type GetSuggestionsApiResponse = /** status 200 Success */ Suggestions;
 export type GetSuggestionsApiArg = void;
-export type AddFavoriteApiResponse = unknown;
-export type AddFavoriteApiArg = string;
-export type RemoveFavoriteApiResponse = unknown;
-export type RemoveFavoriteApiArg = string;
 export type DismissFollowUpApiResponse = unknown;
 export type DismissFollowUpApiArg = string;
-export type GetItemResultsApiResponse = /** status 200 Success */ ItemResults;
-export type GetItemResultsApiArg = string;
 export type GetLastShareApiResponse =
   /** status 200 Success */ LastShare | null;
 export type GetLastShareApiArg = {
@@ -875,11 +875,11 @@ export type Team = {
   leaderId: string;
   dailyShareGoal: number;
   dailyFollowUpGoal: number;
-  /** Null unless the caller is the leader */
+  /** Null without the permission manageMembers */
   joinCode: string | null;
-  /** Null unless the caller is the leader */
+  /** Null without the permission manageMembers */
   inviteToken: string | null;
-  /** Null unless the caller is the leader */
+  /** Null without the permission manageMembers */
   inviteUrl: string | null;
 };
 export type Membership = {
@@ -890,6 +890,12 @@ export type Membership = {
   status: "active" | "removed";
   joinedAt: string;
 };
+export type Permission =
+  | "editLibrary"
+  | "publishPosts"
+  | "viewTeamStats"
+  | "manageMembers"
+  | "manageOwnership";
 export type Subscription = {
   status: "active" | "grace" | "expired" | "none";
   /** A store purchase, or a grant by the operator */
@@ -901,6 +907,7 @@ export type Account = {
   user: User;
   team: Team | null;
   membership: Membership | null;
+  permissions: Permission[];
   subscription: Subscription;
   operator: {
     name: string;
@@ -1085,6 +1092,18 @@ export type TeamStats = {
   /** Items shared in the week. Most shares first */
   items: ItemStats[];
 };
+export type VersionResult = {
+  versionId: string;
+  label: string;
+  shareCount: number;
+  /** Shares that were opened at least once */
+  openedCount: number;
+  conversionCount: number;
+  isBest: boolean;
+};
+export type ItemResults = {
+  versions: VersionResult[];
+};
 export type Purchase = {
   productId: string;
   purchaseToken: string;
@@ -1112,18 +1131,6 @@ export type Suggestions = {
   recentRecipientNames: string[];
   /** One row for each person, most engaged first */
   followUps: FollowUp[];
-};
-export type VersionResult = {
-  versionId: string;
-  label: string;
-  shareCount: number;
-  /** Shares that were opened at least once */
-  openedCount: number;
-  conversionCount: number;
-  isBest: boolean;
-};
-export type ItemResults = {
-  versions: VersionResult[];
 };
 export type LastShare = {
   id: string;

@@ -2,7 +2,7 @@ import {Upload, type DetailedError} from 'tus-js-client';
 import {networkError} from '../baseApi';
 import type {Problem} from '../generated/api';
 import {isProblem} from '../problem';
-import {selectToken} from '../slices/session.slice';
+import {selectToken} from '../session/session.slice';
 import type {AppThunk} from '../state';
 
 export const CHUNK_BYTES = 4 * 1024 * 1024;

@@ -3,10 +3,10 @@ import {randomBytes} from 'node:crypto';
 import {FakeUploadServer} from '../../../test/support/FakeUploadServer';
 import {buildAccount, buildLibrary} from '../../../test/support/fixtures';
 import {startStore} from '../../../test/support/startStore';
-import {signOut} from '../session';
-import {selectUploadJobs, uploadChanged, uploadQueued} from '../slices/uploads.slice';
+import {signOut} from '../session/session';
 import {CHUNK_BYTES} from './uploadFile';
 import {cancelItemUpload} from './uploadJobs';
+import {selectUploadJobs, uploadChanged, uploadQueued} from './uploads.slice';
 
 const content = randomBytes(2 * CHUNK_BYTES + 1000);
 let server;

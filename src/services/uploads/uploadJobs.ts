@@ -1,9 +1,11 @@
 import {appStopped} from '../actions';
-import {refreshLibrary} from '../librarySync';
+import {selectItem} from '../library/library.slice';
+import {refreshLibrary} from '../library/librarySync';
 import {getErrorMessage, hasProblemCode} from '../problem';
-import {selectIsOnline} from '../slices/connectivity.slice';
-import {selectItem} from '../slices/library.slice';
-import {selectAccessState} from '../slices/session.slice';
+import {selectIsOnline} from '../realtime/connectivity.slice';
+import {selectAccessState} from '../session/session.slice';
+import type {AppThunk, RootState, StartListening} from '../state';
+import {deleteUpload, uploadFile, type UploadRequest} from './uploadFile';
 import {
   selectUploadJob,
   selectUploadJobs,
@@ -12,9 +14,7 @@ import {
   uploadProgressed,
   uploadRemoved,
   type UploadJob,
-} from '../slices/uploads.slice';
-import type {AppThunk, RootState, StartListening} from '../state';
-import {deleteUpload, uploadFile, type UploadRequest} from './uploadFile';
+} from './uploads.slice';
 
 /** Jobs run one at a time, so that one chunk is in memory at most. */
 function selectRunnableJob(state: RootState): UploadJob | undefined {

@@ -1,9 +1,9 @@
+import {expect} from '@playwright/test';
 import {execFile} from 'node:child_process';
 import {mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
-import {expect} from '@playwright/test';
 import {callApi, createItem, createShare, getDemoUser, serverUrl} from './api';
 
 /** Returns the file that ffmpeg makes from the lavfi `source`. */

@@ -1,0 +1,28 @@
+import type {MigrationManifest, PersistedState} from 'redux-persist';
+import type {Account, Permission} from '../services/generated/api';
+
+/** Increment this, and add a migration, when the shape of a released, persisted field changes. */
+export const PERSISTED_FORMAT_VERSION = 2;
+
+/** In version 1, a team's only leader was its owner. */
+const VERSION_1_LEADER_PERMISSIONS: Permission[] = [
+  'editLibrary',
+  'publishPosts',
+  'viewTeamStats',
+  'manageMembers',
+  'manageOwnership',
+];
+
+function migrateSessionToVersion2(state: PersistedState): PersistedState {
+  const {account} = state as {account?: Account | null};
+  if (!state || !account) {
+    return state;
+  }
+  const permissions = account.membership?.role === 'leader' ? VERSION_1_LEADER_PERMISSIONS : [];
+  return Object.assign(state, {account: {...account, permissions}});
+}
+
+/** By slice name, then by the version that a migration produces. */
+export const migrationsBySlice: Record<string, MigrationManifest> = {
+  session: {2: migrateSessionToVersion2},
+};

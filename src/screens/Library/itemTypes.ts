@@ -1,0 +1,46 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FileText from 'lucide-react-native/icons/file-text';
+import Link from 'lucide-react-native/icons/link';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Play from 'lucide-react-native/icons/play';
+import type {IconAppearance} from '../../components/IconTile';
+import type {Item, ItemType} from '../../services/generated/api';
+import {limits} from '../../services/generated/limits';
+import {formatDuration} from '../../utils/time';
+
+export interface ItemFileDefinition {
+  /** As in "Choose a video". */
+  noun: string;
+  uploadKind: 'video' | 'pdf';
+  maxBytes: number;
+}
+
+interface ItemTypeDefinition extends IconAppearance {
+  label: string;
+  /** Null for a type without a file. */
+  file: ItemFileDefinition | null;
+}
+
+export const itemTypes: Record<ItemType, ItemTypeDefinition> = {
+  script: {label: 'Script', icon: MessageSquareText, tone: 'info', file: null},
+  video: {
+    label: 'Video',
+    icon: Play,
+    tone: 'accent',
+    file: {noun: 'video', uploadKind: 'video', maxBytes: limits.videoBytes},
+  },
+  guide: {label: 'Guide', icon: BookOpen, tone: 'success', file: null},
+  pdf: {
+    label: 'PDF',
+    icon: FileText,
+    tone: 'danger',
+    file: {noun: 'PDF', uploadKind: 'pdf', maxBytes: limits.pdfBytes},
+  },
+  link: {label: 'Link', icon: Link, tone: 'warning', file: null},
+};
+
+/** "Script", or "Video · 1:40". */
+export function describeItemType({type, durationSec}: Pick<Item, 'type' | 'durationSec'>): string {
+  const {label} = itemTypes[type];
+  return durationSec ? `${label} · ${formatDuration(durationSec)}` : label;
+}

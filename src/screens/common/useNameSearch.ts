@@ -1,8 +1,0 @@
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {limits} from '../../services/generated/limits';
-import {truncateText} from '../../utils/text';
-
-/** The `search` parameter for the typed `text`: debounced, and within the server's limit. */
-export function useNameSearch(text: string): string {
-  return useDebouncedValue(truncateText(text, limits.nameLength));
-}

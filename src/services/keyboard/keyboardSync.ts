@@ -1,0 +1,90 @@
+import {shallowEqual} from 'react-redux';
+import type {KeyboardCache} from '../../platform/keyboard';
+import {appForegrounded} from '../actions';
+import type {AppEnvironment} from '../environment';
+import {selectCategories, selectItemsById, selectLibraryEtag} from '../library/library.slice';
+import {selectAccessState, selectAccount, selectToken} from '../session/session.slice';
+import type {RootState, StartListening} from '../state';
+
+/** The part of the state that the keyboard's files are derived from. */
+interface KeyboardSource {
+  accessState: ReturnType<typeof selectAccessState>;
+  token: string | null;
+  userId: string | undefined;
+  etag: string | null;
+  categories: ReturnType<typeof selectCategories>;
+  itemsById: ReturnType<typeof selectItemsById>;
+}
+
+function selectKeyboardSource(state: RootState): KeyboardSource {
+  return {
+    accessState: selectAccessState(state),
+    token: selectToken(state),
+    userId: selectAccount(state)?.user.id,
+    etag: selectLibraryEtag(state),
+    categories: selectCategories(state),
+    itemsById: selectItemsById(state),
+  };
+}
+
+function buildCache(source: KeyboardSource, userId: string, etag: string): KeyboardCache {
+  return {
+    formatVersion: 1,
+    userId,
+    etag,
+    categories: source.categories.map(({id, name, icon}) => ({id, name, icon})),
+    items: Object.values(source.itemsById)
+      .filter(item => item.status === 'published')
+      .map(item => ({
+        id: item.id,
+        categoryId: item.categoryId,
+        type: item.type,
+        title: item.title,
+        durationSec: item.durationSec,
+        sortIndex: item.sortIndex,
+        versions: item.versions.map(({id, label, body}) => ({id, label, body})),
+      })),
+  };
+}
+
+async function writeKeyboardFiles(
+  {platform: {keyboardBridge}, apiBaseUrl}: AppEnvironment,
+  source: KeyboardSource,
+): Promise<void> {
+  const {accessState, token, userId, etag} = source;
+  if (accessState === 'signedOut') {
+    await keyboardBridge.clearSession();
+  } else if (token && userId) {
+    // Without access the session stays, so that the server can tell the keyboard the reason.
+    await keyboardBridge.setSession({serverUrl: apiBaseUrl, userId, token});
+    await (accessState === 'active' && etag
+      ? keyboardBridge.writeLibraryCache(buildCache(source, userId, etag))
+      : keyboardBridge.clearLibraryCache());
+  }
+}
+
+/** Keeps the keyboard's session and library cache equal to the store's. */
+export function registerKeyboardListeners(startListening: StartListening): void {
+  // Writes run one at a time, so that a slow one cannot restore the cache after a sign-out.
+  let previousWrite = Promise.resolve();
+  let hasWriteFailed = false;
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      (hasWriteFailed && appForegrounded.match(action)) ||
+      !shallowEqual(selectKeyboardSource(state), selectKeyboardSource(previousState)),
+    effect(_action, {extra, getState}) {
+      const source = selectKeyboardSource(getState());
+      previousWrite = previousWrite.then(async () => {
+        const isSuperseded = !shallowEqual(source, selectKeyboardSource(getState()));
+        if (isSuperseded && source.accessState !== 'signedOut') {
+          return;
+        }
+        hasWriteFailed = await writeKeyboardFiles(extra, source).then(
+          () => false,
+          () => true,
+        );
+      });
+    },
+  });
+}

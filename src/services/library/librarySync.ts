@@ -1,0 +1,62 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+import {appForegrounded} from '../actions';
+import {libraryChangeReceived, realtimeConnected} from '../realtime/realtimeEvents';
+import {selectAccessState, selectActiveTeamId, selectHasPermission} from '../session/session.slice';
+import type {AppThunk, RootState, StartListening} from '../state';
+import {libraryApi} from './library.api';
+import {libraryChangeApplied, selectLibraryEtag} from './library.slice';
+
+/** Revalidates the library with its ETag. A failure is stored in the slice. */
+export function refreshLibrary(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectAccessState(getState()) === 'active') {
+      const etag = selectLibraryEtag(getState()) ?? undefined;
+      await dispatch(libraryApi.endpoints.getLibrary.initiate(etag, {track: false}));
+    }
+  };
+}
+
+/** Changes whenever the user gets a different library: another team, role or access state. */
+function selectLibraryScope(state: RootState): string {
+  return [
+    selectAccessState(state),
+    selectActiveTeamId(state),
+    selectHasPermission(state, 'editLibrary'),
+  ].join();
+}
+
+const {deleteCategory, deleteItemThumbnail, reorderCategories, reorderItems, updateCategory} =
+  libraryApi.endpoints;
+
+const isRefreshTrigger = isAnyOf(
+  realtimeConnected,
+  appForegrounded,
+  // The leader sees these edits even if the socket is down. Otherwise the response is a 304.
+  deleteCategory.matchFulfilled,
+  deleteItemThumbnail.matchFulfilled,
+  reorderCategories.matchFulfilled,
+  reorderItems.matchFulfilled,
+  updateCategory.matchFulfilled,
+);
+
+export function registerLibraryListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      isRefreshTrigger(action) || selectLibraryScope(state) !== selectLibraryScope(previousState),
+    effect: (_action, {dispatch}) => dispatch(refreshLibrary()),
+  });
+
+  startListening({
+    actionCreator: libraryChangeReceived,
+    async effect({payload: change}, {dispatch, getState}) {
+      const {etag, pendingRequestId} = getState().library;
+      if (etag === change.previousEtag) {
+        dispatch(libraryChangeApplied(change));
+      }
+      // A response in flight may predate this change, so a new request supersedes it.
+      if (pendingRequestId !== null || selectLibraryEtag(getState()) !== change.etag) {
+        await dispatch(refreshLibrary());
+      }
+    },
+  });
+}

@@ -1,0 +1,29 @@
+import {createAction} from '@reduxjs/toolkit';
+import type {
+  LibraryChange,
+  Post,
+  PostDeletion,
+  PushMessage,
+  ShareProgress,
+  TeamChange,
+} from '../generated/api';
+
+/** The socket connected. Events sent before that are lost, so listeners refetch. */
+export const realtimeConnected = createAction('realtime/connected');
+
+export const libraryChangeReceived = createAction<LibraryChange>('realtime/libraryChangeReceived');
+export const postReceived = createAction<Post>('realtime/postReceived');
+export const postDeletionReceived = createAction<PostDeletion>('realtime/postDeletionReceived');
+export const pushMessageReceived = createAction<PushMessage>('realtime/pushMessageReceived');
+export const shareProgressReceived = createAction<ShareProgress>('realtime/shareProgressReceived');
+export const teamChangeReceived = createAction<TeamChange>('realtime/teamChangeReceived');
+
+/** The action that each Socket.IO event is dispatched as. */
+export const actionsByEventName = {
+  'feed:deleted': postDeletionReceived,
+  'feed:post': postReceived,
+  'item:updated': libraryChangeReceived,
+  'push:message': pushMessageReceived,
+  'share:opened': shareProgressReceived,
+  'team:updated': teamChangeReceived,
+};

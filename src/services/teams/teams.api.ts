@@ -1,0 +1,59 @@
+import type {Invite, InvitePreview, ListMembersApiArg, MemberPage} from '../generated/api';
+import {accountApi} from '../session/account.api';
+
+type MemberListArguments = Omit<ListMembersApiArg, 'cursor'>;
+
+export const teamsApi = accountApi
+  .enhanceEndpoints({
+    addTagTypes: ['Invite', 'Members'],
+    endpoints: {
+      createTeam: {invalidatesTags: ['Account']},
+      updateTeam: {invalidatesTags: ['Account']},
+      deleteTeam: {invalidatesTags: ['Account']},
+      regenerateInvite: {invalidatesTags: ['Account']},
+      transferTeam: {invalidatesTags: ['Account']},
+      // A refusal can mean that the invite changed since it was looked up.
+      joinTeam: {
+        invalidatesTags: (_result, error) => (error ? ['Account', 'Invite'] : ['Account']),
+      },
+      leaveTeam: {invalidatesTags: ['Account']},
+      listMembers: {providesTags: ['Members']},
+      removeMember: {invalidatesTags: ['Members']},
+      allowRejoin: {invalidatesTags: ['Members']},
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      // The generator makes every POST a mutation, but the lookup only reads.
+      getInvitePreview: build.query<InvitePreview, Invite>({
+        query: body => ({url: '/invites/lookup', method: 'POST', body}),
+        providesTags: ['Invite'],
+        keepUnusedDataFor: 0,
+      }),
+      listMemberPages: build.infiniteQuery<MemberPage, MemberListArguments, string | null>({
+        query: ({queryArg, pageParam}) => ({
+          url: '/team/members',
+          params: {...queryArg, cursor: pageParam},
+        }),
+        infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+        providesTags: ['Members'],
+        keepUnusedDataFor: 0,
+      }),
+    }),
+  });
+
+export const {
+  useAllowRejoinMutation,
+  useCreateTeamMutation,
+  useDeleteTeamMutation,
+  useGetInvitePreviewQuery,
+  useJoinTeamMutation,
+  useLazyGetInvitePreviewQuery,
+  useLeaveTeamMutation,
+  useListMemberPagesInfiniteQuery,
+  useListMembersQuery,
+  useRegenerateInviteMutation,
+  useRemoveMemberMutation,
+  useTransferTeamMutation,
+  useUpdateTeamMutation,
+} = teamsApi;
