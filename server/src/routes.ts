@@ -9,6 +9,7 @@ import {importRoutes} from './modules/imports/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
 import {mediaRoutes} from './modules/media/routes.ts';
 import {notificationRoutes} from './modules/notifications/routes.ts';
+import {playbookRoutes} from './modules/playbook/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
 import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
@@ -29,6 +30,7 @@ export const apiRoutes: Route[] = [
   ...importRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
+  ...playbookRoutes,
   ...statsRoutes,
   ...subscriptionRoutes,
   ...suggestionRoutes,

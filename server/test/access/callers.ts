@@ -1,4 +1,5 @@
 import {
+  createCoLeader,
   createItem,
   createLeader,
   createMember,
@@ -15,13 +16,17 @@ const callerFactories = {
   noTeam: () => createSubscriber(),
   removed: createMember,
   expired: createMember,
-  expiredLeader: async leader => leader,
+  expiredOwner: async leader => leader,
   member: createMember,
-  leader: async leader => leader,
-  otherLeader: () => createLeader(),
+  coLeader: createCoLeader,
+  owner: async leader => leader,
+  otherOwner: () => createLeader(),
 };
 
-/** A new team with an item and a share. The share is the caller's if they are or were a member. */
+/**
+ * A new team, owned by `leader`, with an item and a share. The share is the caller's if they are
+ * or were a member.
+ */
 export async function createScenario(callerName) {
   const leader = await createLeader(`${PRIVATE_TEXT} leader`);
   const caller = await callerFactories[callerName](leader);
@@ -35,7 +40,7 @@ export async function createScenario(callerName) {
 export async function applyCallerState(callerName, {leader, caller}) {
   if (callerName === 'removed') {
     await removeMember(leader, caller).expect(204);
-  } else if (callerName === 'expired' || callerName === 'expiredLeader') {
+  } else if (callerName === 'expired' || callerName === 'expiredOwner') {
     await expireSubscription(caller);
   }
 }

@@ -9,9 +9,11 @@ import {getUploadId, PATCH_HEADERS, startUpload, TUS_HEADERS} from '../support/t
 const timeZone = 'Europe/Lisbon';
 const csvFile = Buffer.from('category,title,message\nPrice,Hello,Hi there');
 
-async function createUpload({leader, item}) {
+/** Only its uploader may continue an upload, so a co-leader starts their own. */
+async function createUpload({leader, caller, item}) {
+  const uploader = caller.role === 'leader' ? caller : leader;
   return {
-    id: getUploadId(await startUpload(leader, {uploadType: 'thumbnail', itemId: item.id}, 10)),
+    id: getUploadId(await startUpload(uploader, {uploadType: 'thumbnail', itemId: item.id}, 10)),
   };
 }
 
@@ -58,6 +60,7 @@ const requestBuilders = {
   'PUT /items/{id}': ({item: {categoryId, type, revision, versions}}) => ({
     body: {categoryId, type, revision, versions, title: 'Renamed'},
   }),
+  'PUT /items/{id}/team-only': () => ({body: {isTeamOnly: true}}),
   'GET /items/{id}/last-share': ({share}) => ({query: {recipientName: share.recipientName}}),
   'POST /media': ({item}) => ({
     headers: {

@@ -130,7 +130,7 @@ test.each([
 const INVALID_NUMBERS = ['-1', '1.5', 'NaN', 'Infinity', 'text', '9'.repeat(30)];
 
 async function createPdfDraft() {
-  const {leader} = await createScenario('leader');
+  const {leader} = await createScenario('owner');
   const {id: itemId} = await createItem(leader, {type: 'pdf'});
   return {leader, metadata: {uploadType: 'item', itemId}};
 }
@@ -174,7 +174,7 @@ test('PATCH /media/:id refuses invalid input and changes no row', async () => {
 });
 
 test.each(['head', 'patch', 'delete'])('%s refuses an invalid upload ID', async method => {
-  const {leader} = await createScenario('leader');
+  const {leader} = await createScenario('owner');
   await expectRefusals(
     INVALID_PATH_VALUES.map(id => [id, () => leader.client[method](`/media/${id}`)]),
   );

@@ -62,7 +62,7 @@ test.each(raceCases)("%s during the %s's deletion gives no server error", async 
 test.each(['team', 'item', 'share'])(
   "an open during the %s's deletion gives a page",
   async name => {
-    const scenario = await createScenario('leader');
+    const scenario = await createScenario('owner');
     const {status} = await sendDuringDeletion(
       () => openLink(scenario.share),
       deletions[name](scenario),
@@ -72,7 +72,7 @@ test.each(['team', 'item', 'share'])(
 );
 
 test("an upload that starts during the team's deletion is refused", async () => {
-  const scenario = await createScenario('leader');
+  const scenario = await createScenario('owner');
   const sendRequest = () => postUpload(scenario.leader, {uploadType: 'voice_note'}, 10);
   const {body} = await sendDuringDeletion(sendRequest, deletions.team(scenario));
   expect(body).toMatchObject({status: 409, code: 'reference_deleted'});

@@ -30,10 +30,14 @@ export async function createLeader(displayName = 'Jordan Okafor') {
   return {...user, team};
 }
 
-export async function createMember(leader, displayName = 'Maya Rivera') {
+export async function createMember(leader, displayName = 'Maya Rivera', role = 'member') {
   const user = await createSubscriber(displayName);
-  await insertMembership(database, {teamId: leader.team.id, userId: user.userId, role: 'member'});
-  return {...user, team: leader.team};
+  await insertMembership(database, {teamId: leader.team.id, userId: user.userId, role});
+  return {...user, team: leader.team, role};
+}
+
+export function createCoLeader(leader, displayName = 'Noor Haddad') {
+  return createMember(leader, displayName, 'leader');
 }
 
 export async function createTeam() {

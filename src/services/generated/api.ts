@@ -319,6 +319,13 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/push-messages` }),
     }),
+    setTeamOnly: build.mutation<SetTeamOnlyApiResponse, SetTeamOnlyApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}/team-only`,
+        method: "PUT",
+        body: queryArg.body,
+      }),
+    }),
     getTodayStats: build.query<GetTodayStatsApiResponse, GetTodayStatsApiArg>({
       query: (queryArg) => ({
         url: `/stats/today`,
@@ -590,6 +597,13 @@ export type SaveDeviceTokenApiArg = DeviceToken;
 export type ListPushMessagesApiResponse =
   /** status 200 Success */ PushMessageList;
 export type ListPushMessagesApiArg = void;
+export type SetTeamOnlyApiResponse = /** status 200 Success */ Item;
+export type SetTeamOnlyApiArg = {
+  id: string;
+  body: {
+    isTeamOnly: boolean;
+  };
+};
 export type GetTodayStatsApiResponse = /** status 200 Success */ TodayStats;
 export type GetTodayStatsApiArg =
   /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */ string;
@@ -814,6 +828,8 @@ export type Item = {
   /** The pending video or PDF upload */
   upload: ItemUpload | null;
   followUpItemId: string | null;
+  /** It cannot be shared, and is absent from the keyboards */
+  isTeamOnly: boolean;
   revision: number;
   sortIndex: number;
   updatedAt: string;

@@ -1,4 +1,5 @@
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -67,6 +68,8 @@ export const items = pgTable(
     videoWidth: integer(),
     videoHeight: integer(),
     followUpItemId: uuid().references((): AnyPgColumn => items.id, {onDelete: 'set null'}),
+    /** For members alone: it cannot be shared, and the links that were sent do not show it. */
+    isTeamOnly: boolean().notNull().default(false),
     /** Incremented by every save from the editor, which sends it back to detect a conflict. */
     revision: integer().notNull().default(1),
     sortIndex: integer().notNull(),

@@ -49,6 +49,7 @@ export const itemSchema = z
     hasCustomThumbnail: z.boolean(),
     upload: z.union([itemUploadSchema, z.null()]).describe('The pending video or PDF upload'),
     followUpItemId: z.uuid().nullable(),
+    isTeamOnly: z.boolean().describe('It cannot be shared, and is absent from the keyboards'),
     revision: z.int(),
     sortIndex: z.int(),
     updatedAt: dateTimeSchema,

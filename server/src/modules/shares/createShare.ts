@@ -10,6 +10,7 @@ import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {limits} from '../../limits.ts';
 import {createItemNotFoundError} from '../library/errors.ts';
+import {createTeamOnlyError} from '../library/teamOnly.ts';
 import {lockAccount} from '../users/lockAccount.ts';
 import {
   createDailyLimitError,
@@ -29,7 +30,12 @@ type ShareContent = Pick<SelectedShare, 'item' | 'versionId' | 'body'>;
 
 const getContentQuery = definePreparedQuery(database =>
   database
-    .select({item: sharedItemColumns, versionId: versions.id, body: versions.body})
+    .select({
+      item: sharedItemColumns,
+      isTeamOnly: items.isTeamOnly,
+      versionId: versions.id,
+      body: versions.body,
+    })
     .from(items)
     .leftJoin(versions, eq(versions.itemId, items.id))
     .where(
@@ -50,6 +56,9 @@ async function getShareContent(
   {itemId, versionId}: NewShare,
 ): Promise<ShareContent> {
   const contents = await getContentQuery(database).execute({teamId, itemId});
+  if (contents[0]?.isTeamOnly) {
+    throw createTeamOnlyError(itemId);
+  }
   const content = versionId ? contents.find(row => row.versionId === versionId) : contents[0];
   if (content) {
     return content;

@@ -1,4 +1,4 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, not, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {filterByTextArray} from '../../db/columns.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
@@ -28,7 +28,7 @@ export interface PageContent {
   videoHeight: number | null;
 }
 
-/** What a share's link shows. `content` is null once the item is deleted. */
+/** What a share's link shows. `content` is null once the item is deleted or team only. */
 export interface LinkPage {
   recipientName: string | null;
   content: PageContent | null;
@@ -78,7 +78,7 @@ const getLinkPagesQuery = definePreparedQuery(database =>
     .from(shares)
     .innerJoin(users, eq(users.id, shares.userId))
     .leftJoin(teams, eq(teams.id, shares.teamId))
-    .leftJoin(items, isSharedItem)
+    .leftJoin(items, and(isSharedItem, not(items.isTeamOnly)))
     .leftJoin(versions, isSharedVersion)
     .where(filterByTextArray(shares.slug, 'slugs'))
     .prepare('find_link_pages'),
@@ -98,7 +98,7 @@ export async function findLinkPages(
   );
 }
 
-/** A published item with its first version, as `senderId` would send it. */
+/** A published item with its first version, as `senderId` would send it. Team-only items need one. */
 export async function findPageContent(
   {database}: Dependencies,
   itemId: string,
@@ -111,6 +111,12 @@ export async function findPageContent(
     .innerJoin(teams, eq(teams.id, items.teamId))
     .leftJoin(memberships, and(eq(memberships.teamId, teams.id), isSender, isActiveMembership))
     .leftJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(items.id, itemId), eq(items.status, 'published')));
+    .where(
+      and(
+        eq(items.id, itemId),
+        eq(items.status, 'published'),
+        senderId ? undefined : not(items.isTeamOnly),
+      ),
+    );
   return row && {...buildPageContent(row.item, row), isSenderOnTeam: row.senderId !== null};
 }

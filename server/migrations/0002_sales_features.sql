@@ -1,0 +1,1 @@
+ALTER TABLE "items" ADD COLUMN "is_team_only" boolean DEFAULT false NOT NULL;
