@@ -12,7 +12,7 @@ export const tablesByModule = {
   ingestion: [],
   favorites: ['favorites'],
   notifications: ['deviceTokens'],
-  shares: ['shares', 'openEvents', 'activities', 'pushMessages'],
+  shares: ['shares', 'deletedShares', 'openEvents', 'activities', 'pushMessages'],
   feed: ['posts'],
   tracking: [],
   suggestions: [],

@@ -17,6 +17,7 @@ function buildShare(overrides = {}) {
     text: 'Hi Dana, look\n\nhttps://pitchkey.example/s/AbCd1234',
     recipientName: 'Dana',
     channel: 'app',
+    isSent: true,
     createdAt: '2027-01-04T12:00:00.000Z',
     followedUpAt: null,
     convertedAt: null,

@@ -77,6 +77,7 @@ GET /shares/{id}  member  200  404
 PATCH /shares/{id}  member  200  404
 DELETE /shares/{id}  member  204  404
 DELETE /shares/{id}/events/{eventId}  member  200  404
+PUT /shares/{id}/sent       member  200  404
 PUT /shares/{id}/follow-up  member  200  404
 DELETE /shares/{id}/follow-up  member  200  404
 PUT /shares/{id}/conversion  member  200  404

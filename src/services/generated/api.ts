@@ -48,6 +48,12 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    confirmShare: build.mutation<ConfirmShareApiResponse, ConfirmShareApiArg>({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg))}/sent`,
+        method: "PUT",
+      }),
+    }),
     deleteOpenEvent: build.mutation<
       DeleteOpenEventApiResponse,
       DeleteOpenEventApiArg
@@ -496,6 +502,8 @@ export type UpdateShareApiArg = {
 };
 export type DeleteShareApiResponse = unknown;
 export type DeleteShareApiArg = string;
+export type ConfirmShareApiResponse = /** status 200 Success */ ShareDetail;
+export type ConfirmShareApiArg = string;
 export type DeleteOpenEventApiResponse = /** status 200 Success */ ShareDetail;
 export type DeleteOpenEventApiArg = {
   id: string;
@@ -718,6 +726,7 @@ export type Share = {
   text: string;
   recipientName: string | null;
   channel: ShareChannel;
+  isSent: boolean;
   createdAt: string;
   followedUpAt: string | null;
   convertedAt: string | null;
@@ -730,6 +739,8 @@ export type NewShare = {
   versionId?: string | null;
   recipientName?: string | null;
   channel: ShareChannel;
+  /** False only reserves the link: nothing counts until `PUT /shares/{id}/sent` */
+  isSent?: boolean;
   /** The caller's share to mark as followed up */
   followUpShareId?: string | null;
 };
@@ -771,6 +782,7 @@ export type ShareDetail = {
   text: string;
   recipientName: string | null;
   channel: ShareChannel;
+  isSent: boolean;
   createdAt: string;
   followedUpAt: string | null;
   convertedAt: string | null;

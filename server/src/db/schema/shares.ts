@@ -1,9 +1,11 @@
 import {and, eq, sql} from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   timestamp,
   uniqueIndex,
@@ -40,6 +42,11 @@ export const shares = pgTable(
     recipientName: text(),
     recipientSearchKey: text().generatedAlwaysAs(buildSearchKey(sql`recipient_name`)),
     channel: shareChannel().notNull(),
+    /** False while the link is only reserved. Lists and statistics filter by `isSentShare`. */
+    isSent: boolean().notNull().default(true),
+    /** The share that this one follows up, once it is sent. That share may have been deleted. */
+    followUpShareId: uuid(),
+    /** When the share was sent, or while `isSent` is false, when its link was reserved. */
     createdAt: createdAtColumn,
     firstOpenedAt: timestamp(timestampOptions),
     lastOpenedAt: timestamp(timestampOptions),
@@ -59,6 +66,7 @@ export const shares = pgTable(
       table.createdAt,
       table.id,
       table.recipientSearchKey,
+      table.isSent,
     ),
     index('shares_opened_index')
       .on(table.userId, table.createdAt, table.id)
@@ -69,7 +77,9 @@ export const shares = pgTable(
     index('shares_team_index').on(table.teamId, table.createdAt),
     index('shares_item_index').on(table.itemId, table.userId, table.createdAt),
     // Covers the per-version counts. Indexing `openCount` or `lastOpenedAt` would slow every open.
-    index('shares_version_index').on(table.versionId, table.firstOpenedAt, table.convertedAt),
+    index('shares_version_index')
+      .on(table.versionId, table.firstOpenedAt, table.convertedAt)
+      .where(sql`${table.isSent}`),
   ],
 );
 
@@ -99,6 +109,8 @@ export const activities = pgTable(
       .notNull()
       .references(() => shares.id, {onDelete: 'cascade'}),
     kind: activityKind().notNull(),
+    /** The sent share that logged this follow-up. Null if the user marked it. */
+    sourceShareId: uuid(),
     at: timestamp(timestampOptions).notNull().defaultNow(),
   },
   table => [
@@ -107,6 +119,22 @@ export const activities = pgTable(
     index('activities_team_index').on(table.teamId, table.at),
   ],
 );
+
+/** The IDs of recently deleted shares, so that a delayed request cannot create one again. */
+export const deletedShares = pgTable(
+  'deleted_shares',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    shareId: uuid().notNull(),
+    deletedAt: timestamp(timestampOptions).notNull().defaultNow(),
+  },
+  table => [primaryKey({columns: [table.userId, table.shareId]})],
+);
+
+/** Without a parameter, so that a prepared query can use the indexes with this condition. */
+export const isSentShare = eq(shares.isSent, sql`true`);
 
 /** Joins `items` to `shares`. Clients choose item IDs, so another team can reuse a deleted one. */
 export const isSharedItem = and(eq(items.id, shares.itemId), eq(items.teamId, shares.teamId));

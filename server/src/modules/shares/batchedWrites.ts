@@ -15,6 +15,7 @@ export interface Open {
 export interface WrittenOpen extends ProgressColumns {
   openId: string;
   userId: string;
+  isSent: boolean;
   /** Null unless the open's batch stored a push message for the share. */
   pushedAt: Date | null;
 }
@@ -69,7 +70,7 @@ function buildOpensStatement(lockOption: LockOption): string {
     insert into push_messages (share_id, user_id, created_at)
     select id, user_id, pushed_at from opened where is_pushed
   )
-  select open_id as "openId", user_id as "userId",
+  select open_id as "openId", user_id as "userId", is_sent as "isSent",
     case when is_pushed then pushed_at end as "pushedAt", ${PROGRESS_COLUMNS}
   from opens join opened as shares on shares.id = opens.share_id`;
 }

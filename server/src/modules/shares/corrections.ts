@@ -1,12 +1,10 @@
-import {and, count, eq, gte, max, min} from 'drizzle-orm';
+import {and, count, eq, max, min} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
-import {pushMessages} from '../../db/schema/notifications.ts';
 import {openEvents, shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {editShare, lockShare} from './editShare.ts';
+import {editShare} from './editShare.ts';
 import {filterHumanOpens} from './queries.ts';
 import type {ShareDetail} from './schemas.ts';
 
@@ -22,34 +20,6 @@ export function renameRecipient(
       .set({recipientName: recipientName || null})
       .where(eq(shares.id, shareId)),
   );
-}
-
-export async function deleteShare(
-  {database}: Dependencies,
-  userId: string,
-  shareId: string,
-): Promise<void> {
-  await database.transaction(async transaction => {
-    const {openCount, createdAt} = await lockShare(transaction, userId, shareId);
-    if (openCount > 0) {
-      throw new ApiError({
-        status: 409,
-        code: 'share_opened',
-        title: "Someone has opened this link, so it can't be removed.",
-        detail: `Share ${shareId} has openCount ${openCount}; expected 0`,
-      });
-    }
-    await transaction.delete(shares).where(eq(shares.id, shareId));
-    await transaction
-      .delete(pushMessages)
-      .where(
-        and(
-          eq(pushMessages.userId, userId),
-          gte(pushMessages.createdAt, createdAt),
-          eq(pushMessages.shareId, shareId),
-        ),
-      );
-  });
 }
 
 async function recomputeProgress(transaction: Database, shareId: string): Promise<void> {

@@ -4,7 +4,7 @@ import type {Database} from '../../db/client.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {getOnlyRow, isUniqueViolation, retryOnCollision} from '../../db/rows.ts';
 import {items, versions} from '../../db/schema/library.ts';
-import {activities, shares} from '../../db/schema/shares.ts';
+import {activities, deletedShares, shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
@@ -14,10 +14,11 @@ import {createTeamOnlyError} from '../library/teamOnly.ts';
 import {lockAccount} from '../users/lockAccount.ts';
 import {
   createDailyLimitError,
+  createShareDeletedError,
   createShareIdTakenError,
   createVersionNotFoundError,
 } from './errors.ts';
-import {logFollowUp} from './outcomes.ts';
+import {lockFollowedShare, logFollowUp} from './outcomes.ts';
 import {presentShare, type SelectedShare} from './presentShare.ts';
 import {findShare, shareColumns, sharedItemColumns} from './queries.ts';
 import type {NewShare, Share} from './schemas.ts';
@@ -68,8 +69,9 @@ async function getShareContent(
     : createItemNotFoundError(itemId);
 }
 
-/** Inserts the share with its activity, and counts the user's earlier shares of the last day. */
-const getInsertQuery = definePreparedQuery(database => {
+/** Inserts the share, with its activity if `isSent`, and returns what may refuse it. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row type
+function prepareInsertQuery(database: Database, isSent: boolean) {
   const sender = {userId: placeholder('userId'), teamId: placeholder('teamId')};
   const activity = database
     .$with('activity')
@@ -78,8 +80,11 @@ const getInsertQuery = definePreparedQuery(database => {
     eq(shares.userId, sender.userId),
     gt(shares.createdAt, sql`now() - interval '1 day'`),
   );
-  return database
-    .with(activity)
+  const isDeletedId = and(
+    eq(deletedShares.userId, sender.userId),
+    eq(deletedShares.shareId, placeholder('id')),
+  );
+  return (isSent ? database.with(activity) : database)
     .insert(shares)
     .values({
       ...sender,
@@ -89,10 +94,19 @@ const getInsertQuery = definePreparedQuery(database => {
       slug: placeholder('slug'),
       recipientName: placeholder('recipientName'),
       channel: placeholder('channel'),
+      followUpShareId: placeholder('followUpShareId'),
+      isSent,
     })
-    .returning({...shareColumns, earlierShareCount: database.$count(shares, isInLastDay)})
-    .prepare('insert_share');
-});
+    .returning({
+      ...shareColumns,
+      earlierShareCount: database.$count(shares, isInLastDay),
+      deletionCount: database.$count(deletedShares, isDeletedId),
+    })
+    .prepare(isSent ? 'insert_share' : 'reserve_share');
+}
+
+const getInsertQuery = definePreparedQuery(database => prepareInsertQuery(database, true));
+const getReserveQuery = definePreparedQuery(database => prepareInsertQuery(database, false));
 
 async function insertShare(
   {config, database}: Dependencies,
@@ -101,12 +115,14 @@ async function insertShare(
 ): Promise<Share> {
   const userId = caller.user.id;
   const teamId = caller.team.id;
+  const {isSent = true, followUpShareId = null} = input;
+  const getQuery = isSent ? getInsertQuery : getReserveQuery;
   const content = await getShareContent(database, teamId, input);
   return database.transaction(async transaction => {
     // The lock makes simultaneous shares of one user count each other.
     await lockAccount(transaction, userId);
     const share = getOnlyRow(
-      await getInsertQuery(transaction).execute({
+      await getQuery(transaction).execute({
         id: input.id,
         userId,
         teamId,
@@ -115,13 +131,20 @@ async function insertShare(
         slug: generateRandomString(SLUG_ALPHABET, 8),
         recipientName: input.recipientName || null,
         channel: input.channel,
+        followUpShareId,
       }),
     );
+    if (share.deletionCount > 0) {
+      throw createShareDeletedError(input.id);
+    }
     if (share.earlierShareCount >= limits.sharesPerDay) {
       throw createDailyLimitError();
     }
-    if (input.followUpShareId) {
-      await logFollowUp(transaction, userId, input.followUpShareId);
+    if (isSent) {
+      await logFollowUp(transaction, {id: input.id, userId, followUpShareId});
+    } else {
+      // Refuses another user's share now, because a confirmation must not fail.
+      await lockFollowedShare(transaction, {id: input.id, userId, followUpShareId});
     }
     return presentShare(config, caller, Object.assign(share, content));
   });

@@ -37,3 +37,30 @@ export function createShareIdTakenError(shareId: string): ApiError {
     detail: `body.id ${shareId} belongs to another user's share`,
   });
 }
+
+export function createShareDeletedError(shareId: string): ApiError {
+  return new ApiError({
+    status: 410,
+    code: 'share_deleted',
+    title: 'That share was removed.',
+    detail: `The user deleted the share with id ${shareId}`,
+  });
+}
+
+export function createShareOpenedError(shareId: string, openCount: number): ApiError {
+  return new ApiError({
+    status: 409,
+    code: 'share_opened',
+    title: "Someone has opened this link, so it can't be removed.",
+    detail: `Share ${shareId} has openCount ${openCount}; expected 0`,
+  });
+}
+
+export function createShareNotSentError(shareId: string): ApiError {
+  return new ApiError({
+    status: 409,
+    code: 'share_not_sent',
+    title: "You haven't sent this yet.",
+    detail: `Share ${shareId} has isSent false; expected true`,
+  });
+}

@@ -1,7 +1,7 @@
 import {and, desc, eq, inArray, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
-import {shares} from '../../db/schema/shares.ts';
+import {isSentShare, shares} from '../../db/schema/shares.ts';
 import {buildSearchKey} from '../../db/searchKey.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
@@ -23,6 +23,7 @@ function filterPage(filter: ShareFilter): SQL | undefined {
   return and(
     eq(shares.userId, sql.placeholder('userId')),
     sql`(${shares.createdAt}, ${shares.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
+    isSentShare,
     shareFilters[filter],
   );
 }

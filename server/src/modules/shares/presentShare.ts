@@ -8,7 +8,10 @@ import {composeShareText} from './shareText.ts';
 export interface SelectedShare
   extends
     ProgressColumns,
-    Pick<Share, 'slug' | 'recipientName' | 'channel' | 'createdAt' | 'convertedAt' | 'versionId'> {
+    Pick<
+      Share,
+      'slug' | 'recipientName' | 'channel' | 'isSent' | 'createdAt' | 'convertedAt' | 'versionId'
+    > {
   item: Pick<ItemRow, 'id' | 'teamId' | 'title' | 'recipientTitle' | 'type' | 'durationSec'> | null;
   body: string | null;
 }
@@ -33,6 +36,7 @@ export function presentShare(config: Config, caller: MemberCaller, row: Selected
     text: composeShareText(row.body, row.recipientName, url),
     recipientName: row.recipientName,
     channel: row.channel,
+    isSent: row.isSent,
     createdAt: row.createdAt,
     followedUpAt: row.followedUpAt,
     convertedAt: row.convertedAt,

@@ -24,6 +24,7 @@ export const shareColumns = {
   slug: shares.slug,
   recipientName: shares.recipientName,
   channel: shares.channel,
+  isSent: shares.isSent,
   createdAt: selectIsoTimestamp(shares.createdAt),
   convertedAt: selectIsoTimestamp(shares.convertedAt),
 };

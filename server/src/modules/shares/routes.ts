@@ -1,7 +1,9 @@
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
-import {deleteOpenEvent, deleteShare, renameRecipient} from './corrections.ts';
+import {confirmShare} from './confirmShare.ts';
+import {deleteOpenEvent, renameRecipient} from './corrections.ts';
 import {createShare} from './createShare.ts';
+import {deleteShare} from './deleteShare.ts';
 import {listShares} from './listShares.ts';
 import {markShare, unmarkConversion, unmarkFollowUp} from './outcomes.ts';
 import {getShare} from './queries.ts';
@@ -72,8 +74,21 @@ export const shareRoutes = [
       renameRecipient(dependencies, caller, params.id, body.recipientName),
   }),
   defineRoute({
+    operationId: 'confirmShare',
+    summary: 'Record that a reserved link was sent',
+    method: 'put',
+    path: '/shares/:id/sent',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    result: shareDetailSchema,
+    async handle({dependencies, caller, params}) {
+      await confirmShare(dependencies.database, caller.user.id, params.id);
+      return getShare(dependencies, caller, params.id);
+    },
+  }),
+  defineRoute({
     operationId: 'deleteShare',
-    summary: 'Delete a share that nobody opened, with its activities',
+    summary: 'Delete a share that nobody opened, and undo everything that it caused',
     method: 'delete',
     path: '/shares/:id',
     access: 'subscribedMember',

@@ -40,6 +40,7 @@ export const shareSchema = z
     text: z.string().describe('The message to send: the personalized body and the link'),
     recipientName: z.string().nullable(),
     channel: channelSchema,
+    isSent: z.boolean(),
     createdAt: dateTimeTextSchema,
     followedUpAt: dateTimeTextSchema.nullable(),
     convertedAt: dateTimeTextSchema.nullable(),
@@ -69,6 +70,10 @@ export const newShareSchema = z
     versionId: idSchema.nullish().describe("Defaults to the item's first version"),
     recipientName: recipientNameSchema.nullish(),
     channel: channelSchema,
+    isSent: z
+      .boolean()
+      .optional()
+      .describe('False only reserves the link: nothing counts until `PUT /shares/{id}/sent`'),
     followUpShareId: idSchema.nullish().describe("The caller's share to mark as followed up"),
   })
   .meta({id: 'NewShare'});

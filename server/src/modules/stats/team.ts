@@ -3,7 +3,7 @@ import {DAYS_PER_WEEK} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {items} from '../../db/schema/library.ts';
-import {activities, isSharedItem, shares} from '../../db/schema/shares.ts';
+import {activities, isSentShare, isSharedItem, shares} from '../../db/schema/shares.ts';
 import {memberships} from '../../db/schema/teams.ts';
 import {activityCountColumns, countWhere, filterByPeriod, getPeriod} from './activityCounts.ts';
 import type {ItemStats, MemberStats, TeamStats, WeekQuery} from './schemas.ts';
@@ -24,7 +24,7 @@ function coalesceToZero(column: SQLWrapper): SQL<number> {
 }
 
 function filterShares({teamId, start, end}: TeamPeriod): SQL | undefined {
-  return and(eq(shares.teamId, teamId), filterByPeriod(shares.createdAt, start, end));
+  return and(eq(shares.teamId, teamId), isSentShare, filterByPeriod(shares.createdAt, start, end));
 }
 
 const openedCountColumn = countWhere(isNotNull(shares.firstOpenedAt)).as('opened_count');

@@ -1,6 +1,6 @@
-import {count, inArray} from 'drizzle-orm';
+import {and, count, eq, inArray, isNotNull, isNull} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
-import {shares} from '../../db/schema/shares.ts';
+import {activities, isSentShare, shares} from '../../db/schema/shares.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {getLibraryScope} from '../../permissions.ts';
 import {createItemNotFoundError} from '../library/errors.ts';
@@ -26,6 +26,30 @@ function findBestVersionId(versions: VersionCounts[]): string | undefined {
   return first && second && compareRates(first, second) !== 0 ? first.versionId : undefined;
 }
 
+/** By version ID. A conversion that its sender marked after leaving the team is not the team's. */
+async function countConversionsAfterLeaving(
+  database: Database,
+  versionIds: string[],
+): Promise<Map<string | null, number>> {
+  const rows = await database
+    .select({versionId: shares.versionId, conversionCount: count()})
+    .from(shares)
+    .innerJoin(
+      activities,
+      and(eq(activities.shareId, shares.id), eq(activities.kind, 'conversion')),
+    )
+    .where(
+      and(
+        inArray(shares.versionId, versionIds),
+        isSentShare,
+        isNotNull(shares.convertedAt),
+        isNull(activities.teamId),
+      ),
+    )
+    .groupBy(shares.versionId);
+  return new Map(rows.map(row => [row.versionId, row.conversionCount]));
+}
+
 export async function getItemResults(
   database: Database,
   caller: MemberCaller,
@@ -42,14 +66,16 @@ export async function getItemResults(
       versionId: shares.versionId,
       shareCount: count(),
       openedCount: count(shares.firstOpenedAt),
-      conversionCount: count(shares.convertedAt),
+      convertedCount: count(shares.convertedAt),
     })
     .from(shares)
-    .where(inArray(shares.versionId, versionIds))
+    .where(and(inArray(shares.versionId, versionIds), isSentShare))
     .groupBy(shares.versionId);
+  const excludedCounts = await countConversionsAfterLeaving(database, versionIds);
   const versions = item.versions.map(({id, label}) => {
     const row = rows.find(({versionId}) => versionId === id);
-    const {shareCount = 0, openedCount = 0, conversionCount = 0} = row ?? {};
+    const {shareCount = 0, openedCount = 0, convertedCount = 0} = row ?? {};
+    const conversionCount = convertedCount - (excludedCounts.get(id) ?? 0);
     return {versionId: id, label, shareCount, openedCount, conversionCount};
   });
   const bestVersionId = findBestVersionId(versions);

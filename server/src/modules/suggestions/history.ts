@@ -1,7 +1,7 @@
 import {and, desc, eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {items} from '../../db/schema/library.ts';
-import {isSharedItem, shares, type ShareRow} from '../../db/schema/shares.ts';
+import {isSentShare, isSharedItem, shares, type ShareRow} from '../../db/schema/shares.ts';
 import {buildSearchKey} from '../../db/searchKey.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import type {LastShare, Suggestions} from './schemas.ts';
@@ -37,7 +37,7 @@ export async function getRecentHistory(
     })
     .from(shares)
     .leftJoin(items, isSharedItem)
-    .where(eq(shares.userId, caller.user.id))
+    .where(and(eq(shares.userId, caller.user.id), isSentShare))
     .orderBy(desc(shares.createdAt))
     .limit(RECENT_SHARE_COUNT);
   const itemIds = rows
@@ -59,7 +59,7 @@ export async function findLastShare(
   const latest = database
     .select()
     .from(shares)
-    .where(and(eq(shares.itemId, itemId), eq(shares.userId, userId)))
+    .where(and(eq(shares.itemId, itemId), eq(shares.userId, userId), isSentShare))
     .orderBy(desc(shares.createdAt))
     .limit(SCANNED_ITEM_SHARE_COUNT)
     .as('latest');

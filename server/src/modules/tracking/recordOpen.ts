@@ -2,6 +2,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {memoizeByOwner} from '../../memoizeByOwner.ts';
 import {sendPushes} from '../notifications/sendPushes.ts';
 import {writeOpens, type Open, type WrittenOpen} from '../shares/batchedWrites.ts';
+import {confirmOpenedShare} from '../shares/confirmShare.ts';
 import {createShareBatcher, type LockOption} from '../shares/createShareBatcher.ts';
 import {publishProgress} from '../shares/progress.ts';
 import {findLinkPages, type LinkPage} from './pageContent.ts';
@@ -49,9 +50,13 @@ const getBatcher = memoizeByOwner((dependencies: Dependencies) =>
 );
 
 /** Commits the open with its push message, and returns its page. Undefined if `slug` is unknown. */
-export function recordOpen(
+export async function recordOpen(
   dependencies: Dependencies,
   open: Open,
 ): Promise<RecordedOpen | undefined> {
-  return getBatcher(dependencies)(open);
+  const share = await getBatcher(dependencies)(open);
+  if (share && open.userAgentClass === 'human') {
+    await confirmOpenedShare(dependencies, share);
+  }
+  return share;
 }

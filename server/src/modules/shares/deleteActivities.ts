@@ -1,0 +1,11 @@
+import type {SQL} from 'drizzle-orm';
+import type {Database} from '../../db/client.ts';
+import {activities} from '../../db/schema/shares.ts';
+
+/** Every undone share, follow-up and conversion goes through here. */
+export async function deleteActivities(
+  transaction: Database,
+  filter: SQL | undefined,
+): Promise<void> {
+  await transaction.delete(activities).where(filter);
+}
