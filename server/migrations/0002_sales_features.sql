@@ -1,3 +1,4 @@
+ALTER TYPE "public"."item_type" ADD VALUE 'image';--> statement-breakpoint
 CREATE TABLE "deleted_shares" (
 	"user_id" uuid NOT NULL,
 	"share_id" uuid NOT NULL,
@@ -7,6 +8,7 @@ CREATE TABLE "deleted_shares" (
 --> statement-breakpoint
 DROP INDEX "shares_user_index";--> statement-breakpoint
 DROP INDEX "shares_version_index";--> statement-breakpoint
+ALTER TABLE "items" ADD COLUMN "pictures" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "is_team_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "activities" ADD COLUMN "source_share_id" uuid;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "is_sent" boolean DEFAULT true NOT NULL;--> statement-breakpoint

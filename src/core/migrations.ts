@@ -1,5 +1,5 @@
 import type {MigrationManifest, PersistedState} from 'redux-persist';
-import type {Account, Permission} from '../services/generated/api';
+import type {Account, Item, Permission} from '../services/generated/api';
 
 /** Increment this, and add a migration, when the shape of a released, persisted field changes. */
 export const PERSISTED_FORMAT_VERSION = 2;
@@ -22,7 +22,21 @@ function migrateSessionToVersion2(state: PersistedState): PersistedState {
   return Object.assign(state, {account: {...account, permissions}});
 }
 
+/** The fields that version 2 added to an item. */
+const VERSION_2_ITEM_DEFAULTS: Partial<Item> = {
+  pictures: [],
+};
+
+function migrateLibraryToVersion2(state: PersistedState): PersistedState {
+  const {items} = state as {items?: {entities: Record<string, Item>}};
+  for (const item of Object.values(items?.entities ?? {})) {
+    Object.assign(item, VERSION_2_ITEM_DEFAULTS);
+  }
+  return state;
+}
+
 /** By slice name, then by the version that a migration produces. */
 export const migrationsBySlice: Record<string, MigrationManifest> = {
+  library: {2: migrateLibraryToVersion2},
   session: {2: migrateSessionToVersion2},
 };

@@ -3,13 +3,14 @@ import {NAME_TOKEN} from './nameToken';
 interface SearchableItem {
   categoryId: string;
   title: string;
+  guideBody?: string | null;
   versions: {body: string}[];
 }
 
 interface SearchEntry<Item> {
   item: Item;
   title: string;
-  /** The title, category name and version bodies, on separate lines. */
+  /** The title, category name, version bodies and guide text, on separate lines. */
   text: string;
 }
 
@@ -49,7 +50,9 @@ export function buildSearchIndex<Item extends SearchableItem>(
   const categoryNames = new Map(categories.map(({id, name}) => [id, normalizeSearchText(name)]));
   return items.map(item => {
     const title = normalizeSearchText(item.title);
-    const bodies = item.versions.map(({body}) => body.replaceAll(NAME_TOKEN, '')).join('\n');
+    const bodies = [...item.versions.map(({body}) => body), item.guideBody ?? '']
+      .join('\n')
+      .replaceAll(NAME_TOKEN, '');
     const text = [title, categoryNames.get(item.categoryId), normalizeSearchText(bodies)].join(
       '\n',
     );

@@ -45,6 +45,7 @@ export function buildItem(overrides = {}) {
     mediaPath: null,
     thumbnailPath: null,
     hasCustomThumbnail: false,
+    pictures: [],
     upload: null,
     followUpItemId: null,
     revision: 1,

@@ -16,6 +16,7 @@ const TITLE_EXAMPLES: Record<ItemType, string> = {
   guide: 'How it works',
   pdf: 'Price guide',
   link: 'Starter plan',
+  image: 'Before and after',
 };
 
 const typeOptions = Object.entries(itemTypes).map(([type, {label}]) => ({

@@ -1,5 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
 import Link from 'lucide-react-native/icons/link';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Play from 'lucide-react-native/icons/play';
@@ -17,7 +18,7 @@ export interface ItemFileDefinition {
 
 interface ItemTypeDefinition extends IconAppearance {
   label: string;
-  /** Null for a type without a file. */
+  /** The item's single file. Null without one, and for an image, which has `pictures`. */
   file: ItemFileDefinition | null;
 }
 
@@ -37,6 +38,7 @@ export const itemTypes: Record<ItemType, ItemTypeDefinition> = {
     file: {noun: 'PDF', uploadKind: 'pdf', maxBytes: limits.pdfBytes},
   },
   link: {label: 'Link', icon: Link, tone: 'warning', file: null},
+  image: {label: 'Photos', icon: Images, tone: 'success', file: null},
 };
 
 /** "Script", or "Video · 1:40". */

@@ -702,7 +702,7 @@ export type ProgressReport = {
   watchedSec: number;
   openId?: string;
 };
-export type ItemType = "script" | "video" | "guide" | "pdf" | "link";
+export type ItemType = "script" | "video" | "guide" | "pdf" | "link" | "image";
 export type ShareChannel = "app" | "keyboard";
 export type Share = {
   id: string;
@@ -811,6 +811,14 @@ export type Category = {
   icon: CategoryIcon;
   sortIndex: number;
 };
+export type Picture = {
+  id: string;
+  width: number;
+  height: number;
+  /** The largest file. Stable; `POST /media-urls` signs it */
+  path: string;
+  thumbnailPath: string;
+};
 export type ItemUpload = {
   /** The last segment of the tus URL */
   id: string;
@@ -837,6 +845,8 @@ export type Item = {
   /** The leader's picture, or else the file's poster */
   thumbnailPath: string | null;
   hasCustomThumbnail: boolean;
+  /** Those of an image, in order */
+  pictures: Picture[];
   /** The pending video or PDF upload */
   upload: ItemUpload | null;
   followUpItemId: string | null;

@@ -6,6 +6,7 @@ export const limits = {
   "versionLabelLength": 30,
   "versionBodyLength": 2000,
   "versionsPerItem": 5,
+  "picturesPerItem": 10,
   "guideBodyLength": 20000,
   "urlLength": 2000,
   "postTextLength": 1000,
@@ -19,6 +20,7 @@ export const limits = {
   "importBytes": 5242880,
   "videoBytes": 524288000,
   "pdfBytes": 26214400,
+  "pictureBytes": 41943040,
   "thumbnailBytes": 15728640,
   "voiceNoteBytes": 10485760,
   "voiceNoteSeconds": 180

@@ -2,6 +2,7 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -12,7 +13,7 @@ import {
 import {idColumn, timestampOptions} from '../columns.ts';
 import {teams} from './teams.ts';
 
-export const itemType = pgEnum('item_type', ['script', 'video', 'guide', 'pdf', 'link']);
+export const itemType = pgEnum('item_type', ['script', 'video', 'guide', 'pdf', 'link', 'image']);
 export const itemStatus = pgEnum('item_status', ['draft', 'published']);
 export const categoryIcon = pgEnum('category_icon', [
   'sparkles',
@@ -28,6 +29,13 @@ export const categoryIcon = pgEnum('category_icon', [
   'calendar',
   'book',
 ]);
+
+/** `id` is that of the upload whose directory holds the files. The size is the largest file's. */
+export interface StoredPicture {
+  id: string;
+  width: number;
+  height: number;
+}
 
 export const categories = pgTable(
   'categories',
@@ -62,11 +70,13 @@ export const items = pgTable(
     mediaKey: text(),
     /** The picture that the leader chose. It takes precedence over `posterKey`. */
     thumbnailKey: text(),
-    /** A frame of the video, or the first page of the PDF. */
+    /** A frame of the video, the first page of the PDF, or the first of `pictures`. */
     posterKey: text(),
     durationSec: integer(),
     videoWidth: integer(),
     videoHeight: integer(),
+    /** In the leader's order. A column, so that the recipient's page needs no join. */
+    pictures: jsonb().$type<StoredPicture[]>().notNull().default([]),
     followUpItemId: uuid().references((): AnyPgColumn => items.id, {onDelete: 'set null'}),
     /** For members alone: it cannot be shared, and the links that were sent do not show it. */
     isTeamOnly: boolean().notNull().default(false),

@@ -46,8 +46,8 @@ function findTypeProblem(type: string, values: RowValues): string | undefined {
   if (!itemType) {
     return 'The type must be script, guide or link.';
   }
-  const {noun, uploadKind} = itemTypes[itemType];
-  if (uploadKind) {
+  const {noun, hasFiles} = itemTypes[itemType];
+  if (hasFiles) {
     return `This ${noun} needs its file. Add it in the Library and upload the file there.`;
   }
   if (type === 'script' && !values.message) {

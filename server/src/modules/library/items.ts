@@ -99,7 +99,7 @@ export async function createItem(
         id,
         teamId,
         type: input.type,
-        status: itemTypes[input.type].uploadKind ? 'draft' : 'published',
+        status: itemTypes[input.type].hasFiles ? 'draft' : 'published',
         sortIndex: selectNextSortIndex(input.categoryId),
       })
       .onConflictDoNothing();

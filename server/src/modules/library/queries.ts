@@ -9,6 +9,7 @@ import {itemUploadKinds} from '../../itemTypes.ts';
 import type {LibraryScope} from '../../permissions.ts';
 import {getMediaPath} from '../media/service.ts';
 import {createItemNotFoundError} from './errors.ts';
+import {getPictureKey} from './pictureKeys.ts';
 import {itemSchema, type Category, type Item, type Library} from './schemas.ts';
 
 const compiledItemSchema = z.compile(itemSchema);
@@ -57,6 +58,11 @@ export async function listItems(database: Database, teamId: string, filter?: SQL
       mediaPath: row.mediaKey && getMediaPath(row.mediaKey),
       thumbnailPath: imageKey && getMediaPath(imageKey),
       hasCustomThumbnail: row.thumbnailKey !== null,
+      pictures: row.pictures.map(picture => ({
+        ...picture,
+        path: getMediaPath(getPictureKey(teamId, picture.id, 'large')),
+        thumbnailPath: getMediaPath(getPictureKey(teamId, picture.id, 'small')),
+      })),
     });
   });
 }

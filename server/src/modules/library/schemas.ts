@@ -30,6 +30,16 @@ const itemUploadSchema = z
   })
   .meta({id: 'ItemUpload'});
 
+const pictureSchema = z
+  .object({
+    id: z.uuid(),
+    width: z.int(),
+    height: z.int(),
+    path: z.string().describe('The largest file. Stable; `POST /media-urls` signs it'),
+    thumbnailPath: z.string(),
+  })
+  .meta({id: 'Picture'});
+
 export const itemSchema = z
   .object({
     id: z.uuid(),
@@ -47,6 +57,7 @@ export const itemSchema = z
       .nullable()
       .describe("The leader's picture, or else the file's poster"),
     hasCustomThumbnail: z.boolean(),
+    pictures: z.array(pictureSchema).describe('Those of an image, in order'),
     upload: z.union([itemUploadSchema, z.null()]).describe('The pending video or PDF upload'),
     followUpItemId: z.uuid().nullable(),
     isTeamOnly: z.boolean().describe('It cannot be shared, and is absent from the keyboards'),

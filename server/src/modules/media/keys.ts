@@ -9,6 +9,8 @@ export const contentTypesByFileName = {
   'document.pdf': 'application/pdf',
   'audio.m4a': 'audio/mp4',
   'image.jpg': 'image/jpeg',
+  'medium.jpg': 'image/jpeg',
+  'small.jpg': 'image/jpeg',
 } as const;
 
 export type MediaFileName = keyof typeof contentTypesByFileName;
