@@ -4,6 +4,9 @@ import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import type {Email} from '../src/mail/mailer.ts';
 
+/** Above the mailer's own, so that the mailer closes an idle connection first. */
+const IDLE_TIMEOUT_MS = 120_000;
+
 export interface SmtpInbox {
   url: string;
   /** Newest first. */
@@ -21,6 +24,9 @@ export async function startSmtpInbox(
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    // A pooled connection stays open, and would delay `close`.
+    closeTimeout: 1,
+    socketTimeout: IDLE_TIMEOUT_MS,
     onData(stream, session, callback) {
       simpleParser(stream).then(({subject = '', text = ''}) => {
         const email = {to: session.envelope.rcptTo[0]?.address ?? '', subject, text};

@@ -8,6 +8,7 @@ CREATE TABLE "deleted_shares" (
 --> statement-breakpoint
 DROP INDEX "shares_user_index";--> statement-breakpoint
 DROP INDEX "shares_version_index";--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "pictures" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "is_team_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "activities" ADD COLUMN "source_share_id" uuid;--> statement-breakpoint

@@ -1,5 +1,6 @@
 import express, {type Express, type RequestHandler} from 'express';
 import type {Dependencies} from './dependencies.ts';
+import {discardUnreadBody} from './http/discardUnreadBody.ts';
 import {createErrorHandler, handleUnknownRoute} from './http/errorHandler.ts';
 import {addApiRoutes} from './http/route.ts';
 import {createSecurityHeaders} from './http/securityHeaders.ts';
@@ -16,9 +17,9 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   const app = express();
   app.disable('x-powered-by');
   app.disable('etag');
-  app.set('trust proxy', dependencies.config.TRUSTED_PROXIES ?? false);
+  app.set('trust proxy', dependencies.config.TRUSTED_PROXIES);
 
-  app.use(...middleware, createSecurityHeaders());
+  app.use(discardUnreadBody, ...middleware, createSecurityHeaders());
   // Express tries these in order, so the frequent requests come first.
   app.get(/^\/s(?:\/|$)/, createTrackingHandlers(dependencies));
   addApiRoutes(app, apiRoutes, dependencies);

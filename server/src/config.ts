@@ -23,7 +23,7 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: originSchema,
   SECRET_KEY: z.string().min(32),
-  TRUSTED_PROXIES: createListSchema(proxyAddressSchema).optional(),
+  TRUSTED_PROXIES: createListSchema(proxyAddressSchema).default(['loopback', 'uniquelocal']),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 
   SMTP_URL: z.url({protocol: /^smtps?$/}),
@@ -35,6 +35,7 @@ const configSchema = z.object({
   APP_STORE_ROOT_CERTIFICATES: createListSchema(z.string().min(1)).default([]),
   APP_STORE_ENVIRONMENTS: createListSchema(z.enum(['Production', 'Sandbox'])).default([
     'Production',
+    'Sandbox',
   ]),
   APP_STORE_URL: z.url({protocol: /^https$/}).optional(),
   PLAY_STORE_URL: z.url({protocol: /^https$/}).optional(),

@@ -22,6 +22,7 @@ import {createSocketServer} from './realtime/socketServer.ts';
 
 /** Above the 60 seconds for which proxies keep an idle connection, so that they close it first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const TRANSACTION_CLIENT_COUNT = 6;
 
 /** What differs between the entry points. */
 interface ServerOptions {
@@ -45,7 +46,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const logger = createLogger(config);
   const pool = createPool(config.DATABASE_URL, logger);
   const uploadLockPool = createPool(config.DATABASE_URL, logger);
-  const database = createPooledDatabase(pool);
+  const transactionPool = createPool(config.DATABASE_URL, logger, TRANSACTION_CLIENT_COUNT);
+  const database = createPooledDatabase(pool, transactionPool);
   const socketServer = createSocketServer(database, logger);
   const closeClusterAdapter = attachClusterAdapter(socketServer, config.DATABASE_URL, logger);
   const publisher = createPublisher(socketServer);
@@ -81,8 +83,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       socketServer.engine.close();
       await Promise.all([drained, worker.stop()]);
       dependencies.publisher.flushMessages();
+      dependencies.mailer.close();
       await socketServer.close();
-      await Promise.all([closeClusterAdapter(), pool.end(), uploadLockPool.end()]);
+      await Promise.all([
+        closeClusterAdapter(),
+        pool.end(),
+        transactionPool.end(),
+        uploadLockPool.end(),
+      ]);
     },
   };
 }

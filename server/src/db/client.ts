@@ -38,14 +38,17 @@ export function createDatabase(client: pg.Pool | pg.Client | pg.PoolClient): Dat
 /**
  * A database whose transactions start again when PostgreSQL aborts them to end a deadlock, so a
  * transaction's callback must have no effect outside the database. The client is checked out here
- * because Drizzle never releases one whose `begin` fails, which would exhaust `pool`.
+ * because Drizzle never releases one whose `begin` fails, which would exhaust the pool.
+ *
+ * Transactions can wait for locks, so with a `transactionPool` of their own they never leave
+ * single statements, such as a link's, without a connection.
  */
-export function createPooledDatabase(pool: pg.Pool): Database {
+export function createPooledDatabase(pool: pg.Pool, transactionPool = pool): Database {
   const databasesByClient = new WeakMap<pg.PoolClient, Database>();
 
   const transaction: Database['transaction'] = async (operation, config) => {
     for (let attemptCount = 1; ; attemptCount++) {
-      const client = await pool.connect();
+      const client = await transactionPool.connect();
       const database = databasesByClient.get(client) ?? createDatabase(client);
       databasesByClient.set(client, database);
       let isClientBroken = false;

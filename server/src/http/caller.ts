@@ -13,6 +13,7 @@ import {
   type TeamRow,
 } from '../db/schema/teams.ts';
 import {memoizeByOwner} from '../memoizeByOwner.ts';
+import {isSessionUseDue, isSessionValid, recordSessionUse} from '../modules/auth/sessionExpiry.ts';
 import type {Subscription} from '../modules/subscriptions/schemas.ts';
 import {evaluateSubscription, isCurrentSubscription} from '../modules/subscriptions/status.ts';
 import {listPermissions, type Permission} from '../permissions.ts';
@@ -37,6 +38,7 @@ const getBatcher = memoizeByOwner((database: Database) => {
     .select({
       tokenHash: sessions.tokenHash,
       sessionId: sessions.id,
+      isUseDue: isSessionUseDue,
       user: {id: users.id, email: sql<string>`${users.email}`, displayName: users.displayName},
       subscription: subscriptions,
       membership: memberships,
@@ -47,11 +49,15 @@ const getBatcher = memoizeByOwner((database: Database) => {
     .leftJoin(subscriptions, isCurrentSubscription)
     .leftJoin(memberships, and(eq(memberships.userId, users.id), isActiveMembership))
     .leftJoin(teams, eq(teams.id, memberships.teamId))
-    .where(filterByTextArray(sessions.tokenHash, 'tokenHashes'))
+    .where(and(filterByTextArray(sessions.tokenHash, 'tokenHashes'), isSessionValid))
     .prepare('find_callers');
 
   return createBatcher(async (hashes: string[]) => {
     const rows = await query.execute({tokenHashes: hashes});
+    const dueSessionIds = rows.filter(row => row.isUseDue).map(row => row.sessionId);
+    if (dueSessionIds.length > 0) {
+      await recordSessionUse(database, dueSessionIds);
+    }
     const now = new Date();
     const callersByHash = new Map<string, Caller>(
       rows.map(({tokenHash, sessionId, user, subscription, membership, team}) => [

@@ -15,9 +15,14 @@ export interface RateLimit {
   formatTitle(maxCount: string): string;
 }
 
+export type RateLimitUse = [limit: RateLimit, subject: string];
+
 export interface RateLimiter {
   /** Counts one use by `subject`, and throws a 429 once `limit.maxCount` is exceeded. */
   consume(limit: RateLimit, subject: string): Promise<void>;
+  /** Like `consume` for each entry, but a refusal leaves every count as it was. */
+  consumeAll(uses: RateLimitUse[]): Promise<void>;
+  refundAll(uses: RateLimitUse[]): Promise<void>;
   /** Takes back one use. A limit on failures consumes first and refunds on success. */
   refund(limit: RateLimit, subject: string): Promise<void>;
 }
@@ -43,7 +48,7 @@ export function createRateLimiter(pool: pg.Pool, secretKey: string): RateLimiter
     return store;
   }
 
-  return {
+  const rateLimiter: RateLimiter = {
     async consume(limit, subject) {
       try {
         await getStore(limit).consume(computeHmac(secretKey, subject));
@@ -63,7 +68,21 @@ export function createRateLimiter(pool: pg.Pool, secretKey: string): RateLimiter
     async refund(limit, subject) {
       await getStore(limit).reward(computeHmac(secretKey, subject));
     },
+    async consumeAll(uses) {
+      for (const [index, use] of uses.entries()) {
+        await rateLimiter.consume(...use).catch(async (error: unknown) => {
+          if (error instanceof ApiError) {
+            await rateLimiter.refundAll(uses.slice(0, index + 1));
+          }
+          throw error;
+        });
+      }
+    },
+    async refundAll(uses) {
+      await Promise.all(uses.map(use => rateLimiter.refund(...use)));
+    },
   };
+  return rateLimiter;
 }
 
 export async function deleteExpiredRateLimits(database: Database): Promise<void> {

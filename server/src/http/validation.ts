@@ -7,6 +7,9 @@ const DEFAULT_MESSAGE = "That value isn't valid.";
 const SECRET_FIELD_NAME = /code|token|payload/i;
 const MAX_QUOTED_LENGTH = 60;
 
+/** Such as a zero-width space, which `trim` keeps. U+2800 is the blank Braille pattern. */
+const INVISIBLE_TEXT = /^[\s\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+
 /** PostgreSQL rejects NUL in text, and UTF-8 cannot encode a lone surrogate. */
 function isStorableText(text: string): boolean {
   return text.isWellFormed() && !text.includes('\0');
@@ -17,6 +20,7 @@ export function createTextSchema(label: string, maxLength: number): z.ZodString 
   return z
     .string(`${label} is required.`)
     .trim()
+    .overwrite(text => (INVISIBLE_TEXT.test(text) ? '' : text))
     .max(maxLength, `${label} can have at most ${formatCount(maxLength)} characters.`)
     .refine(isStorableText, `${label} contains a character that can't be saved.`);
 }

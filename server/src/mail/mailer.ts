@@ -9,19 +9,27 @@ export interface Email {
 
 export interface Mailer {
   sendEmail(email: Email): Promise<void>;
+  close(): void;
 }
 
-/** Shorter than the app's request timeout, so that the user sees the server's own message. */
-const SMTP_TIMEOUT_MS = 8_000;
+const CONNECTION_TIMEOUT_MS = 8_000;
+/** A server can take this long to acknowledge a message that it has already delivered. */
+const SOCKET_TIMEOUT_MS = 60_000;
+/** Some providers allow no more. `maxConnections` in SMTP_URL's query overrides it. */
+const MAX_CONNECTION_COUNT = 3;
 
 export function createSmtpMailer(config: Config): Mailer {
   const transport = createTransport({
     url: config.SMTP_URL,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    greetingTimeout: CONNECTION_TIMEOUT_MS,
+    socketTimeout: SOCKET_TIMEOUT_MS,
+    pool: true,
+    maxConnections: MAX_CONNECTION_COUNT,
+    maxMessages: Infinity,
   });
   return {
+    close: () => transport.close(),
     async sendEmail(email) {
       try {
         await transport.sendMail({...email, from: config.MAIL_FROM});

@@ -1,5 +1,6 @@
-import {like} from 'drizzle-orm';
-import {describe, expect, onTestFinished, test} from 'vitest';
+import {randomUUID} from 'node:crypto';
+import {eq, like, sql} from 'drizzle-orm';
+import {beforeEach, describe, expect, onTestFinished, test} from 'vitest';
 import {computeHmac} from '../../src/crypto.ts';
 import {sessions, signInCodes} from '../../src/db/schema/accounts.ts';
 import {rateLimits} from '../../src/db/schema/rateLimits.ts';
@@ -13,19 +14,34 @@ import {
   server,
 } from '../support/testServer.ts';
 
-async function requestCode(email) {
-  await anonymousClient.post('/auth/code').send({email}).expect(204);
+// Documentation addresses. They appear only in headers.
+const OWNER_ADDRESS = '203.0.113.7';
+const STRANGER_ADDRESS = '203.0.113.8';
+
+function postFromAddress(path, address = OWNER_ADDRESS) {
+  return anonymousClient.post(path).set('X-Forwarded-For', address);
+}
+
+async function requestCode(email, address) {
+  await postFromAddress('/auth/code', address).send({email}).expect(204);
   return server.inbox.listEmails(email)[0].text.match(/\d{6}/)[0];
 }
 
-function verifyCode(email, code) {
-  return anonymousClient.post('/auth/verify').send({email, code});
+function verifyCode(email, code, address) {
+  return postFromAddress('/auth/verify', address).send({email, code});
 }
 
-async function submitWrongCodes(email, code, attemptCount) {
+async function submitWrongCodes(email, code, attemptCount, address) {
   const wrongCode = code === '000000' ? '000001' : '000000';
   for (let index = 0; index < attemptCount; index++) {
-    await verifyCode(email, wrongCode).expect(401);
+    await verifyCode(email, wrongCode, address).expect(401);
+  }
+}
+
+/** Makes five wrong attempts at each of four codes. */
+async function guessFromNetwork(email, address) {
+  for (let index = 0; index < 4; index++) {
+    await submitWrongCodes(email, await requestCode(email, address), 5, address);
   }
 }
 
@@ -143,7 +159,7 @@ describe('sign-in limits', () => {
   test('the sixth code in 15 minutes is refused', async () => {
     const email = generateEmail();
     await Promise.all(Array.from({length: 5}, () => requestCode(email)));
-    expect((await anonymousClient.post('/auth/code').send({email})).status).toBe(429);
+    expect((await postFromAddress('/auth/code').send({email})).status).toBe(429);
   });
 
   test("a network's 1,001st code in an hour is refused", async () => {
@@ -152,13 +168,96 @@ describe('sign-in limits', () => {
     await database.update(rateLimits).set({points: 999}).where(isAddressLimit);
     onTestFinished(async () => void (await database.delete(rateLimits)));
     await requestCode(generateEmail());
-    const {body} = await anonymousClient.post('/auth/code').send({email: generateEmail()});
+    const {body} = await postFromAddress('/auth/code').send({email: generateEmail()});
     expect(body).toMatchObject({status: 429, title: expect.stringContaining('1,000')});
   });
 
   test('20 wrong attempts in a day block a fresh code too', async () => {
     const email = generateEmail();
-    await submitWrongCodes(email, await requestCode(email), 20);
+    await guessFromNetwork(email, OWNER_ADDRESS);
     expect((await verifyCode(email, await requestCode(email))).status).toBe(429);
+  });
+
+  test('wrong attempts without a pending code do not count', async () => {
+    const email = generateEmail();
+    await submitWrongCodes(email, '000000', 25);
+    expect((await verifyCode(email, await requestCode(email))).status).toBe(200);
+  });
+
+  test('a stranger who used up their limits does not keep the owner out', async () => {
+    const email = generateEmail();
+    await guessFromNetwork(email, STRANGER_ADDRESS);
+    await requestCode(email, STRANGER_ADDRESS);
+    expect((await verifyCode(email, await requestCode(email))).status).toBe(200);
+  });
+
+  test("a stranger's wrong attempts leave the owner's code working", async () => {
+    const email = generateEmail();
+    const code = await requestCode(email);
+    await submitWrongCodes(email, code, 60, STRANGER_ADDRESS);
+    expect((await verifyCode(email, code)).status).toBe(200);
+  });
+
+  test('the addresses of one IPv6 prefix share their attempts', async () => {
+    const email = generateEmail();
+    const code = await requestCode(email);
+    await submitWrongCodes(email, code, 5, '2001:db8::1');
+    expect((await verifyCode(email, code, '2001:db8::2')).status).toBe(401);
+  });
+
+  test('100 wrong attempts from many networks block the email', async () => {
+    const email = generateEmail();
+    for (let index = 0; index < 20; index++) {
+      const address = `198.51.100.${index}`;
+      await submitWrongCodes(email, await requestCode(email, address), 5, address);
+    }
+    await database.delete(rateLimits).where(like(rateLimits.key, 'codes_per_%'));
+    expect((await verifyCode(email, await requestCode(email))).status).toBe(429);
+  });
+});
+
+describe('a retry after a lost reply', () => {
+  let verification;
+  const postVerification = body => anonymousClient.post('/auth/verify').send(body);
+  beforeEach(async () => {
+    const email = generateEmail();
+    verification = {email, code: await requestCode(email), attemptId: randomUUID()};
+  });
+
+  test('returns the same session', async () => {
+    const {body} = await postVerification(verification).expect(200);
+    expect((await postVerification(verification)).body).toEqual(body);
+  });
+
+  test('needs the same attemptId', async () => {
+    await postVerification(verification).expect(200);
+    expect((await postVerification({...verification, attemptId: randomUUID()})).status).toBe(401);
+  });
+
+  test('does not revive a session that was signed out', async () => {
+    const {body} = await postVerification(verification);
+    await createClient(body.token).delete('/auth/session');
+    expect((await postVerification(verification)).status).toBe(401);
+  });
+});
+
+describe('an unused session', () => {
+  function ageSessions({userId}, dayCount) {
+    const lastUsedAt = sql`${sessions.lastUsedAt} - make_interval(days => ${dayCount})`;
+    return database.update(sessions).set({lastUsedAt}).where(eq(sessions.userId, userId));
+  }
+
+  test('stops working after a year', async () => {
+    const user = await createUser();
+    await ageSessions(user, 367);
+    expect((await user.client.get('/me')).status).toBe(401);
+  });
+
+  test('lasts another year from its next use', async () => {
+    const user = await createUser();
+    await ageSessions(user, 300);
+    await user.client.get('/me');
+    await ageSessions(user, 300);
+    expect((await user.client.get('/me')).status).toBe(200);
   });
 });

@@ -37,11 +37,13 @@ test('a chain of trusted proxies is skipped', async () => {
   expect(await getStatus(`${LIMITED_ADDRESS}, 198.51.100.1`)).toBe(429);
 });
 
-test.each([
-  ['no proxy is configured', {}],
-  ['the peer is not the configured proxy', {TRUSTED_PROXIES: '198.51.100.1'}],
-])('forwarded headers are ignored when %s', async (_name, environment) => {
-  const getStatus = await startLimitedServer('127.0.0.1', environment);
+test('a proxy on a private network is trusted by default', async () => {
+  const getStatus = await startLimitedServer(LIMITED_ADDRESS);
+  expect(await getStatus(`${LIMITED_ADDRESS}, 10.0.0.5`)).toBe(429);
+});
+
+test('forwarded headers are ignored when the peer is not the configured proxy', async () => {
+  const getStatus = await startLimitedServer('127.0.0.1', {TRUSTED_PROXIES: '198.51.100.1'});
   expect(await getStatus(OTHER_ADDRESS)).toBe(429);
 });
 

@@ -79,3 +79,8 @@ test("Android's asset links name the package and its certificate", async () => {
     sha256_cert_fingerprints: [FINGERPRINT],
   });
 });
+
+test('the root URL is a page that links to the app', async () => {
+  const {text} = await anonymousClient.get('/').expect(200).expect('Content-Type', /html/);
+  expect(text).toContain('href="https://store.example/pitchkey"');
+});

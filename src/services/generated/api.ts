@@ -966,6 +966,8 @@ export type CodeVerification = {
   email: string;
   /** Six digits. Spaces and dashes are ignored, and any other text is a wrong code */
   code: string;
+  /** Random and secret. A retry with the same one returns the same session */
+  attemptId?: string;
 };
 export type CsvFile = {
   fileName: string;

@@ -19,6 +19,7 @@ export const sessions = pgTable(
       .references(() => users.id, {onDelete: 'cascade'}),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     createdAt: createdAtColumn,
+    lastUsedAt: timestamp(timestampOptions).notNull().defaultNow(),
   },
   table => [index('sessions_user_index').on(table.userId)],
 );

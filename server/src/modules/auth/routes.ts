@@ -1,7 +1,9 @@
+import {getClientNetwork} from '../../http/clientNetwork.ts';
 import {defineRoute} from '../../http/route.ts';
 import {codeRequestSchema, codeVerificationSchema, sessionSchema} from './schemas.ts';
+import {sendSignInCode} from './sendSignInCode.ts';
 import {revokeSession} from './sessions.ts';
-import {sendSignInCode, verifySignInCode} from './signInCodes.ts';
+import {verifySignInCode} from './verifySignInCode.ts';
 
 export const authRoutes = [
   defineRoute({
@@ -12,7 +14,7 @@ export const authRoutes = [
     access: 'public',
     body: codeRequestSchema,
     handle: ({dependencies, body, request}) =>
-      sendSignInCode(dependencies, body.email, request.ip ?? ''),
+      sendSignInCode(dependencies, body.email, getClientNetwork(request)),
   }),
   defineRoute({
     operationId: 'verifyCode',
@@ -22,7 +24,8 @@ export const authRoutes = [
     access: 'public',
     body: codeVerificationSchema,
     result: sessionSchema,
-    handle: ({dependencies, body}) => verifySignInCode(dependencies, body.email, body.code),
+    handle: ({dependencies, body, request}) =>
+      verifySignInCode(dependencies, body, getClientNetwork(request)),
   }),
   defineRoute({
     operationId: 'deleteSession',

@@ -1,21 +1,44 @@
-import {eq} from 'drizzle-orm';
+import {and, eq, gt} from 'drizzle-orm';
 import {generateToken, hashToken} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
-import {sessions} from '../../db/schema/accounts.ts';
+import {sessions, users} from '../../db/schema/accounts.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getSessionRoom} from '../../realtime/rooms.ts';
 import {findOrCreateUser} from '../users/service.ts';
 import type {Session} from './schemas.ts';
+import {CODE_LIFETIME_MINUTES} from './signInCodes.ts';
 
 /** Starts a session for `email`, and creates the account if it is new. */
-export function createSession(database: Database, email: string): Promise<Session> {
+export function createSession(
+  database: Database,
+  email: string,
+  token = generateToken(32),
+): Promise<Session> {
   // The upsert locks the user's row, so the session cannot outlive a concurrent account deletion.
   return database.transaction(async transaction => {
     const user = await findOrCreateUser(transaction, email);
-    const token = generateToken(32);
     await transaction.insert(sessions).values({userId: user.id, tokenHash: hashToken(token)});
     return {token, user: {...user, email}};
   });
+}
+
+/** The session of `token`, for as long as its sign-in code would have lasted. */
+export async function findRecentSession(
+  database: Database,
+  email: string,
+  token: string,
+): Promise<Session | undefined> {
+  const [user] = await database
+    .select({id: users.id, displayName: users.displayName})
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, hashToken(token)),
+        gt(sessions.createdAt, new Date(Date.now() - CODE_LIFETIME_MINUTES * 60_000)),
+      ),
+    );
+  return user && {token, user: {...user, email}};
 }
 
 export async function revokeSession(dependencies: Dependencies, sessionId: string): Promise<void> {

@@ -1,109 +1,87 @@
-import {and, eq, gt, lt, sql} from 'drizzle-orm';
-import {computeHmac, generateRandomString} from '../../crypto.ts';
+import {and, eq, gt, lt, sql, type SQL} from 'drizzle-orm';
+import {computeHmac} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
 import {signInCodes} from '../../db/schema/accounts.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {ApiError} from '../../http/ApiError.ts';
-import {codesPerEmail, codesPerIpAddress, wrongCodesPerEmail} from './rateLimits.ts';
-import type {Session} from './schemas.ts';
-import {createSession} from './sessions.ts';
 
-const CODE_PATTERN = /^\d{6}$/;
-const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPTS_PER_CODE = 5;
+export const CODE_LIFETIME_MINUTES = 10;
 
-function createInvalidCodeError(detail: string): ApiError {
-  return new ApiError({
-    status: 401,
-    code: 'invalid_code',
-    title: 'That code is wrong or has expired. Check it, or ask for a new one.',
-    detail,
-  });
+/** From all networks together. */
+const MAX_ATTEMPTS_PER_CODE = 50;
+
+function filterByEmail(secretKey: string, email: string): SQL {
+  return eq(signInCodes.emailHash, computeHmac(secretKey, email));
 }
 
-export async function sendSignInCode(
-  {config, database, logger, mailer, rateLimiter}: Dependencies,
-  email: string,
-  ipAddress: string,
-): Promise<void> {
-  await rateLimiter.consume(codesPerIpAddress, ipAddress);
-  await rateLimiter.consume(codesPerEmail, email);
-
-  const code = generateRandomString('0123456789', 6);
-  const values = {
-    codeHash: computeHmac(config.SECRET_KEY, `${email}:${code}`),
-    attemptCount: 0,
-    expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000),
-  };
-  try {
-    await mailer.sendEmail({
-      to: email,
-      subject: `${code} is your Pitchkey code`,
-      text:
-        `Your Pitchkey code is ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. ` +
-        "If you didn't ask for it, you can ignore this email.\n",
-    });
-  } catch (error) {
-    logger.error({error}, 'Sign-in code was not sent');
-    await rateLimiter.refund(codesPerEmail, email);
-    throw new ApiError({
-      status: 503,
-      code: 'email_not_sent',
-      title: "We couldn't send the email. Check the address and try again.",
-      detail: 'The server at SMTP_URL did not accept the message',
-    });
-  }
-  // Stored after delivery, so that a failed resend leaves the previous code valid.
-  await database
-    .insert(signInCodes)
-    .values({emailHash: computeHmac(config.SECRET_KEY, email), ...values})
-    .onConflictDoUpdate({target: signInCodes.emailHash, set: values});
+function filterByCode(secretKey: string, email: string, code: string): SQL | undefined {
+  return and(
+    filterByEmail(secretKey, email),
+    eq(signInCodes.codeHash, computeHmac(secretKey, `${email}:${code}`)),
+  );
 }
 
-/** Counts one attempt at the email's code, and deletes the code if `code` matches it. */
-async function redeemCode(
+/** Replaces the email's code. Returns the function that brings the previous one back. */
+export async function storeSignInCode(
   {config, database}: Dependencies,
   email: string,
   code: string,
-): Promise<boolean> {
-  const matchesEmail = eq(signInCodes.emailHash, computeHmac(config.SECRET_KEY, email));
-  const attempts = await database
-    .update(signInCodes)
-    .set({attemptCount: sql`${signInCodes.attemptCount} + 1`})
+): Promise<() => Promise<unknown>> {
+  const secretKey = config.SECRET_KEY;
+  const [previousRow] = await database
+    .select()
+    .from(signInCodes)
+    .where(filterByEmail(secretKey, email));
+  const row = {
+    emailHash: computeHmac(secretKey, email),
+    codeHash: computeHmac(secretKey, `${email}:${code}`),
+    attemptCount: 0,
+    expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000),
+  };
+  await database
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({target: signInCodes.emailHash, set: row});
+
+  const isStillCurrent = filterByCode(secretKey, email, code);
+  return async () =>
+    previousRow
+      ? database.update(signInCodes).set(previousRow).where(isStillCurrent)
+      : database.delete(signInCodes).where(isStillCurrent);
+}
+
+/** Returns the hash of the email's code, if an attempt at it can still succeed. */
+export async function findPendingCodeHash(
+  {config, database}: Dependencies,
+  email: string,
+): Promise<string | undefined> {
+  const [row] = await database
+    .select({codeHash: signInCodes.codeHash})
+    .from(signInCodes)
     .where(
       and(
-        matchesEmail,
+        filterByEmail(config.SECRET_KEY, email),
         lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
         gt(signInCodes.expiresAt, new Date()),
       ),
     );
-  if (attempts.rowCount === 0) {
-    return false;
-  }
-  const codeHash = computeHmac(config.SECRET_KEY, `${email}:${code}`);
-  const deletion = await database
-    .delete(signInCodes)
-    .where(and(matchesEmail, eq(signInCodes.codeHash, codeHash)));
-  return deletion.rowCount === 1;
+  return row?.codeHash;
 }
 
-export async function verifySignInCode(
-  dependencies: Dependencies,
+/** Deletes the email's code if `code` matches it, and otherwise counts an attempt. */
+export async function redeemSignInCode(
+  transaction: Database,
+  secretKey: string,
   email: string,
   code: string,
-): Promise<Session> {
-  // It cannot be a guess at the code, so it uses up no attempt.
-  if (!CODE_PATTERN.test(code)) {
-    throw createInvalidCodeError(
-      `body.code is a string of length ${code.length}; expected 6 digits`,
-    );
-  }
-  await dependencies.rateLimiter.consume(wrongCodesPerEmail, email);
-  if (!(await redeemCode(dependencies, email, code))) {
-    throw createInvalidCodeError('body.code does not match an unexpired code for body.email');
-  }
-  await dependencies.rateLimiter.refund(wrongCodesPerEmail, email);
-  return createSession(dependencies.database, email);
+): Promise<boolean> {
+  const deletion = await transaction
+    .delete(signInCodes)
+    .where(filterByCode(secretKey, email, code));
+  await transaction
+    .update(signInCodes)
+    .set({attemptCount: sql`${signInCodes.attemptCount} + 1`})
+    .where(filterByEmail(secretKey, email));
+  return deletion.rowCount === 1;
 }
 
 export async function deleteSignInCode(
@@ -111,9 +89,7 @@ export async function deleteSignInCode(
   secretKey: string,
   email: string,
 ): Promise<void> {
-  await transaction
-    .delete(signInCodes)
-    .where(eq(signInCodes.emailHash, computeHmac(secretKey, email)));
+  await transaction.delete(signInCodes).where(filterByEmail(secretKey, email));
 }
 
 export async function deleteExpiredSignInCodes(database: Database): Promise<void> {

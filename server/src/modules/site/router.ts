@@ -11,9 +11,17 @@ const LEGAL_PAGE_TITLES = {
   'delete-account': 'Delete your account',
 };
 
-/** The invite page, the legal pages, and the files that let invite links open the app. */
+/** The home and invite pages, the legal pages, and the files that let invite links open the app. */
 export function createSiteRouter({config, database, logger}: Dependencies): Router {
   const router = express.Router();
+
+  router.get('/', (_request, response) => {
+    sendPage(response, 'site/home', {
+      title: 'Send what sells',
+      appStoreUrl: config.APP_STORE_URL,
+      playStoreUrl: config.PLAY_STORE_URL,
+    });
+  });
 
   router.get('/join/:inviteToken', async (request, response) => {
     // Messaging apps can include the punctuation, space or emoji that follows a link.
