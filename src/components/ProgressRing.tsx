@@ -7,16 +7,16 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
-import {createStyles, metrics, useColors} from '../theme';
+import {createStyles, useColors} from '../theme';
 import {Card} from './Card';
 import {Text} from './Text';
 
-const SIZE = 132;
+const SIZE = 116;
 const CENTER = SIZE / 2;
-const STROKE_WIDTH = 12;
-const ARC_RADIUS = CENTER - 7 - STROKE_WIDTH / 2;
+const STROKE_WIDTH = 9;
+const ARC_RADIUS = CENTER - 6 - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * ARC_RADIUS;
-const CARD_OVERLAP = 60;
+const CARD_OVERLAP = 66;
 const MAX_FONT_SCALE = 1.15;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -77,7 +77,7 @@ export function ProgressRing({
         />
       </Svg>
       <Text
-        variant={valueTextLength > 5 ? 'header' : 'headline'}
+        variant={valueTextLength > 5 ? 'heading' : 'title'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.value}>
         {value}
@@ -128,7 +128,7 @@ const useStyles = createStyles(colors => ({
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   arc: {position: 'absolute', transform: [{rotate: '-90deg'}]},
-  value: {lineHeight: 32},
+  value: {lineHeight: 28},
   track: {
     width: 2 * ARC_RADIUS + STROKE_WIDTH,
     height: 2 * ARC_RADIUS + STROKE_WIDTH,
@@ -136,6 +136,6 @@ const useStyles = createStyles(colors => ({
     borderWidth: STROKE_WIDTH,
     borderColor: colors.border,
   },
-  rings: {zIndex: 1, flexDirection: 'row', justifyContent: 'space-evenly', paddingHorizontal: 4},
-  card: {marginTop: -CARD_OVERLAP, paddingTop: CARD_OVERLAP + metrics.gutter},
+  rings: {zIndex: 1, flexDirection: 'row', justifyContent: 'center', gap: 20},
+  card: {marginTop: -CARD_OVERLAP, paddingTop: CARD_OVERLAP + 8, paddingBottom: 14},
 }));

@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {Rect} from 'react-native-svg';
 import {ProgressRing, RingCard, RingPlaceholder} from '../../components/ProgressRing';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import type {TodayStats} from '../../services/generated/api';
 import {useColors} from '../../theme';
-import {getFirstName} from '../../utils/text';
 import {describeGoalProgress, describeStreak, getGoalPercent} from './goals';
 
 interface GoalRingProps {
@@ -30,13 +28,7 @@ function GoalRing({caption, count, goal, color}: GoalRingProps): ReactElement {
   );
 }
 
-export function GoalsCard({
-  stats,
-  displayName,
-}: {
-  stats: TodayStats;
-  displayName: string;
-}): ReactElement {
+export function GoalsCard({stats}: {stats: TodayStats}): ReactElement {
   const colors = useColors();
   return (
     <RingCard
@@ -56,14 +48,10 @@ export function GoalsCard({
           />
         </>
       }>
-      <View>
-        <Text variant="heading" centered numberOfLines={3}>
-          {describeGoalProgress(stats)}, {getFirstName(displayName)}
-        </Text>
-        <Text variant="caption" color="textMuted" centered>
-          {describeStreak(stats)}
-        </Text>
-      </View>
+      <Text variant="caption" color="textMuted" centered>
+        <Text variant="label">{describeGoalProgress(stats)}</Text>
+        {stats.streakDays > 0 && ` · ${describeStreak(stats.streakDays)}`}
+      </Text>
     </RingCard>
   );
 }
@@ -77,9 +65,8 @@ export function GoalsSkeleton(): ReactElement {
           <RingPlaceholder />
         </>
       }>
-      <Skeleton height={42}>
-        <Rect x="15%" y={4} width="70%" height={16} rx={8} />
-        <Rect x="22%" y={29} width="56%" height={10} rx={5} />
+      <Skeleton height={20}>
+        <Rect x="15%" y={3} width="70%" height={14} rx={7} />
       </Skeleton>
     </RingCard>
   );

@@ -54,10 +54,10 @@ export function HomeContainer(): ReactElement {
     return (
       <>
         {error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
-        <GoalsCard stats={today.stats} displayName={account?.user.displayName ?? ''} />
+        <GoalsCard stats={today.stats} />
+        <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
         {canManageMembers && <MemberInvitationCard />}
         <KeyboardInvitationCard />
-        <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
         <RecentOpensCard
           shares={summary.data.recentOpens}
           now={now}

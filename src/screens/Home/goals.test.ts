@@ -32,9 +32,8 @@ test.each([
 });
 
 test.each([
-  [{}, "Meet today's goals to start a streak"],
-  [{streakDays: 6}, "You've met your goals 6 days in a row"],
-  [{...noGoals, streakDays: 2}, "You've reached out 2 days in a row"],
-])('streak %j reads "%s"', (stats, expectedText) => {
-  expect(describeStreak(buildTodayStats(stats))).toBe(expectedText);
+  [1, '1-day streak'],
+  [6, '6 days in a row'],
+])('a streak of %i reads "%s"', (dayCount, expectedText) => {
+  expect(describeStreak(dayCount)).toBe(expectedText);
 });

@@ -23,17 +23,6 @@ export function describeGoalProgress(stats: TodayStats): string {
   return dailyShareGoal + dailyFollowUpGoal > 0 ? 'Goals met for today' : 'Go at your own pace';
 }
 
-export function describeStreak({
-  streakDays,
-  dailyShareGoal,
-  dailyFollowUpGoal,
-}: TodayStats): string {
-  const hasGoals = dailyShareGoal + dailyFollowUpGoal > 0;
-  if (streakDays === 0) {
-    return hasGoals ? "Meet today's goals to start a streak" : 'Your team has no daily goals';
-  }
-  if (streakDays === 1) {
-    return "You're on a 1-day streak. Keep it going";
-  }
-  return `You've ${hasGoals ? 'met your goals' : 'reached out'} ${streakDays} days in a row`;
+export function describeStreak(dayCount: number): string {
+  return dayCount === 1 ? '1-day streak' : `${dayCount} days in a row`;
 }
