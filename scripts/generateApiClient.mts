@@ -1,6 +1,6 @@
-// Writes src/services/generated/ from server/openapi.json.
+// Writes src/services/generated/ from server/openapi.json and the server's placeholder module.
 import {generateEndpoints} from '@rtk-query/codegen-openapi';
-import {readFile, writeFile} from 'node:fs/promises';
+import {copyFile, readFile, writeFile} from 'node:fs/promises';
 
 const SCHEMA_FILE = 'server/openapi.json';
 const OUTPUT_DIRECTORY = 'src/services/generated';
@@ -25,3 +25,6 @@ await writeFile(
   `${OUTPUT_DIRECTORY}/limits.ts`,
   `export const limits = ${JSON.stringify(document['x-limits'], null, 2)} as const;\n`,
 );
+
+// The app's previews run the code that composes what is sent.
+await copyFile('server/src/placeholders.ts', `${OUTPUT_DIRECTORY}/placeholders.ts`);

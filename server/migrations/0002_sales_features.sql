@@ -1,4 +1,22 @@
+CREATE TYPE "public"."member_field_kind" AS ENUM('link', 'text');--> statement-breakpoint
+CREATE TYPE "public"."language" AS ENUM('en', 'es', 'pt', 'fr', 'de');--> statement-breakpoint
 ALTER TYPE "public"."item_type" ADD VALUE 'image';--> statement-breakpoint
+CREATE TABLE "member_field_values" (
+	"user_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"values_by_key" jsonb NOT NULL,
+	CONSTRAINT "member_field_values_user_id_team_id_pk" PRIMARY KEY("user_id","team_id")
+);
+--> statement-breakpoint
+CREATE TABLE "member_fields" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" "member_field_kind" NOT NULL,
+	"key" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_shares" (
 	"user_id" uuid NOT NULL,
 	"share_id" uuid NOT NULL,
@@ -14,6 +32,12 @@ ALTER TABLE "items" ADD COLUMN "is_team_only" boolean DEFAULT false NOT NULL;-->
 ALTER TABLE "activities" ADD COLUMN "source_share_id" uuid;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "is_sent" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "follow_up_share_id" uuid;--> statement-breakpoint
+ALTER TABLE "teams" ADD COLUMN "language" "language" DEFAULT 'en' NOT NULL;--> statement-breakpoint
+ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_fields" ADD CONSTRAINT "member_fields_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_shares" ADD CONSTRAINT "deleted_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "member_field_values_team_index" ON "member_field_values" USING btree ("team_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "member_fields_team_key_unique" ON "member_fields" USING btree ("team_id","key");--> statement-breakpoint
 CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id","recipient_search_key","is_sent");--> statement-breakpoint
 CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at") WHERE "shares"."is_sent";

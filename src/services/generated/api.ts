@@ -907,12 +907,14 @@ export type User = {
   email: string;
   displayName: string | null;
 };
+export type Language = "en" | "es" | "pt" | "fr" | "de";
 export type Team = {
   id: string;
   name: string;
   leaderId: string;
   dailyShareGoal: number;
   dailyFollowUpGoal: number;
+  language: Language;
   /** Null without the permission manageMembers */
   joinCode: string | null;
   /** Null without the permission manageMembers */
@@ -1184,6 +1186,7 @@ export type TeamUpdate = {
   name?: string;
   dailyShareGoal?: number;
   dailyFollowUpGoal?: number;
+  language?: Language;
 };
 export type InvitePreview = {
   teamName: string;

@@ -9,11 +9,13 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import {languages} from '../../languages.ts';
 import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
 import {users} from './accounts.ts';
 
 export const membershipRole = pgEnum('membership_role', ['leader', 'member']);
 export const membershipStatus = pgEnum('membership_status', ['active', 'removed']);
+export const language = pgEnum('language', languages);
 
 export const teams = pgTable('teams', {
   id: idColumn,
@@ -25,6 +27,8 @@ export const teams = pgTable('teams', {
   inviteToken: text().notNull().unique('teams_invite_token_unique'),
   dailyShareGoal: integer().notNull().default(5),
   dailyFollowUpGoal: integer().notNull().default(3),
+  /** Of the recipient's page, for every version that has no language of its own. */
+  language: language().notNull().default('en'),
   /** Incremented by every library change; the source of the library's ETag. */
   libraryRevision: integer().notNull().default(0),
   /** Set by the operator: every member counts as subscribed until then. */

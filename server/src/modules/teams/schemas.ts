@@ -6,7 +6,10 @@ import {
   dateTimeSchema,
   idSchema,
 } from '../../http/validation.ts';
+import {languages} from '../../languages.ts';
 import {limits} from '../../limits.ts';
+
+export const languageSchema = z.enum(languages).meta({id: 'Language'});
 
 export const teamSchema = z
   .object({
@@ -15,6 +18,7 @@ export const teamSchema = z
     leaderId: z.uuid(),
     dailyShareGoal: z.int(),
     dailyFollowUpGoal: z.int(),
+    language: languageSchema,
     joinCode: z.string().nullable().describe('Null without the permission manageMembers'),
     inviteToken: z.string().nullable().describe('Null without the permission manageMembers'),
     inviteUrl: z.string().nullable().describe('Null without the permission manageMembers'),
@@ -40,7 +44,12 @@ const goalSchema = z.int(GOAL_MESSAGE).min(0, GOAL_MESSAGE).max(limits.dailyGoal
 export const newTeamSchema = z.object({name: teamNameSchema}).meta({id: 'NewTeam'});
 
 export const teamUpdateSchema = z
-  .object({name: teamNameSchema, dailyShareGoal: goalSchema, dailyFollowUpGoal: goalSchema})
+  .object({
+    name: teamNameSchema,
+    dailyShareGoal: goalSchema,
+    dailyFollowUpGoal: goalSchema,
+    language: languageSchema,
+  })
   .partial()
   .refine(update => Object.keys(update).length > 0, 'There is nothing to change.')
   .meta({id: 'TeamUpdate'});
