@@ -1,14 +1,13 @@
-// Renders the first page of a PDF as a JPEG. Exits with 20 if the PDF needs a password.
-// Usage: node renderPdfPoster.mjs <sourcePath> <outputPath>
+// Renders the first page of a PDF as a JPEG.
 import {readFile, writeFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 import {createCanvas} from '@napi-rs/canvas';
 import {getDocument} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {exitWithRefusal, options, printResult} from './protocol.mjs';
 
 const MAX_EDGE_PIXELS = 1280;
-const PASSWORD_REQUIRED_EXIT_CODE = 20;
 
-const [sourcePath, outputPath] = process.argv.slice(2);
+const {sourcePath, outputPath} = options;
 const packageDirectory = fileURLToPath(
   new URL('.', import.meta.resolve('pdfjs-dist/package.json')),
 );
@@ -21,7 +20,10 @@ const pdf = await getDocument({
   isEvalSupported: false,
   verbosity: 0,
 }).promise.catch(error => {
-  process.exit(error.name === 'PasswordException' ? PASSWORD_REQUIRED_EXIT_CODE : 1);
+  if (error.name === 'PasswordException') {
+    exitWithRefusal('password_required');
+  }
+  throw error;
 });
 
 const page = await pdf.getPage(1);
@@ -30,3 +32,4 @@ const viewport = page.getViewport({scale: MAX_EDGE_PIXELS / Math.max(width, heig
 const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
 await page.render({canvas, viewport}).promise;
 await writeFile(outputPath, await canvas.encode('jpeg', 80));
+printResult({});

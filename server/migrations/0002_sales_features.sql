@@ -1,6 +1,7 @@
 CREATE TYPE "public"."member_field_kind" AS ENUM('link', 'text');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'es', 'pt', 'fr', 'de');--> statement-breakpoint
 ALTER TYPE "public"."item_type" ADD VALUE 'image';--> statement-breakpoint
+ALTER TYPE "public"."upload_kind" ADD VALUE 'picture';--> statement-breakpoint
 CREATE TABLE "member_field_values" (
 	"user_id" uuid NOT NULL,
 	"team_id" uuid NOT NULL,
@@ -33,6 +34,8 @@ ALTER TABLE "activities" ADD COLUMN "source_share_id" uuid;--> statement-breakpo
 ALTER TABLE "shares" ADD COLUMN "is_sent" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "follow_up_share_id" uuid;--> statement-breakpoint
 ALTER TABLE "teams" ADD COLUMN "language" "language" DEFAULT 'en' NOT NULL;--> statement-breakpoint
+ALTER TABLE "uploads" ADD COLUMN "width" integer;--> statement-breakpoint
+ALTER TABLE "uploads" ADD COLUMN "height" integer;--> statement-breakpoint
 ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_fields" ADD CONSTRAINT "member_fields_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -28,6 +28,7 @@ export const itemUploadKinds = Object.values(itemTypes).flatMap(type => type.upl
 export const uploadKinds: Record<UploadKind, {noun: string; maxBytes: number}> = {
   video: {noun: itemTypes.video.noun, maxBytes: limits.videoBytes},
   pdf: {noun: itemTypes.pdf.noun, maxBytes: limits.pdfBytes},
-  thumbnail: {noun: 'picture', maxBytes: limits.thumbnailBytes},
+  thumbnail: {noun: 'picture', maxBytes: limits.pictureBytes},
+  picture: {noun: 'picture', maxBytes: limits.pictureBytes},
   voice_note: {noun: 'voice note', maxBytes: limits.voiceNoteBytes},
 };

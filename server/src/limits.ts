@@ -23,8 +23,9 @@ export const limits = {
   importBytes: 5 * MEGABYTE,
   videoBytes: 500 * MEGABYTE,
   pdfBytes: 25 * MEGABYTE,
-  pictureBytes: 40 * MEGABYTE,
-  thumbnailBytes: 15 * MEGABYTE,
+  inlinePdfPages: 1_000,
+  pictureBytes: 60 * MEGABYTE,
+  pictureMegapixels: 210,
   voiceNoteBytes: 10 * MEGABYTE,
   voiceNoteSeconds: 180,
 } as const;

@@ -40,7 +40,7 @@ describe('creation', () => {
   test.each([
     ['item', 'video', limits.videoBytes, 'A video can be at most 500 MB.'],
     ['item', 'pdf', limits.pdfBytes, 'A PDF can be at most 25 MB.'],
-    ['thumbnail', 'pdf', limits.thumbnailBytes, 'A picture can be at most 15 MB.'],
+    ['thumbnail', 'pdf', limits.pictureBytes, 'A picture can be at most 60 MB.'],
     ['voice_note', 'pdf', limits.voiceNoteBytes, 'A voice note can be at most 10 MB.'],
   ])('%s (%s) takes %i bytes and no more', async (uploadType, type, maxBytes, title) => {
     const target = {uploadType, itemId: (await createItem(leader, {type})).id};

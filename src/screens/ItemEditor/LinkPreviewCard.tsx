@@ -17,7 +17,7 @@ import {useFileChoice} from './useFileChoice';
 /** The title and picture that recipients see on the link. */
 export function LinkPreviewCard({item}: {item?: Item}): ReactElement {
   const {values, setValues} = useFormikContext<ItemFormValues>();
-  const {file, error, isChoosing, chooseFile} = useFileChoice('thumbnail', limits.thumbnailBytes);
+  const {file, error, isChoosing, chooseFile} = useFileChoice('thumbnail', limits.pictureBytes);
   const hasSavedPicture = Boolean(item?.hasCustomThumbnail);
   const hasPicture = file !== null || (hasSavedPicture && !values.removesThumbnail);
 

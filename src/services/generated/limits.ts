@@ -20,8 +20,9 @@ export const limits = {
   "importBytes": 5242880,
   "videoBytes": 524288000,
   "pdfBytes": 26214400,
-  "pictureBytes": 41943040,
-  "thumbnailBytes": 15728640,
+  "inlinePdfPages": 1000,
+  "pictureBytes": 62914560,
+  "pictureMegapixels": 210,
   "voiceNoteBytes": 10485760,
   "voiceNoteSeconds": 180
 } as const;

@@ -39,7 +39,8 @@ const SENTENCE_START =
   /(?:\n *(?:(?:[-*>]|#+|\d+\.) +)*|[.!?…。！？\p{Extended_Pictographic}\p{Emoji_Modifier}\uFE0F][)"”»*_]* *|[¡¿(“«] *| (?="))["*_]*$/u;
 const CLAUSE_START = /[:;\p{Dash}] *$/u;
 /** Punctuation that is not the start of a smiley or a minus sign. */
-const LEADING_PUNCTUATION = /^(?: *[\p{Terminal_Punctuation}…](?!-?\(|-\)|(?<=[:;])\))| *\p{Dash}+(?!\d))+/u;
+const LEADING_PUNCTUATION =
+  /^(?: *[\p{Terminal_Punctuation}…](?!-?\(|-\)|(?<=[:;])\))| *\p{Dash}+(?!\d))+/u;
 const CLAUSE_END = /^ *(?:[)”»\n]|$)/;
 const TRAILING_SEPARATOR = /(?: *[,;、，]| +\p{Dash}+| *—)* *$/u;
 
@@ -185,7 +186,9 @@ function closeGap(before: string, after: string): string {
     return (rest.startsWith('\n') ? before.replace(/ +$/, '') : before) + rest;
   }
   if (punctuation || CLAUSE_END.test(after)) {
-    return before.replace(/:(?= *$)/, punctuation ? '' : ':').replace(TRAILING_SEPARATOR, '') + after;
+    return (
+      before.replace(/:(?= *$)/, punctuation ? '' : ':').replace(TRAILING_SEPARATOR, '') + after
+    );
   }
   return before.endsWith(' ') ? before.slice(0, -1) + after : before + after.replace(/^ /, '');
 }

@@ -14,9 +14,15 @@ import {users} from './accounts.ts';
 import {items} from './library.ts';
 import {teams} from './teams.ts';
 
-export const uploadKind = pgEnum('upload_kind', ['video', 'pdf', 'thumbnail', 'voice_note']);
+export const uploadKind = pgEnum('upload_kind', [
+  'video',
+  'pdf',
+  'thumbnail',
+  'voice_note',
+  'picture',
+]);
 
-/** `ready`: a voice note that no post has claimed. `published`: an item or post owns the output. */
+/** `ready`: a picture or voice note that nothing has claimed. `published`: an item or post owns the output. */
 export const uploadStatus = pgEnum('upload_status', [
   'uploading',
   'processing',
@@ -44,6 +50,9 @@ export const uploads = pgTable(
     errorMessage: text(),
     audioSec: integer(),
     waveform: real().array(),
+    /** Of a picture's largest size. */
+    width: integer(),
+    height: integer(),
     /** Set when the job is queued and refreshed while it runs. A stale value gets a new job. */
     heartbeatAt: timestamp(timestampOptions),
     createdAt: createdAtColumn,

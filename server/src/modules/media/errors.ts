@@ -16,6 +16,20 @@ export function createStorageError(): ApiError {
   });
 }
 
+/** The server's own installation is at fault. `detail` names the cause for the operator. */
+export function createConverterError(detail: string): ApiError {
+  return new ApiError({
+    status: 503,
+    code: 'converter_unavailable',
+    title: "The server can't prepare files right now. Please try again later.",
+    detail,
+  });
+}
+
+export function createTemporaryDirectoryError(cause: string): ApiError {
+  return createConverterError(`TMPDIR is full or not writable: ${cause}`);
+}
+
 export function createUploadNotFoundError(uploadId: string): ApiError {
   return new ApiError({
     status: 404,

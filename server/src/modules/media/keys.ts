@@ -11,6 +11,7 @@ export const contentTypesByFileName = {
   'image.jpg': 'image/jpeg',
   'medium.jpg': 'image/jpeg',
   'small.jpg': 'image/jpeg',
+  'image.png': 'image/png',
 } as const;
 
 export type MediaFileName = keyof typeof contentTypesByFileName;

@@ -1,7 +1,7 @@
 import {and, eq, ne, type SQL} from 'drizzle-orm';
 import type {Config} from '../../config.ts';
 import type {Database} from '../../db/client.ts';
-import {uploads} from '../../db/schema/uploads.ts';
+import {uploads, type UploadKind, type UploadRow} from '../../db/schema/uploads.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {createFileNotFoundError, createUploadNotFoundError} from './errors.ts';
 import {enqueueDirectoryDeletion} from './jobQueue.ts';
@@ -32,14 +32,15 @@ export function createMediaUrl(
 }
 
 /**
- * Takes ownership of the caller's finished `voice_note` upload, or throws a 404. An upload can be
- * claimed once, so call this in the transaction that stores `audioKey`.
+ * Takes ownership of the caller's finished upload of `kind`, or throws a 404. An upload can be
+ * claimed once, so call this in the transaction that stores its key.
  */
-export async function claimVoiceNote(
+export async function claimUpload(
   database: Database,
   caller: MemberCaller,
   uploadId: string,
-): Promise<VoiceNote> {
+  kind: UploadKind,
+): Promise<UploadRow> {
   const [upload] = await database
     .update(uploads)
     .set({status: 'published'})
@@ -48,18 +49,31 @@ export async function claimVoiceNote(
         eq(uploads.id, uploadId),
         eq(uploads.userId, caller.user.id),
         eq(uploads.teamId, caller.team.id),
+        eq(uploads.kind, kind),
         eq(uploads.status, 'ready'),
       ),
     )
     .returning();
-  if (!upload?.audioSec || !upload.waveform) {
+  if (!upload) {
+    throw createUploadNotFoundError(uploadId);
+  }
+  return upload;
+}
+
+export async function claimVoiceNote(
+  database: Database,
+  caller: MemberCaller,
+  uploadId: string,
+): Promise<VoiceNote> {
+  const upload = await claimUpload(database, caller, uploadId, 'voice_note');
+  if (!upload.audioSec || !upload.waveform) {
     throw createUploadNotFoundError(uploadId);
   }
   const {audioSec, waveform} = upload;
   return {audioKey: getOutputKey(upload, 'audio.m4a'), audioSec, waveform};
 }
 
-/** Deletes the file at `key`, and any poster made from it, once `database` commits. */
+/** Deletes the file at `key`, and every file made from the same upload, once `database` commits. */
 export function deleteMedia(database: Database, key: string): Promise<void> {
   return enqueueDirectoryDeletion(database, getKeyDirectory(key));
 }

@@ -1,9 +1,9 @@
-import {execFile} from 'node:child_process';
-import {promisify} from 'node:util';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 import {fileTypeFromFile} from 'file-type';
 import type {ItemRow} from '../../../db/schema/library.ts';
-import {resolvePackagePath} from '../../../paths.ts';
-import {InvalidFileError} from '../../media/errors.ts';
+import {createTemporaryDirectoryError, InvalidFileError} from '../../media/errors.ts';
 import type {MediaFileName} from '../../media/keys.ts';
 
 export interface ConversionInput {
@@ -18,17 +18,7 @@ export interface ConversionResult {
   outputPaths: Partial<Record<MediaFileName, string>>;
   video?: Pick<ItemRow, 'durationSec' | 'videoWidth' | 'videoHeight'>;
   audio?: {audioSec: number; waveform: number[]};
-}
-
-export interface ProcessOptions {
-  timeoutMs: number;
-  signal: AbortSignal;
-}
-
-interface ProcessResult {
-  exitCode: number;
-  stdout: string;
-  stderr: string;
+  picture?: {width: number; height: number};
 }
 
 /** Returns the media type that the file's content has, whatever its name was. */
@@ -48,44 +38,23 @@ export function createDamagedFileError(noun: string, detail: string): InvalidFil
   );
 }
 
-/** Runs a program without a shell. Throws if it cannot start, is aborted or exceeds `timeoutMs`. */
-export async function runProcess(
-  command: string,
-  commandArguments: string[],
-  {timeoutMs, signal}: ProcessOptions,
-): Promise<ProcessResult> {
-  try {
-    const options = {timeout: timeoutMs, signal, killSignal: 'SIGKILL'} as const;
-    return {exitCode: 0, ...(await promisify(execFile)(command, commandArguments, options))};
-  } catch (error) {
-    const {code, killed, stdout, stderr} = error as ProcessResult & {
-      code: unknown;
-      killed?: boolean;
-    };
-    if (typeof code === 'number') {
-      return {exitCode: code, stdout, stderr};
-    }
-    if (code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') {
-      throw createDamagedFileError('file', `${command} reported more than 1 MB of errors`);
-    }
-    if (killed && !signal.aborted) {
-      throw new InvalidFileError(
-        'processing_timeout',
-        'That file took too long to prepare. Try a shorter or smaller one.',
-        `${command} exceeded timeoutMs ${timeoutMs}`,
-      );
-    }
-    throw error;
-  }
-}
+const TEMPORARY_DIRECTORY_ERROR_CODES = ['ENOSPC', 'EDQUOT', 'EROFS'];
 
-/** Runs a script in `converters/` as a process, so that no file can block or crash the server. */
-export function runConverter(
-  scriptName: string,
-  {sourcePath, signal}: ConversionInput,
-  outputPath: string,
-): Promise<ProcessResult> {
-  const scriptPath = resolvePackagePath(`converters/${scriptName}`);
-  const nodeArguments = ['--max-old-space-size=512', scriptPath, sourcePath, outputPath];
-  return runProcess(process.execPath, nodeArguments, {timeoutMs: 60_000, signal});
+/** Runs `operation` with a directory in `TMPDIR`, and then deletes the directory. */
+export async function withTemporaryDirectory<Result>(
+  operation: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'pitchkey-upload-')).catch((error: Error) => {
+    throw createTemporaryDirectoryError(error.message);
+  });
+  try {
+    return await operation(directory);
+  } catch (error) {
+    const {code = '', message} = error as NodeJS.ErrnoException;
+    throw TEMPORARY_DIRECTORY_ERROR_CODES.includes(code)
+      ? createTemporaryDirectoryError(message)
+      : error;
+  } finally {
+    await rm(directory, {recursive: true, force: true});
+  }
 }

@@ -5,13 +5,10 @@ import {
   createDamagedFileError,
   createWrongTypeError,
   detectContentType,
-  runConverter,
   type ConversionInput,
   type ConversionResult,
 } from './conversion.ts';
-
-/** Set by `converters/renderPdfPoster.mjs`. */
-const PASSWORD_REQUIRED_EXIT_CODE = 20;
+import {runConverter} from './processes.ts';
 
 /** Some producers pad the file before its header or after its end marker. */
 const HEADER_WINDOW_BYTES = 1024;
@@ -29,16 +26,17 @@ export async function convertPdf(input: ConversionInput): Promise<ConversionResu
     throw createDamagedFileError('PDF', 'The %%EOF marker is missing');
   }
   const posterPath = path.join(outputDirectory, 'image.jpg');
-  const {exitCode} = await runConverter('renderPdfPoster.mjs', input, posterPath);
-  if (exitCode === PASSWORD_REQUIRED_EXIT_CODE) {
+  const result = await runConverter<object>(
+    'renderPdfPoster.mjs',
+    {sourcePath, outputPath: posterPath},
+    {noun: 'PDF', signal: input.signal},
+  );
+  if ('refusal' in result) {
     throw new InvalidFileError(
       'pdf_password_protected',
       'That PDF is protected by a password. Save a copy without one and upload that.',
       'The PDF requires a user password',
     );
-  }
-  if (exitCode !== 0) {
-    throw createDamagedFileError('PDF', `The PDF renderer exited with code ${exitCode}`);
   }
   return {outputPaths: {'document.pdf': sourcePath, 'image.jpg': posterPath}};
 }

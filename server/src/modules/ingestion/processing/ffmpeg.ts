@@ -1,4 +1,5 @@
-import {createDamagedFileError, runProcess, type ProcessOptions} from './conversion.ts';
+import {createDamagedFileError} from './conversion.ts';
+import {runProcess, type ProcessOptions} from './processes.ts';
 
 interface Probe {
   /** NaN if the container declares none. */
@@ -77,9 +78,6 @@ export async function runFfmpeg(
   );
   if (exitCode === SIGNAL_EXIT_CODE) {
     throw new Error('ffmpeg was ended by a signal');
-  }
-  if (stderr.includes('No space left on device')) {
-    throw new Error('ffmpeg ran out of space in the temporary directory');
   }
   if (exitCode !== 0 || TRUNCATION_MESSAGE.test(stderr)) {
     throw createDamagedFileError(

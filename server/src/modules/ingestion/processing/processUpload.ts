@@ -1,9 +1,7 @@
 import {createWriteStream} from 'node:fs';
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
-import type {UploadKind, UploadRow} from '../../../db/schema/uploads.ts';
+import type {UploadRow} from '../../../db/schema/uploads.ts';
 import type {Dependencies} from '../../../dependencies.ts';
 import {createStorageError, InvalidFileError} from '../../media/errors.ts';
 import {enqueueDirectoryDeletion} from '../../media/jobQueue.ts';
@@ -14,20 +12,10 @@ import {
   type MediaFileName,
 } from '../../media/keys.ts';
 import {findUpload} from '../../media/uploadRows.ts';
+import {uploadHandlers} from '../uploadHandlers.ts';
 import {failUpload, isAbandoned} from '../uploads/lifecycle.ts';
-import type {ConversionInput, ConversionResult} from './conversion.ts';
-import {convertPdf} from './convertPdf.ts';
-import {convertThumbnail} from './convertThumbnail.ts';
-import {convertVideo} from './convertVideo.ts';
-import {convertVoiceNote} from './convertVoiceNote.ts';
+import {withTemporaryDirectory, type ConversionResult} from './conversion.ts';
 import {publishUpload} from './publishUpload.ts';
-
-const converters: Record<UploadKind, (input: ConversionInput) => Promise<ConversionResult>> = {
-  video: convertVideo,
-  pdf: convertPdf,
-  thumbnail: convertThumbnail,
-  voice_note: convertVoiceNote,
-};
 
 async function storeOutputs(
   {mediaStore, logger}: Dependencies,
@@ -61,21 +49,25 @@ export async function processUpload(
   upload: UploadRow,
   signal: AbortSignal,
 ): Promise<void> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'pitchkey-upload-'));
   try {
-    const sourcePath = path.join(outputDirectory, 'source');
-    const source = await dependencies.mediaStore.openStream(getSourceKey(upload));
-    await pipeline(source, createWriteStream(sourcePath), {signal});
-    const result = await converters[upload.kind]({sourcePath, outputDirectory, signal});
-    await storeOutputs(dependencies, upload, result);
-    await publishUpload(dependencies, upload, result);
+    await withTemporaryDirectory(async outputDirectory => {
+      const sourcePath = path.join(outputDirectory, 'source');
+      const source = await dependencies.mediaStore.openStream(getSourceKey(upload));
+      await pipeline(source, createWriteStream(sourcePath), {signal});
+      const result = await uploadHandlers[upload.kind].convert({
+        sourcePath,
+        outputDirectory,
+        signal,
+      });
+      await storeOutputs(dependencies, upload, result);
+      await publishUpload(dependencies, upload, result);
+    });
   } catch (error) {
     if (error instanceof InvalidFileError) {
       await failUpload(dependencies, upload, error.problem.title);
     }
     throw error;
   } finally {
-    await rm(outputDirectory, {recursive: true, force: true});
     await deleteOrphanedOutputs(dependencies, upload);
   }
 }

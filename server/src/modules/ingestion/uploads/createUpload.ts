@@ -17,7 +17,7 @@ import {changeUpload} from './lifecycle.ts';
 /** `filename` is ignored: the content decides the type, and the server chooses the key. */
 const metadataSchema = z.discriminatedUnion('uploadType', [
   z.object({uploadType: z.enum(['item', 'thumbnail']), itemId: idSchema}),
-  z.object({uploadType: z.literal('voice_note')}),
+  z.object({uploadType: z.enum(['picture', 'voice_note'])}),
 ]);
 
 const uploadsPerUser: RateLimit = {
@@ -42,8 +42,8 @@ async function resolveTarget(
   request: UploadRequest,
 ): Promise<{kind: UploadKind; itemId: string | null}> {
   const metadata = parseInput(metadataSchema, request.metadata, 'Upload-Metadata');
-  if (metadata.uploadType === 'voice_note') {
-    return {kind: 'voice_note', itemId: null};
+  if (!('itemId' in metadata)) {
+    return {kind: metadata.uploadType, itemId: null};
   }
   const {id: itemId, type} = await getItem(database, request.teamId, metadata.itemId);
   if (metadata.uploadType === 'thumbnail') {

@@ -9,14 +9,13 @@ import {enqueueProcessing} from '../../media/jobQueue.ts';
 import {getSourceKey} from '../../media/keys.ts';
 import type {MediaStore} from '../../media/store/MediaStore.ts';
 import {findUpload} from '../../media/uploadRows.ts';
+import {runInlineConversion} from '../processing/inlineConversion.ts';
 import {processUpload} from '../processing/processUpload.ts';
 import {advanceUpload, isAbandoned} from './lifecycle.ts';
 
-const INLINE_PROCESSING_TIMEOUT_MS = 45_000;
-
 /**
  * Call this once every byte is stored; a repeated call is harmless. An item's file goes to a job.
- * A thumbnail or voice note is small, so it is processed now and an invalid one is refused.
+ * A picture or voice note is quick, so it is processed now and an invalid one is refused.
  */
 export async function finishUpload(dependencies: Dependencies, uploadId: string): Promise<void> {
   const upload = await findUpload(dependencies.database, uploadId);
@@ -34,7 +33,7 @@ export async function finishUpload(dependencies: Dependencies, uploadId: string)
       transaction => enqueueProcessing(transaction, uploadId),
     );
   } else {
-    await processUpload(dependencies, upload, AbortSignal.timeout(INLINE_PROCESSING_TIMEOUT_MS));
+    await runInlineConversion(upload.teamId, signal => processUpload(dependencies, upload, signal));
   }
 }
 

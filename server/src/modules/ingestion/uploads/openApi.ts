@@ -19,7 +19,7 @@ const operations: RouteConfig[] = [
         'Upload-Metadata': z
           .string()
           .describe(
-            '`uploadType` (item, thumbnail or voice_note) and, for the first two, `itemId`',
+            '`uploadType` (item, thumbnail, picture or voice_note) and, for the first two, `itemId`',
           ),
       }),
     },

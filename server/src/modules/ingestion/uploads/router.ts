@@ -1,34 +1,48 @@
 import {randomUUID} from 'node:crypto';
-import {TUS_RESUMABLE} from '@tus/utils';
+import {Metadata, TUS_RESUMABLE} from '@tus/utils';
 import express, {type Request, type Response, type Router} from 'express';
 import type {UploadRow} from '../../../db/schema/uploads.ts';
 import type {Dependencies} from '../../../dependencies.ts';
 import {authorizeCaller} from '../../../http/access.ts';
 import type {MemberCaller} from '../../../http/caller.ts';
 import {idParamsSchema, parseInput} from '../../../http/validation.ts';
+import type {Permission} from '../../../permissions.ts';
 import {createUploadNotFoundError} from '../../media/errors.ts';
 import {findUpload} from '../../media/uploadRows.ts';
+import {uploadHandlers} from '../uploadHandlers.ts';
 import {recoverFinishedUpload} from './finishUpload.ts';
 import {cancelUpload, isAbandoned} from './lifecycle.ts';
 import {createTusServer} from './tusServer.ts';
+
+/** Undefined for a malformed header, which the tus server refuses. */
+function findUploadType(request: Request): string | null | undefined {
+  try {
+    return Metadata.parse(request.get('Upload-Metadata')).uploadType;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The `uploadType` "item", and anything else that names no kind, needs `editLibrary`. */
+function getPermission(kind?: string | null): Permission {
+  const handler = Object.entries(uploadHandlers).find(([name]) => name === kind)?.[1];
+  return handler?.permission ?? 'editLibrary';
+}
 
 /** The tus 1.0 endpoint, with the creation and termination extensions. */
 export function createUploadRouter(dependencies: Dependencies): Router {
   const {config, database} = dependencies;
 
-  function authorizeEditor(request: Request): Promise<MemberCaller> {
-    return authorizeCaller(
-      database,
-      request.headers.authorization,
-      'subscribedMember',
-      'editLibrary',
-    );
+  function authorizeUploader(request: Request, kind?: string | null): Promise<MemberCaller> {
+    const {authorization} = request.headers;
+    return authorizeCaller(database, authorization, 'subscribedMember', getPermission(kind));
   }
 
   async function getOwnUpload(request: Request): Promise<UploadRow> {
-    const caller = await authorizeEditor(request);
+    const {data: params} = idParamsSchema.safeParse(request.params);
+    const upload = params && (await findUpload(database, params.id));
+    const caller = await authorizeUploader(request, upload?.kind);
     const {id} = parseInput(idParamsSchema, request.params, 'params');
-    const upload = await findUpload(database, id);
     if (upload?.userId !== caller.user.id || upload.teamId !== caller.team.id) {
       throw createUploadNotFoundError(id);
     }
@@ -65,7 +79,7 @@ export function createUploadRouter(dependencies: Dependencies): Router {
       response.status(204).end();
     })
     .post('/', async (request, response) => {
-      const {user, team} = await authorizeEditor(request);
+      const {user, team} = await authorizeUploader(request, findUploadType(request));
       const upload = {id: randomUUID(), teamId: team.id, userId: user.id};
       await createTusServer(dependencies, upload).handle(request, response);
     })
