@@ -1,18 +1,24 @@
 import {hash} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import compression from 'compression';
 import express, {type Router} from 'express';
 import {resolvePackagePath} from '../paths.ts';
+import {buildColorStylesheet} from './colorStylesheet.ts';
 
 const staticDirectory = resolvePackagePath('web/static');
 const pdfjsDirectory = resolvePackagePath('node_modules/pdfjs-dist');
 const PDFJS_SUBDIRECTORIES = ['legacy/build', 'cmaps', 'iccs', 'standard_fonts', 'wasm'];
 
-/** Changes whenever a file in `web/static` or the pdf.js release changes. */
+const staticFileNames = readdirSync(staticDirectory);
+const colorStylesheet = buildColorStylesheet();
+
+/** Changes whenever a file in `web/static`, a team color or the pdf.js release changes. */
 const assetVersion = hash(
   'sha256',
   Buffer.concat([
-    ...readdirSync(staticDirectory).map(name => readFileSync(path.join(staticDirectory, name))),
+    ...staticFileNames.map(name => readFileSync(path.join(staticDirectory, name))),
+    Buffer.from(colorStylesheet),
     readFileSync(path.join(pdfjsDirectory, 'package.json')),
   ]),
 ).slice(0, 10);
@@ -20,11 +26,21 @@ const assetVersion = hash(
 /** Files under this path are cached for a year. Templates receive it as `it.assetPath`. */
 export const assetPath = `/assets/${assetVersion}`;
 
+export function hasStaticFile(fileName: string): boolean {
+  return staticFileNames.includes(fileName);
+}
+
 export function createAssetRouter(): Router {
   const fontDirectory = resolvePackagePath('node_modules/@fontsource/poppins/files');
   const permanentCaching = {maxAge: '1y', immutable: true};
   const router = express.Router();
   router.use('/fonts', express.static(fontDirectory, permanentCaching));
+  router.use(compression());
+  router.get('/:version/colors.css', (request, response) => {
+    const isCurrent = request.params.version === assetVersion;
+    response.set('Cache-Control', isCurrent ? 'public, max-age=31536000, immutable' : 'no-cache');
+    response.type('css').send(colorStylesheet);
+  });
   // The pdf.js worker has its own policy, and decodes scanned pages with WebAssembly.
   router.use(`/${assetVersion}/pdfjs`, (_request, response, next) => {
     response.setHeader('Content-Security-Policy', "default-src 'self' 'wasm-unsafe-eval'");

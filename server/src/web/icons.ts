@@ -11,4 +11,16 @@ export const iconPaths = {
   clock: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM12 7v5l3 2',
   search: 'M11 4a7 7 0 1 0 0 14 7 7 0 0 0 0-14zM16 16l5 5',
   warning: 'M12 3l10 17H2zM12 10v4M12 17v.1',
+  download: 'M12 3v12M7 10l5 5 5-5M4 15v4a2 2 0 0 0 2 2h12a2 2 0 0 0 2-2v-4',
+  hand: 'M7 13V6a1.75 1.75 0 0 1 3.5 0v5V4a1.75 1.75 0 0 1 3.5 0v7V5.5a1.75 1.75 0 0 1 3.5 0V12V9a1.75 1.75 0 0 1 3.5 0v5a8 8 0 0 1-14 5.3L3 15a1.8 1.8 0 0 1 2.7-2.3L7 14',
+  chat: 'M7.5 19.8A9 9 0 1 0 4.2 16.5L3 21z',
+  check: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM8.5 12l2.5 2.5 4.5-5',
 } as const;
+
+/** Each icon as an inline `<svg>` element. Templates receive this as `it.icons`. */
+export const iconElements = Object.fromEntries(
+  Object.entries(iconPaths).map(([name, path]) => [
+    name,
+    `<svg viewBox="0 0 24 24" aria-hidden="true"><path d="${path}"/></svg>`,
+  ]),
+);

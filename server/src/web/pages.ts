@@ -2,7 +2,8 @@ import {Eta} from 'eta';
 import type {Response} from 'express';
 import {resolvePackagePath} from '../paths.ts';
 import {assetPath} from './assets.ts';
-import {iconPaths} from './icons.ts';
+import {iconElements, type iconPaths} from './icons.ts';
+import {createTranslator} from './translations.ts';
 
 /** `<%= %>` escapes its value, so users' text stays text. */
 const templates = new Eta({views: resolvePackagePath('web/templates'), cache: true});
@@ -11,7 +12,7 @@ export function sendPage(response: Response, templateName: string, data: object)
   response.setHeader('Content-Type', 'text/html; charset=utf-8');
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader('X-Robots-Tag', 'noindex');
-  response.end(templates.render(templateName, {...data, assetPath, iconPaths}));
+  response.end(templates.render(templateName, {...data, assetPath, icons: iconElements}));
 }
 
 export interface Notice {
@@ -20,8 +21,8 @@ export interface Notice {
   message: string;
 }
 
-export function sendNoticePage(response: Response, notice: Notice): void {
-  sendPage(response, 'notice', notice);
+export function sendNoticePage(response: Response, notice: Notice, language = 'en'): void {
+  sendPage(response, 'notice', {...notice, language, t: createTranslator(language)});
 }
 
 /** The first letters of the first and last word of `name`, for an avatar. */

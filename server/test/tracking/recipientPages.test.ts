@@ -14,7 +14,8 @@ async function shareItem(overrides = {}) {
 }
 
 async function openGuide(guideBody) {
-  return (await openLink(await shareItem({type: 'guide', guideBody}))).text;
+  const {text} = await openLink(await shareItem({type: 'guide', guideBody}));
+  return text.match(/<article.*<\/article>/s)[0];
 }
 
 test("the page shows the sender's first name only", async () => {
@@ -47,6 +48,20 @@ test.each([
   [3700, '1:01:40'],
 ])('%i seconds read %s', (durationSec, expectedText) => {
   expect(formatDuration(durationSec)).toBe(expectedText);
+});
+
+describe.each([
+  ['message', text => ({versions: [{label: 'Links', body: text}]})],
+  ['guide', text => ({type: 'guide', guideBody: text})],
+])('in a %s', (_name, buildItem) => {
+  test.each([
+    ['See www.example.com.', 'http://www.example.com'],
+    ['See https://example.com/wiki/Pitch_(sales)', 'https://example.com/wiki/Pitch_(sales)'],
+    ['(https://example.com/?a=1&b=2)', 'https://example.com/?a=1&amp;b=2'],
+  ])('%s links to %s', async (text, expectedUrl) => {
+    const share = await shareItem(buildItem(text));
+    expect((await openLink(share)).text).toContain(`<a href="${expectedUrl}">`);
+  });
 });
 
 describe('guide', () => {

@@ -1,4 +1,4 @@
-/* The recipient pages. Fonts, colors and the page background come from page.css. */
+/* The frame of the recipient pages. Fonts come from page.css, and the team's color from colors.css. */
 
 [hidden] {
   display: none !important;
@@ -14,8 +14,25 @@ svg {
   stroke-linejoin: round;
 }
 
+.share {
+  display: flex;
+  flex-direction: column;
+  background: var(--background);
+}
+.share main {
+  flex: auto;
+  width: 100%;
+  margin-top: -44px;
+  padding: 0 12px 16px;
+}
+.band {
+  padding: 20px 12px 58px;
+  background: var(--primary);
+  color: #fff;
+}
 .preview-label {
-  margin: -12px 0 16px;
+  max-width: 616px;
+  margin: -8px auto 12px;
   padding: 8px 16px;
   border-radius: 20px;
   background: var(--tint);
@@ -25,14 +42,17 @@ svg {
   text-align: center;
 }
 .sender {
+  position: relative;
   display: flex;
   align-items: center;
-  padding: 0 8px 18px;
-  color: #fff;
+  max-width: 616px;
+  margin: 0 auto;
+  padding: 0 4px;
   font-size: 0.875rem;
   line-height: 1.4;
 }
 .sender p {
+  flex: auto;
   min-width: 0;
 }
 .sender strong {
@@ -41,15 +61,28 @@ svg {
 }
 .avatar {
   flex: none;
-  width: 44px;
-  margin-right: 12px;
+  width: 52px;
+  height: 52px;
+  margin-right: 10px;
+  border: 2px solid #fff;
   border-radius: 50%;
-  background: #e2eeff;
-  color: #0f55bd;
-  font-size: 16px;
+  background: #fff;
+  color: var(--primary);
+  font-size: 18px;
   font-weight: 600;
-  line-height: 44px;
+  line-height: 48px;
   text-align: center;
+  object-fit: cover;
+}
+.logo {
+  flex: none;
+  width: 44px;
+  height: 44px;
+  margin-left: 10px;
+  padding: 4px;
+  border-radius: 14px;
+  background: #fff;
+  object-fit: contain;
 }
 
 .card {
@@ -58,7 +91,7 @@ svg {
   background: var(--surface);
 }
 .card-text {
-  padding: 16px 14px;
+  padding: 14px 12px 12px;
 }
 .cover {
   display: block;
@@ -69,110 +102,11 @@ svg {
   background: var(--surface-muted);
   object-fit: cover;
 }
-.cover-drawing {
-  display: flex;
-  max-height: 220px;
-  background:
-    radial-gradient(circle at 75% 20%, #3cc4f7, rgba(60, 196, 247, 0) 60%),
-    linear-gradient(135deg, #1f2f80, #1463d6);
-}
-.cover-drawing svg {
-  width: 84px;
-  height: 84px;
-  margin: auto;
-  color: #fff;
-  stroke-width: 1.25;
-}
 .message {
-  margin-top: 8px;
+  margin-top: 6px;
   white-space: pre-wrap;
 }
-.button {
-  display: flex;
-  align-items: center;
-  justify-content: center;
-  min-height: 52px;
-  margin-top: 20px;
-  padding: 8px 20px;
-  border-radius: 26px;
-  background: var(--primary);
-  color: #fff;
-  text-decoration: none;
-}
-.button svg {
-  width: 1.25em;
-  height: 1.25em;
-  margin-right: 8px;
-}
-.button:active,
-.play-button:active .play-icon {
-  opacity: 0.7;
-}
-.media-status {
-  margin-top: 8px;
-  padding: 12px 14px;
-  border-radius: 14px;
-  background: var(--tint);
-  color: var(--on-tint);
-  font-size: 0.875rem;
-}
-.footnote {
-  margin-top: 12px;
-  padding: 12px 24px;
-  border-radius: 20px;
-  background: var(--background);
-  color: var(--text-muted);
-  font-size: 0.75rem;
-  text-align: center;
-}
-.footnote a {
-  margin: -14px -6px;
-  padding: 14px 6px;
-}
-
-.player {
-  position: relative;
-}
-.player video {
-  display: block;
-  width: 100%;
-  height: auto;
-  min-height: 150px;
-  max-height: 68vh;
-  border-radius: 20px;
-  background: #05070b;
-}
-.play-button {
-  position: absolute;
-  top: 0;
-  left: 0;
-  width: 100%;
-  height: 100%;
-  padding: 0;
-  border: 0;
-  border-radius: 20px;
-  background: none;
-  font: inherit;
-  cursor: pointer;
-}
-.play-icon {
-  display: flex;
-  align-items: center;
-  justify-content: center;
-  width: 60px;
-  height: 60px;
-  margin: auto;
-  border-radius: 50%;
-  background: #fff;
-  color: #1463d6;
-  box-shadow: 0 4px 20px rgba(5, 7, 11, 0.25);
-}
-.play-icon svg {
-  width: 28px;
-  height: 28px;
-}
-.duration,
-.pdf-page[data-position]::after {
+.media-badge {
   position: absolute;
   right: 10px;
   bottom: 10px;
@@ -183,79 +117,109 @@ svg {
   font-size: 0.75rem;
   font-weight: 600;
 }
-
-.pdf-page {
-  position: relative;
+.media-status {
   margin-top: 8px;
-  overflow: hidden;
-  border: 1px solid var(--border);
-  border-radius: 20px;
-  background: #fff;
-}
-.pdf-page[data-position]::after {
-  content: attr(data-position);
-}
-.pdf-page > * {
-  display: block;
-  width: 100%;
-}
-
-.guide {
-  margin-top: 20px;
-  border-top: 1px solid var(--border);
-}
-.guide > *,
-.guide li > p {
-  margin-top: 12px;
-}
-.guide h1,
-.guide h2,
-.guide h3,
-.guide h4 {
-  margin-top: 20px;
-  font-size: 1.125rem;
-  font-weight: 600;
-  line-height: 1.35;
-}
-.guide h3,
-.guide h4 {
-  font-size: 1rem;
-}
-.guide ul,
-.guide ol {
-  padding-inline-start: 1.75em;
-}
-.guide li + li {
-  margin-top: 6px;
-}
-.guide li::marker {
-  color: var(--link);
-  font-weight: 600;
-}
-.guide blockquote,
-.guide pre {
-  padding: 12px 16px;
+  padding: 12px 14px;
   border-radius: 14px;
-  background: var(--surface-muted);
-}
-.guide pre {
-  white-space: pre-wrap;
-}
-.guide hr {
-  border: 0;
-  border-top: 1px solid var(--border);
-}
-.guide table {
-  width: 100%;
-  border-collapse: collapse;
-  table-layout: fixed;
+  background: var(--tint);
+  color: var(--on-tint);
   font-size: 0.875rem;
 }
-.guide th,
-.guide td {
-  padding: 8px 4px;
-  border-bottom: 1px solid var(--border);
-  text-align: start;
+.footnote {
+  padding: 12px 16px;
+  color: var(--text-muted);
+  font-size: 0.75rem;
+  text-align: center;
+}
+.footnote a {
+  margin: -14px -4px;
+  padding: 14px 4px;
+}
+
+.button {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  min-width: 0;
+  min-height: 52px;
+  padding: 6px 14px;
+  border: 0;
+  border-radius: 26px;
+  background: var(--primary);
+  color: #fff;
+  font: inherit;
+  font-weight: 600;
+  line-height: 1.25;
+  text-align: center;
+  text-decoration: none;
+  word-break: break-word;
+  cursor: pointer;
+}
+.button.tinted {
+  background: var(--tint);
+  color: var(--on-tint);
+}
+.button svg {
+  width: 1.25em;
+  height: 1.25em;
+  margin-right: 8px;
+}
+.button:active,
+.button:disabled {
+  opacity: 0.7;
+}
+.card-text .button {
+  margin-top: 16px;
+}
+
+.action-bar {
+  position: -webkit-sticky;
+  position: sticky;
+  bottom: 0;
+  max-height: 50vh;
+  padding: 8px 12px calc(8px + env(safe-area-inset-bottom));
+  overflow-y: auto;
+  background: var(--surface);
+  box-shadow: 0 -4px 16px rgba(5, 7, 11, 0.08);
+}
+.actions {
+  max-width: 616px;
+  margin: 0 auto;
+}
+.action-row {
+  display: flex;
+  flex-wrap: wrap;
+  margin: 0 -4px;
+}
+.action-row .button {
+  flex: 1 1 8.5rem;
+  margin: 4px;
+}
+.action-bar .action-row + .action-row .button {
+  min-height: 48px;
+  padding: 4px 8px;
+  font-size: 0.875rem;
+}
+.thanks,
+.actions .media-status {
+  margin: 4px 0;
+}
+.thanks {
+  display: flex;
+  align-items: center;
+  padding: 12px 14px;
+  border-radius: 20px;
+  outline: 0;
+  background: var(--tint);
+  color: var(--on-tint);
+  font-size: 0.8125rem;
+}
+.thanks svg {
+  margin-right: 12px;
+}
+.thanks strong {
+  display: block;
+  font-size: 0.9375rem;
 }
 
 .notice {
@@ -281,4 +245,9 @@ svg {
 .notice-icon svg {
   width: 36px;
   height: 36px;
+}
+.notice + .footnote {
+  margin-top: 12px;
+  border-radius: 20px;
+  background: var(--background);
 }

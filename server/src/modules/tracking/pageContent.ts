@@ -8,9 +8,10 @@ import {isSharedItem, shares} from '../../db/schema/shares.ts';
 import {isActiveMembership, memberships, teams} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {firstVersionBody, isSharedVersion, shareBody} from '../shares/shareBody.ts';
+import {viewColumns, type ViewItem} from './views/index.ts';
 
 /** What a recipient may see of an item and its sender. */
-export interface PageContent {
+export interface PageContent extends ViewItem {
   senderName: string | null;
   teamName: string | null;
   itemId: string;
@@ -18,14 +19,6 @@ export interface PageContent {
   itemUpdatedAt: Date;
   title: string;
   body: string | null;
-  linkUrl: string | null;
-  guideBody: string | null;
-  mediaKey: string | null;
-  thumbnailKey: string | null;
-  posterKey: string | null;
-  durationSec: number | null;
-  videoWidth: number | null;
-  videoHeight: number | null;
 }
 
 /** What a share's link shows. `content` is null once the item is deleted or team only. */
@@ -40,14 +33,7 @@ const itemColumns = {
   itemUpdatedAt: items.updatedAt,
   title: items.title,
   recipientTitle: items.recipientTitle,
-  linkUrl: items.url,
-  guideBody: items.guideBody,
-  mediaKey: items.mediaKey,
-  thumbnailKey: items.thumbnailKey,
-  posterKey: items.posterKey,
-  durationSec: items.durationSec,
-  videoWidth: items.videoWidth,
-  videoHeight: items.videoHeight,
+  ...viewColumns,
 };
 
 const contentColumns = {item: itemColumns, senderName: users.displayName, teamName: teams.name};

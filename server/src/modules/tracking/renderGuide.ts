@@ -1,8 +1,5 @@
 import {LRUCache} from 'lru-cache';
-import MarkdownIt from 'markdown-it';
-
-/** Raw HTML is escaped. Images are off, because the page makes no third-party request. */
-const markdown = new MarkdownIt({html: false, linkify: true, breaks: true}).disable('image');
+import {markdown} from './markdown.ts';
 
 const MAX_CACHED_CHARACTER_COUNT = 8_000_000;
 

@@ -48,8 +48,8 @@ export function createTrackingHandlers(
       sendNoticePage(response.status(404), notices.linkNotFound);
     } else if (!share.content) {
       sendNoticePage(response, notices.itemRemoved);
-    } else if (share.content.linkUrl && isHuman) {
-      redirectToLink(response, share.content.linkUrl);
+    } else if (share.content.url && isHuman) {
+      redirectToLink(response, share.content.url);
     } else {
       // A preview fetcher may cache or index what it reads, so it receives no name.
       const recipientName = isHuman ? share.recipientName : null;
@@ -83,8 +83,8 @@ export function createPreviewRouter(dependencies: Dependencies): Router {
       sendNoticePage(response, notices.itemRemoved);
     } else if (!content.isSenderOnTeam) {
       sendNoticePage(response.status(403), notices.previewExpired);
-    } else if (content.linkUrl) {
-      redirectToLink(response, content.linkUrl);
+    } else if (content.url) {
+      redirectToLink(response, content.url);
     } else {
       sendItemPage(response, config, content);
     }

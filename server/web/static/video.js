@@ -4,6 +4,7 @@ const REPORT_INTERVAL_MS = 10000;
 const video = document.querySelector('video');
 const playButton = document.querySelector('.play-button');
 const errorMessage = document.querySelector('.media-status');
+const endScreen = document.querySelector('.end-screen');
 const {progressUrl, openId} = video.dataset;
 
 /** Kept here because `video.played` is emptied when the video reloads after an error. */
@@ -51,6 +52,11 @@ function startPlayback() {
   video.play().catch(() => undefined);
 }
 
+if (endScreen) {
+  endScreen.querySelector('.replay-button').addEventListener('click', startPlayback);
+  video.addEventListener('ended', () => (endScreen.hidden = false));
+  video.addEventListener('play', () => (endScreen.hidden = true));
+}
 playButton.addEventListener('click', startPlayback);
 video.addEventListener('play', () => setPlayButtonVisible(false));
 video.addEventListener('error', showError);

@@ -1,0 +1,14 @@
+import {items} from '../../../db/schema/library.ts';
+import {getPictureKey} from '../../library/pictureKeys.ts';
+import type {SelectedItem, ViewContext} from './itemView.ts';
+
+export const imageColumns = {teamId: items.teamId, pictures: items.pictures};
+
+export function buildImageView(
+  item: SelectedItem<typeof imageColumns>,
+  {signKey}: ViewContext,
+): object {
+  return {
+    pictureUrls: item.pictures.map(({id}) => signKey(getPictureKey(item.teamId, id, 'medium'))),
+  };
+}

@@ -1,0 +1,9 @@
+import type {ItemRow} from '../../../db/schema/library.ts';
+
+/** The fields of an item that a view's `columns` select. */
+export type SelectedItem<Columns> = Pick<ItemRow, keyof Columns & keyof ItemRow>;
+
+export interface ViewContext {
+  /** Returns a signed URL for a media key. Each call computes an HMAC. */
+  signKey(key: string | null): string | null;
+}
