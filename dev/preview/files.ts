@@ -1,17 +1,29 @@
-import type {FileKind, FilePicker, FileSystem} from '../../src/platform/files';
+import type {
+  FileKind,
+  FilePicker,
+  FileSource,
+  FileSystem,
+  LocalFile,
+} from '../../src/platform/files';
 
-/** Picked files are copied to the origin's private file system, so that they outlast a reload. */
-const URI_PREFIX = 'opfs:';
+/**
+ * Picked files are copied to the origin's private file system, so that they outlast a reload.
+ * Chromium serves that file system under this prefix, so an `<img>` can show a picked picture.
+ */
+const URI_PREFIX = `filesystem:${location.origin}/temporary/`;
 
-const ACCEPTED_TYPES: Record<FileKind, string> = {
+const ACCEPTED_TYPES: Record<FileKind | FileSource, string> = {
   image: 'image/*',
   galleryVideo: 'video/*',
   video: 'video/*',
   pdf: 'application/pdf',
   spreadsheet: '.csv,.tsv,.txt,.xlsx',
+  pictures: 'image/*,.heic',
+  galleryMedia: 'image/*,.heic,video/*',
+  documents: 'image/*,.heic,video/*,application/pdf',
 };
 
-/** `uri` is a picked file's, or the `blob:` URL of a recording or a picture. */
+/** `uri` is a picked file's, or the `blob:` URL of a recording. */
 async function openBlob(uri: string): Promise<Blob> {
   if (!uri.startsWith(URI_PREFIX)) {
     return (await fetch(uri)).blob();
@@ -20,11 +32,11 @@ async function openBlob(uri: string): Promise<Blob> {
   return (await directory.getFileHandle(uri.slice(URI_PREFIX.length))).getFile();
 }
 
-async function storeCopy(file: File): Promise<string> {
+async function storeCopy(file: File): Promise<LocalFile> {
   const directory = await navigator.storage.getDirectory();
   const handle = await directory.getFileHandle(crypto.randomUUID(), {create: true});
   await file.stream().pipeTo(await handle.createWritable());
-  return URI_PREFIX + handle.name;
+  return {uri: URI_PREFIX + handle.name, name: file.name, size: file.size, contentType: file.type};
 }
 
 export const fileSystem: FileSystem = {
@@ -43,22 +55,24 @@ export const fileSystem: FileSystem = {
   },
 };
 
+async function openFileDialog(acceptedTypes: string, multiple: boolean): Promise<File[]> {
+  const input = document.createElement('input');
+  Object.assign(input, {type: 'file', accept: acceptedTypes, multiple});
+  await new Promise(resolve => {
+    input.onchange = resolve;
+    input.oncancel = resolve;
+    input.click();
+  });
+  return [...(input.files ?? [])];
+}
+
 export const filePicker: FilePicker = {
   async pickFile(kind) {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = ACCEPTED_TYPES[kind];
-    await new Promise(resolve => {
-      input.onchange = resolve;
-      input.oncancel = resolve;
-      input.click();
-    });
-    const file = input.files?.[0];
-    if (!file) {
-      return null;
-    }
-    // The editor displays a picture from its URI, which an `<img>` must be able to load.
-    const uri = kind === 'image' ? URL.createObjectURL(file) : await storeCopy(file);
-    return {uri, name: file.name, size: file.size};
+    const [file] = await openFileDialog(ACCEPTED_TYPES[kind], false);
+    return file ? storeCopy(file) : null;
+  },
+  async pickFiles(source) {
+    const files = await openFileDialog(ACCEPTED_TYPES[source], true);
+    return {files: await Promise.all(files.map(storeCopy)), unreadableNames: []};
   },
 };

@@ -4,6 +4,8 @@ export interface LocalFile {
   /** The name that the user knows the file by. */
   name: string;
   size: number;
+  /** As the picker reports it, if it does. */
+  contentType?: string;
 }
 
 /** A request body that XMLHttpRequest accepts. */
@@ -27,7 +29,18 @@ export interface FileSystem {
 /** `image` and `galleryVideo` come from the photo library, the others from the file browser. */
 export type FileKind = 'image' | 'galleryVideo' | 'video' | 'pdf' | 'spreadsheet';
 
+/** `pictures` and `galleryMedia` come from the photo library, `documents` from the file browser. */
+export type FileSource = 'pictures' | 'galleryMedia' | 'documents';
+
+export interface FileSelection {
+  files: LocalFile[];
+  /** The chosen files that could not be copied, such as one that is only in the cloud. */
+  unreadableNames: string[];
+}
+
 export interface FilePicker {
   /** Resolves to null if the user cancels. The caller deletes the copy when it is done with it. */
   pickFile(kind: FileKind): Promise<LocalFile | null>;
+  /** Empty if the user cancels. Only some pickers enforce `maxCount`. */
+  pickFiles(source: FileSource, maxCount: number): Promise<FileSelection>;
 }

@@ -41,7 +41,7 @@ export type RootStackRoutes = {
   ItemDetail: {itemId: string} & RecipientParams;
   ItemEditor: {itemId: string} | {categoryId?: string};
   Import: undefined;
-  ItemPreview: {itemId: string};
+  ItemPreview: {itemId: string; pictureId?: string};
   Reorder: {categoryId?: string};
 
   PostComposer: {startsRecording: boolean};

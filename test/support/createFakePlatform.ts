@@ -58,8 +58,14 @@ export function createFakePlatform(token: string | null = 'test-token') {
     audioRecorder: createFakeAudioRecorder(fileSystem),
     billing: new FakeBilling(),
     clipboard: {setText: jest.fn()},
-    filePicker: {pickFile: jest.fn(async () => null)},
-    fileSharing: {shareCsvFile: jest.fn(async () => undefined)},
+    filePicker: {
+      pickFile: jest.fn(async () => null),
+      pickFiles: jest.fn(async () => ({files: [], unreadableNames: []})),
+    },
+    fileSharing: {
+      shareCsvFile: jest.fn(async () => undefined),
+      sharePicture: jest.fn(async () => undefined),
+    },
     fileSystem,
     incomingLinks: createIncomingLinks(null),
     keyboardBridge: new FakeKeyboardBridge(),

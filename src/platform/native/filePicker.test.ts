@@ -44,6 +44,21 @@ test('a failed copy rejects', async () => {
   await expect(filePicker.pickFile('pdf')).rejects.toThrow('No space');
 });
 
+test('among several files, a failed copy is named and the others are kept', async () => {
+  pick.mockResolvedValue([
+    {uri: 'content://files/1', name: 'In the cloud.mov'},
+    {uri: 'content://files/2', name: 'Prices.pdf', type: 'application/pdf'},
+  ]);
+  keepLocalCopy.mockResolvedValueOnce([{status: 'error', copyError: 'Not downloaded'}]);
+
+  expect(await filePicker.pickFiles('documents', 50)).toEqual({
+    files: [
+      {uri: 'file:///cache/copy', name: 'Prices.pdf', size: 42, contentType: 'application/pdf'},
+    ],
+    unreadableNames: ['In the cloud.mov'],
+  });
+});
+
 test('cancelling the photo library gives null', async () => {
   launchImageLibrary.mockResolvedValue({didCancel: true});
   expect(await filePicker.pickFile('image')).toBeNull();

@@ -1,5 +1,6 @@
-import {CachesDirectoryPath, writeFile} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, downloadFile, writeFile} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import {v4 as generateUuid} from 'uuid';
 import type {FileSharing} from '../fileSharing';
 
 export const fileSharing: FileSharing = {
@@ -9,5 +10,15 @@ export const fileSharing: FileSharing = {
     const path = `${CachesDirectoryPath}/${fileName}`;
     await writeFile(path, content, 'utf8');
     await Share.open({url: `file://${path}`, type: 'text/csv', failOnCancel: false});
+  },
+  async sharePicture(url) {
+    // Receiving apps cache a picture by its URI, so each file gets a name of its own.
+    const path = `${CachesDirectoryPath}/${generateUuid()}.jpg`;
+    const {statusCode} = await downloadFile({fromUrl: url, toFile: path}).promise;
+    // The promise also resolves after an HTTP error.
+    if (statusCode !== 200) {
+      throw new Error(`downloadFile returned statusCode ${statusCode}`);
+    }
+    await Share.open({url: `file://${path}`, type: 'image/jpeg', failOnCancel: false});
   },
 };

@@ -8,15 +8,23 @@ import {useAppSelector} from '../../hooks/useStore';
 import {selectItem} from '../../services/library/library.slice';
 import {useLibraryRefresh} from '../Library/useLibraryRefresh';
 import type {ScreenProps} from '../routes';
+import {GalleryViewer} from './GalleryViewer';
 import {MediaViewer} from './MediaViewer';
 
-/** An item's video, PDF or guide. */
+/** An item's video, PDF, pictures or guide. */
 export function ItemPreviewContainer({route}: ScreenProps<'ItemPreview'>): ReactElement {
   const item = useAppSelector(state => selectItem(state, route.params.itemId));
   const refresh = useLibraryRefresh();
 
   if (!item) {
     return <RemovedScreen title="Item removed" />;
+  }
+  if (item.type === 'image') {
+    return (
+      <StackScreen title={item.title}>
+        <GalleryViewer item={item} initialPictureId={route.params.pictureId} />
+      </StackScreen>
+    );
   }
   return (
     <StackScreen title={item.title}>

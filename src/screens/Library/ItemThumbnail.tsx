@@ -1,5 +1,5 @@
-import {useState, type ReactElement} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {Image, StyleSheet, View, type DimensionValue, type ViewStyle} from 'react-native';
 import {useMediaUrl} from '../../hooks/useMediaUrl';
 import type {ItemType} from '../../services/generated/api';
 import {createStyles, radius, useColors} from '../../theme';
@@ -10,12 +10,23 @@ interface Props {
   path: string | null;
   /** A picture on this phone, shown instead of `path`. */
   localUri?: string;
-  width: number;
-  height: number;
+  width: DimensionValue;
+  height: DimensionValue;
+  style?: ViewStyle;
+  /** Drawn over the picture. */
+  children?: ReactNode;
 }
 
 /** The item's picture over its type's icon, which remains if there is none or it cannot load. */
-export function ItemThumbnail({type, path, localUri, width, height}: Props): ReactElement {
+export function ItemThumbnail({
+  type,
+  path,
+  localUri,
+  width,
+  height,
+  style,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const {icon: Icon, tone} = itemTypes[type];
   const {text, fill} = useColors().tones[tone];
@@ -23,11 +34,18 @@ export function ItemThumbnail({type, path, localUri, width, height}: Props): Rea
   const [failedUri, setFailedUri] = useState<string>();
   const uri = localUri ?? url;
   return (
-    <View aria-hidden style={[styles.frame, {width, height, backgroundColor: fill}]}>
+    <View aria-hidden style={[styles.frame, {width, height, backgroundColor: fill}, style]}>
       <Icon size={22} color={text} />
       {uri !== undefined && uri !== failedUri && (
-        <Image source={{uri}} style={StyleSheet.absoluteFill} onError={() => setFailedUri(uri)} />
+        <Image
+          source={{uri}}
+          // Android otherwise keeps a camera's picture in memory at its full size.
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUri(uri)}
+        />
       )}
+      {children}
     </View>
   );
 }
@@ -40,6 +58,6 @@ const useStyles = createStyles(colors => ({
     // Outlines a white page on a white card.
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.tile - 2,
+    borderRadius: radius.tile,
   },
 }));
