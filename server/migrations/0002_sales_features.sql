@@ -28,6 +28,10 @@ CREATE TABLE "deleted_shares" (
 DROP INDEX "shares_user_index";--> statement-breakpoint
 DROP INDEX "shares_version_index";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+ALTER TABLE "items" ADD COLUMN "small_video_key" text;--> statement-breakpoint
+ALTER TABLE "items" ADD COLUMN "page_count" integer;--> statement-breakpoint
+ALTER TABLE "items" ADD COLUMN "page_aspect_ratios" real[];--> statement-breakpoint
+ALTER TABLE "items" ADD COLUMN "rendered_page_count" integer;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "pictures" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "is_team_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "activities" ADD COLUMN "source_share_id" uuid;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {postDeletionSchema, postSchema} from '../modules/feed/schemas.ts';
 import {libraryChangeSchema} from '../modules/library/schemas.ts';
+import {conversionProgressSchema} from '../modules/media/schemas.ts';
 import {pushMessageSchema} from '../modules/notifications/schemas.ts';
 import {shareProgressSchema} from '../modules/shares/schemas.ts';
 
@@ -12,6 +13,7 @@ export const serverEventSchemas = {
   'push:message': pushMessageSchema,
   'share:opened': shareProgressSchema,
   'team:updated': z.object({teamId: z.uuid()}).meta({id: 'TeamChange'}),
+  'upload:progress': conversionProgressSchema,
 };
 
 export type EventName = keyof typeof serverEventSchemas;

@@ -681,6 +681,7 @@ export type ReceiveEventsApiResponse =
     "push:message": PushMessage;
     "share:opened": ShareProgress;
     "team:updated": TeamChange;
+    "upload:progress": ConversionProgress;
   };
 export type ReceiveEventsApiArg = void;
 export type Problem = {
@@ -840,6 +841,8 @@ export type Item = {
   url: string | null;
   guideBody: string | null;
   durationSec: number | null;
+  /** Of a PDF, once its pages are prepared */
+  pageCount?: number | null;
   /** Stable; `POST /media-urls` signs it */
   mediaPath: string | null;
   /** The leader's picture, or else the file's poster */
@@ -1244,4 +1247,8 @@ export type ShareProgress = {
 };
 export type TeamChange = {
   teamId: string;
+};
+export type ConversionProgress = {
+  uploadId: string;
+  progressPct: number;
 };

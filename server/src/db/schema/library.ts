@@ -5,6 +5,7 @@ import {
   jsonb,
   pgEnum,
   pgTable,
+  real,
   text,
   timestamp,
   uuid,
@@ -75,6 +76,13 @@ export const items = pgTable(
     durationSec: integer(),
     videoWidth: integer(),
     videoHeight: integer(),
+    /** The rendition for slow connections. It equals `mediaKey` while there is no larger one. */
+    smallVideoKey: text(),
+    pageCount: integer(),
+    /** Width over height, for each page that the recipient's page shows. */
+    pageAspectRatios: real().array(),
+    /** How many of those pages have their pictures so far. */
+    renderedPageCount: integer(),
     /** In the leader's order. A column, so that the recipient's page needs no join. */
     pictures: jsonb().$type<StoredPicture[]>().notNull().default([]),
     followUpItemId: uuid().references((): AnyPgColumn => items.id, {onDelete: 'set null'}),

@@ -13,6 +13,10 @@ export type ItemMedia = Partial<
     | 'durationSec'
     | 'videoWidth'
     | 'videoHeight'
+    | 'smallVideoKey'
+    | 'pageCount'
+    | 'pageAspectRatios'
+    | 'renderedPageCount'
   >
 >;
 

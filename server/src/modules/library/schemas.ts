@@ -51,6 +51,7 @@ export const itemSchema = z
     url: z.string().nullable(),
     guideBody: z.string().nullable(),
     durationSec: z.int().nullable(),
+    pageCount: z.int().nullish().describe('Of a PDF, once its pages are prepared'),
     mediaPath: z.string().nullable().describe('Stable; `POST /media-urls` signs it'),
     thumbnailPath: z
       .string()
