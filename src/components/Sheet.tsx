@@ -13,6 +13,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, metrics, radius} from '../theme';
 import {IconButton} from './IconButton';
+import {ignoreDoubleTap} from './ignoreDoubleTap';
 import {Text} from './Text';
 
 /** The space above a focused field that stays visible, for its label. */
@@ -89,7 +90,7 @@ export function Sheet({visible, title, onRequestClose, onClosed, children}: Prop
           accessible={false}
           focusable={false}
           style={StyleSheet.absoluteFill}
-          onPress={onRequestClose}
+          onPress={ignoreDoubleTap(onRequestClose)}
         />
         <View style={[styles.sheet, {marginTop: insets.top + 24}]}>
           <SheetScrollView>

@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import type {KeyValueStorage} from '../platform/Platform';
 
 /** At 3 UTF-8 bytes for each UTF-16 code unit at most, a row stays under 500 KB. */
@@ -29,13 +30,7 @@ function splitIntoChunks(value: string): string[] {
  * fills the other generation's rows before it switches the manifest, so a kill loses nothing.
  */
 export function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage {
-  let previousOperation: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = previousOperation.then(operation);
-    previousOperation = result.catch(() => undefined);
-    return result;
-  }
+  const mutex = new Mutex();
 
   async function readManifest(key: string): Promise<Manifest> {
     const json = await storage.getItem(key);
@@ -79,8 +74,8 @@ export function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage 
   }
 
   return {
-    getItem: key => enqueueOperation(() => readValue(key)),
-    setItem: (key, value) => enqueueOperation(() => writeValue(key, value)),
-    removeItem: key => enqueueOperation(() => writeValue(key, '')),
+    getItem: key => mutex.runExclusive(() => readValue(key)),
+    setItem: (key, value) => mutex.runExclusive(() => writeValue(key, value)),
+    removeItem: key => mutex.runExclusive(() => writeValue(key, '')),
   };
 }

@@ -4,7 +4,10 @@ import {showErrorToast, showSuccessToast} from '../components/toast';
 import {getErrorMessage} from '../services/problem';
 
 interface ConfirmedAction extends Confirmation {
-  perform: () => Promise<unknown>;
+  /** May return a promise. A failure is shown in a toast. */
+  perform: () => unknown;
+  /** Performs the action without asking, for a case in which nothing would be lost. */
+  skipsConfirmation?: boolean;
   successMessage?: string;
 }
 
@@ -16,9 +19,10 @@ export function useConfirmedAction(): [(action: ConfirmedAction) => Promise<void
   async function runAction({
     perform,
     successMessage,
+    skipsConfirmation,
     ...confirmation
   }: ConfirmedAction): Promise<void> {
-    if (!(await dialogs.confirm(confirmation))) {
+    if (!skipsConfirmation && !(await dialogs.confirm(confirmation))) {
       return;
     }
     setIsRunning(true);

@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useDialogs} from '../components/DialogProvider';
+import {useConfirmedAction} from './useConfirmedAction';
 
 /**
  * Asks before the screen closes with unsaved changes, and calls `onRemove` if it then closes.
@@ -8,22 +8,21 @@ import {useDialogs} from '../components/DialogProvider';
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean, onRemove?: () => void): () => void {
   const navigation = useNavigation();
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const isRemovalAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({data}) => {
-    const isConfirmed =
-      isRemovalAllowed.current ||
-      (await dialogs.confirm({
-        title: 'Discard your changes?',
-        message: "What you entered here hasn't been saved.",
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-      }));
-    if (isConfirmed) {
-      onRemove?.();
-      navigation.dispatch(data.action);
-    }
+    await runAction({
+      title: 'Discard your changes?',
+      message: "What you entered here hasn't been saved.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      skipsConfirmation: isRemovalAllowed.current,
+      perform() {
+        onRemove?.();
+        navigation.dispatch(data.action);
+      },
+    });
   });
 
   return () => {

@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import {v4 as generateUuid} from 'uuid';
 import type {KeyValueStorage} from './Platform';
 import type {DeviceRegistration, PushMessage, PushService} from './push';
@@ -14,7 +15,8 @@ export function createPushService(
   platform: DeviceRegistration['platform'],
 ): PushService {
   const listeners = new Set<Parameters<PushService['onMessage']>[0]>();
-  let lastDelivery: Promise<unknown> = Promise.resolve();
+  // Deliveries run one at a time, so that two of them never read the same stored IDs.
+  const deliveryMutex = new Mutex();
 
   async function reportNewMessages(messages: PushMessage[]): Promise<void> {
     const reportedIds = (await storage.getItem(REPORTED_IDS_KEY))?.split(' ') ?? [];
@@ -40,11 +42,6 @@ export function createPushService(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    receiveMessages(messages) {
-      // Deliveries run one at a time, so that two of them never read the same stored IDs.
-      const delivery = lastDelivery.then(() => reportNewMessages(messages));
-      lastDelivery = Promise.allSettled([delivery]);
-      return delivery;
-    },
+    receiveMessages: messages => deliveryMutex.runExclusive(() => reportNewMessages(messages)),
   };
 }

@@ -1,4 +1,4 @@
-import {countCharacters, formatCharacterCount, truncateText} from './text';
+import {countCharacters, formatCharacterCount, getInitials, truncateText} from './text';
 
 test.each([
   ['a letter', 'é', 1],
@@ -15,4 +15,14 @@ test('formatCharacterCount counts an emoji as one character', () => {
 
 test('truncateText keeps whole emoji', () => {
   expect(truncateText('a😀😀', 2)).toBe('a😀');
+});
+
+test.each([
+  ['Maria Gonzalez (gym)', 'MG'],
+  ['Maria (from yoga', 'M'],
+  ['"Dana" - élan 🌻', 'DÉ'],
+  ['(gym)', 'G'],
+  ['🌻', '🌻'],
+])('the initials of %s are %s', (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
 });

@@ -8,13 +8,12 @@ export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`
   return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
 }
 
-/** The first letters of the first and last word of `name`. */
+/** The first letters of the first and last word of `name`. A note in brackets is not a word. */
 export function getInitials(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map(word => Array.from(word)[0]?.toUpperCase() ?? '');
-  return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
+  const words = name.replace(/[([].*?(?:[)\]]|$)/g, ' ').split(/\s+/);
+  const letters = words.flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const initials = letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters[0];
+  return (initials ?? name.match(/[^\s\p{P}]/u)?.[0] ?? '').toUpperCase();
 }
 
 /** The length that the server compares with a limit: the code points of the trimmed `text`. */

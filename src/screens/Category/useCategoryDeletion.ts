@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDialogs} from '../../components/DialogProvider';
 import {showErrorToast} from '../../components/toast';
-import {reportFailure} from '../../hooks/reportFailure';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Category} from '../../services/generated/api';
 import {useDeleteCategoryMutation} from '../../services/library/library.api';
@@ -13,27 +13,25 @@ import {categoryAppearances} from '../Library/categoryAppearances';
 export function useCategoryDeletion(category: Category, itemCount: number): () => void {
   const navigation = useNavigation();
   const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const otherCategories = useAppSelector(selectCategories).filter(({id}) => id !== category.id);
   const [deleteCategory] = useDeleteCategoryMutation();
   const itemCountText = formatCount(itemCount, 'item');
 
   async function confirmDeletion(target?: Category): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    await runAction({
       title: `Delete “${category.name}”?`,
       message: target
         ? `Its ${itemCountText} will move to “${target.name}”. Links already sent keep working.`
         : 'It has no items, so nothing else is lost.',
       confirmLabel: 'Delete category',
+      async perform() {
+        await deleteCategory({id: category.id, moveItemsTo: target?.id}).unwrap();
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
+      },
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const isDeleted = await reportFailure(
-      deleteCategory({id: category.id, moveItemsTo: target?.id}),
-    );
-    if (isDeleted && navigation.isFocused()) {
-      navigation.goBack();
-    }
   }
 
   return () => {

@@ -4,18 +4,17 @@ import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {TabScreen} from '../../components/connected/AppScreen';
 import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
-import {useDialogs} from '../../components/DialogProvider';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
 import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
-import {showErrorToast} from '../../components/toast';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useNow} from '../../hooks/useNow';
 import {usePermission} from '../../hooks/usePermission.ts';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useDeletePostMutation} from '../../services/feed/feed.api';
 import {selectFeedError, selectHasOlderPosts, selectPosts} from '../../services/feed/feed.slice';
 import {loadOlderPosts, refreshFeed} from '../../services/feed/feedSync';
-import {getErrorMessage, hasProblemCode} from '../../services/problem';
+import {hasProblemCode} from '../../services/problem';
 import {selectIsOnline} from '../../services/realtime/connectivity.slice';
 import {selectAccount} from '../../services/session/session.slice';
 import {ComposerBar} from './ComposerBar';
@@ -25,7 +24,7 @@ import {PostSkeleton} from './PostSkeleton';
 export function FeedContainer(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const now = useNow();
   const posts = useAppSelector(selectPosts);
   const error = useAppSelector(selectFeedError);
@@ -42,22 +41,21 @@ export function FeedContainer(): ReactElement {
     navigation.navigate('PostComposer', {startsRecording});
 
   async function handleDelete(postId: string): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    await runAction({
       title: 'Delete this post?',
       message: "It disappears from everyone's feed. You can't undo this.",
       confirmLabel: 'Delete',
+      async perform() {
+        setDeletingPostId(postId);
+        const result = await deletePost(postId);
+        setDeletingPostId(undefined);
+        if (hasProblemCode(result.error, 'post_not_found')) {
+          await handleRefresh();
+        } else if (result.error) {
+          throw result.error;
+        }
+      },
     });
-    if (!isConfirmed) {
-      return;
-    }
-    setDeletingPostId(postId);
-    const result = await deletePost(postId);
-    setDeletingPostId(undefined);
-    if (hasProblemCode(result.error, 'post_not_found')) {
-      await handleRefresh();
-    } else if (result.error) {
-      showErrorToast(getErrorMessage(result.error));
-    }
   }
 
   function renderHeader(): ReactElement | null {

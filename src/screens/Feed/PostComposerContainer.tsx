@@ -5,11 +5,11 @@ import {Keyboard} from 'react-native';
 import {object} from 'yup';
 import {Card} from '../../components/Card';
 import {StackScreen} from '../../components/connected/AppScreen';
-import {useDialogs} from '../../components/DialogProvider';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {useForm} from '../../hooks/useForm';
@@ -35,7 +35,7 @@ export function PostComposerContainer({
   const {startsRecording} = route.params;
   const {audioRecorder} = usePlatform();
   const dispatch = useAppDispatch();
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const [restoredText] = useState(useAppSelector(selectUnsavedPostText));
   const recorder = useVoiceRecorder();
   const sendPost = useSendPost();
@@ -80,15 +80,13 @@ export function PostComposerContainer({
   }, []);
 
   async function handleDiscard(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    await runAction({
       title: 'Discard this recording?',
       message: 'You can record a new one afterwards.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep it',
+      perform: () => recorder.discardRecording(),
     });
-    if (isConfirmed) {
-      recorder.discardRecording();
-    }
   }
 
   const recorderCard = (

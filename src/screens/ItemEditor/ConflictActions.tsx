@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/DialogProvider';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
 interface Props {
   onOverwrite: () => void;
@@ -9,18 +9,16 @@ interface Props {
 }
 
 export function ConflictActions({onOverwrite, onLoad}: Props): ReactElement {
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
 
   async function confirmLoading(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    await runAction({
       title: 'Discard your changes?',
       message: 'The other change will replace what you entered here.',
       confirmLabel: 'Discard and load',
       cancelLabel: 'Keep editing',
+      perform: onLoad,
     });
-    if (isConfirmed) {
-      onLoad();
-    }
   }
 
   return (

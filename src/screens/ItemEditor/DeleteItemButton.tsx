@@ -1,10 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/DialogProvider';
-import {showErrorToast} from '../../components/toast';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useDeleteItemMutation} from '../../services/library/library.api';
-import {getErrorMessage, hasProblemCode} from '../../services/problem';
+import {hasProblemCode} from '../../services/problem';
 
 interface Props {
   itemId: string;
@@ -12,24 +11,22 @@ interface Props {
 }
 
 export function DeleteItemButton({itemId, onDeleted}: Props): ReactElement {
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const [deleteItem, {isLoading}] = useDeleteItemMutation();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    await runAction({
       title: 'Delete this item?',
       message: 'Your team loses it, and links already sent will say “Item removed”.',
       confirmLabel: 'Delete item',
+      async perform() {
+        const {error} = await deleteItem(itemId);
+        if (error && !hasProblemCode(error, 'item_not_found')) {
+          throw error;
+        }
+        onDeleted();
+      },
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const {error} = await deleteItem(itemId);
-    if (error && !hasProblemCode(error, 'item_not_found')) {
-      showErrorToast(getErrorMessage(error));
-    } else {
-      onDeleted();
-    }
   }
 
   return (

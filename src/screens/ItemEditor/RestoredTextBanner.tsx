@@ -2,21 +2,19 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/DialogProvider';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
 export function RestoredTextBanner({onDiscard}: {onDiscard: () => void}): ReactElement {
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
 
   async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    await runAction({
       title: 'Discard your changes?',
       message: "What you entered here hasn't been saved.",
       confirmLabel: 'Discard changes',
       cancelLabel: 'Keep editing',
+      perform: onDiscard,
     });
-    if (isConfirmed) {
-      onDiscard();
-    }
   }
 
   return (

@@ -2,31 +2,29 @@ import {useFormikContext} from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/DialogProvider';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {limits} from '../../services/generated/limits';
 import {createEmptyVersion, type ItemFormValues} from './itemForm';
 import {VersionCard} from './VersionCard';
 
 export function VersionList(): ReactElement {
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const {values, setFieldValue} = useFormikContext<ItemFormValues>();
   const {versions} = values;
   const canRemove = values.type !== 'script' || versions.length > 1;
 
   async function removeVersion(index: number): Promise<void> {
-    const isConfirmed =
-      !versions[index]?.body.trim() ||
-      (await dialogs.confirm({
-        title: 'Remove this version?',
-        message: 'Its message will be gone once you save.',
-        confirmLabel: 'Remove version',
-      }));
-    if (isConfirmed) {
-      await setFieldValue(
-        'versions',
-        versions.filter((_, otherIndex) => otherIndex !== index),
-      );
-    }
+    await runAction({
+      title: 'Remove this version?',
+      message: 'Its message will be gone once you save.',
+      confirmLabel: 'Remove version',
+      skipsConfirmation: !versions[index]?.body.trim(),
+      perform: () =>
+        setFieldValue(
+          'versions',
+          versions.filter((_, otherIndex) => otherIndex !== index),
+        ),
+    });
   }
 
   return (

@@ -3,7 +3,6 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
-import {useDialogs} from '../../components/DialogProvider';
 import {SettingsRow} from '../../components/SettingsRow';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useAppDispatch} from '../../hooks/useStore';
@@ -59,21 +58,18 @@ export function LeaveTeamRow({teamName}: {teamName: string}): ReactElement {
 
 /** `ledTeamName` is set for a leader, who must hand over or delete that team first. */
 export function DeleteAccountRow({ledTeamName}: {ledTeamName?: string}): ReactElement {
-  const dialogs = useDialogs();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [runAction, isRunning] = useConfirmedAction();
 
   async function offerTeamSettings(): Promise<void> {
-    const isAccepted = await dialogs.confirm({
+    await runAction({
       title: 'Your team needs a leader',
       message: `Hand ${ledTeamName} over to a member, or delete it. Then you can delete your account.`,
       confirmLabel: 'Open team settings',
       destructive: false,
+      perform: () => navigation.navigate('TeamSettings'),
     });
-    if (isAccepted) {
-      navigation.navigate('TeamSettings');
-    }
   }
 
   function confirmDeletion(): Promise<void> {

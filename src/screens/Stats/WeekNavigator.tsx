@@ -20,6 +20,7 @@ export function WeekNavigator({label, onPrevious, onNext}: Props): ReactElement 
       <IconButton
         icon={ChevronLeft}
         label="Previous week"
+        repeatable
         color="onBrand"
         disabled={!onPrevious}
         onPress={onPrevious}
@@ -36,6 +37,7 @@ export function WeekNavigator({label, onPrevious, onNext}: Props): ReactElement 
       <IconButton
         icon={ChevronRight}
         label="Next week"
+        repeatable
         color="onBrand"
         disabled={!onNext}
         onPress={onNext}

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/DialogProvider';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useAppDispatch} from '../../hooks/useStore';
 import type {Item} from '../../services/generated/api';
 import {cancelItemUpload} from '../../services/uploads/uploadJobs';
@@ -22,7 +22,7 @@ interface Props {
 export function UploadStatus({item, uploadType, onChooseFile}: Props): ReactElement | null {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const state = useUploadState(item, uploadType);
   if (!state) {
     return null;
@@ -31,17 +31,14 @@ export function UploadStatus({item, uploadType, onChooseFile}: Props): ReactElem
   const hasFailed = tone === 'danger';
 
   async function confirmCancellation(): Promise<void> {
-    const isConfirmed =
-      hasFailed ||
-      (await dialogs.confirm({
-        title: 'Cancel this upload?',
-        message: "The item stays, but you'll need to choose the file again.",
-        confirmLabel: 'Stop uploading',
-        cancelLabel: 'Keep uploading',
-      }));
-    if (isConfirmed) {
-      await dispatch(cancelItemUpload(item.id, uploadType));
-    }
+    await runAction({
+      title: 'Cancel this upload?',
+      message: "The item stays, but you'll need to choose the file again.",
+      confirmLabel: 'Stop uploading',
+      cancelLabel: 'Keep uploading',
+      skipsConfirmation: hasFailed,
+      perform: () => dispatch(cancelItemUpload(item.id, uploadType)),
+    });
   }
 
   return (

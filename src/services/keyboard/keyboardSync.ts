@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import {shallowEqual} from 'react-redux';
 import type {KeyboardCache} from '../../platform/keyboard';
 import {appForegrounded} from '../actions';
@@ -66,16 +67,16 @@ async function writeKeyboardFiles(
 /** Keeps the keyboard's session and library cache equal to the store's. */
 export function registerKeyboardListeners(startListening: StartListening): void {
   // Writes run one at a time, so that a slow one cannot restore the cache after a sign-out.
-  let previousWrite = Promise.resolve();
+  const writeMutex = new Mutex();
   let hasWriteFailed = false;
 
   startListening({
     predicate: (action, state, previousState) =>
       (hasWriteFailed && appForegrounded.match(action)) ||
       !shallowEqual(selectKeyboardSource(state), selectKeyboardSource(previousState)),
-    effect(_action, {extra, getState}) {
+    async effect(_action, {extra, getState}) {
       const source = selectKeyboardSource(getState());
-      previousWrite = previousWrite.then(async () => {
+      await writeMutex.runExclusive(async () => {
         const isSuperseded = !shallowEqual(source, selectKeyboardSource(getState()));
         if (isSuperseded && source.accessState !== 'signedOut') {
           return;

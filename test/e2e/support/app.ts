@@ -1,4 +1,5 @@
 import {test as baseTest, expect, type Page} from '@playwright/test';
+import {preventDoubleTaps} from './taps';
 
 export {expect};
 
@@ -15,6 +16,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       });
       contexts.push(context);
+      await preventDoubleTaps(context);
       const page = await context.newPage();
       page.on('pageerror', error => uncaughtErrors.push(error));
       await page.goto(previewUrl.href);
