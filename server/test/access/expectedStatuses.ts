@@ -44,6 +44,7 @@ POST /team/join-code  leader  200
 GET /team/members  anyLeader  200
 DELETE /team/members/{userId}  leader  204  404
 DELETE /team/removals/{userId}  leader  204  404
+PUT /team/members/{userId}/role  owner  204  404
 PUT /team/leader  owner  204  404
 
 GET /library  member  200
@@ -95,6 +96,7 @@ DELETE /posts/{id}  leader  204  404
 GET /stats/today  member  200
 GET /stats/week  member  200
 GET /stats/team  leader  200
+GET /stats/team/members  leader  200
 GET /stats/team/export  leader  200
 `;
 

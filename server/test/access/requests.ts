@@ -45,6 +45,10 @@ const requestBuilders = {
     await removeMember(leader, member).expect(204);
     return {params: member};
   },
+  'PUT /team/members/{userId}/role': async ({leader}) => ({
+    params: await createMember(leader),
+    body: {role: 'leader'},
+  }),
   'PUT /team/leader': async ({leader}) => ({body: {userId: (await createMember(leader)).userId}}),
 
   'PUT /library/category-order': ({item}) => ({body: {ids: [item.categoryId]}}),
@@ -98,6 +102,7 @@ const requestBuilders = {
   'GET /stats/today': () => ({query: {timeZone}}),
   'GET /stats/week': () => ({query: {timeZone}}),
   'GET /stats/team': () => ({query: {timeZone}}),
+  'GET /stats/team/members': () => ({query: {timeZone}}),
   'GET /stats/team/export': () => ({query: {timeZone, table: 'members'}}),
 };
 

@@ -1,28 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {eq} from 'drizzle-orm';
-import {expect, test, vi} from 'vitest';
-import {teams} from '../../src/db/schema/teams.ts';
+import {expect, test} from 'vitest';
 import {createItem, createTeam} from '../support/factories.ts';
-import {countBlockedQueries} from '../support/locks.ts';
+import {runOverlapping} from '../support/overlap.ts';
 import {connectSocket} from '../support/sockets.ts';
 import {expireSubscription, getAccount, transferTeam} from '../support/teams.ts';
-import {database} from '../support/testServer.ts';
 import {startUpload} from '../support/tusClient.ts';
 import {getLibraryItem} from '../support/uploads.ts';
-
-/** Lets both requests pass their access check, and then run in the given order. */
-async function runOverlapping(team, firstRequest, secondRequest) {
-  const responses = [];
-  await database.transaction(async transaction => {
-    await transaction.select().from(teams).where(eq(teams.id, team.id)).for('no key update');
-    for (const request of [firstRequest, secondRequest]) {
-      responses.push(Promise.resolve(request));
-      await vi.waitUntil(async () => (await countBlockedQueries()) >= responses.length, 20_000);
-    }
-  });
-  return (await Promise.all(responses)).map(response => response.status);
-}
 
 test('the two users swap roles', async () => {
   const {leader, member} = await createTeam();

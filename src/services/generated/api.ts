@@ -355,6 +355,23 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           timeZone: queryArg.timeZone,
           weekStart: queryArg.weekStart,
+          memberLimit: queryArg.memberLimit,
+        },
+      }),
+    }),
+    listMemberStats: build.query<
+      ListMemberStatsApiResponse,
+      ListMemberStatsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/stats/team/members`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+          sort: queryArg.sort,
+          direction: queryArg.direction,
+          search: queryArg.search,
+          cursor: queryArg.cursor,
         },
       }),
     }),
@@ -445,6 +462,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/team/members`,
         params: {
+          role: queryArg.role,
           status: queryArg.status,
           search: queryArg.search,
           cursor: queryArg.cursor,
@@ -461,6 +479,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/team/removals/${encodeURIComponent(String(queryArg))}`,
         method: "DELETE",
+      }),
+    }),
+    setMemberRole: build.mutation<
+      SetMemberRoleApiResponse,
+      SetMemberRoleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/members/${encodeURIComponent(String(queryArg.userId))}/role`,
+        method: "PUT",
+        body: queryArg.body,
       }),
     }),
     transferTeam: build.mutation<TransferTeamApiResponse, TransferTeamApiArg>({
@@ -518,7 +546,7 @@ export type MarkConversionApiArg = string;
 export type UnmarkConversionApiResponse = /** status 200 Success */ ShareDetail;
 export type UnmarkConversionApiArg = {
   id: string;
-  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
   timeZone: string;
 };
 export type GetLibraryApiResponse = /** status 200 Success */ Library;
@@ -571,7 +599,7 @@ export type ExportLibraryApiResponse = /** status 200 Success */ CsvFile;
 export type ExportLibraryApiArg = void;
 export type ExportTeamStatsApiResponse = /** status 200 Success */ CsvFile;
 export type ExportTeamStatsApiArg = {
-  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
   timeZone: string;
   /** A Monday in the years 2000 to 2999. Defaults to the current week's */
   weekStart?: string;
@@ -614,20 +642,34 @@ export type SetTeamOnlyApiArg = {
 };
 export type GetTodayStatsApiResponse = /** status 200 Success */ TodayStats;
 export type GetTodayStatsApiArg =
-  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */ string;
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */ string;
 export type GetWeekStatsApiResponse = /** status 200 Success */ WeekStats;
 export type GetWeekStatsApiArg = {
-  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
   timeZone: string;
   /** A Monday in the years 2000 to 2999. Defaults to the current week's */
   weekStart?: string;
 };
 export type GetTeamStatsApiResponse = /** status 200 Success */ TeamStats;
 export type GetTeamStatsApiArg = {
-  /** An IANA time zone name or alias, such as America/Los_Angeles, Asia/Calcutta or UTC */
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
   timeZone: string;
   /** A Monday in the years 2000 to 2999. Defaults to the current week's */
   weekStart?: string;
+  /** How many members to return. Defaults to the maximum */
+  memberLimit?: number;
+};
+export type ListMemberStatsApiResponse =
+  /** status 200 Success */ MemberStatsPage;
+export type ListMemberStatsApiArg = {
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+  sort?: "displayName" | "shareCount" | "followUpCount" | "conversionCount";
+  direction?: "ascending" | "descending";
+  search?: string;
+  cursor?: string;
 };
 export type GetItemResultsApiResponse = /** status 200 Success */ ItemResults;
 export type GetItemResultsApiArg = string;
@@ -661,6 +703,7 @@ export type LeaveTeamApiResponse = unknown;
 export type LeaveTeamApiArg = void;
 export type ListMembersApiResponse = /** status 200 Success */ MemberPage;
 export type ListMembersApiArg = {
+  role?: "leader" | "member";
   status?: "active" | "removed";
   search?: string;
   cursor?: string;
@@ -669,6 +712,13 @@ export type RemoveMemberApiResponse = unknown;
 export type RemoveMemberApiArg = string;
 export type AllowRejoinApiResponse = unknown;
 export type AllowRejoinApiArg = string;
+export type SetMemberRoleApiResponse = unknown;
+export type SetMemberRoleApiArg = {
+  userId: string;
+  body: {
+    role: "leader" | "member";
+  };
+};
 export type TransferTeamApiResponse = unknown;
 export type TransferTeamApiArg = {
   userId: string;
@@ -1132,10 +1182,18 @@ export type TeamStats = {
   previousTotals: ActivityCounts;
   /** Monday to Sunday */
   days: DayCounts[];
-  /** Active members, and former members with activity in the week. Most shares first */
+  /** The zone whose days the figures cover */
+  timeZone: string;
+  /** Now, whatever the week */
+  activeMemberCount: number;
+  /** The first rows of GET /stats/team/members. Most shares first */
   members: MemberStats[];
   /** Items shared in the week. Most shares first */
   items: ItemStats[];
+};
+export type MemberStatsPage = {
+  members: MemberStats[];
+  nextCursor: string | null;
 };
 export type VersionResult = {
   versionId: string;
@@ -1209,6 +1267,9 @@ export type Member = {
   status: "active" | "removed";
   joinedAt: string;
   isSubscribed: boolean;
+  isOwner: boolean;
+  /** Tells apart members with the same name */
+  maskedEmail: string | null;
 };
 export type MemberPage = {
   members: Member[];

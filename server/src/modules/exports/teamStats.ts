@@ -1,5 +1,8 @@
 import type {Database} from '../../db/client.ts';
-import {getTeamStats} from '../stats/team.ts';
+import {listItemStats} from '../stats/itemStats.ts';
+import {listMemberStats} from '../stats/memberStats.ts';
+import {getTeamWeek, type TeamPeriod} from '../stats/teamPeriod.ts';
+import {resolveWeekStart} from '../stats/week.ts';
 import {formatCsv} from './formatCsv.ts';
 import type {CsvFile, StatsExportQuery} from './schemas.ts';
 
@@ -23,15 +26,38 @@ const itemHeaders = {
   averageWatchPct: 'average watched (%)',
 };
 
+/** Small enough that reading and formatting a batch does not delay other requests. */
+const ROWS_PER_BATCH = 1_000;
+
+/** Reads from one snapshot, so that a member whose counts change meanwhile is listed once. */
+function formatMemberTable(database: Database, period: TeamPeriod): Promise<string> {
+  return database.transaction(
+    async transaction => {
+      let content = '';
+      for (let offset = 0; ; offset += ROWS_PER_BATCH) {
+        const rows = await listMemberStats(transaction, period, {offset, limit: ROWS_PER_BATCH});
+        content += formatCsv(rows, memberHeaders, {isContinuation: offset > 0});
+        if (rows.length < ROWS_PER_BATCH) {
+          return content;
+        }
+      }
+    },
+    {isolationLevel: 'repeatable read', accessMode: 'read only'},
+  );
+}
+
 export async function exportTeamStats(
   database: Database,
   teamId: string,
   {table, ...week}: StatsExportQuery,
 ): Promise<CsvFile> {
-  const {weekStart, members, items} = await getTeamStats(database, teamId, week);
+  const now = new Date();
+  const period = getTeamWeek(teamId, week, now);
   return {
-    fileName: `pitchkey-${table}-${weekStart}.csv`,
+    fileName: `pitchkey-${table}-${resolveWeekStart(week, now)}.csv`,
     content:
-      table === 'members' ? formatCsv(members, memberHeaders) : formatCsv(items, itemHeaders),
+      table === 'members'
+        ? await formatMemberTable(database, period)
+        : formatCsv(await listItemStats(database, period), itemHeaders),
   };
 }

@@ -5,7 +5,7 @@ import type {Database} from '../../db/client.ts';
 import {activities} from '../../db/schema/shares.ts';
 import type {ActivityCounts, DayCounts} from './schemas.ts';
 
-interface DayRange {
+export interface DayRange {
   firstDate: string;
   dayCount: number;
   timeZone: string;

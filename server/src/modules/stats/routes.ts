@@ -1,7 +1,11 @@
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
+import {getMemberStatsPage} from './memberStats.ts';
 import {
   itemResultsSchema,
+  memberStatsPageSchema,
+  memberStatsQuerySchema,
+  teamStatsQuerySchema,
   teamStatsSchema,
   todayQuerySchema,
   todayStatsSchema,
@@ -42,10 +46,22 @@ export const statsRoutes = [
     path: '/stats/team',
     access: 'subscribedMember',
     permission: 'viewTeamStats',
-    query: weekQuerySchema,
+    query: teamStatsQuerySchema,
     result: teamStatsSchema,
     handle: ({dependencies, caller, query}) =>
       getTeamStats(dependencies.database, caller.team.id, query),
+  }),
+  defineRoute({
+    operationId: 'listMemberStats',
+    summary: "Sort, search and page a week's counts per member",
+    method: 'get',
+    path: '/stats/team/members',
+    access: 'subscribedMember',
+    permission: 'viewTeamStats',
+    query: memberStatsQuerySchema,
+    result: memberStatsPageSchema,
+    handle: ({dependencies, caller, query}) =>
+      getMemberStatsPage(dependencies.database, caller.team.id, query),
   }),
   defineRoute({
     operationId: 'getItemResults',

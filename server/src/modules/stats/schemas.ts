@@ -1,5 +1,7 @@
 import {z} from 'zod';
 import {getWeekStart, timeZoneSchema} from '../../calendar.ts';
+import {createTextSchema} from '../../http/validation.ts';
+import {limits} from '../../limits.ts';
 import {itemTypeSchema} from '../library/schemas.ts';
 
 const dateSchema = z.iso.date();
@@ -15,6 +17,31 @@ export const weekQuerySchema = z.object({
     .refine(date => date === getWeekStart(date), 'A week starts on a Monday.')
     .optional()
     .describe("A Monday in the years 2000 to 2999. Defaults to the current week's"),
+});
+
+/** A whole team of 20,000 would take megabytes, so `GET /stats/team/members` pages the rest. */
+export const MAX_INLINE_MEMBER_COUNT = 500;
+
+export const teamStatsQuerySchema = weekQuerySchema.extend({
+  memberLimit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_INLINE_MEMBER_COUNT)
+    .optional()
+    .describe('How many members to return. Defaults to the maximum'),
+});
+
+export const memberStatsQuerySchema = weekQuerySchema.extend({
+  sort: z
+    .enum(['displayName', 'shareCount', 'followUpCount', 'conversionCount'])
+    .default('shareCount'),
+  direction: z.enum(['ascending', 'descending']).default('descending'),
+  search: createTextSchema('The search', limits.nameLength).default(''),
+  cursor: z
+    .string()
+    .regex(/^\d{1,6}$/)
+    .optional(),
 });
 
 const activityCountsSchema = z
@@ -63,6 +90,10 @@ const memberStatsSchema = z
   })
   .meta({id: 'MemberStats'});
 
+export const memberStatsPageSchema = z
+  .object({members: z.array(memberStatsSchema), nextCursor: z.string().nullable()})
+  .meta({id: 'MemberStatsPage'});
+
 const itemStatsSchema = z
   .object({
     itemId: z.uuid().nullable().describe('Null for the row that sums all deleted items'),
@@ -80,9 +111,11 @@ const itemStatsSchema = z
 export const teamStatsSchema = z
   .object({
     ...weekSummarySchema.shape,
+    timeZone: z.string().describe('The zone whose days the figures cover'),
+    activeMemberCount: z.int().describe('Now, whatever the week'),
     members: z
       .array(memberStatsSchema)
-      .describe('Active members, and former members with activity in the week. Most shares first'),
+      .describe('The first rows of GET /stats/team/members. Most shares first'),
     items: z.array(itemStatsSchema).describe('Items shared in the week. Most shares first'),
   })
   .meta({id: 'TeamStats'});
@@ -103,6 +136,9 @@ export const itemResultsSchema = z
   .meta({id: 'ItemResults'});
 
 export type WeekQuery = z.output<typeof weekQuerySchema>;
+export type TeamStatsQuery = z.output<typeof teamStatsQuerySchema>;
+export type MemberStatsQuery = z.output<typeof memberStatsQuerySchema>;
+export type MemberStatsPage = z.output<typeof memberStatsPageSchema>;
 export type ActivityCounts = z.output<typeof activityCountsSchema>;
 export type DayCounts = z.output<typeof dayCountsSchema>;
 export type TodayStats = z.output<typeof todayStatsSchema>;

@@ -1,16 +1,19 @@
-import {desc, eq} from 'drizzle-orm';
-import {addDays} from '../../calendar.ts';
+import {and, desc, eq} from 'drizzle-orm';
+import {addDays, countDaysBetween, getLocalDate} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
+import {getOnlyRow} from '../../db/rows.ts';
 import {activities} from '../../db/schema/shares.ts';
 import {streakCheckpoints} from '../../db/schema/streaks.ts';
-import type {TeamRow} from '../../db/schema/teams.ts';
+import {memberships, teams, type TeamRow} from '../../db/schema/teams.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {countActivitiesByDay} from './activityCounts.ts';
+import {getLowestGoals, loadGoalHistory, type Goals} from '../teams/goals.ts';
+import {countActivitiesByDay, getPeriod, type DayRange} from './activityCounts.ts';
 import type {ActivityCounts, DayCounts} from './schemas.ts';
 
 const DAYS_PER_BATCH = 14;
 
-type Goals = Pick<TeamRow, 'dailyShareGoal' | 'dailyFollowUpGoal'>;
+/** `goals` are the lowest that were in force during the day. */
+type DayWithGoals = DayCounts & {goals: Goals};
 
 type StreakCheckpoint = typeof streakCheckpoints.$inferSelect;
 
@@ -23,12 +26,28 @@ export function areGoalsMet({shareCount, followUpCount}: ActivityCounts, goals: 
   );
 }
 
-/** The goals may have changed on any day since `earlierGoals`, so the lower of each pair applies. */
-function getLowerGoals(team: Goals, earlierGoals: Goals = team): Goals {
-  return {
-    dailyShareGoal: Math.min(team.dailyShareGoal, earlierGoals.dailyShareGoal),
-    dailyFollowUpGoal: Math.min(team.dailyFollowUpGoal, earlierGoals.dailyFollowUpGoal),
-  };
+/** Oldest day first. */
+async function listDaysWithGoals(
+  database: Database,
+  userId: string,
+  team: TeamRow,
+  range: DayRange,
+): Promise<DayWithGoals[]> {
+  const days = await countActivitiesByDay(database, eq(activities.userId, userId), range);
+  const getGoals = await loadGoalHistory(database, team, getPeriod(range).start);
+  return days.map(day => ({
+    ...day,
+    goals: getGoals(getPeriod({...range, firstDate: day.date, dayCount: 1})),
+  }));
+}
+
+/**
+ * A checkpoint is written on the day after its `lastDate`, so its goals were in force then. This
+ * covers the changes from before `replaced_goals` existed.
+ */
+function isDayEarned(day: DayWithGoals, checkpoints: StreakCheckpoint[]): boolean {
+  const writtenThatDay = checkpoints.filter(({lastDate}) => addDays(lastDate, 1) === day.date);
+  return areGoalsMet(day, getLowestGoals([day.goals, ...writtenThatDay]));
 }
 
 /** One for each time zone that the member has been in, latest first. */
@@ -43,15 +62,13 @@ function listCheckpoints(database: Database, membershipId: string): Promise<Stre
 /** Yields the user's counts on `lastDate` and on each day before it, without end. */
 async function* iterateDaysBackward(
   database: Database,
-  userId: string,
+  {user, team}: MemberCaller,
   timeZone: string,
   lastDate: string,
-): AsyncGenerator<DayCounts> {
+): AsyncGenerator<DayWithGoals> {
   for (let dayOffset = 1 - DAYS_PER_BATCH; ; dayOffset -= DAYS_PER_BATCH) {
     const range = {firstDate: addDays(lastDate, dayOffset), dayCount: DAYS_PER_BATCH, timeZone};
-    yield* (
-      await countActivitiesByDay(database, eq(activities.userId, userId), range)
-    ).toReversed();
+    yield* (await listDaysWithGoals(database, user.id, team, range)).toReversed();
   }
 }
 
@@ -74,14 +91,13 @@ async function countStreakDays(
 ): Promise<number> {
   const storedCheckpoints = await listCheckpoints(database, caller.membership.id);
   const checkpoints = storedCheckpoints.map(checkpoint => rewindCheckpoint(checkpoint, lastDate));
-  const goals = getLowerGoals(caller.team, checkpoints[0]);
   const continuedCounts: number[] = [];
   let dayCount = 0;
-  for await (const day of iterateDaysBackward(database, caller.user.id, timeZone, lastDate)) {
+  for await (const day of iterateDaysBackward(database, caller, timeZone, lastDate)) {
     const dayCheckpoints = checkpoints.filter(checkpoint => checkpoint.lastDate === day.date);
     continuedCounts.push(...dayCheckpoints.map(checkpoint => dayCount + checkpoint.dayCount));
     const isCovered = dayCheckpoints.some(checkpoint => checkpoint.timeZone === timeZone);
-    if (isCovered || !areGoalsMet(day, goals)) {
+    if (isCovered || !isDayEarned(day, storedCheckpoints)) {
       break;
     }
     dayCount += 1;
@@ -90,8 +106,8 @@ async function countStreakDays(
 }
 
 /**
- * Returns the streak at the end of the finished day `lastDate`, and stores it. A stored day is
- * final: a request costs the same however long the streak is, and raised goals do not erase it.
+ * Returns the streak at the end of the finished day `lastDate`, and stores it, so that a request
+ * costs the same however long the streak is. Only `reviseStreaks` changes a stored day.
  */
 export async function advanceStreak(
   database: Database,
@@ -114,4 +130,40 @@ export async function advanceStreak(
       set: values,
     });
   return dayCount;
+}
+
+/** Call it after deleting an activity of `deletedActivityAt`: its day may no longer meet the goals. */
+export async function reviseStreaks(
+  transaction: Database,
+  userId: string,
+  deletedActivityAt: Date,
+): Promise<void> {
+  const rows = await transaction
+    .select({checkpoint: streakCheckpoints, team: teams})
+    .from(streakCheckpoints)
+    .innerJoin(memberships, eq(memberships.id, streakCheckpoints.membershipId))
+    .innerJoin(teams, eq(teams.id, memberships.teamId))
+    .where(eq(memberships.userId, userId));
+  for (const {checkpoint, team} of rows) {
+    const {membershipId, timeZone, lastDate, dayCount} = checkpoint;
+    const date = getLocalDate(deletedActivityAt, timeZone);
+    const laterDayCount = countDaysBetween(date, lastDate);
+    const isInStreak = laterDayCount >= 0 && laterDayCount < dayCount;
+    if (!isInStreak) {
+      continue;
+    }
+    const range = {firstDate: date, dayCount: 1, timeZone};
+    const day = getOnlyRow(await listDaysWithGoals(transaction, userId, team, range));
+    if (!areGoalsMet(day, day.goals)) {
+      await transaction
+        .update(streakCheckpoints)
+        .set({dayCount: laterDayCount})
+        .where(
+          and(
+            eq(streakCheckpoints.membershipId, membershipId),
+            eq(streakCheckpoints.timeZone, timeZone),
+          ),
+        );
+    }
+  }
 }

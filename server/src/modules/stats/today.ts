@@ -1,11 +1,13 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, gt, lt, min, sql} from 'drizzle-orm';
 import {addDays, getLocalDate} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {getOnlyRow} from '../../db/rows.ts';
+import {replacedGoals} from '../../db/schema/replacedGoals.ts';
 import {activities} from '../../db/schema/shares.ts';
 import {streakCheckpoints} from '../../db/schema/streaks.ts';
 import type {MemberCaller} from '../../http/caller.ts';
+import {getLowestGoals} from '../teams/goals.ts';
 import {activityCountColumns, filterByPeriod, getPeriod} from './activityCounts.ts';
 import type {TodayStats} from './schemas.ts';
 import {advanceStreak, areGoalsMet} from './streak.ts';
@@ -21,14 +23,31 @@ const getTodayQuery = definePreparedQuery(database => {
       ),
     )
     .as('counts');
+  const earlierGoals = database
+    .select({
+      shareGoal: min(replacedGoals.dailyShareGoal).as('earlier_share_goal'),
+      followUpGoal: min(replacedGoals.dailyFollowUpGoal).as('earlier_follow_up_goal'),
+    })
+    .from(replacedGoals)
+    .where(
+      and(
+        eq(replacedGoals.teamId, sql.placeholder('teamId')),
+        gt(replacedGoals.replacedAt, sql.placeholder('start')),
+        lt(replacedGoals.replacedAt, sql.placeholder('end')),
+      ),
+    )
+    .as('earlier_goals');
   return database
     .select({
       shareCount: counts.shareCount,
       followUpCount: counts.followUpCount,
       conversionCount: counts.conversionCount,
+      shareGoal: earlierGoals.shareGoal,
+      followUpGoal: earlierGoals.followUpGoal,
       checkpoint: streakCheckpoints,
     })
     .from(counts)
+    .crossJoin(earlierGoals)
     .leftJoin(
       streakCheckpoints,
       and(
@@ -47,20 +66,25 @@ export async function getTodayStats(
 ): Promise<TodayStats> {
   const {user, membership, team} = caller;
   const date = getLocalDate(now, timeZone);
-  const {checkpoint, ...counts} = getOnlyRow(
+  const {checkpoint, shareGoal, followUpGoal, ...counts} = getOnlyRow(
     await getTodayQuery(database).execute({
       userId: user.id,
       membershipId: membership.id,
+      teamId: team.id,
       timeZone,
       ...getPeriod({firstDate: date, dayCount: 1, timeZone}),
     }),
   );
   const pastDays = await advanceStreak(database, caller, timeZone, addDays(date, -1), checkpoint);
+  const lowestGoals = getLowestGoals([
+    team,
+    {dailyShareGoal: shareGoal ?? Infinity, dailyFollowUpGoal: followUpGoal ?? Infinity},
+  ]);
   return {
     date,
     ...counts,
     dailyShareGoal: team.dailyShareGoal,
     dailyFollowUpGoal: team.dailyFollowUpGoal,
-    streakDays: areGoalsMet(counts, team) ? pastDays + 1 : pastDays,
+    streakDays: areGoalsMet(counts, lowestGoals) ? pastDays + 1 : pastDays,
   };
 }

@@ -3,6 +3,7 @@ import type {Database} from '../../db/client.ts';
 import {getOnlyRow, isUniqueViolation} from '../../db/rows.ts';
 import {memberships, type MembershipRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {isTeamOwner} from '../../permissions.ts';
 import {getAccountRoom, getPermissionRoom} from '../../realtime/rooms.ts';
@@ -11,6 +12,7 @@ import {
   createLeaderRequiredError,
   createMemberNotFoundError,
 } from './errors.ts';
+import {discardLeaderUploads, saveRole} from './leadership.ts';
 import {lockTeam, runWithPermission} from './lockTeam.ts';
 
 type MembershipStatus = MembershipRow['status'];
@@ -25,6 +27,21 @@ export function filterByUser(
   status: MembershipStatus,
 ): SQL | undefined {
   return and(filterByStatus(teamId, status), eq(memberships.userId, userId));
+}
+
+export async function getActiveMembership(
+  database: Database,
+  teamId: string,
+  userId: string,
+): Promise<MembershipRow> {
+  const [membership] = await database
+    .select()
+    .from(memberships)
+    .where(filterByUser(teamId, userId, 'active'));
+  if (!membership) {
+    throw createMemberNotFoundError(userId);
+  }
+  return membership;
 }
 
 export async function countMembers(
@@ -65,7 +82,13 @@ export async function deleteMembership(
   if (team && isTeamOwner(team, userId)) {
     throw createLeaderRequiredError(userId);
   }
-  await transaction.delete(memberships).where(filterByUser(teamId, userId, 'active'));
+  const [membership] = await transaction
+    .delete(memberships)
+    .where(filterByUser(teamId, userId, 'active'))
+    .returning();
+  if (membership?.role === 'leader') {
+    await discardLeaderUploads(transaction, membership);
+  }
 }
 
 export async function leaveTeam(
@@ -79,28 +102,39 @@ export async function leaveTeam(
   publishMembersChange(dependencies, team.id);
 }
 
+function createOwnerOnlyRemovalError(userId: string): ApiError {
+  return new ApiError({
+    status: 403,
+    code: 'member_is_leader',
+    title: "Only the team's owner can remove a leader.",
+    detail: `User ${userId} has the role "leader", and the caller does not own the team`,
+  });
+}
+
 /** The membership stays, with status `removed`, which keeps the user from joining again. */
 export async function removeMember(
   dependencies: Dependencies,
   caller: MemberCaller,
   userId: string,
 ): Promise<void> {
-  if (userId === caller.user.id) {
-    throw createLeaderRequiredError(userId);
-  }
-  const {rowCount} = await runWithPermission(
-    dependencies.database,
-    caller,
-    'manageMembers',
-    async transaction =>
-      transaction
-        .update(memberships)
-        .set({status: 'removed'})
-        .where(filterByUser(caller.team.id, userId, 'active')),
-  );
-  if (rowCount === 0) {
-    throw createMemberNotFoundError(userId);
-  }
+  const teamId = caller.team.id;
+  await runWithPermission(dependencies.database, caller, 'manageMembers', async transaction => {
+    const membership = await getActiveMembership(transaction, teamId, userId);
+    if (membership.role === 'leader') {
+      const team = await lockTeam(transaction, teamId);
+      if (!team || !isTeamOwner(team, caller.user.id)) {
+        throw createOwnerOnlyRemovalError(userId);
+      }
+      if (isTeamOwner(team, userId)) {
+        throw createLeaderRequiredError(userId);
+      }
+      await saveRole(transaction, membership, 'member');
+    }
+    await transaction
+      .update(memberships)
+      .set({status: 'removed'})
+      .where(eq(memberships.id, membership.id));
+  });
   dependencies.publisher.disconnectRoom(getAccountRoom(userId));
   publishMembersChange(dependencies, caller.team.id);
 }

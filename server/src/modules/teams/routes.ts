@@ -2,6 +2,7 @@ import {defineRoute} from '../../http/route.ts';
 import {joinTeam, lookUpInvite} from './invites.ts';
 import {listMembers} from './listMembers.ts';
 import {allowRejoin, leaveTeam, removeMember} from './members.ts';
+import {setMemberRole, transferTeam} from './roles.ts';
 import {
   invitePreviewSchema,
   inviteSchema,
@@ -9,12 +10,12 @@ import {
   memberQuerySchema,
   membershipSchema,
   newTeamSchema,
+  roleUpdateSchema,
   teamSchema,
   teamUpdateSchema,
   userIdSchema,
 } from './schemas.ts';
 import {createTeam, deleteTeam, regenerateInvite, updateTeam} from './service.ts';
-import {transferTeam} from './transferTeam.ts';
 
 export const teamRoutes = [
   defineRoute({
@@ -120,8 +121,20 @@ export const teamRoutes = [
     handle: ({dependencies, caller, params}) => allowRejoin(dependencies, caller, params.userId),
   }),
   defineRoute({
+    operationId: 'setMemberRole',
+    summary: 'Make a member a co-leader, or a co-leader a member',
+    method: 'put',
+    path: '/team/members/:userId/role',
+    access: 'member',
+    permission: 'manageOwnership',
+    params: userIdSchema,
+    body: roleUpdateSchema,
+    handle: ({dependencies, caller, params, body}) =>
+      setMemberRole(dependencies, caller, params.userId, body.role),
+  }),
+  defineRoute({
     operationId: 'transferTeam',
-    summary: 'Make a subscribed member the leader',
+    summary: 'Make a subscribed member the owner',
     method: 'put',
     path: '/team/leader',
     access: 'member',

@@ -74,13 +74,16 @@ export const invitePreviewSchema = z
 
 export const userIdSchema = z.object({userId: idSchema});
 
+export const roleUpdateSchema = z.object({role: z.enum(membershipRole.enumValues)});
+
 export const memberQuerySchema = z.object({
+  role: z.enum(membershipRole.enumValues).optional(),
   status: z.enum(membershipStatus.enumValues).default('active'),
   search: createTextSchema('The search', limits.nameLength).default(''),
   cursor: z.string().optional(),
 });
 
-const memberSchema = z
+export const memberSchema = z
   .object({
     userId: z.uuid(),
     displayName: z.string().nullable(),
@@ -88,6 +91,8 @@ const memberSchema = z
     status: z.enum(membershipStatus.enumValues),
     joinedAt: dateTimeSchema,
     isSubscribed: z.boolean(),
+    isOwner: z.boolean(),
+    maskedEmail: z.string().nullable().describe('Tells apart members with the same name'),
   })
   .meta({id: 'Member'});
 
@@ -105,4 +110,5 @@ export type TeamUpdate = z.output<typeof teamUpdateSchema>;
 export type Invite = z.output<typeof inviteSchema>;
 export type InvitePreview = z.output<typeof invitePreviewSchema>;
 export type MemberQuery = z.output<typeof memberQuerySchema>;
+export type Member = z.output<typeof memberSchema>;
 export type MemberPage = z.output<typeof memberPageSchema>;

@@ -15,6 +15,7 @@ import {
 } from '../../realtime/rooms.ts';
 import {deleteTeamMedia} from '../media/service.ts';
 import {lockAccount} from '../users/lockAccount.ts';
+import {recordGoalChange} from './goals.ts';
 import {generateJoinCode} from './joinCode.ts';
 import {runWithPermission} from './lockTeam.ts';
 import {insertMembership} from './members.ts';
@@ -66,9 +67,13 @@ export async function updateTeam(
   update: TeamUpdate | InviteColumns,
 ): Promise<Team> {
   const teamId = caller.team.id;
-  const team = await runWithPermission(database, caller, 'manageMembers', async transaction =>
-    getOnlyRow(await transaction.update(teams).set(update).where(eq(teams.id, teamId)).returning()),
-  );
+  const team = await runWithPermission(database, caller, 'manageMembers', async transaction => {
+    const isTeam = eq(teams.id, teamId);
+    const previousRow = getOnlyRow(await transaction.select().from(teams).where(isTeam));
+    const row = getOnlyRow(await transaction.update(teams).set(update).where(isTeam).returning());
+    await recordGoalChange(transaction, previousRow, row);
+    return row;
+  });
   const room =
     'joinCode' in update ? getPermissionRoom(teamId, 'manageMembers') : getTeamRoom(teamId);
   publisher.publishEvent(room, 'team:updated', {teamId});

@@ -1,17 +1,33 @@
-import {and, eq, inArray} from 'drizzle-orm';
-import {memberships, teams} from '../../db/schema/teams.ts';
-import {uploads} from '../../db/schema/uploads.ts';
+import {eq} from 'drizzle-orm';
+import {teams, type MembershipRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {getAccountRoom, getTeamRoom} from '../../realtime/rooms.ts';
-import {discardUploads} from '../media/service.ts';
 import {getSubscription, isSubscribed} from '../subscriptions/status.ts';
-import {createMemberNotFoundError} from './errors.ts';
-import {incrementLibraryRevision} from './libraryRevision.ts';
+import {createLeaderRequiredError} from './errors.ts';
+import {disconnectLeaders, saveRole} from './leadership.ts';
 import {runWithPermission} from './lockTeam.ts';
-import {filterByUser} from './members.ts';
+import {getActiveMembership} from './members.ts';
 
+export async function setMemberRole(
+  {database, publisher}: Dependencies,
+  caller: MemberCaller,
+  userId: string,
+  role: MembershipRow['role'],
+): Promise<void> {
+  const teamId = caller.team.id;
+  await runWithPermission(database, caller, 'manageOwnership', async transaction => {
+    if (userId === caller.user.id && role !== 'leader') {
+      throw createLeaderRequiredError(userId);
+    }
+    await saveRole(transaction, await getActiveMembership(transaction, teamId, userId), role);
+  });
+  publisher.disconnectRoom(getAccountRoom(userId));
+  disconnectLeaders(publisher, teamId);
+}
+
+/** The previous owner stays as a member. Co-leaders keep their role. */
 export async function transferTeam(
   {database, publisher}: Dependencies,
   caller: MemberCaller,
@@ -19,10 +35,7 @@ export async function transferTeam(
 ): Promise<void> {
   const teamId = caller.team.id;
   await runWithPermission(database, caller, 'manageOwnership', async transaction => {
-    const isSuccessor = filterByUser(teamId, successorId, 'active');
-    if ((await transaction.$count(memberships, isSuccessor)) === 0) {
-      throw createMemberNotFoundError(successorId);
-    }
+    const successor = await getActiveMembership(transaction, teamId, successorId);
     if (!isSubscribed(await getSubscription(transaction, successorId))) {
       throw new ApiError({
         status: 409,
@@ -31,20 +44,12 @@ export async function transferTeam(
         detail: `User ${successorId} has no active or grace subscription`,
       });
     }
-    await transaction
-      .update(memberships)
-      .set({role: 'member'})
-      .where(eq(memberships.id, caller.membership.id));
-    await transaction.update(memberships).set({role: 'leader'}).where(isSuccessor);
-    // Only the previous leader could finish these. Items report them, hence the new revision.
-    await discardUploads(
-      transaction,
-      and(eq(uploads.teamId, teamId), inArray(uploads.status, ['uploading', 'ready'])),
-    );
-    await incrementLibraryRevision(transaction, teamId);
+    await saveRole(transaction, caller.membership, 'member');
+    await saveRole(transaction, successor, 'leader');
     await transaction.update(teams).set({leaderId: successorId}).where(eq(teams.id, teamId));
   });
   publisher.disconnectRoom(getAccountRoom(caller.user.id));
   publisher.disconnectRoom(getAccountRoom(successorId));
+  disconnectLeaders(publisher, teamId);
   publisher.publishEvent(getTeamRoom(teamId), 'team:updated', {teamId});
 }
