@@ -60,6 +60,10 @@ PUT /categories/{id}/item-order  leader  204  404
 POST /items  leader  201  404
 PUT /items/{id}  leader  200  404
 DELETE /items/{id}  leader  204  404
+PUT /items/{id}/title  leader  200  404
+PUT /items/{id}/pictures  leader  200  404
+POST /categories/{id}/items  leader  204  404
+POST /library/item-deletions  leader  204
 PUT /items/{id}/team-only  leader  200  404
 DELETE /items/{id}/thumbnail  leader  200  404
 GET /items/{id}/preview-url  member  200  404

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Metadata} from '@tus/utils';
 import {getMediaPath} from '../../src/modules/media/service.ts';
 import {createCategory, createMember, generateEmail} from '../support/factories.ts';
+import {createGallery} from '../support/pictures.ts';
 import {removeMember} from '../support/teams.ts';
 import {anonymousClient, server} from '../support/testServer.ts';
 import {getUploadId, PATCH_HEADERS, startUpload, TUS_HEADERS} from '../support/tusClient.ts';
@@ -64,6 +65,13 @@ const requestBuilders = {
   'PUT /items/{id}': ({item: {categoryId, type, revision, versions}}) => ({
     body: {categoryId, type, revision, versions, title: 'Renamed'},
   }),
+  'PUT /items/{id}/title': () => ({body: {title: 'Renamed'}}),
+  'PUT /items/{id}/pictures': async ({leader}) => {
+    const gallery = await createGallery(leader);
+    return {params: gallery, body: {pictureIds: [gallery.pictures[0].id]}};
+  },
+  'POST /categories/{id}/items': ({item}) => ({body: {itemIds: [item.id]}}),
+  'POST /library/item-deletions': ({item}) => ({body: {itemIds: [item.id]}}),
   'PUT /items/{id}/team-only': () => ({body: {isTeamOnly: true}}),
   'GET /items/{id}/last-share': ({share}) => ({query: {recipientName: share.recipientName}}),
   'POST /media': ({item}) => ({

@@ -99,6 +99,37 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    setItemPictures: build.mutation<
+      SetItemPicturesApiResponse,
+      SetItemPicturesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}/pictures`,
+        method: "PUT",
+        body: queryArg.pictureOrder,
+      }),
+    }),
+    renameItem: build.mutation<RenameItemApiResponse, RenameItemApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.id))}/title`,
+        method: "PUT",
+        body: queryArg.itemTitle,
+      }),
+    }),
+    moveItems: build.mutation<MoveItemsApiResponse, MoveItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.id))}/items`,
+        method: "POST",
+        body: queryArg.itemSelection,
+      }),
+    }),
+    deleteItems: build.mutation<DeleteItemsApiResponse, DeleteItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/library/item-deletions`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
     getLibrary: build.mutation<GetLibraryApiResponse, GetLibraryApiArg>({
       query: (queryArg) => ({
         url: `/library`,
@@ -137,6 +168,7 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
         params: {
           moveItemsTo: queryArg.moveItemsTo,
+          items: queryArg.items,
         },
       }),
     }),
@@ -549,6 +581,23 @@ export type UnmarkConversionApiArg = {
   /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
   timeZone: string;
 };
+export type SetItemPicturesApiResponse = /** status 200 Success */ Item;
+export type SetItemPicturesApiArg = {
+  id: string;
+  pictureOrder: PictureOrder;
+};
+export type RenameItemApiResponse = /** status 200 Success */ Item;
+export type RenameItemApiArg = {
+  id: string;
+  itemTitle: ItemTitle;
+};
+export type MoveItemsApiResponse = unknown;
+export type MoveItemsApiArg = {
+  id: string;
+  itemSelection: ItemSelection;
+};
+export type DeleteItemsApiResponse = unknown;
+export type DeleteItemsApiArg = ItemSelection;
 export type GetLibraryApiResponse = /** status 200 Success */ Library;
 export type GetLibraryApiArg = string | undefined;
 export type CreateCategoryApiResponse = /** status 201 Success */ Category;
@@ -562,6 +611,8 @@ export type DeleteCategoryApiResponse = unknown;
 export type DeleteCategoryApiArg = {
   id: string;
   moveItemsTo?: string;
+  /** Applies without `moveItemsTo` */
+  items?: "delete";
 };
 export type ReorderCategoriesApiResponse = unknown;
 export type ReorderCategoriesApiArg = SortOrder;
@@ -843,25 +894,6 @@ export type ShareDetail = {
 export type ShareChange = {
   recipientName: string | null;
 };
-export type CategoryIcon =
-  | "sparkles"
-  | "question"
-  | "tag"
-  | "clock"
-  | "rocket"
-  | "message"
-  | "heart"
-  | "star"
-  | "gift"
-  | "people"
-  | "calendar"
-  | "book";
-export type Category = {
-  id: string;
-  name: string;
-  icon: CategoryIcon;
-  sortIndex: number;
-};
 export type Picture = {
   id: string;
   width: number;
@@ -909,6 +941,35 @@ export type Item = {
   sortIndex: number;
   updatedAt: string;
   versions: Version[];
+};
+export type PictureOrder = {
+  /** The item's own pictures, and the caller's finished uploads of type `picture` */
+  pictureIds: string[];
+};
+export type ItemTitle = {
+  title: string;
+};
+export type ItemSelection = {
+  itemIds: string[];
+};
+export type CategoryIcon =
+  | "sparkles"
+  | "question"
+  | "tag"
+  | "clock"
+  | "rocket"
+  | "message"
+  | "heart"
+  | "star"
+  | "gift"
+  | "people"
+  | "calendar"
+  | "book";
+export type Category = {
+  id: string;
+  name: string;
+  icon: CategoryIcon;
+  sortIndex: number;
 };
 export type Library = {
   etag: string;

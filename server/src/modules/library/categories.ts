@@ -5,6 +5,7 @@ import {categories, items} from '../../db/schema/library.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {assertLibraryCapacity} from './capacity.ts';
+import {deleteItemRows} from './deleteItems.ts';
 import {editLibrary, type LibraryEditor} from './editLibrary.ts';
 import {createCategoryNotFoundError} from './errors.ts';
 import {getNameKey} from './nameKey.ts';
@@ -102,34 +103,43 @@ export async function updateCategory(
   return category;
 }
 
+async function moveAllItems(
+  transaction: Database,
+  teamId: string,
+  categoryId: string,
+  targetCategoryId: string | undefined,
+): Promise<ItemPosition[]> {
+  const itemIds = await listItemIds(transaction, categoryId);
+  if (itemIds.length === 0) {
+    return [];
+  }
+  if (!targetCategoryId || targetCategoryId === categoryId) {
+    throw new ApiError({
+      status: 409,
+      code: 'category_not_empty',
+      title: 'Choose another category for its items first.',
+      detail: `query.moveItemsTo must name another category, because itemCount is ${itemIds.length}`,
+    });
+  }
+  await assertCategoryExists(transaction, teamId, targetCategoryId);
+  const targetItemIds = await listItemIds(transaction, targetCategoryId);
+  return positionItems(transaction, targetCategoryId, [...targetItemIds, ...itemIds]);
+}
+
 export async function deleteCategory(
   dependencies: Dependencies,
   editor: LibraryEditor,
   categoryId: string,
-  targetCategoryId: string | undefined,
+  options: {moveItemsTo?: string; items?: 'delete'},
 ): Promise<void> {
   const {teamId} = editor;
   await editLibrary(dependencies, editor, async transaction => {
     await assertCategoryExists(transaction, teamId, categoryId);
-    const itemIds = await listItemIds(transaction, categoryId);
-    let itemPositions: ItemPosition[] = [];
-    if (itemIds.length > 0) {
-      if (!targetCategoryId || targetCategoryId === categoryId) {
-        throw new ApiError({
-          status: 409,
-          code: 'category_not_empty',
-          title: 'Choose another category for its items first.',
-          detail: `query.moveItemsTo must name another category, because itemCount is ${itemIds.length}`,
-        });
-      }
-      await assertCategoryExists(transaction, teamId, targetCategoryId);
-      const targetItemIds = await listItemIds(transaction, targetCategoryId);
-      itemPositions = await positionItems(transaction, targetCategoryId, [
-        ...targetItemIds,
-        ...itemIds,
-      ]);
-    }
+    const itemChanges =
+      options.items === 'delete' && !options.moveItemsTo
+        ? await deleteItemRows(transaction, teamId, eq(items.categoryId, categoryId))
+        : {itemPositions: await moveAllItems(transaction, teamId, categoryId, options.moveItemsTo)};
     await transaction.delete(categories).where(eq(categories.id, categoryId));
-    return {itemPositions, categories: await listCategories(transaction, teamId)};
+    return {...itemChanges, categories: await listCategories(transaction, teamId)};
   });
 }

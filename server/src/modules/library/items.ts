@@ -1,19 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
-import {and, eq, inArray, notInArray, sql, type SQL} from 'drizzle-orm';
+import {and, eq, notInArray, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
 import {items, versions, type ItemRow} from '../../db/schema/library.ts';
-import {uploads} from '../../db/schema/uploads.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {itemTypes} from '../../itemTypes.ts';
-import {deleteMedia, discardUploads} from '../media/service.ts';
 import {assertLibraryCapacity} from './capacity.ts';
 import {assertCategoryExists} from './categories.ts';
 import {editLibrary, type LibraryEditor} from './editLibrary.ts';
 import {normalizeLinkUrl} from './linkUrl.ts';
-import {getItem, listItems} from './queries.ts';
+import {getItem} from './queries.ts';
 import type {Item, ItemInput, ItemUpdate, NewItem} from './schemas.ts';
 
 type EditableColumns = Pick<
@@ -172,31 +170,4 @@ export async function updateItem(
     return {items: [await getItem(transaction, teamId, itemId)]};
   });
   return getOnlyRow(edit.items);
-}
-
-export async function deleteItem(
-  dependencies: Dependencies,
-  editor: LibraryEditor,
-  itemId: string,
-): Promise<void> {
-  const {teamId} = editor;
-  await editLibrary(dependencies, editor, async transaction => {
-    await getItem(transaction, teamId, itemId);
-    const referringRows = await transaction
-      .select({id: items.id})
-      .from(items)
-      .where(eq(items.followUpItemId, itemId));
-    await discardUploads(transaction, eq(uploads.itemId, itemId));
-    const {mediaKey, thumbnailKey} = getOnlyRow(
-      await transaction.delete(items).where(eq(items.id, itemId)).returning(),
-    );
-    for (const key of [mediaKey, thumbnailKey].filter(storedKey => storedKey !== null)) {
-      await deleteMedia(transaction, key);
-    }
-    const referringIds = referringRows.map(row => row.id);
-    return {
-      deletedItemIds: [itemId],
-      items: await listItems(transaction, teamId, inArray(items.id, referringIds)),
-    };
-  });
 }

@@ -3,7 +3,9 @@ import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema, idSchema} from '../../http/validation.ts';
 import {getLibraryScope} from '../../permissions.ts';
 import {createCategory, deleteCategory, updateCategory} from './categories.ts';
-import {createItem, deleteItem, updateItem} from './items.ts';
+import {deleteItem} from './deleteItems.ts';
+import {itemActionRoutes} from './itemActionRoutes.ts';
+import {createItem, updateItem} from './items.ts';
 import {createPreviewUrl} from './previewUrl.ts';
 import {formatLibraryEtag} from './queries.ts';
 import {
@@ -20,6 +22,7 @@ import {reorderCategories, reorderItems} from './sortOrder.ts';
 import {deleteThumbnail} from './thumbnails.ts';
 
 export const libraryRoutes = [
+  ...itemActionRoutes,
   defineRoute({
     operationId: 'getLibrary',
     summary: "Get the team's categories and items, or 304 if `If-None-Match` is current",
@@ -68,15 +71,18 @@ export const libraryRoutes = [
   }),
   defineRoute({
     operationId: 'deleteCategory',
-    summary: 'Delete a category, moving its items to another',
+    summary: 'Delete a category, and move its items to another or delete them too',
     method: 'delete',
     path: '/categories/:id',
     access: 'subscribedMember',
     permission: 'editLibrary',
     params: idParamsSchema,
-    query: z.object({moveItemsTo: idSchema.optional()}),
+    query: z.object({
+      moveItemsTo: idSchema.optional(),
+      items: z.literal('delete').optional().describe('Applies without `moveItemsTo`'),
+    }),
     handle: ({dependencies, caller, params, query}) =>
-      deleteCategory(dependencies, caller.membership, params.id, query.moveItemsTo),
+      deleteCategory(dependencies, caller.membership, params.id, query),
   }),
   defineRoute({
     operationId: 'reorderCategories',
@@ -103,7 +109,7 @@ export const libraryRoutes = [
   }),
   defineRoute({
     operationId: 'createItem',
-    summary: 'Add an item. A video or PDF is a draft until its file is confirmed',
+    summary: 'Add an item. One with files is a draft until they are confirmed',
     method: 'post',
     path: '/items',
     access: 'subscribedMember',

@@ -9,6 +9,12 @@ export function buildImageView(
   {signKey}: ViewContext,
 ): object {
   return {
-    pictureUrls: item.pictures.map(({id}) => signKey(getPictureKey(item.teamId, id, 'medium'))),
+    pictures: item.pictures.map(({id, width, height}, index) => ({
+      number: index + 1,
+      width,
+      height,
+      url: signKey(getPictureKey(item.teamId, id, 'medium')),
+      thumbnailUrl: signKey(getPictureKey(item.teamId, id, 'small')),
+    })),
   };
 }
