@@ -8,6 +8,7 @@ import {healthRoutes} from './modules/health/routes.ts';
 import {importRoutes} from './modules/imports/routes.ts';
 import {libraryRoutes} from './modules/library/routes.ts';
 import {mediaRoutes} from './modules/media/routes.ts';
+import {memberFieldRoutes} from './modules/memberFields/routes.ts';
 import {notificationRoutes} from './modules/notifications/routes.ts';
 import {playbookRoutes} from './modules/playbook/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
@@ -29,6 +30,7 @@ export const apiRoutes: Route[] = [
   ...healthRoutes,
   ...importRoutes,
   ...mediaRoutes,
+  ...memberFieldRoutes,
   ...notificationRoutes,
   ...playbookRoutes,
   ...statsRoutes,

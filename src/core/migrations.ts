@@ -19,7 +19,8 @@ function migrateSessionToVersion2(state: PersistedState): PersistedState {
     return state;
   }
   const permissions = account.membership?.role === 'leader' ? VERSION_1_LEADER_PERMISSIONS : [];
-  return Object.assign(state, {account: {...account, permissions}});
+  const team = account.team && {...account.team, language: 'en'};
+  return Object.assign(state, {account: {...account, team, permissions, memberFields: []}});
 }
 
 /** The fields that version 2 added to an item. */

@@ -15,11 +15,13 @@ export function buildAccount(role = 'member', overrides = {}) {
       leaderId: role === 'leader' ? 'user-1' : 'user-2',
       dailyShareGoal: 5,
       dailyFollowUpGoal: 3,
+      language: 'en',
       joinCode: null,
       inviteUrl: null,
     },
     membership: {id: 'membership-1', teamId: 'team-1', userId: 'user-1', role, status: 'active'},
     permissions: role === 'leader' ? OWNER_PERMISSIONS : [],
+    memberFields: [],
     subscription: {
       status: 'active',
       source: 'store',

@@ -4,6 +4,7 @@ import type {Database} from '../db/client.ts';
 import {filterByTextArray} from '../db/columns.ts';
 import {createBatcher} from '../db/createBatcher.ts';
 import {sessions, users} from '../db/schema/accounts.ts';
+import {memberFieldValues} from '../db/schema/memberFields.ts';
 import {subscriptions} from '../db/schema/subscriptions.ts';
 import {
   isActiveMembership,
@@ -26,6 +27,8 @@ export interface Caller {
   membership: MembershipRow | null;
   team: TeamRow | null;
   permissions: Permission[];
+  /** The user's values of the team's member fields, by key. */
+  memberFieldValues: Record<string, string>;
 }
 
 export interface MemberCaller extends Caller {
@@ -43,12 +46,17 @@ const getBatcher = memoizeByOwner((database: Database) => {
       subscription: subscriptions,
       membership: memberships,
       team: teams,
+      valuesByKey: memberFieldValues.valuesByKey,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(subscriptions, isCurrentSubscription)
     .leftJoin(memberships, and(eq(memberships.userId, users.id), isActiveMembership))
     .leftJoin(teams, eq(teams.id, memberships.teamId))
+    .leftJoin(
+      memberFieldValues,
+      and(eq(memberFieldValues.userId, users.id), eq(memberFieldValues.teamId, teams.id)),
+    )
     .where(and(filterByTextArray(sessions.tokenHash, 'tokenHashes'), isSessionValid))
     .prepare('find_callers');
 
@@ -60,13 +68,14 @@ const getBatcher = memoizeByOwner((database: Database) => {
     }
     const now = new Date();
     const callersByHash = new Map<string, Caller>(
-      rows.map(({tokenHash, sessionId, user, subscription, membership, team}) => [
+      rows.map(({tokenHash, sessionId, user, subscription, membership, team, valuesByKey}) => [
         tokenHash,
         {
           sessionId,
           user,
           membership,
           team,
+          memberFieldValues: valuesByKey ?? {},
           permissions: listPermissions(team, membership),
           subscription: evaluateSubscription(subscription, team, now),
         },

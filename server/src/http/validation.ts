@@ -29,6 +29,13 @@ export function createRequiredTextSchema(label: string, maxLength: number): z.Zo
   return createTextSchema(label, maxLength).min(1, `${label} is required.`);
 }
 
+export const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+
+/** `schema` for text that is shown on one line, such as a title. */
+export function refuseLineBreaks(label: string, schema: z.ZodString): z.ZodString {
+  return schema.refine(text => !LINE_BREAK.test(text), `${label} must be on one line.`);
+}
+
 /** PostgreSQL returns UUIDs in lower case, and Foundation generates them in upper case. */
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({id: idSchema});

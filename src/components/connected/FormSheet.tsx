@@ -15,6 +15,8 @@ interface Props<Values> {
   /** The sheet closes when this resolves, and shows the failure if it rejects. */
   onSave: (values: Values) => Promise<unknown>;
   onClose: () => void;
+  /** The sheet is gone. */
+  onClosed?: () => void;
   /** `FormTextField`s. */
   children: ReactNode;
 }
@@ -28,6 +30,7 @@ export function FormSheet<Values extends FormikValues>({
   validationSchema,
   onSave,
   onClose,
+  onClosed,
   children,
 }: Props<Values>): ReactElement {
   const form = useForm({
@@ -57,7 +60,7 @@ export function FormSheet<Values extends FormikValues>({
   }
 
   return (
-    <Sheet visible={visible} title={title} onRequestClose={onClose}>
+    <Sheet visible={visible} title={title} onRequestClose={onClose} onClosed={onClosed}>
       <FormikProvider value={form}>{children}</FormikProvider>
       <SubmitButton form={form} label={saveLabel} />
       <Button

@@ -341,6 +341,45 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    createMemberField: build.mutation<
+      CreateMemberFieldApiResponse,
+      CreateMemberFieldApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/member-fields`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    renameMemberField: build.mutation<
+      RenameMemberFieldApiResponse,
+      RenameMemberFieldApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/member-fields/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.memberFieldUpdate,
+      }),
+    }),
+    deleteMemberField: build.mutation<
+      DeleteMemberFieldApiResponse,
+      DeleteMemberFieldApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/member-fields/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    setMemberFieldValue: build.mutation<
+      SetMemberFieldValueApiResponse,
+      SetMemberFieldValueApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/member-fields/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.memberFieldValue,
+      }),
+    }),
     saveDeviceToken: build.mutation<
       SaveDeviceTokenApiResponse,
       SaveDeviceTokenApiArg
@@ -679,6 +718,23 @@ export type AddStarterLibraryApiResponse =
 export type AddStarterLibraryApiArg = void;
 export type CreateMediaUrlApiResponse = /** status 200 Success */ MediaUrl;
 export type CreateMediaUrlApiArg = MediaUrlRequest;
+export type CreateMemberFieldApiResponse =
+  /** status 201 Success */ MemberField;
+export type CreateMemberFieldApiArg = NewMemberField;
+export type RenameMemberFieldApiResponse =
+  /** status 200 Success */ MemberField;
+export type RenameMemberFieldApiArg = {
+  id: string;
+  memberFieldUpdate: MemberFieldUpdate;
+};
+export type DeleteMemberFieldApiResponse = unknown;
+export type DeleteMemberFieldApiArg = string;
+export type SetMemberFieldValueApiResponse =
+  /** status 200 Success */ MemberField;
+export type SetMemberFieldValueApiArg = {
+  id: string;
+  memberFieldValue: MemberFieldValue;
+};
 export type SaveDeviceTokenApiResponse = unknown;
 export type SaveDeviceTokenApiArg = DeviceToken;
 export type ListPushMessagesApiResponse =
@@ -1050,6 +1106,16 @@ export type Permission =
   | "viewTeamStats"
   | "manageMembers"
   | "manageOwnership";
+export type MemberFieldKind = "link" | "text";
+export type MemberField = {
+  id: string;
+  name: string;
+  kind: MemberFieldKind;
+  /** Such as `{shop_link}`. Renaming the field does not change it */
+  placeholder: string;
+  /** The caller's own value */
+  value: string | null;
+};
 export type Subscription = {
   status: "active" | "grace" | "expired" | "none";
   /** A store purchase, or a grant by the operator */
@@ -1062,6 +1128,8 @@ export type Account = {
   team: Team | null;
   membership: Membership | null;
   permissions: Permission[];
+  /** The team's, with the user's values */
+  memberFields: MemberField[];
   subscription: Subscription;
   operator: {
     name: string;
@@ -1156,6 +1224,19 @@ export type MediaUrl = {
 };
 export type MediaUrlRequest = {
   path: string;
+};
+export type NewMemberField = {
+  /** Makes a retry return the same field */
+  id?: string;
+  name: string;
+  kind: MemberFieldKind;
+};
+export type MemberFieldUpdate = {
+  name: string;
+};
+export type MemberFieldValue = {
+  /** Empty clears the value */
+  value: string | null;
 };
 export type DeviceToken = {
   token: string;

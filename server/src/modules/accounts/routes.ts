@@ -1,7 +1,7 @@
 import {defineRoute} from '../../http/route.ts';
 import {deleteAccount} from './deletion.ts';
 import {accountSchema, accountUpdateSchema} from './schemas.ts';
-import {presentAccount, updateDisplayName} from './service.ts';
+import {getAccount, updateDisplayName} from './service.ts';
 
 export const accountRoutes = [
   defineRoute({
@@ -11,7 +11,7 @@ export const accountRoutes = [
     path: '/me',
     access: 'signedIn',
     result: accountSchema,
-    handle: async ({dependencies, caller}) => presentAccount(dependencies.config, caller),
+    handle: ({dependencies, caller}) => getAccount(dependencies, caller),
   }),
   defineRoute({
     operationId: 'updateAccount',

@@ -1,27 +1,32 @@
-import type {Config} from '../../config.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {Caller} from '../../http/caller.ts';
+import {listMemberFields, presentMemberField} from '../memberFields/queries.ts';
 import {presentTeam} from '../teams/service.ts';
 import {setDisplayName} from '../users/service.ts';
 import type {Account} from './schemas.ts';
 
-export function presentAccount(config: Config, caller: Caller): Account {
+export async function getAccount(
+  {config, database}: Dependencies,
+  caller: Caller,
+): Promise<Account> {
   const {user, team, membership, permissions, subscription} = caller;
+  const fields = team ? await listMemberFields(database, team.id) : [];
   return {
     user,
     team: team && presentTeam(config, team, permissions),
     membership,
     permissions,
+    memberFields: fields.map(field => presentMemberField(field, caller.memberFieldValues)),
     subscription,
     operator: {name: config.OPERATOR_NAME, email: config.OPERATOR_EMAIL},
   };
 }
 
 export async function updateDisplayName(
-  {config, database}: Dependencies,
+  dependencies: Dependencies,
   caller: Caller,
   displayName: string,
 ): Promise<Account> {
-  await setDisplayName(database, caller.user.id, displayName);
-  return presentAccount(config, {...caller, user: {...caller.user, displayName}});
+  await setDisplayName(dependencies.database, caller.user.id, displayName);
+  return getAccount(dependencies, {...caller, user: {...caller.user, displayName}});
 }
