@@ -7,7 +7,7 @@ export const tablesByModule = {
   auth: ['sessions', 'signInCodes'],
   subscriptions: ['subscriptions'],
   media: ['uploads'],
-  teams: ['teams', 'memberships'],
+  teams: ['teams', 'memberships', 'retainedRemovals'],
   library: ['categories', 'items', 'versions'],
   ingestion: [],
   favorites: ['favorites'],

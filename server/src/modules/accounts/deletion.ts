@@ -12,6 +12,7 @@ import {deleteAuthorPosts, publishPostDeletions} from '../feed/service.ts';
 import {anonymizeUserShares} from '../shares/anonymizeShares.ts';
 import {releaseUserSubscriptions} from '../subscriptions/service.ts';
 import {deleteMembership, deleteUserMemberships, publishMembersChange} from '../teams/members.ts';
+import {retainRemovals} from '../teams/retainedRemovals.ts';
 import {lockAccount} from '../users/lockAccount.ts';
 import {anonymizeUser} from '../users/service.ts';
 
@@ -46,6 +47,7 @@ export async function deleteAccount(
     if (membership) {
       await deleteMembership(transaction, membership.teamId, userId);
     }
+    await retainRemovals(transaction, config.SECRET_KEY, user);
     await anonymizeUser(transaction, userId);
     await deleteSignInCode(transaction, config.SECRET_KEY, user.email);
     await erasePersonalData(transaction, userId);

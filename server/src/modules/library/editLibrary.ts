@@ -6,6 +6,7 @@ import {libraryScopes} from '../../permissions.ts';
 import {getLibraryRoom} from '../../realtime/rooms.ts';
 import {incrementLibraryRevision} from '../teams/libraryRevision.ts';
 import {assertPermission} from '../teams/lockTeam.ts';
+import {runTeamTransaction} from '../teams/runTeamTransaction.ts';
 import {formatLibraryEtag, isItemInScope} from './queries.ts';
 import type {LibraryChange} from './schemas.ts';
 
@@ -29,7 +30,7 @@ export async function editLibrary<Edit extends LibraryEdit>(
   {teamId, userId}: LibraryEditor,
   applyEdit: (transaction: Database) => Promise<Edit>,
 ): Promise<Edit> {
-  const {revision, edit} = await database.transaction(async transaction => {
+  const {revision, edit} = await runTeamTransaction(database, teamId, async transaction => {
     const team = await incrementLibraryRevision(transaction, teamId);
     if (!team) {
       throw new ApiError(accessProblems.membership);

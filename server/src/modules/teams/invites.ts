@@ -16,6 +16,8 @@ import {createAlreadyOnTeamError} from './errors.ts';
 import {parseJoinCode} from './joinCode.ts';
 import {lockTeam} from './lockTeam.ts';
 import {countMembers, filterByUser, insertMembership, publishMembersChange} from './members.ts';
+import {restoreRemoval} from './retainedRemovals.ts';
+import {runTeamTransaction} from './runTeamTransaction.ts';
 import type {Invite, InvitePreview} from './schemas.ts';
 
 const INVITE_TOKEN_PATTERN = /^[\w-]{1,64}$/;
@@ -70,16 +72,17 @@ export async function findInvitingTeam(
 
 /** Like `findInvitingTeam`, but a miss throws and counts against the user's limit. */
 async function getInvitingTeam(
-  {database, rateLimiter}: Dependencies,
-  userId: string,
+  {config, database, rateLimiter}: Dependencies,
+  user: Caller['user'],
   invite: Invite,
 ): Promise<InvitingTeam> {
-  await rateLimiter.consume(failedLookupsPerUser, userId);
+  await rateLimiter.consume(failedLookupsPerUser, user.id);
   const invitingTeam = await findInvitingTeam(database, invite);
   if (!invitingTeam) {
     throw createInviteNotFoundError();
   }
-  await rateLimiter.refund(failedLookupsPerUser, userId);
+  await rateLimiter.refund(failedLookupsPerUser, user.id);
+  await restoreRemoval(database, config.SECRET_KEY, invitingTeam.team.id, user);
   return invitingTeam;
 }
 
@@ -91,7 +94,8 @@ async function checkEligibility(
 ): Promise<number> {
   const userId = caller.user.id;
   if (caller.membership) {
-    throw createAlreadyOnTeamError(userId);
+    const isSameTeam = caller.membership.teamId === teamId;
+    throw new ApiError({...createAlreadyOnTeamError(userId).problem, isSameTeam});
   }
   if ((await database.$count(memberships, filterByUser(teamId, userId, 'removed'))) > 0) {
     throw new ApiError({
@@ -123,7 +127,7 @@ export async function lookUpInvite(
   caller: Caller,
   invite: Invite,
 ): Promise<InvitePreview> {
-  const {team, leaderName} = await getInvitingTeam(dependencies, caller.user.id, invite);
+  const {team, leaderName} = await getInvitingTeam(dependencies, caller.user, invite);
   return {
     teamName: team.name,
     leaderName,
@@ -138,9 +142,9 @@ export async function joinTeam(
   invite: Invite,
 ): Promise<MembershipRow> {
   const userId = caller.user.id;
-  const {id: teamId, inviteToken} = (await getInvitingTeam(dependencies, userId, invite)).team;
+  const {id: teamId, inviteToken} = (await getInvitingTeam(dependencies, caller.user, invite)).team;
 
-  const membership = await dependencies.database.transaction(async transaction => {
+  const membership = await runTeamTransaction(dependencies.database, teamId, async transaction => {
     await lockAccount(transaction, userId);
     const team = await lockTeam(transaction, teamId);
     // The team may have been deleted, or its invite regenerated, since the lookup.

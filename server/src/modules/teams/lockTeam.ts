@@ -5,6 +5,7 @@ import {accessProblems} from '../../http/access.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {listPermissions, type Permission} from '../../permissions.ts';
+import {runTeamTransaction} from './runTeamTransaction.ts';
 
 /** Serializes `transaction` with every other change of the team's members or leader. */
 export async function lockTeam(
@@ -44,7 +45,7 @@ export function runWithPermission<Result>(
   permission: Permission,
   operation: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async transaction => {
+  return runTeamTransaction(database, caller.team.id, async transaction => {
     const team = await lockTeam(transaction, caller.team.id);
     if (!team) {
       throw new ApiError(accessProblems.membership);
