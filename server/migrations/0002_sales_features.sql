@@ -26,6 +26,12 @@ CREATE TABLE "replaced_goals" (
 	"replaced_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "retained_removals" (
+	"team_id" uuid NOT NULL,
+	"email_hash" text NOT NULL,
+	CONSTRAINT "retained_removals_team_id_email_hash_pk" PRIMARY KEY("team_id","email_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_shares" (
 	"user_id" uuid NOT NULL,
 	"share_id" uuid NOT NULL,
@@ -52,6 +58,7 @@ ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_user_id_us
 ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_fields" ADD CONSTRAINT "member_fields_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replaced_goals" ADD CONSTRAINT "replaced_goals_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retained_removals" ADD CONSTRAINT "retained_removals_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_shares" ADD CONSTRAINT "deleted_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "member_field_values_team_index" ON "member_field_values" USING btree ("team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "member_fields_team_key_unique" ON "member_fields" USING btree ("team_id","key");--> statement-breakpoint

@@ -6,6 +6,7 @@ import {registerPushListeners} from '../services/push/push';
 import {registerRealtimeListeners} from '../services/realtime/realtime';
 import {registerSessionListeners} from '../services/session/session';
 import {registerRevocationListeners} from '../services/session/sessionRevocation';
+import {registerExpiryListeners} from '../services/session/subscriptionExpiry';
 import {registerShareQueueListeners} from '../services/shares/shareQueue';
 import {registerShareListeners} from '../services/shares/shareSync';
 import type {StartListening} from '../services/state';
@@ -15,6 +16,7 @@ import {registerUploadListeners} from '../services/uploads/uploadJobs';
 export function registerListeners(startListening: StartListening): void {
   registerSessionListeners(startListening);
   registerRevocationListeners(startListening);
+  registerExpiryListeners(startListening);
   registerPurchaseListeners(startListening);
   registerTeamListeners(startListening);
   registerRealtimeListeners(startListening);

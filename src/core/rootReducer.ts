@@ -30,7 +30,10 @@ export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<Roo
     ...reducers,
     feed: persistFields('feed', reducers.feed, ['recentPosts']),
     library: persistFields('library', reducers.library, ['etag', 'categories', 'items']),
-    onboarding: persistFields('onboarding', reducers.onboarding, ['pendingInvite']),
+    onboarding: persistFields('onboarding', reducers.onboarding, [
+      'pendingInvite',
+      'pendingSignIn',
+    ]),
     session: persistFields('session', reducers.session, ['account']),
     unsavedText: persistFields('unsavedText', reducers.unsavedText, ['postText', 'itemsByKey']),
     uploads: persistFields('uploads', reducers.uploads, ['jobs']),

@@ -2,13 +2,15 @@ import {useEffect} from 'react';
 import {showErrorToast} from '../components/toast';
 import {usePlatform} from '../hooks/useEnvironment';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
+import {selectIsOnline} from '../services/realtime/connectivity.slice';
+import {compareInviteWithTeam} from '../services/session/invites';
 import {
   inviteDiscarded,
   inviteReceived,
   selectIsInviteUsed,
   selectPendingInvite,
 } from '../services/session/onboarding.slice';
-import {selectAccount} from '../services/session/session.slice';
+import {selectAccount, selectToken} from '../services/session/session.slice';
 import {parseInviteLink} from './linking';
 
 /**
@@ -21,6 +23,8 @@ export function useInviteLinks(): void {
   const pendingInvite = useAppSelector(selectPendingInvite);
   const isInviteUsed = useAppSelector(selectIsInviteUsed);
   const teamName = useAppSelector(state => selectAccount(state)?.team?.name);
+  const isSignedIn = useAppSelector(selectToken) !== null;
+  const isOnline = useAppSelector(selectIsOnline);
 
   useEffect(
     () =>
@@ -33,12 +37,28 @@ export function useInviteLinks(): void {
     [dispatch, incomingLinks],
   );
 
+  // An undecided invite stays pending, and is compared again when the connection returns.
   useEffect(() => {
-    if (pendingInvite && teamName !== undefined) {
-      dispatch(inviteDiscarded());
-      if (!isInviteUsed) {
-        showErrorToast(`You're already on ${teamName}. To join another team, leave it in Profile.`);
-      }
+    if (!pendingInvite || teamName === undefined || !isSignedIn) {
+      return;
     }
-  }, [dispatch, isInviteUsed, pendingInvite, teamName]);
+    if (isInviteUsed) {
+      dispatch(inviteDiscarded());
+      return;
+    }
+    let isCurrent = true;
+    dispatch(compareInviteWithTeam(pendingInvite)).then(relation => {
+      if (isCurrent && relation !== 'undecided') {
+        dispatch(inviteDiscarded());
+        if (relation === 'otherTeam') {
+          showErrorToast(
+            `You're already on ${teamName}. To join another team, leave it in Profile.`,
+          );
+        }
+      }
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, isInviteUsed, isOnline, isSignedIn, pendingInvite, teamName]);
 }

@@ -36,7 +36,7 @@ export interface BillingService {
   /** The store signs `userId` into the purchase, which ties it to that account. */
   purchase(planId: string, userId: string): Promise<PurchaseResult>;
   restore(): Promise<RestoreResult>;
-  /** Call this only after the server has accepted `purchase`. */
+  /** Call this only after the server has accepted `purchase`, or refused it for good. */
   finishPurchase(purchase: StorePurchase): Promise<void>;
   /** Reports renewals, approvals and refunds. Returns the function that unsubscribes. */
   subscribeToUpdates(listener: (purchase: StorePurchase) => void): () => void;

@@ -1,4 +1,4 @@
-import {createTextSchema} from './validation';
+import {createRequiredTextSchema, createTextSchema} from './validation';
 
 const schema = createTextSchema('The name', 60);
 
@@ -9,5 +9,11 @@ test('a text schema accepts as many emoji as its limit', () => {
 test('a text schema names its limit for one more character', () => {
   expect(() => schema.validateSync('😀'.repeat(61))).toThrow(
     'The name can have at most 60 characters.',
+  );
+});
+
+test('a required text of one zero-width space is missing', async () => {
+  await expect(createRequiredTextSchema('Your name', 60).validate('\u200B')).rejects.toThrow(
+    'Your name is required.',
   );
 });

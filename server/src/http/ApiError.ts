@@ -8,7 +8,10 @@ export const problemSchema = z
     detail: z.string().describe('Technical cause'),
     fieldErrors: z.array(z.object({field: z.string(), message: z.string()})).optional(),
     retryAfterSec: z.int().optional(),
- isSameTeam: z.boolean().optional().describe("With `already_on_a_team`: whether the invite is to the caller's own team"),
+    isSameTeam: z
+      .boolean()
+      .optional()
+      .describe("With `already_on_a_team`: whether the invite is to the caller's own team"),
   })
   .meta({id: 'Problem'});
 

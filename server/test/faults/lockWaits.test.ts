@@ -19,14 +19,19 @@ beforeEach(async () => {
   await lockHolder.query('select from teams where id = $1 for no key update', [leader.team.id]);
   const waitingRequests = Promise.all(
     Array.from({length: 30}, (_, index) =>
-      index % 2 ? leader.client.post('/categories').send({name: `Category ${index}`}) : leader.client.patch('/team').send({dailyShareGoal: index}),
+      index % 2
+        ? leader.client.post('/categories').send({name: `Category ${index}`})
+        : leader.client.patch('/team').send({dailyShareGoal: index}),
     ),
   );
   onTestFinished(async () => {
     await lockHolder.end();
     await waitingRequests;
   });
-  await vi.waitUntil(async () => (await lockHolder.query('select from pg_locks where not granted')).rowCount, 20_000);
+  await vi.waitUntil(
+    async () => (await lockHolder.query('select from pg_locks where not granted')).rowCount,
+    20_000,
+  );
   await leader.client.get('/me').timeout(REPLY_TIMEOUT_MS);
 });
 

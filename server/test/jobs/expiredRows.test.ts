@@ -15,7 +15,10 @@ test.each([
   const leader = await createLeader();
   await openLink(await createShare(leader, await createItem(leader)));
   const isOwn = eq(pushMessages.userId, leader.userId);
-  await database.update(pushMessages).set({createdAt: getDaysAgo(dayCount)}).where(isOwn);
+  await database
+    .update(pushMessages)
+    .set({createdAt: getDaysAgo(dayCount)})
+    .where(isOwn);
   await deleteExpiredRows(dependencies);
   expect(await database.$count(pushMessages, isOwn)).toBe(expectedCount);
 });
@@ -25,7 +28,10 @@ test.each([
   [367, 0],
 ])('a session last used %i days ago leaves %i rows', async (dayCount, expectedCount) => {
   const isOwn = eq(sessions.userId, (await createUser()).userId);
-  await database.update(sessions).set({lastUsedAt: getDaysAgo(dayCount)}).where(isOwn);
+  await database
+    .update(sessions)
+    .set({lastUsedAt: getDaysAgo(dayCount)})
+    .where(isOwn);
   await deleteExpiredRows(dependencies);
   expect(await database.$count(sessions, isOwn)).toBe(expectedCount);
 });
@@ -35,8 +41,15 @@ test.each([
   [3, 0],
 ])('a job with %i of 3 attempts used leaves %i rows', async (attemptCount, expectedCount) => {
   const {pool} = dependencies;
-  const [{id}] = (await pool.query(`select id from graphile_worker.add_job('unknown', max_attempts => 3)`)).rows;
-  await pool.query('select graphile_worker.reschedule_jobs($1, attempts => $2)', [[id], attemptCount]);
+  const [{id}] = (
+    await pool.query(`select id from graphile_worker.add_job('unknown', max_attempts => 3)`)
+  ).rows;
+  await pool.query('select graphile_worker.reschedule_jobs($1, attempts => $2)', [
+    [id],
+    attemptCount,
+  ]);
   await deleteExpiredRows(dependencies);
-  expect((await pool.query('select from graphile_worker.jobs where id = $1', [id])).rowCount).toBe(expectedCount);
+  expect((await pool.query('select from graphile_worker.jobs where id = $1', [id])).rowCount).toBe(
+    expectedCount,
+  );
 });

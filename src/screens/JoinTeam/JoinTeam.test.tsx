@@ -93,8 +93,34 @@ test('going back discards the invite', async () => {
   expect(await screen.findByLabelText('Team code')).toBeOnTheScreen();
 });
 
-test('an invite link tells a member that they already have a team', async () => {
-  server.setReply('GET /me', buildAccount());
-  launchWithInvite();
-  expect(await screen.findByText(/You're already on Team Summit/)).toBeOnTheScreen();
+describe('an invite link for a user with a stored team', () => {
+  function refuseLookup(isSameTeam) {
+    const problem = {status: 409, code: 'already_on_a_team', title: 'On a team.', isSameTeam};
+    server.setReply('POST /invites/lookup', problem, 409);
+  }
+
+  beforeEach(() => server.setReply('GET /me', buildAccount()));
+
+  test('tells them that they already have a team', async () => {
+    refuseLookup(false);
+    launchWithInvite();
+    expect(await screen.findByText(/You're already on Team Summit/)).toBeOnTheScreen();
+  });
+
+  test("just opens the app if it is their own team's", async () => {
+    refuseLookup(true);
+    const platform = launchWithInvite();
+    await waitFor(() => expect(server.getRequests('POST /invites/lookup')).not.toEqual([]));
+    await waitFor(() => expect(getStoredText(platform)).not.toContain('token-1'));
+    expect(screen.queryByText(/You're already on/)).not.toBeOnTheScreen();
+  });
+
+  test('opens the invite if they lost that team while the app was closed', async () => {
+    const platform = renderApp();
+    await waitFor(() => expect(getStoredText(platform)).toContain('Team Summit'));
+    screen.unmount();
+    server.setReply('GET /me', buildTeamlessAccount());
+    launchWithInvite(platform);
+    expect(await screen.findByText('Led by Jordan Okafor')).toBeOnTheScreen();
+  });
 });

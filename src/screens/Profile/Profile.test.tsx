@@ -96,6 +96,15 @@ test('a failed deletion is shown and keeps the session', async () => {
   expect(await tokenStorage.getToken()).toBe('test-token');
 });
 
+test('a deletion whose reply was lost is reported as done', async () => {
+  const endSession = () => server.setProblem('DELETE /me', 401, 'not_signed_in', 'Sign in again.');
+  server.setReply('DELETE /me', endSession, 502);
+  await openProfile();
+  await pressText('Delete account');
+  await pressLabel('Delete my account');
+  expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+});
+
 test('a leader who wants to delete their account is sent to Team Settings first', async () => {
   await openProfile(buildLeaderAccount());
   await pressText('Delete account');

@@ -28,7 +28,7 @@ function extractCode(text: string, previousCode: string): string {
 }
 
 interface Props {
-  email: string;
+  subtitle: string;
   isResending: boolean;
   onSubmit: (code: string) => Promise<void>;
   /** Resolves to whether a new code was sent. */
@@ -37,7 +37,7 @@ interface Props {
 }
 
 export function CodeStep({
-  email,
+  subtitle,
   isResending,
   onSubmit,
   onResend,
@@ -75,7 +75,7 @@ export function CodeStep({
   }
 
   return (
-    <SignInLayout title="Check your email" subtitle={`We sent a six-digit code to ${email}.`}>
+    <SignInLayout title="Check your email" subtitle={subtitle}>
       <FormikProvider value={form}>
         <FormTextField
           name="code"

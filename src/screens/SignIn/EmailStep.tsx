@@ -2,6 +2,7 @@ import {FormikProvider} from 'formik';
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
 import {object, string} from 'yup';
+import {Button} from '../../components/Button';
 import {LegalLinks} from '../../components/connected/LegalLinks';
 import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
@@ -18,9 +19,11 @@ interface Props {
   /** The user arrived through an invite link. */
   isInvited: boolean;
   onSubmit: (email: string) => Promise<void>;
+  /** Set after a failed request whose code may still arrive. */
+  onEnterCode?: () => void;
 }
 
-export function EmailStep({initialEmail, isInvited, onSubmit}: Props): ReactElement {
+export function EmailStep({initialEmail, isInvited, onSubmit, onEnterCode}: Props): ReactElement {
   const form = useForm({
     initialValues: {email: initialEmail},
     validationSchema,
@@ -45,6 +48,7 @@ export function EmailStep({initialEmail, isInvited, onSubmit}: Props): ReactElem
         />
       </FormikProvider>
       <SubmitButton form={form} label="Send my code" />
+      {onEnterCode && <Button label="I have a code" variant="tinted" onPress={onEnterCode} />}
       <LegalLinks introduction="By continuing you accept the" />
     </SignInLayout>
   );

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {buildTeamlessAccount} from '../../../test/support/accounts';
-import {createFakePlatform} from '../../../test/support/createFakePlatform';
+import {createFakePlatform, getStoredText} from '../../../test/support/createFakePlatform';
 import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 
@@ -21,6 +21,33 @@ test('an unreachable server shows an error and keeps the email', async () => {
   await submitEmail();
   await screen.findByText(/can't reach Pitchkey/);
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
+});
+
+test('a user who asked for too many codes can enter the latest one', async () => {
+  server.setProblem('POST /auth/code', 429, 'rate_limited', 'Use the latest one.');
+  await submitEmail();
+  await pressLabel('I have a code');
+  expect(await screen.findByLabelText('Code')).toBeOnTheScreen();
+});
+
+test('the code step survives a restart', async () => {
+  server.setReply('POST /auth/code', undefined, 204);
+  const platform = await submitEmail();
+  await waitFor(() => expect(getStoredText(platform)).toContain('maya@example.com'));
+  screen.unmount();
+  renderApp(platform);
+  expect(await screen.findByText(/code to maya@example.com/)).toBeOnTheScreen();
+});
+
+test('a code whose reply was lost signs in at the next try', async () => {
+  server.setReply('POST /auth/code', undefined, 204);
+  const {tokenStorage} = await submitEmail();
+  await fillField('Code', '012345');
+  await screen.findByText(/can't reach Pitchkey/);
+  const [lostRequest] = server.getRequests('POST /auth/verify');
+  server.setReply('POST /auth/verify', ({body}) => ({token: body.attemptId}));
+  await pressLabel('Sign in');
+  await waitFor(async () => expect(await tokenStorage.getToken()).toBe(lostRequest.body.attemptId));
 });
 
 describe('after a wrong code', () => {

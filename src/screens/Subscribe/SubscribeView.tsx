@@ -59,9 +59,8 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
       return (
         <EmptyState
           icon={Store}
-          title="Purchases aren't available on Android"
-          message="Write to us to arrange a subscription for you or your whole team.">
-          <OperatorContact />
+          title="You need a subscription"
+          message="This account doesn't have one yet. If you or your team just got one, check again.">
           {banner}
           <Button label="Check again" busy={isBusy} onPress={step.retry} />
         </EmptyState>

@@ -9,9 +9,16 @@ import {
 } from '../../platform/billing';
 import {getErrorMessage, hasProblemCode} from '../../services/problem';
 import {confirmPurchase} from '../../services/purchases/purchases';
-import {selectUnconfirmedPurchase} from '../../services/purchases/purchases.slice';
+import {
+  selectPurchaseRefusal,
+  selectUnconfirmedPurchase,
+} from '../../services/purchases/purchases.slice';
 import {useLazyGetAccountQuery} from '../../services/session/account.api';
-import {isSubscribed, selectAccount} from '../../services/session/session.slice';
+import {
+  isSubscribed,
+  selectAccount,
+  selectIsSubscribed,
+} from '../../services/session/session.slice';
 
 /** Only the `choosing` step can start a payment. */
 export type CheckoutStep =
@@ -33,6 +40,9 @@ export interface Checkout {
   isBusy: boolean;
 }
 
+/** After this time the controls work again. The task continues, and a late answer still counts. */
+const BUSY_TIMEOUT_MS = 30_000;
+
 const NOTICES = {
   pending: {
     tone: 'warning',
@@ -40,6 +50,10 @@ const NOTICES = {
   },
   notFound: {tone: 'warning', message: 'We found no active subscription to restore.'},
   notGranted: {tone: 'warning', message: "You don't have a subscription yet."},
+  timeout: {
+    tone: 'warning',
+    message: "The store hasn't answered. If you've paid, we'll continue as soon as it does.",
+  },
   cancelled: undefined,
 } as const;
 
@@ -57,7 +71,8 @@ export function useCheckout(enterTeam?: () => Promise<unknown>): Checkout {
   const dispatch = useAppDispatch();
   const account = useAppSelector(selectAccount);
   const unconfirmedPurchase = useAppSelector(selectUnconfirmedPurchase);
-  const hasSubscription = account !== null && isSubscribed(account);
+  const hasSubscription = useAppSelector(selectIsSubscribed);
+  const refusal = useAppSelector(selectPurchaseRefusal);
   const [fetchAccount] = useLazyGetAccountQuery();
   const [offer, setOffer] = useState<Plan[] | 'unavailable'>();
   const [notice, setNotice] = useState<Notice>();
@@ -66,13 +81,19 @@ export function useCheckout(enterTeam?: () => Promise<unknown>): Checkout {
   async function runTask(task: () => Promise<unknown>): Promise<void> {
     setNotice(undefined);
     setRunningTaskCount(count => count + 1);
-    try {
-      await task();
-    } catch (error) {
-      setNotice(describeFailure(error));
-    } finally {
-      setRunningTaskCount(count => count - 1);
-    }
+    await new Promise<void>(resolve => {
+      const timer = setTimeout(() => {
+        setNotice(NOTICES.timeout);
+        resolve();
+      }, BUSY_TIMEOUT_MS);
+      task()
+        .catch(error => setNotice(describeFailure(error)))
+        .finally(() => {
+          clearTimeout(timer);
+          resolve();
+        });
+    });
+    setRunningTaskCount(count => count - 1);
   }
 
   async function loadOffer(): Promise<void> {
@@ -82,7 +103,8 @@ export function useCheckout(enterTeam?: () => Promise<unknown>): Checkout {
 
   async function handleStoreResult(result: PurchaseResult | RestoreResult): Promise<void> {
     if (result.outcome === 'purchased') {
-      await dispatch(confirmPurchase(result.purchase));
+      const subscription = await dispatch(confirmPurchase(result.purchase));
+      setNotice(isSubscribed({subscription}) ? undefined : NOTICES.notFound);
     } else {
       setNotice(NOTICES[result.outcome]);
     }
@@ -126,5 +148,6 @@ export function useCheckout(enterTeam?: () => Promise<unknown>): Checkout {
     return notice ? {name: 'loadFailed', retry: () => runTask(loadOffer)} : {name: 'loading'};
   }
 
-  return {step: getStep(), notice, isBusy: runningTaskCount > 0};
+  const refusalNotice = refusal ? ({tone: 'danger', message: refusal} as const) : undefined;
+  return {step: getStep(), notice: notice ?? refusalNotice, isBusy: runningTaskCount > 0};
 }

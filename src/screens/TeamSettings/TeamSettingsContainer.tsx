@@ -69,7 +69,7 @@ export function TeamSettingsContainer({
             icon={Lock}
             tone="warning"
             title="Renew to manage your team"
-            message="Invites and settings need a subscription. Your members still have access.">
+            message="Invites and settings need a subscription. Members who have their own keep their access.">
             <Button label="See the plans" onPress={() => navigation.popTo('Renew')} />
           </EmptyState>
         )}

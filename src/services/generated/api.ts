@@ -854,6 +854,8 @@ export type Problem = {
     message: string;
   }[];
   retryAfterSec?: number;
+  /** With `already_on_a_team`: whether the invite is to the caller's own team */
+  isSameTeam?: boolean;
 };
 export type ProgressReport = {
   /** The distinct seconds played in this page load */

@@ -5,9 +5,11 @@ import {sessionEnded} from '../actions';
 interface PurchasesState {
   /** Paid for, but not yet accepted by the server, by transaction ID. */
   unconfirmed: Record<string, StorePurchase>;
+  /** Why the server refused the last purchase for good, which can happen in the background. */
+  refusal: string | null;
 }
 
-const initialState: PurchasesState = {unconfirmed: {}};
+const initialState: PurchasesState = {unconfirmed: {}, refusal: null};
 
 export const purchasesSlice = createSlice({
   name: 'purchases',
@@ -15,17 +17,23 @@ export const purchasesSlice = createSlice({
   reducers: {
     purchaseReceived(state, {payload}: PayloadAction<StorePurchase>) {
       state.unconfirmed[payload.transactionId] = payload;
+      state.refusal = null;
     },
-    purchaseSettled(state, {payload}: PayloadAction<StorePurchase>) {
-      delete state.unconfirmed[payload.transactionId];
+    purchaseSettled(
+      state,
+      {payload}: PayloadAction<{purchase: StorePurchase; refusal: string | null}>,
+    ) {
+      delete state.unconfirmed[payload.purchase.transactionId];
+      state.refusal = payload.refusal;
     },
   },
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
   selectors: {
+    selectPurchaseRefusal: state => state.refusal,
     selectUnconfirmedPurchase: (state): StorePurchase | undefined =>
       Object.values(state.unconfirmed)[0],
   },
 });
 
 export const {purchaseReceived, purchaseSettled} = purchasesSlice.actions;
-export const {selectUnconfirmedPurchase} = purchasesSlice.selectors;
+export const {selectPurchaseRefusal, selectUnconfirmedPurchase} = purchasesSlice.selectors;

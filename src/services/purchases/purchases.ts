@@ -7,28 +7,36 @@ import {
   sessionEnded,
   sessionStarted,
 } from '../actions';
-import {hasProblemCode} from '../problem';
+import type {Subscription} from '../generated/api';
+import {getErrorMessage, hasProblemCode} from '../problem';
 import {accountApi} from '../session/account.api';
 import {selectToken} from '../session/session.slice';
 import type {AppThunk, StartListening} from '../state';
 import {purchaseReceived, purchaseSettled} from './purchases.slice';
 
-/** Sends a purchase to the server, and finishes it in the store once the server has accepted it. */
-export function confirmPurchase(purchase: StorePurchase): AppThunk<Promise<void>> {
+/** Sending the purchase again cannot change these refusals. */
+const FINAL_PROBLEM_CODES = ['purchase_in_use', 'invalid_purchase'];
+
+/**
+ * Sends a purchase to the server, and finishes it in the store once the server has accepted it or
+ * refused it for good. Resolves to the user's subscription.
+ */
+export function confirmPurchase(purchase: StorePurchase): AppThunk<Promise<Subscription>> {
   return async (dispatch, _getState, {platform}) => {
     const {productId, purchaseToken} = purchase;
     dispatch(purchaseReceived(purchase));
-    const {error} = await dispatch(
+    const {data: subscription, error} = await dispatch(
       accountApi.endpoints.verifyPurchase.initiate({productId, purchaseToken}, {track: false}),
     );
-    // Another account's purchase must not keep this user from buying their own.
-    if (!error || hasProblemCode(error, 'purchase_in_use')) {
-      dispatch(purchaseSettled(purchase));
+    const isRefused = FINAL_PROBLEM_CODES.some(code => hasProblemCode(error, code));
+    if (subscription || isRefused) {
+      dispatch(purchaseSettled({purchase, refusal: isRefused ? getErrorMessage(error) : null}));
+      await platform.billing.finishPurchase(purchase);
     }
-    if (error) {
+    if (!subscription) {
       throw error;
     }
-    await platform.billing.finishPurchase(purchase);
+    return subscription;
   };
 }
 

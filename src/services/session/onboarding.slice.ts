@@ -1,8 +1,19 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {sessionStarted} from '../actions';
 import type {Invite} from '../generated/api';
 import {teamsApi} from '../teams/teams.api';
 
+export interface PendingSignIn {
+  email: string;
+  /** Sent with the code, so that a retry after a lost reply gets the same session. */
+  attemptId: string;
+  /** False if the request for the code failed, but the user has one. */
+  isCodeSent: boolean;
+}
+
 interface OnboardingState {
+  /** Persisted, because the app can be closed while the user reads their email. */
+  pendingSignIn: PendingSignIn | null;
   /** Persisted, so that it survives sign-in, a purchase and a restart. */
   pendingInvite: Invite | null;
   /** The team that the user left or lost since the app started. */
@@ -12,6 +23,7 @@ interface OnboardingState {
 }
 
 const initialState: OnboardingState = {
+  pendingSignIn: null,
   pendingInvite: null,
   formerTeamName: null,
   lastAttempt: null,
@@ -21,6 +33,9 @@ export const onboardingSlice = createSlice({
   name: 'onboarding',
   initialState,
   reducers: {
+    pendingSignInChanged(state, {payload}: PayloadAction<PendingSignIn | null>) {
+      state.pendingSignIn = payload;
+    },
     inviteReceived(state, {payload}: PayloadAction<Invite>) {
       state.pendingInvite = payload;
       state.lastAttempt = null;
@@ -36,6 +51,9 @@ export const onboardingSlice = createSlice({
   // Set when the request starts, because the socket can announce the team before the response.
   extraReducers: builder =>
     builder
+      .addCase(sessionStarted, state => {
+        state.pendingSignIn = null;
+      })
       .addMatcher(teamsApi.endpoints.createTeam.matchPending, state => {
         state.lastAttempt = 'create';
       })
@@ -47,10 +65,21 @@ export const onboardingSlice = createSlice({
     selectIsInviteUsed: state => state.lastAttempt === 'join',
     selectIsTeamCreator: state => state.lastAttempt === 'create',
     selectPendingInvite: state => state.pendingInvite,
+    selectPendingSignIn: state => state.pendingSignIn,
   },
 });
 
-export const {inviteDiscarded, inviteReceived, membershipEnded, onboardingReset} =
-  onboardingSlice.actions;
-export const {selectFormerTeamName, selectIsInviteUsed, selectIsTeamCreator, selectPendingInvite} =
-  onboardingSlice.selectors;
+export const {
+  inviteDiscarded,
+  inviteReceived,
+  membershipEnded,
+  onboardingReset,
+  pendingSignInChanged,
+} = onboardingSlice.actions;
+export const {
+  selectFormerTeamName,
+  selectIsInviteUsed,
+  selectIsTeamCreator,
+  selectPendingInvite,
+  selectPendingSignIn,
+} = onboardingSlice.selectors;

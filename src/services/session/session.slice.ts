@@ -1,4 +1,4 @@
-import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {sessionEnded, sessionRestoreFailed, sessionStarted} from '../actions';
 import type {Account, Permission} from '../generated/api';
 import {accountApi} from './account.api';
@@ -9,25 +9,30 @@ interface SessionState {
   /** Never persisted here: the keychain holds it. */
   token: string | null;
   account: Account | null;
+  /**
+   * Set once the clock has passed the stored subscription's end: `checking` while the server is
+   * asked, and `assumed` if it cannot answer. The team's data stays until the server confirms it.
+   */
+  expiry: 'checking' | 'assumed' | null;
 }
 
 type AccessState =
   'restoring' | 'signedOut' | 'loadingAccount' | 'noName' | 'noTeam' | 'expired' | 'active';
 
-const initialState: SessionState = {isRestored: false, token: null, account: null};
+const initialState: SessionState = {isRestored: false, token: null, account: null, expiry: null};
 
-export function isSubscribed({subscription}: Account): boolean {
+export function isSubscribed({subscription}: Pick<Account, 'subscription'>): boolean {
   return subscription.status === 'active' || subscription.status === 'grace';
 }
 
-function getAccessState({isRestored, token, account}: SessionState): AccessState {
+function getAccessState({isRestored, token, account, expiry}: SessionState): AccessState {
   if (!isRestored) {
     return 'restoring';
   }
   if (!token) {
     return 'signedOut';
   }
-  if (!account) {
+  if (!account || expiry === 'checking') {
     return 'loadingAccount';
   }
   if (!account.user.displayName) {
@@ -36,7 +41,7 @@ function getAccessState({isRestored, token, account}: SessionState): AccessState
   if (!account.team) {
     return 'noTeam';
   }
-  return isSubscribed(account) ? 'active' : 'expired';
+  return isSubscribed(account) && !expiry ? 'active' : 'expired';
 }
 
 const {getAccount, regenerateInvite, updateAccount, updateTeam, verifyPurchase} =
@@ -45,7 +50,11 @@ const {getAccount, regenerateInvite, updateAccount, updateTeam, verifyPurchase} 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
-  reducers: {},
+  reducers: {
+    expirySuspected(state, {payload: isOnline}: PayloadAction<boolean>) {
+      state.expiry ??= isOnline ? 'checking' : 'assumed';
+    },
+  },
   extraReducers: builder =>
     builder
       .addCase(sessionStarted, (state, {payload}) => ({...state, ...payload, isRestored: true}))
@@ -55,11 +64,19 @@ export const sessionSlice = createSlice({
         isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
         (state, {payload}) => {
           state.account = state.token ? payload : null;
+          state.expiry = null;
         },
       )
-      .addMatcher(verifyPurchase.matchFulfilled, ({account}, {payload}) => {
-        if (account) {
-          account.subscription = payload;
+      .addMatcher(getAccount.matchRejected, (state, {meta}) => {
+        // `condition` marks a request that was skipped, because another is running.
+        if (state.expiry && !meta.condition) {
+          state.expiry = 'assumed';
+        }
+      })
+      .addMatcher(verifyPurchase.matchFulfilled, (state, {payload}) => {
+        if (state.account) {
+          state.account.subscription = payload;
+          state.expiry = null;
         }
       })
       .addMatcher(
@@ -78,12 +95,15 @@ export const sessionSlice = createSlice({
     /** The team whose data the user may see, or null. */
     selectActiveTeamId: ({account}) =>
       account?.team && isSubscribed(account) ? account.team.id : null,
+    selectIsSubscribed: ({account, expiry}) => account !== null && isSubscribed(account) && !expiry,
     selectToken: state => state.token,
   },
 });
 
+export const {expirySuspected} = sessionSlice.actions;
 export const {
   selectAccessState,
+  selectIsSubscribed,
   selectAccount,
   selectActiveTeamId,
   selectHasPermission,

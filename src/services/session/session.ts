@@ -9,13 +9,14 @@ import {
   sessionStarted,
   teamAccessEnded,
 } from '../actions';
-import {baseApi} from '../baseApi';
+import {baseApi, networkError} from '../baseApi';
 import type {CodeVerification} from '../generated/api';
+import {hasProblemCode} from '../problem';
 import {realtimeConnected, teamChangeReceived} from '../realtime/realtimeEvents';
 import type {AppThunk, StartListening} from '../state';
 import {accountApi} from './account.api';
 import {selectAccount, selectActiveTeamId, selectToken} from './session.slice';
-import {revokeSession} from './sessionRevocation';
+import {scheduleRevocation} from './sessionRevocation';
 
 /** Rejects with a problem if the server refuses the code. */
 export function signIn(verification: CodeVerification): AppThunk<Promise<void>> {
@@ -32,18 +33,40 @@ export function signIn(verification: CodeVerification): AppThunk<Promise<void>> 
   };
 }
 
-/** Clears the device even if the server cannot be reached. */
+/** Clears the device without waiting for the server. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(revokeSession());
+  return async (dispatch, getState, environment) => {
+    const token = selectToken(getState());
+    if (token !== null) {
+      await scheduleRevocation(environment, token);
+    }
     dispatch(sessionEnded());
   };
 }
 
+const unconfirmedDeletionProblem = {
+  ...networkError,
+  title:
+    "We can't reach Pitchkey to confirm the deletion. If it went through, you'll be signed out once you're connected.",
+};
+
 /** Rejects with a problem if the server refuses or cannot be reached. */
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(accountApi.endpoints.deleteAccount.initiate(undefined, {track: false})).unwrap();
+  return async (dispatch, getState) => {
+    const requestDeletion = async (): Promise<unknown> =>
+      (await dispatch(accountApi.endpoints.deleteAccount.initiate(undefined, {track: false})))
+        .error;
+
+    const error = await requestDeletion();
+    if (hasProblemCode(error, 'network_error')) {
+      // If only the reply was lost, the session ended with the account, and the retry signs out.
+      const retryError = await requestDeletion();
+      if (retryError && selectToken(getState()) !== null) {
+        throw hasProblemCode(retryError, 'network_error') ? unconfirmedDeletionProblem : retryError;
+      }
+    } else if (error) {
+      throw error;
+    }
     dispatch(sessionEnded());
   };
 }

@@ -23,7 +23,17 @@ test('a sign-out that reaches the server stores no token', async () => {
 
   await app.dispatch(signOut());
 
-  expect(await app.platform.unrevokedTokenStorage.getToken()).toBeNull();
+  await waitFor(async () => expect(await app.platform.unrevokedTokenStorage.getToken()).toBeNull());
+});
+
+test('the phone is cleared while the server has not answered', async () => {
+  server.setReply(ROUTE, () => new Promise(() => {}));
+  const app = await startStore(server);
+
+  app.dispatch(signOut());
+
+  await waitFor(() => expect(server.getRequests(ROUTE)).not.toEqual([]));
+  expect(await app.platform.tokenStorage.getToken()).toBeNull();
 });
 
 test('an offline sign-out is sent when the connection returns', async () => {

@@ -4,8 +4,7 @@ import {appForegrounded, appStarted, connectivityChanged, sessionStarted} from '
 import {REQUEST_TIMEOUT_MS} from '../baseApi';
 import type {AppEnvironment} from '../environment';
 import {selectIsOnline} from '../realtime/connectivity.slice';
-import type {AppThunk, StartListening} from '../state';
-import {selectToken} from './session.slice';
+import type {StartListening} from '../state';
 
 /** Bypasses the query layer, which sends only the current session's token. */
 async function deleteSession(apiBaseUrl: string, token: string): Promise<void> {
@@ -18,16 +17,18 @@ async function deleteSession(apiBaseUrl: string, token: string): Promise<void> {
   });
 }
 
-/** Revokes the current session, or stores its token for a later attempt. Never rejects. */
-export function revokeSession(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, {apiBaseUrl, platform}) => {
-    const token = selectToken(getState());
-    if (token !== null) {
-      await deleteSession(apiBaseUrl, token)
-        .catch(() => platform.unrevokedTokenStorage.setToken(token))
-        .catch(() => undefined);
-    }
-  };
+/** Keeps `token` until the server has revoked it, which it asks for without waiting. */
+export async function scheduleRevocation(
+  environment: AppEnvironment,
+  token: string,
+): Promise<void> {
+  const {apiBaseUrl, platform} = environment;
+  const isStored = await platform.unrevokedTokenStorage.setToken(token).then(
+    () => true,
+    () => false,
+  );
+  const revocation = isStored ? revokeStoredSession(environment) : deleteSession(apiBaseUrl, token);
+  revocation.catch(() => undefined);
 }
 
 async function revokeStoredSession({apiBaseUrl, platform}: AppEnvironment): Promise<void> {

@@ -5,7 +5,9 @@ import {teams} from './teams.ts';
 export const retainedRemovals = pgTable(
   'retained_removals',
   {
-    teamId: uuid().notNull().references(() => teams.id, {onDelete: 'cascade'}),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, {onDelete: 'cascade'}),
     emailHash: text().notNull(),
   },
   table => [primaryKey({columns: [table.teamId, table.emailHash]})],
