@@ -15,3 +15,8 @@ export function formatDuration(durationSec: number): string {
     .slice(11, 19)
     .replace(/^0(0:0?)?/, '');
 }
+
+/** `9 of 12 pages`. */
+export function formatPages(viewedPageCount: number, pageCount: number): string {
+  return `${viewedPageCount} of ${pageCount} ${pageCount === 1 ? 'page' : 'pages'}`;
+}

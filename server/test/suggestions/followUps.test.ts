@@ -15,8 +15,13 @@ function updateShare(share, columns) {
   return database.update(shares).set(columns).where(eq(shares.id, share.id));
 }
 
-async function createOpenedShare(recipientName, columns = {}) {
-  const share = await createShare(leader, item, {recipientName});
+/** `recipient` is a name, or an earlier share to the same person. */
+async function createOpenedShare(recipient, columns = {}) {
+  const share = await createShare(
+    leader,
+    item,
+    recipient?.contactId ? {contactId: recipient.contactId} : {recipientName: recipient},
+  );
   await openLink(share);
   await updateShare(share, {lastOpenedAt: sql`now() - interval '1 hour'`, ...columns});
   return share;
@@ -55,9 +60,9 @@ test('watch percent ranks first, then the open count', async () => {
   expect(await listNames()).toEqual(['Dana', 'Sam', 'Lee']);
 });
 
-test('names that differ in case and accents are one row, with the most engaged share', async () => {
-  const engagedShare = await createOpenedShare('Zoë  Łuk', {openCount: 5});
-  await createOpenedShare('zoe luk');
+test("a person's shares are one row, with the most engaged share", async () => {
+  const engagedShare = await createOpenedShare('Zoë', {openCount: 5});
+  await createOpenedShare(engagedShare);
   expect(await listFollowUps()).toMatchObject([{shareId: engagedShare.id}]);
 });
 
@@ -78,20 +83,21 @@ test('a recent open of an older share is listed', async () => {
 });
 
 test('a converted share stays hidden after another open', async () => {
-  await openLink(await createOpenedShare('Dana', {convertedAt: sql`now() - interval '1 day'`}));
+  const share = await createOpenedShare('Dana');
+  await leader.client.put(`/shares/${share.id}/conversion`).expect(200);
+  await openLink(share);
   expect(await listFollowUps()).toEqual([]);
 });
 
 test("a follow-up on one share clears the person's row", async () => {
-  await createOpenedShare('Dana');
-  await createOpenedShare('dana', {followedUpAt: sql`now()`});
+  const share = await createOpenedShare(await createOpenedShare('Dana'));
+  await leader.client.put(`/shares/${share.id}/follow-up`).expect(200);
   expect(await listFollowUps()).toEqual([]);
 });
 
 test("a dismissal clears only that person's row", async () => {
   await createOpenedShare('Sam');
-  await createOpenedShare('Dana');
-  await dismissShare(await createOpenedShare('DANA'));
+  await dismissShare(await createOpenedShare(await createOpenedShare('Dana')));
   expect(await listNames()).toEqual(['Sam']);
 });
 

@@ -30,8 +30,8 @@ test('a deleted item leaves the favorites and recent items', async () => {
   expect(await getSuggestions(member)).toMatchObject({favoriteItemIds: [], recentItemIds: []});
 });
 
-test('recent names are listed once, in their latest spelling', async () => {
-  for (const recipientName of ['zoe', 'Sam', null, 'Zoë']) {
+test('recent names are listed once, newest first', async () => {
+  for (const recipientName of ['Zoë', 'Sam', null, 'Zoë']) {
     await createShare(member, item, {recipientName});
   }
   expect((await getSuggestions(member)).recentRecipientNames).toEqual(['Zoë', 'Sam']);

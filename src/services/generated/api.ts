@@ -474,11 +474,99 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+      query: (queryArg) => ({
+        url: `/contacts`,
+        params: {
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createContact: build.mutation<
+      CreateContactApiResponse,
+      CreateContactApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    exportContacts: build.query<
+      ExportContactsApiResponse,
+      ExportContactsApiArg
+    >({
+      query: () => ({ url: `/contacts/export` }),
+    }),
+    getContact: build.query<GetContactApiResponse, GetContactApiArg>({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    updateContact: build.mutation<
+      UpdateContactApiResponse,
+      UpdateContactApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.contactChange,
+      }),
+    }),
+    deleteContact: build.mutation<
+      DeleteContactApiResponse,
+      DeleteContactApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    getContactTimeline: build.query<
+      GetContactTimelineApiResponse,
+      GetContactTimelineApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg.id))}/timeline`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    mergeContacts: build.mutation<
+      MergeContactsApiResponse,
+      MergeContactsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg.id))}/merge`,
+        method: "POST",
+        body: queryArg.contactMerge,
+      }),
+    }),
+    listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>({
+      query: () => ({ url: `/reminders` }),
+    }),
+    setDefaultFollowUpScript: build.mutation<
+      SetDefaultFollowUpScriptApiResponse,
+      SetDefaultFollowUpScriptApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/follow-up-script`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
     getSuggestions: build.query<
       GetSuggestionsApiResponse,
       GetSuggestionsApiArg
     >({
-      query: () => ({ url: `/suggestions` }),
+      query: (queryArg) => ({
+        url: `/suggestions`,
+        params: {
+          timeZone: queryArg,
+        },
+      }),
     }),
     dismissFollowUp: build.mutation<
       DismissFollowUpApiResponse,
@@ -489,10 +577,20 @@ const injectedRtkApi = api.injectEndpoints({
         method: "PUT",
       }),
     }),
+    undoDismissal: build.mutation<
+      UndoDismissalApiResponse,
+      UndoDismissalApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shares/${encodeURIComponent(String(queryArg))}/dismissal`,
+        method: "DELETE",
+      }),
+    }),
     getLastShare: build.query<GetLastShareApiResponse, GetLastShareApiArg>({
       query: (queryArg) => ({
         url: `/items/${encodeURIComponent(String(queryArg.id))}/last-share`,
         params: {
+          contactId: queryArg.contactId,
           recipientName: queryArg.recipientName,
         },
       }),
@@ -784,15 +882,58 @@ export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
 export type VerifyPurchaseApiArg = Purchase;
 export type ReceiveStoreNotificationApiResponse = unknown;
 export type ReceiveStoreNotificationApiArg = StoreNotification;
+export type ListContactsApiResponse = /** status 200 Success */ ContactPage;
+export type ListContactsApiArg = {
+  /** The start of a name or label, or of its last word; case and accents are ignored */
+  search?: string;
+  cursor?: string;
+};
+export type CreateContactApiResponse = /** status 201 Success */ Contact;
+export type CreateContactApiArg = NewContact;
+export type ExportContactsApiResponse = /** status 200 Success */ CsvFile;
+export type ExportContactsApiArg = void;
+export type GetContactApiResponse = /** status 200 Success */ ContactDetail;
+export type GetContactApiArg = string;
+export type UpdateContactApiResponse = /** status 200 Success */ ContactDetail;
+export type UpdateContactApiArg = {
+  id: string;
+  contactChange: ContactChange;
+};
+export type DeleteContactApiResponse = unknown;
+export type DeleteContactApiArg = string;
+export type GetContactTimelineApiResponse =
+  /** status 200 Success */ TimelinePage;
+export type GetContactTimelineApiArg = {
+  id: string;
+  cursor?: string;
+};
+export type MergeContactsApiResponse = /** status 200 Success */ ContactDetail;
+export type MergeContactsApiArg = {
+  id: string;
+  contactMerge: ContactMerge;
+};
+export type ListRemindersApiResponse = /** status 200 Success */ {
+  reminders: Reminder[];
+};
+export type ListRemindersApiArg = void;
+export type SetDefaultFollowUpScriptApiResponse = unknown;
+export type SetDefaultFollowUpScriptApiArg = {
+  itemId: string | null;
+};
 export type GetSuggestionsApiResponse = /** status 200 Success */ Suggestions;
-export type GetSuggestionsApiArg = void;
+export type GetSuggestionsApiArg =
+  | /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */ string
+  | undefined;
 export type DismissFollowUpApiResponse = unknown;
 export type DismissFollowUpApiArg = string;
+export type UndoDismissalApiResponse = unknown;
+export type UndoDismissalApiArg = string;
 export type GetLastShareApiResponse =
   /** status 200 Success */ LastShare | null;
 export type GetLastShareApiArg = {
   id: string;
-  recipientName: string;
+  contactId?: string;
+  recipientName?: string;
 };
 export type CreateTeamApiResponse = /** status 201 Success */ Team;
 export type CreateTeamApiArg = NewTeam;
@@ -884,6 +1025,8 @@ export type Share = {
   url: string;
   /** The message to send: the personalized body and the link */
   text: string;
+  /** Null for a share without a name */
+  contactId: string | null;
   recipientName: string | null;
   channel: ShareChannel;
   isSent: boolean;
@@ -897,12 +1040,17 @@ export type NewShare = {
   itemId: string;
   /** Defaults to the item's first version */
   versionId?: string | null;
+  /** With `recipientName`, an ID that is not in use becomes that of a new contact */
+  contactId?: string | null;
+  /** Defaults to the contact's name. Without `contactId`, it creates a contact */
   recipientName?: string | null;
   channel: ShareChannel;
   /** False only reserves the link: nothing counts until `PUT /shares/{id}/sent` */
   isSent?: boolean;
   /** The caller's share to mark as followed up */
   followUpShareId?: string | null;
+  /** Follows up `contactId` without naming a share */
+  isFollowUp?: boolean;
 };
 export type SharePage = {
   shares: Share[];
@@ -940,6 +1088,8 @@ export type ShareDetail = {
   url: string;
   /** The message to send: the personalized body and the link */
   text: string;
+  /** Null for a share without a name */
+  contactId: string | null;
   recipientName: string | null;
   channel: ShareChannel;
   isSent: boolean;
@@ -950,7 +1100,10 @@ export type ShareDetail = {
   events: OpenEvent[];
 };
 export type ShareChange = {
-  recipientName: string | null;
+  /** Moves the share to this contact */
+  contactId?: string;
+  /** Moves it to a new contact, or to none */
+  recipientName?: string | null;
 };
 export type Picture = {
   id: string;
@@ -1087,6 +1240,8 @@ export type Team = {
   dailyShareGoal: number;
   dailyFollowUpGoal: number;
   language: Language;
+  /** The default follow-up script, which may have been deleted */
+  followUpItemId?: string | null;
   /** Null without the permission manageMembers */
   joinCode: string | null;
   /** Null without the permission manageMembers */
@@ -1358,16 +1513,134 @@ export type Purchase = {
 export type StoreNotification = {
   signedPayload: string;
 };
+export type ChatApp = "whatsapp" | "sms" | "instagram" | "messenger" | "email";
+export type Contact = {
+  id: string;
+  name: string;
+  /** Never sent to anybody */
+  label: string | null;
+  lastSharedAt: string | null;
+  createdAt: string;
+  note: string | null;
+  reminderDate: string | null;
+  chat: {
+    app: ChatApp;
+    handle: string;
+    url: string;
+  } | null;
+};
+export type ContactPage = {
+  contacts: Contact[];
+  nextCursor: string | null;
+};
+export type NewContact = {
+  name: string;
+  label?: string | null;
+  note?: string | null;
+  /** A day in the phone's time zone */
+  reminderDate?: string | null;
+  chat?: {
+    app: ChatApp;
+    handle: string;
+  } | null;
+  /** Chosen by the client, so that a retry saves the same contact */
+  id?: string;
+};
+export type TimelineEntry = {
+  id: string;
+  kind:
+    | "sent"
+    | "opened"
+    | "watched"
+    | "read"
+    | "clicked"
+    | "followed_up"
+    | "converted";
+  shareId: string;
+  /** Such as "Read 9 of 12 pages" */
+  title: string;
+  subtitle: string | null;
+  createdAt: string;
+};
+export type ContactSummary = {
+  id: string;
+  name: string;
+  /** Never sent to anybody */
+  label: string | null;
+  lastSharedAt: string | null;
+  createdAt: string;
+};
+export type ContactDetail = {
+  id: string;
+  name: string;
+  /** Never sent to anybody */
+  label: string | null;
+  lastSharedAt: string | null;
+  createdAt: string;
+  note: string | null;
+  reminderDate: string | null;
+  chat: {
+    app: ChatApp;
+    handle: string;
+    url: string;
+  } | null;
+  /** Newest first */
+  timeline: TimelineEntry[];
+  nextCursor: string | null;
+  shareCount: number;
+  /** Other contacts with the same name */
+  namesakes: ContactSummary[];
+  /** The share that a follow-up would answer */
+  followUpShareId: string | null;
+  /** That share's item */
+  itemId: string | null;
+  /** That share's follow-up script */
+  followUpItemId: string | null;
+};
+export type ContactChange = {
+  name?: string;
+  label?: string | null;
+  note?: string | null;
+  /** A day in the phone's time zone */
+  reminderDate?: string | null;
+  chat?: {
+    app: ChatApp;
+    handle: string;
+  } | null;
+};
+export type TimelinePage = {
+  /** Newest first */
+  timeline: TimelineEntry[];
+  nextCursor: string | null;
+};
+export type ContactMerge = {
+  /** The duplicate, which is deleted */
+  sourceContactId: string;
+};
+export type Reminder = {
+  contactId: string;
+  name: string;
+  label: string | null;
+  reminderDate: string;
+};
 export type FollowUp = {
-  /** The person's most engaged share */
+  kind: "clicked" | "reminder" | "opened" | "unopened";
+  /** Null for a share without a name */
+  contactId: string | null;
+  /** The share to follow up; null if the contact has none */
   shareId: string;
   recipientName: string | null;
+  label: string | null;
+  itemId: string | null;
   itemTitle: string;
   /** Such as "Watched 84%, opened twice" */
   reason: string;
-  /** The script that the leader chose for the item */
+  /** The item's script, or the team's default */
   followUpItemId: string | null;
-  lastOpenedAt: string;
+  lastOpenedAt: string | null;
+  clickedAt: string | null;
+  /** The contact's reminder, if it is due */
+  dueDate: string | null;
 };
 export type Suggestions = {
   /** Most recently added first */
@@ -1376,7 +1649,9 @@ export type Suggestions = {
   recentItemIds: string[];
   /** Most recent first */
   recentRecipientNames: string[];
-  /** One row for each person, most engaged first */
+  /** The 200 most recently sent to or added */
+  recentContacts: ContactSummary[];
+  /** One row for each person, in the order of `kind` */
   followUps: FollowUp[];
 };
 export type LastShare = {

@@ -1,3 +1,4 @@
+import {getTimeZone} from '../../utils/timeZone';
 import {generatedApi, type Suggestions} from '../generated/api';
 import type {AppThunk} from '../state';
 
@@ -8,7 +9,7 @@ function updateOptimistically(
 ): AppThunk<void> {
   return dispatch => {
     const patch = dispatch(
-      generatedApi.util.updateQueryData('getSuggestions', undefined, applyChange),
+      generatedApi.util.updateQueryData('getSuggestions', getTimeZone(), applyChange),
     );
     request.catch(patch.undo);
   };
@@ -55,6 +56,13 @@ export const {
   useDismissFollowUpMutation,
   useGetItemResultsQuery,
   useGetLastShareQuery,
-  useGetSuggestionsQuery,
   useRemoveFavoriteMutation,
 } = suggestionsApi;
+
+export function useGetSuggestionsQuery(): {
+  data?: Suggestions;
+  error?: unknown;
+  isFetching: boolean;
+} {
+  return suggestionsApi.useGetSuggestionsQuery(getTimeZone());
+}

@@ -8,12 +8,12 @@ import {
   primaryKey,
   text,
   timestamp,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import {createdAtColumn, timeOrderedIdColumn, timestampOptions} from '../columns.ts';
 import {buildSearchKey} from '../searchKey.ts';
 import {users} from './accounts.ts';
+import {contacts} from './contacts.ts';
 import {items} from './library.ts';
 
 export const shareChannel = pgEnum('share_channel', ['app', 'keyboard']);
@@ -39,6 +39,8 @@ export const shares = pgTable(
     itemId: uuid().notNull(),
     versionId: uuid(),
     slug: text().notNull().unique(),
+    /** Null exactly when `recipientName` is. */
+    contactId: uuid().references(() => contacts.id),
     recipientName: text(),
     recipientSearchKey: text().generatedAlwaysAs(buildSearchKey(sql`recipient_name`)),
     channel: shareChannel().notNull(),
@@ -52,8 +54,17 @@ export const shares = pgTable(
     lastOpenedAt: timestamp(timestampOptions),
     openCount: integer().notNull().default(0),
     maxWatchPct: integer().notNull().default(0),
+    viewedPageCount: integer().notNull().default(0),
+    /** Of the PDF that was read. */
+    pageCount: integer(),
     followedUpAt: timestamp(timestampOptions),
+    /** The activity that set `followedUpAt`. It may belong to another share of the contact. */
+    followUpId: uuid(),
+    /** The follow-up was sent before the first open, which therefore needs one of its own. */
+    isFollowUpProvisional: boolean().notNull().default(false),
     convertedAt: timestamp(timestampOptions),
+    /** The conversion, of this share or another of the contact, that cleared this share's flag. */
+    conversionId: uuid(),
     /** When the sender last dismissed this share's recipient from the follow-up suggestions. */
     dismissedAt: timestamp(timestampOptions),
     /** When an open last pushed to the sender. It enforces the limit of one push an hour. */
@@ -73,7 +84,18 @@ export const shares = pgTable(
       .where(sql`${table.firstOpenedAt} is not null`),
     index('shares_needs_follow_up_index')
       .on(table.userId, table.createdAt, table.id)
-      .where(sql`${table.firstOpenedAt} is not null and ${table.followedUpAt} is null`),
+      .where(
+        sql`${table.firstOpenedAt} is not null and ${table.followedUpAt} is null and ${table.conversionId} is null`,
+      ),
+    index('shares_contact_index')
+      .on(table.contactId, table.createdAt)
+      .where(sql`${table.contactId} is not null`),
+    index('shares_follow_up_index')
+      .on(table.followUpId)
+      .where(sql`${table.followUpId} is not null`),
+    index('shares_conversion_index')
+      .on(table.conversionId)
+      .where(sql`${table.conversionId} is not null`),
     index('shares_team_index').on(table.teamId, table.createdAt),
     index('shares_item_index').on(table.itemId, table.userId, table.createdAt),
     // Covers the per-version counts. Indexing `openCount` or `lastOpenedAt` would slow every open.
@@ -93,6 +115,7 @@ export const openEvents = pgTable(
     openedAt: timestamp(timestampOptions).notNull().defaultNow(),
     userAgentClass: userAgentClass().notNull(),
     watchPct: integer(),
+    viewedPageCount: integer(),
   },
   table => [index('open_events_share_index').on(table.shareId, table.openedAt)],
 );
@@ -114,7 +137,8 @@ export const activities = pgTable(
     at: timestamp(timestampOptions).notNull().defaultNow(),
   },
   table => [
-    uniqueIndex('activities_share_kind_unique').on(table.shareId, table.kind),
+    // Not unique: a reminder or a tap can call for a second follow-up about one share.
+    index('activities_share_index').on(table.shareId, table.kind),
     index('activities_user_index').on(table.userId, table.at),
     index('activities_team_index').on(table.teamId, table.at),
   ],

@@ -29,6 +29,8 @@ export const teams = pgTable('teams', {
   dailyFollowUpGoal: integer().notNull().default(3),
   /** Of the recipient's page, for every version that has no language of its own. */
   language: language().notNull().default('en'),
+  /** The default follow-up script. It has no foreign key; see `findDefaultFollowUpScriptId`. */
+  followUpItemId: uuid(),
   /** Incremented by every library change; the source of the library's ETag. */
   libraryRevision: integer().notNull().default(0),
   /** Set by the operator: every member counts as subscribed until then. */

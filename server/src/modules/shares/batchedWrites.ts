@@ -39,7 +39,8 @@ const PROGRESS_COLUMNS = `
   shares.id, open_count as "openCount", max_watch_pct as "maxWatchPct",
   to_char(first_opened_at at time zone 'UTC', ${ISO_FORMAT}) as "firstOpenedAt",
   to_char(last_opened_at at time zone 'UTC', ${ISO_FORMAT}) as "lastOpenedAt",
-  to_char(followed_up_at at time zone 'UTC', ${ISO_FORMAT}) as "followedUpAt"`;
+  to_char(followed_up_at at time zone 'UTC', ${ISO_FORMAT}) as "followedUpAt",
+  conversion_id as "conversionId"`;
 
 function buildOpensStatement(lockOption: LockOption): string {
   return `
@@ -58,6 +59,9 @@ function buildOpensStatement(lockOption: LockOption): string {
       open_count = open_count + human_count,
       first_opened_at = coalesce(first_opened_at, case when human_count > 0 then now() end),
       last_opened_at = greatest(last_opened_at, case when human_count > 0 then now() end),
+      followed_up_at = case
+        when is_follow_up_provisional and first_opened_at is null and human_count > 0 then null
+        else followed_up_at end,
       pushed_at = case when is_pushed then now() else pushed_at end
     from (
       select share_id, count(*) filter (where class = 'human') as human_count,

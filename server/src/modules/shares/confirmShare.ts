@@ -4,8 +4,9 @@ import {activities, shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {tryLockAccount} from '../users/lockAccount.ts';
 import {lockShare} from './editShare.ts';
-import {logFollowUp} from './outcomes.ts';
 import {publishProgress, type ProgressColumns} from './progress.ts';
+import {refreshContact} from './recipients.ts';
+import {logFollowUp} from './sentFollowUps.ts';
 
 /** Makes a reserved share count from now on, with its follow-up. Idempotent. */
 export async function confirmShare(
@@ -28,6 +29,7 @@ export async function confirmShare(
     await transaction
       .insert(activities)
       .values({shareId, userId, teamId: share.teamId, kind: 'share'});
+    await refreshContact(transaction, share.contactId);
     await logFollowUp(transaction, share);
   });
 }

@@ -4,22 +4,30 @@ import {getOnlyRow} from '../../db/rows.ts';
 import {openEvents, shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
+import {getContactRow} from '../contacts/queries.ts';
+import {insertContact} from '../contacts/service.ts';
 import {editShare} from './editShare.ts';
 import {filterHumanOpens} from './queries.ts';
-import type {ShareDetail} from './schemas.ts';
+import {refreshContact, resolveRecipient} from './recipients.ts';
+import type {ShareChange, ShareDetail} from './schemas.ts';
 
-export function renameRecipient(
+export function moveShare(
   dependencies: Dependencies,
   caller: MemberCaller,
   shareId: string,
-  recipientName: string | null,
+  change: ShareChange,
 ): Promise<ShareDetail> {
-  return editShare(dependencies, caller, shareId, transaction =>
-    transaction
-      .update(shares)
-      .set({recipientName: recipientName || null})
-      .where(eq(shares.id, shareId)),
-  );
+  return editShare(dependencies, caller, shareId, async (transaction, share) => {
+    // A share that has the name already keeps its contact, so that a retry creates no second one.
+    const recipient = await resolveRecipient(transaction, share.userId, change, share);
+    if (recipient.contactId && recipient.recipientName) {
+      await insertContact(transaction, share.userId, recipient.recipientName, recipient.contactId);
+      await getContactRow(transaction, share.userId, recipient.contactId);
+    }
+    await transaction.update(shares).set(recipient).where(eq(shares.id, shareId));
+    await refreshContact(transaction, share.contactId);
+    await refreshContact(transaction, recipient.contactId);
+  });
 }
 
 async function recomputeProgress(transaction: Database, shareId: string): Promise<void> {

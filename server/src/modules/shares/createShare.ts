@@ -9,6 +9,8 @@ import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {limits} from '../../limits.ts';
+import {createContactNotFoundError} from '../contacts/errors.ts';
+import {buildRecipientUpsert} from '../contacts/service.ts';
 import {createItemNotFoundError} from '../library/errors.ts';
 import {createTeamOnlyError} from '../library/teamOnly.ts';
 import {lockAccount} from '../users/lockAccount.ts';
@@ -18,10 +20,11 @@ import {
   createShareIdTakenError,
   createVersionNotFoundError,
 } from './errors.ts';
-import {lockFollowedShare, logFollowUp} from './outcomes.ts';
 import {presentShare, type SelectedShare} from './presentShare.ts';
 import {findShare, shareColumns, sharedItemColumns} from './queries.ts';
+import {findLatestShare, resolveRecipient} from './recipients.ts';
 import type {NewShare, Share} from './schemas.ts';
+import {lockFollowedShare, logFollowUp} from './sentFollowUps.ts';
 
 const SLUG_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
@@ -69,9 +72,9 @@ async function getShareContent(
     : createItemNotFoundError(itemId);
 }
 
-/** Inserts the share, with its activity if `isSent`, and returns what may refuse it. */
+/** Inserts the share with its contact, and its activity if `isSent`. It returns what may refuse it. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row type
-function prepareInsertQuery(database: Database, isSent: boolean) {
+function prepareInsertQuery(database: Database, isSent: boolean, hasContact: boolean) {
   const sender = {userId: placeholder('userId'), teamId: placeholder('teamId')};
   const activity = database
     .$with('activity')
@@ -84,7 +87,9 @@ function prepareInsertQuery(database: Database, isSent: boolean) {
     eq(deletedShares.userId, sender.userId),
     eq(deletedShares.shareId, placeholder('id')),
   );
-  return (isSent ? database.with(activity) : database)
+  const recipient = buildRecipientUpsert(database, isSent);
+  return database
+    .with(...(isSent ? [activity] : []), ...(hasContact ? [recipient] : []))
     .insert(shares)
     .values({
       ...sender,
@@ -92,6 +97,7 @@ function prepareInsertQuery(database: Database, isSent: boolean) {
       itemId: placeholder('itemId'),
       versionId: placeholder('versionId'),
       slug: placeholder('slug'),
+      contactId: placeholder('contactId'),
       recipientName: placeholder('recipientName'),
       channel: placeholder('channel'),
       followUpShareId: placeholder('followUpShareId'),
@@ -101,12 +107,35 @@ function prepareInsertQuery(database: Database, isSent: boolean) {
       ...shareColumns,
       earlierShareCount: database.$count(shares, isInLastDay),
       deletionCount: database.$count(deletedShares, isDeletedId),
+      isOwnContact: hasContact
+        ? sql<boolean>`exists (select from ${recipient})`
+        : sql<boolean>`true`,
     })
-    .prepare(isSent ? 'insert_share' : 'reserve_share');
+    .prepare(`${isSent ? 'insert' : 'reserve'}_${hasContact ? 'named' : 'unnamed'}_share`);
 }
 
-const getInsertQuery = definePreparedQuery(database => prepareInsertQuery(database, true));
-const getReserveQuery = definePreparedQuery(database => prepareInsertQuery(database, false));
+const getInsertQueries = definePreparedQuery(database => ({
+  sent: {
+    named: prepareInsertQuery(database, true, true),
+    unnamed: prepareInsertQuery(database, true, false),
+  },
+  reserved: {
+    named: prepareInsertQuery(database, false, true),
+    unnamed: prepareInsertQuery(database, false, false),
+  },
+}));
+
+/** A follow-up of a contact without shares, such as after a reminder, follows up itself. */
+async function resolveFollowUpShareId(
+  transaction: Database,
+  userId: string,
+  {id, contactId, followUpShareId, isFollowUp}: NewShare,
+): Promise<string | null> {
+  if (followUpShareId || !isFollowUp || !contactId) {
+    return followUpShareId ?? null;
+  }
+  return (await findLatestShare(transaction, userId, contactId))?.id ?? id;
+}
 
 async function insertShare(
   {config, database}: Dependencies,
@@ -115,25 +144,32 @@ async function insertShare(
 ): Promise<Share> {
   const userId = caller.user.id;
   const teamId = caller.team.id;
-  const {isSent = true, followUpShareId = null} = input;
-  const getQuery = isSent ? getInsertQuery : getReserveQuery;
+  const {isSent = true} = input;
   const content = await getShareContent(database, teamId, input);
   return database.transaction(async transaction => {
     // The lock makes simultaneous shares of one user count each other.
     await lockAccount(transaction, userId);
+    const followUpShareId = await resolveFollowUpShareId(transaction, userId, input);
+    // This also refuses another user's share for a reserved link, whose confirmation must not fail.
+    const followedShare = await lockFollowedShare(transaction, {userId, followUpShareId});
+    const recipient = await resolveRecipient(transaction, userId, input, followedShare);
+    const queries = getInsertQueries(transaction)[isSent ? 'sent' : 'reserved'];
     const share = getOnlyRow(
-      await getQuery(transaction).execute({
+      await queries[recipient.contactId ? 'named' : 'unnamed'].execute({
+        ...recipient,
         id: input.id,
         userId,
         teamId,
         itemId: input.itemId,
         versionId: content.versionId,
         slug: generateRandomString(SLUG_ALPHABET, 8),
-        recipientName: input.recipientName || null,
         channel: input.channel,
         followUpShareId,
       }),
     );
+    if (recipient.contactId && !share.isOwnContact) {
+      throw createContactNotFoundError(recipient.contactId);
+    }
     if (share.deletionCount > 0) {
       throw createShareDeletedError(input.id);
     }
@@ -142,9 +178,6 @@ async function insertShare(
     }
     if (isSent) {
       await logFollowUp(transaction, {id: input.id, userId, followUpShareId});
-    } else {
-      // Refuses another user's share now, because a confirmation must not fail.
-      await lockFollowedShare(transaction, {id: input.id, userId, followUpShareId});
     }
     return presentShare(config, caller, Object.assign(share, content));
   });

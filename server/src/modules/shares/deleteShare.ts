@@ -4,10 +4,11 @@ import {pushMessages} from '../../db/schema/notifications.ts';
 import {activities, deletedShares, shares, type ShareRow} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {lockAccount} from '../users/lockAccount.ts';
-import {deleteActivities} from './deleteActivities.ts';
 import {lockShare} from './editShare.ts';
 import {createShareOpenedError} from './errors.ts';
-import {undoFollowUp} from './outcomes.ts';
+import {undoActivities} from './outcomes.ts';
+import {refreshContact} from './recipients.ts';
+import {undoFollowUp} from './sentFollowUps.ts';
 
 /** Also forgets the user's IDs that are older than any delayed request. */
 async function recordDeletedId(
@@ -25,8 +26,9 @@ async function eraseShare(transaction: Database, share: ShareRow): Promise<void>
     throw createShareOpenedError(share.id, share.openCount);
   }
   await undoFollowUp(transaction, share);
-  await deleteActivities(transaction, eq(activities.shareId, share.id));
+  await undoActivities(transaction, eq(activities.shareId, share.id));
   await transaction.delete(shares).where(eq(shares.id, share.id));
+  await refreshContact(transaction, share.contactId);
   await transaction
     .delete(pushMessages)
     .where(

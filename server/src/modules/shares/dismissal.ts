@@ -1,19 +1,35 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, isNotNull, or, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {shares} from '../../db/schema/shares.ts';
-import {createShareNotFoundError} from './errors.ts';
+import {runWithLockedShare} from './editShare.ts';
+import {filterRecipientShares} from './recipients.ts';
 
 /** Hides the share's recipient from the follow-ups until their next open. It logs no activity. */
-export async function dismissFollowUp(
+export function dismissFollowUp(
   database: Database,
   userId: string,
   shareId: string,
 ): Promise<void> {
-  const update = await database
-    .update(shares)
-    .set({dismissedAt: sql`now()`})
-    .where(and(eq(shares.id, shareId), eq(shares.userId, userId)));
-  if (update.rowCount === 0) {
-    throw createShareNotFoundError(shareId);
-  }
+  return runWithLockedShare(database, userId, shareId, (transaction, share) =>
+    transaction
+      .update(shares)
+      .set({dismissedAt: sql`now()`})
+      .where(
+        and(
+          filterRecipientShares(share),
+          or(eq(shares.id, shareId), isNotNull(shares.firstOpenedAt)),
+        ),
+      ),
+  );
+}
+
+export function undoDismissal(database: Database, userId: string, shareId: string): Promise<void> {
+  return runWithLockedShare(database, userId, shareId, async (transaction, share) => {
+    if (share.dismissedAt) {
+      await transaction
+        .update(shares)
+        .set({dismissedAt: null})
+        .where(and(filterRecipientShares(share), eq(shares.dismissedAt, share.dismissedAt)));
+    }
+  });
 }

@@ -1,20 +1,26 @@
-import {and, eq, gte, ne, sql, type SQL} from 'drizzle-orm';
+import {and, eq, inArray, isNull, lte, ne, or, type SQL} from 'drizzle-orm';
 import {getLocalDate} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
-import {activities, isSentShare, shares, type ShareRow} from '../../db/schema/shares.ts';
+import {getOnlyRow} from '../../db/rows.ts';
+import {activities, shares, type ShareRow} from '../../db/schema/shares.ts';
 import {memberships} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
+import {cancelReminder, restoreReminder} from '../contacts/reminders.ts';
 import {deleteActivities} from './deleteActivities.ts';
-import {editShare, lockShare} from './editShare.ts';
+import {editShare} from './editShare.ts';
 import {createShareNotSentError} from './errors.ts';
+import {filterRecipientShares} from './recipients.ts';
 import type {ShareDetail} from './schemas.ts';
 
-/** An outcome is a timestamp on the share together with one activity of this kind. */
-const columnByKind = {follow_up: 'followedUpAt', conversion: 'convertedAt'} as const;
+// An outcome is a follow-up or a conversion. It is one activity on one share, and it clears the
+// flag on all of that person's opened shares, each of which keeps the activity's ID for an undo.
 
-type OutcomeKind = keyof typeof columnByKind;
+type OutcomeKind = 'follow_up' | 'conversion';
+
+/** The share that carries a follow-up. `createdAt` is set if its link was reserved earlier. */
+export type FollowUpMessage = {id: string; createdAt?: Date};
 
 /** An outcome counts for the share's team only while its sender is on that team. */
 async function getCreditedTeamId(transaction: Database, share: ShareRow): Promise<string | null> {
@@ -25,113 +31,120 @@ async function getCreditedTeamId(transaction: Database, share: ShareRow): Promis
   return membership?.teamId === share.teamId ? share.teamId : null;
 }
 
-async function recordOutcome(
+async function insertOutcome(
   transaction: Database,
   share: ShareRow,
-  kind: OutcomeKind,
-  {sourceShareId, at = sql`now()`}: {sourceShareId?: string; at?: Date | SQL} = {},
-): Promise<void> {
+  values: {kind: OutcomeKind; sourceShareId?: string; at?: Date},
+): Promise<{id: string; at: Date}> {
   if (!share.isSent) {
     throw createShareNotSentError(share.id);
   }
-  const column = columnByKind[kind];
-  if (share[column] !== null) {
-    return;
-  }
-  const {id: shareId, userId} = share;
   const teamId = await getCreditedTeamId(transaction, share);
-  await transaction
-    .update(shares)
-    .set({[column]: at})
-    .where(eq(shares.id, shareId));
-  await transaction.insert(activities).values({shareId, userId, teamId, kind, sourceShareId, at});
+  return getOnlyRow(
+    await transaction
+      .insert(activities)
+      .values({...values, shareId: share.id, userId: share.userId, teamId})
+      .returning(),
+  );
 }
 
-async function removeOutcome(
+function filterClearedShares(share: ShareRow, at: Date): SQL | undefined {
+  return and(
+    filterRecipientShares(share),
+    or(eq(shares.id, share.id), lte(shares.firstOpenedAt, at)),
+  );
+}
+
+/** Logs a follow-up of the recipient of `share`. Without `message`, the user marked it. */
+export async function recordFollowUp(
   transaction: Database,
   share: ShareRow,
-  kind: OutcomeKind,
+  message?: FollowUpMessage,
+  sentAt?: Date,
 ): Promise<void> {
+  const {id: followUpId, at} = await insertOutcome(transaction, share, {
+    kind: 'follow_up',
+    sourceShareId: message?.id,
+    at: sentAt,
+  });
   await transaction
     .update(shares)
-    .set({[columnByKind[kind]]: null})
-    .where(eq(shares.id, share.id));
-  await deleteActivities(
-    transaction,
-    and(eq(activities.shareId, share.id), eq(activities.kind, kind)),
-  );
-}
-
-type FollowUpShare = Pick<ShareRow, 'id' | 'userId' | 'followUpShareId'>;
-
-/** Undefined if there is none or it was deleted, such as while its follow-up waited offline. */
-export async function lockFollowedShare(
-  transaction: Database,
-  {userId, followUpShareId}: FollowUpShare,
-): Promise<ShareRow | undefined> {
-  if (followUpShareId && (await transaction.$count(shares, eq(shares.id, followUpShareId))) > 0) {
-    return lockShare(transaction, userId, followUpShareId);
-  }
-  return undefined;
-}
-
-/** Marks the share that `followUp` follows up, if any. Call it when `followUp` counts as sent. */
-export async function logFollowUp(
-  transaction: Database,
-  followUp: FollowUpShare,
-  at?: Date,
-): Promise<void> {
-  const followedShare = await lockFollowedShare(transaction, followUp);
-  if (followedShare?.isSent) {
-    await recordOutcome(transaction, followedShare, 'follow_up', {sourceShareId: followUp.id, at});
-  }
-}
-
-/**
- * Reverses `logFollowUp`. A follow-up that the user marked, or that another share logged, stays.
- * If a later share follows up the same one, the follow-up becomes that share's.
- */
-export async function undoFollowUp(transaction: Database, followUp: ShareRow): Promise<void> {
-  const followedShare = await lockFollowedShare(transaction, followUp);
-  if (!followedShare) {
-    return;
-  }
-  const isLoggedByFollowUp = and(
-    eq(activities.shareId, followedShare.id),
-    eq(activities.sourceShareId, followUp.id),
-  );
-  if ((await transaction.$count(activities, isLoggedByFollowUp)) === 0) {
-    return;
-  }
-  await removeOutcome(transaction, followedShare, 'follow_up');
-  const [laterFollowUp] = await transaction
-    .select()
-    .from(shares)
+    .set({
+      followedUpAt: at,
+      followUpId,
+      isFollowUpProvisional: message ? isNull(shares.firstOpenedAt) : false,
+    })
     .where(
       and(
-        eq(shares.userId, followUp.userId),
-        gte(shares.createdAt, followUp.createdAt),
-        eq(shares.followUpShareId, followedShare.id),
-        ne(shares.id, followUp.id),
-        isSentShare,
+        filterClearedShares(share, at),
+        isNull(shares.followedUpAt),
+        message && ne(shares.id, message.id),
       ),
-    )
-    .orderBy(shares.createdAt)
-    .limit(1);
-  if (laterFollowUp) {
-    await logFollowUp(transaction, laterFollowUp, laterFollowUp.createdAt);
+    );
+  if (share.contactId) {
+    await cancelReminder(transaction, share.contactId, {followUpId, startedAt: message?.createdAt});
   }
 }
 
+async function recordConversion(transaction: Database, share: ShareRow): Promise<void> {
+  const {id: conversionId, at} = await insertOutcome(transaction, share, {kind: 'conversion'});
+  await transaction
+    .update(shares)
+    .set({conversionId})
+    .where(and(filterClearedShares(share, at), isNull(shares.conversionId)));
+  await transaction
+    .update(shares)
+    .set({conversionId, convertedAt: at})
+    .where(eq(shares.id, share.id));
+}
+
+/** Deletes the activities that match `filter`, and restores the flags and reminders that they cleared. */
+export async function undoActivities(
+  transaction: Database,
+  filter: SQL | undefined,
+): Promise<void> {
+  const outcomes = await transaction
+    .select({id: activities.id, contactId: shares.contactId})
+    .from(activities)
+    .innerJoin(shares, eq(shares.id, activities.shareId))
+    .where(and(filter, ne(activities.kind, 'share')));
+  if (outcomes.length > 0) {
+    const ids = outcomes.map(outcome => outcome.id);
+    await transaction
+      .update(shares)
+      .set({followedUpAt: null, followUpId: null})
+      .where(inArray(shares.followUpId, ids));
+    await transaction
+      .update(shares)
+      .set({conversionId: null})
+      .where(inArray(shares.conversionId, ids));
+  }
+  for (const {id, contactId} of outcomes) {
+    if (contactId) {
+      await restoreReminder(transaction, contactId, id);
+    }
+  }
+  await deleteActivities(transaction, filter);
+}
+
+function filterOutcomes(share: ShareRow, kind: OutcomeKind): SQL | undefined {
+  return and(eq(activities.shareId, share.id), eq(activities.kind, kind));
+}
+
+/** Marking twice does nothing. */
 export function markShare(
   dependencies: Dependencies,
   caller: MemberCaller,
   shareId: string,
   kind: OutcomeKind,
 ): Promise<ShareDetail> {
-  return editShare(dependencies, caller, shareId, (transaction, share) =>
-    recordOutcome(transaction, share, kind),
-  );
+  return editShare(dependencies, caller, shareId, async (transaction, share) => {
+    if (kind === 'follow_up' && share.followedUpAt === null) {
+      await recordFollowUp(transaction, share);
+    } else if (kind === 'conversion' && share.convertedAt === null) {
+      await recordConversion(transaction, share);
+    }
+  });
 }
 
 export function unmarkFollowUp(
@@ -139,9 +152,17 @@ export function unmarkFollowUp(
   caller: MemberCaller,
   shareId: string,
 ): Promise<ShareDetail> {
-  return editShare(dependencies, caller, shareId, (transaction, share) =>
-    removeOutcome(transaction, share, 'follow_up'),
-  );
+  return editShare(dependencies, caller, shareId, async (transaction, share) => {
+    if (share.followedUpAt === null) {
+      return;
+    }
+    // A share that was followed up before contacts existed has no `followUpId`.
+    const isItsFollowUp = share.followUpId
+      ? eq(activities.id, share.followUpId)
+      : and(filterOutcomes(share, 'follow_up'), isNull(activities.sourceShareId));
+    await undoActivities(transaction, isItsFollowUp);
+    await transaction.update(shares).set({followedUpAt: null}).where(eq(shares.id, shareId));
+  });
 }
 
 /** Allowed only on the day of the conversion in `timeZone`. */
@@ -161,6 +182,7 @@ export function unmarkConversion(
         detail: `Share ${shareId} was converted on ${conversionDate} in ${timeZone}`,
       });
     }
-    await removeOutcome(transaction, share, 'conversion');
+    await undoActivities(transaction, filterOutcomes(share, 'conversion'));
+    await transaction.update(shares).set({convertedAt: null}).where(eq(shares.id, shareId));
   });
 }

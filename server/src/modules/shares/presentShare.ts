@@ -10,7 +10,14 @@ export interface SelectedShare
     ProgressColumns,
     Pick<
       Share,
-      'slug' | 'recipientName' | 'channel' | 'isSent' | 'createdAt' | 'convertedAt' | 'versionId'
+      | 'slug'
+      | 'contactId'
+      | 'recipientName'
+      | 'channel'
+      | 'isSent'
+      | 'createdAt'
+      | 'convertedAt'
+      | 'versionId'
     > {
   item: Pick<ItemRow, 'id' | 'teamId' | 'title' | 'recipientTitle' | 'type' | 'durationSec'> | null;
   body: string | null;
@@ -34,6 +41,7 @@ export function presentShare(config: Config, caller: MemberCaller, row: Selected
     slug: row.slug,
     url,
     text: composeShareText(row.body, row.recipientName, url),
+    contactId: row.contactId,
     recipientName: row.recipientName,
     channel: row.channel,
     isSent: row.isSent,

@@ -7,7 +7,7 @@ import type {Share, ShareProgress} from './schemas.ts';
 export type ProgressColumns = Pick<
   Share,
   'id' | 'openCount' | 'maxWatchPct' | 'firstOpenedAt' | 'lastOpenedAt' | 'followedUpAt'
->;
+> & {conversionId: string | null};
 
 export const progressColumns = {
   id: shares.id,
@@ -16,6 +16,7 @@ export const progressColumns = {
   firstOpenedAt: selectIsoTimestamp(shares.firstOpenedAt),
   lastOpenedAt: selectIsoTimestamp(shares.lastOpenedAt),
   followedUpAt: selectIsoTimestamp(shares.followedUpAt),
+  conversionId: shares.conversionId,
 };
 
 function getShareStatus({maxWatchPct, openCount}: ProgressColumns): ShareProgress['status'] {
@@ -29,7 +30,8 @@ export function presentProgress(share: ProgressColumns): ShareProgress {
   return {
     id: share.id,
     status: getShareStatus(share),
-    needsFollowUp: share.openCount > 0 && share.followedUpAt === null,
+    needsFollowUp:
+      share.openCount > 0 && share.followedUpAt === null && share.conversionId === null,
     openCount: share.openCount,
     maxWatchPct: share.maxWatchPct,
     firstOpenedAt: share.firstOpenedAt,

@@ -16,12 +16,17 @@ const MAX_EVENT_COUNT = 50;
 export const shareFilters: Record<ShareListQuery['filter'], SQL | undefined> = {
   all: undefined,
   opened: isNotNull(shares.firstOpenedAt),
-  needs_follow_up: and(isNotNull(shares.firstOpenedAt), isNull(shares.followedUpAt)),
+  needs_follow_up: and(
+    isNotNull(shares.firstOpenedAt),
+    isNull(shares.followedUpAt),
+    isNull(shares.conversionId),
+  ),
 };
 
 export const shareColumns = {
   ...progressColumns,
   slug: shares.slug,
+  contactId: shares.contactId,
   recipientName: shares.recipientName,
   channel: shares.channel,
   isSent: shares.isSent,

@@ -1,7 +1,7 @@
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
 import {confirmShare} from './confirmShare.ts';
-import {deleteOpenEvent, renameRecipient} from './corrections.ts';
+import {deleteOpenEvent, moveShare} from './corrections.ts';
 import {createShare} from './createShare.ts';
 import {deleteShare} from './deleteShare.ts';
 import {listShares} from './listShares.ts';
@@ -63,7 +63,7 @@ export const shareRoutes = [
   }),
   defineRoute({
     operationId: 'updateShare',
-    summary: "Rename a share's recipient",
+    summary: 'Move a share to another contact',
     method: 'patch',
     path: '/shares/:id',
     access: 'subscribedMember',
@@ -71,7 +71,7 @@ export const shareRoutes = [
     body: shareChangeSchema,
     result: shareDetailSchema,
     handle: ({dependencies, caller, params, body}) =>
-      renameRecipient(dependencies, caller, params.id, body.recipientName),
+      moveShare(dependencies, caller, params.id, body),
   }),
   defineRoute({
     operationId: 'confirmShare',

@@ -38,6 +38,7 @@ export const shareSchema = z
     slug: z.string(),
     url: z.string(),
     text: z.string().describe('The message to send: the personalized body and the link'),
+    contactId: z.uuid().nullable().describe('Null for a share without a name'),
     recipientName: z.string().nullable(),
     channel: channelSchema,
     isSent: z.boolean(),
@@ -68,18 +69,31 @@ export const newShareSchema = z
     id: idSchema.describe('Chosen by the client, so that a retry returns the same share'),
     itemId: idSchema,
     versionId: idSchema.nullish().describe("Defaults to the item's first version"),
-    recipientName: recipientNameSchema.nullish(),
+    contactId: idSchema
+      .nullish()
+      .describe('With `recipientName`, an ID that is not in use becomes that of a new contact'),
+    recipientName: recipientNameSchema
+      .nullish()
+      .describe("Defaults to the contact's name. Without `contactId`, it creates a contact"),
     channel: channelSchema,
     isSent: z
       .boolean()
       .optional()
       .describe('False only reserves the link: nothing counts until `PUT /shares/{id}/sent`'),
     followUpShareId: idSchema.nullish().describe("The caller's share to mark as followed up"),
+    isFollowUp: z.boolean().optional().describe('Follows up `contactId` without naming a share'),
   })
   .meta({id: 'NewShare'});
 
 export const shareChangeSchema = z
-  .object({recipientName: recipientNameSchema.nullable()})
+  .object({
+    contactId: idSchema.optional().describe('Moves the share to this contact'),
+    recipientName: recipientNameSchema.nullish().describe('Moves it to a new contact, or to none'),
+  })
+  .refine(change => change.contactId || change.recipientName !== undefined, {
+    path: ['recipientName'],
+    error: 'The name is required.',
+  })
   .meta({id: 'ShareChange'});
 
 export const openEventParamsSchema = z.object({id: idSchema, eventId: idSchema});
@@ -110,5 +124,6 @@ export type ShareDetail = z.output<typeof shareDetailSchema>;
 export type ShareSummary = z.output<typeof shareSummarySchema>;
 export type ShareProgress = z.output<typeof shareProgressSchema>;
 export type NewShare = z.output<typeof newShareSchema>;
+export type ShareChange = z.output<typeof shareChangeSchema>;
 export type ShareListQuery = z.output<typeof shareListQuerySchema>;
 export type SharePage = z.output<typeof sharePageSchema>;

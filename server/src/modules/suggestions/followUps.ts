@@ -1,44 +1,99 @@
-import {and, desc, eq, sql} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
+import {getLocalDate} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
-import {items} from '../../db/schema/library.ts';
-import {isSharedItem, shares} from '../../db/schema/shares.ts';
+import {contacts} from '../../db/schema/contacts.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {rankFollowUps} from './rankFollowUps.ts';
+import {listFollowUpScripts} from '../shares/followUpScripts.ts';
+import {
+  getDueRemindersQuery,
+  getOpenedQuery,
+  getUnopenedQuery,
+  MAX_FOLLOW_UP_COUNT,
+} from './followUpCandidates.ts';
+import {describeEngagement, describeReminder, describeUnopenedShare} from './followUpReasons.ts';
 import type {FollowUp} from './schemas.ts';
 
-/** `last_opened_at` has no index, so the search covers this many of the caller's newest shares. */
-const SCANNED_SHARE_COUNT = 3_000;
-const MAX_FOLLOW_UP_COUNT = 50;
+interface Candidate extends Pick<FollowUp, 'kind' | 'reason'> {
+  shareId: string | null;
+  /** The contact's ID, or the share's if it has no name. */
+  personId: string;
+  clickedAt?: Date;
+}
 
-/** Lists the people who opened one of the caller's links in the last 14 days and await a reply. */
-export async function listFollowUps(database: Database, caller: MemberCaller): Promise<FollowUp[]> {
-  const latest = database
-    .select()
-    .from(shares)
-    .where(eq(shares.userId, caller.user.id))
-    .orderBy(desc(shares.createdAt))
-    .limit(SCANNED_SHARE_COUNT)
-    .as('shares');
-  const {lastOpenedAt, followedUpAt, convertedAt, dismissedAt} = latest;
-  const lastChangedAt = sql`greatest(${lastOpenedAt}, ${followedUpAt}, ${convertedAt}, ${dismissedAt})`;
-  const candidates = await database
-    .select({
-      id: latest.id,
-      recipientName: latest.recipientName,
-      recipientSearchKey: latest.recipientSearchKey,
-      openCount: latest.openCount,
-      maxWatchPct: latest.maxWatchPct,
-      lastOpenedAt,
-      followedUpAt,
-      convertedAt,
-      dismissedAt,
-      itemTitle: items.title,
-      followUpItemId: items.followUpItemId,
-    })
-    .from(latest)
-    .leftJoin(items, isSharedItem)
-    .where(
-      and(eq(latest.teamId, caller.team.id), sql`${lastChangedAt} > now() - interval '14 days'`),
-    );
-  return rankFollowUps(candidates).slice(0, MAX_FOLLOW_UP_COUNT);
+/** Every reason to follow up, in the list's order. */
+async function listCandidates(
+  database: Database,
+  caller: MemberCaller,
+  today: string,
+): Promise<Candidate[]> {
+  const values = {userId: caller.user.id, teamId: caller.team.id, today};
+  const [reminders, opened, unopened] = await Promise.all([
+    getDueRemindersQuery(database).execute(values),
+    getOpenedQuery(database).execute(values),
+    getUnopenedQuery(database).execute(values),
+  ]);
+  return [
+    ...reminders.map((row): Candidate => ({
+      ...row,
+      kind: 'reminder',
+      reason: describeReminder(row.reminderDate, today, row.note),
+    })),
+    ...opened.map((row): Candidate => ({...row, kind: 'opened', reason: describeEngagement(row)})),
+    ...unopened.map((row): Candidate => ({
+      ...row,
+      kind: 'unopened',
+      reason: describeUnopenedShare(row.sentAt),
+    })),
+  ];
+}
+
+/** The people to contact next, each with their first reason. */
+export async function listFollowUps(
+  database: Database,
+  caller: MemberCaller,
+  timeZone: string,
+): Promise<FollowUp[]> {
+  const today = getLocalDate(new Date(), timeZone);
+  const candidates = (await listCandidates(database, caller, today))
+    .filter(({personId}, index, all) => all.findIndex(row => row.personId === personId) === index)
+    .slice(0, MAX_FOLLOW_UP_COUNT);
+  if (candidates.length === 0) {
+    return [];
+  }
+  const personIds = candidates.map(candidate => candidate.personId);
+  const shareIds = candidates.flatMap(candidate => candidate.shareId ?? []);
+  const [people, scripts] = await Promise.all([
+    database
+      .select({
+        id: contacts.id,
+        name: contacts.name,
+        label: contacts.label,
+        reminderDate: contacts.reminderDate,
+      })
+      .from(contacts)
+      .where(and(inArray(contacts.id, personIds), eq(contacts.userId, caller.user.id))),
+    listFollowUpScripts(database, caller.team, shareIds),
+  ]);
+  return candidates.flatMap(({personId, shareId, kind, reason, clickedAt = null}) => {
+    if (!shareId) {
+      return [];
+    }
+    const contact = people.find(({id}) => id === personId);
+    const script = scripts.find(row => row.shareId === shareId);
+    const reminderDate = contact?.reminderDate;
+    return {
+      kind,
+      reason,
+      clickedAt,
+      shareId,
+      contactId: contact?.id ?? null,
+      recipientName: contact?.name ?? null,
+      label: contact?.label ?? null,
+      dueDate: reminderDate && reminderDate <= today ? reminderDate : null,
+      itemId: script?.itemId ?? null,
+      itemTitle: script ? (script.itemTitle ?? 'Item removed') : '',
+      followUpItemId: script?.followUpItemId ?? null,
+      lastOpenedAt: script?.lastOpenedAt ?? null,
+    };
+  });
 }

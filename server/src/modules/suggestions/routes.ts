@@ -1,27 +1,41 @@
 import {z} from 'zod';
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
+import {listRecentContacts} from '../contacts/queries.ts';
 import {listFavoriteItemIds} from '../favorites/service.ts';
-import {dismissFollowUp} from '../shares/dismissal.ts';
+import {peopleRoutes} from '../people/routes.ts';
+import {dismissFollowUp, undoDismissal} from '../shares/dismissal.ts';
 import {listFollowUps} from './followUps.ts';
-import {findLastShare, getRecentHistory} from './history.ts';
-import {lastShareQuerySchema, lastShareSchema, suggestionsSchema} from './schemas.ts';
+import {findLastShare, listRecentItemIds} from './history.ts';
+import {
+  lastShareQuerySchema,
+  lastShareSchema,
+  suggestionsQuerySchema,
+  suggestionsSchema,
+} from './schemas.ts';
+
+const MAX_RECENT_NAME_COUNT = 50;
 
 export const suggestionRoutes = [
+  ...peopleRoutes,
   defineRoute({
     operationId: 'getSuggestions',
-    summary: "Get the caller's favorites, recent items, recent recipients and follow-ups",
+    summary: "Get the caller's favorites, recent items, recent contacts and follow-ups",
     method: 'get',
     path: '/suggestions',
     access: 'subscribedMember',
+    query: suggestionsQuerySchema,
     result: suggestionsSchema,
-    async handle({dependencies: {database}, caller}) {
-      const [favoriteItemIds, history, followUps] = await Promise.all([
+    async handle({dependencies: {database}, caller, query}) {
+      const [favoriteItemIds, recentItemIds, recentContacts, followUps] = await Promise.all([
         listFavoriteItemIds(database, caller),
-        getRecentHistory(database, caller),
-        listFollowUps(database, caller),
+        listRecentItemIds(database, caller),
+        listRecentContacts(database, caller.user.id),
+        listFollowUps(database, caller, query.timeZone ?? 'UTC'),
       ]);
-      return {favoriteItemIds, ...history, followUps};
+      const recentNames = new Set(recentContacts.map(contact => contact.name));
+      const recentRecipientNames = [...recentNames].slice(0, MAX_RECENT_NAME_COUNT);
+      return {favoriteItemIds, recentItemIds, recentRecipientNames, recentContacts, followUps};
     },
   }),
   defineRoute({
@@ -35,6 +49,16 @@ export const suggestionRoutes = [
       dismissFollowUp(dependencies.database, caller.user.id, params.id),
   }),
   defineRoute({
+    operationId: 'undoDismissal',
+    summary: "Return the share's recipient to the follow-ups",
+    method: 'delete',
+    path: '/shares/:id/dismissal',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    handle: ({dependencies, caller, params}) =>
+      undoDismissal(dependencies.database, caller.user.id, params.id),
+  }),
+  defineRoute({
     operationId: 'getLastShare',
     summary: "Get the caller's latest share of an item to a recipient, or null",
     method: 'get',
@@ -44,6 +68,6 @@ export const suggestionRoutes = [
     query: lastShareQuerySchema,
     result: z.union([lastShareSchema, z.null()]),
     handle: ({dependencies, caller, params, query}) =>
-      findLastShare(dependencies.database, caller.user.id, params.id, query.recipientName),
+      findLastShare(dependencies.database, caller.user.id, params.id, query),
   }),
 ];

@@ -19,6 +19,10 @@ export const teamSchema = z
     dailyShareGoal: z.int(),
     dailyFollowUpGoal: z.int(),
     language: languageSchema,
+    followUpItemId: z
+      .uuid()
+      .nullish()
+      .describe('The default follow-up script, which may have been deleted'),
     joinCode: z.string().nullable().describe('Null without the permission manageMembers'),
     inviteToken: z.string().nullable().describe('Null without the permission manageMembers'),
     inviteUrl: z.string().nullable().describe('Null without the permission manageMembers'),
