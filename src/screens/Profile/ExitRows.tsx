@@ -76,7 +76,7 @@ export function DeleteAccountRow({ledTeamName}: {ledTeamName?: string}): ReactEl
     return runAction({
       title: 'Delete your account?',
       message:
-        "Your name, your email and your recipients' names are erased at once. This can't be undone.\n\nThe store keeps billing you until you cancel there.",
+        "Your name, email, photo, links, contacts and posts are erased at once. This can't be undone.\n\nThe store keeps billing you until you cancel there.",
       confirmLabel: 'Delete my account',
       perform: () => dispatch(deleteAccount()),
       successMessage: 'Your account was deleted.',

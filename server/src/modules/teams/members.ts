@@ -14,6 +14,7 @@ import {
 } from './errors.ts';
 import {discardLeaderUploads, saveRole} from './leadership.ts';
 import {lockTeam, runWithPermission} from './lockTeam.ts';
+import {runTeamTransaction} from './runTeamTransaction.ts';
 
 type MembershipStatus = MembershipRow['status'];
 
@@ -95,7 +96,7 @@ export async function leaveTeam(
   dependencies: Dependencies,
   {team, user}: MemberCaller,
 ): Promise<void> {
-  await dependencies.database.transaction(transaction =>
+  await runTeamTransaction(dependencies.database, team.id, transaction =>
     deleteMembership(transaction, team.id, user.id),
   );
   dependencies.publisher.disconnectRoom(getAccountRoom(user.id));
