@@ -33,6 +33,11 @@ test('a recording is written to the cache directory', async () => {
   expect(Sound.startRecorder.mock.calls[0][0]).toMatch(/^\/cache\/voice-note-.+\.m4a$/);
 });
 
+test('a recording starts without audio options, which optimized iOS builds corrupt', async () => {
+  await audioRecorder.startRecording(jest.fn());
+  expect(Sound.startRecorder.mock.calls[0][1]).toBeUndefined();
+});
+
 test.each([
   [-160, 0],
   [-25, 0.5],

@@ -26,9 +26,11 @@ export const audioRecorder: AudioRecorder = {
         level: Math.min(1, Math.max(0, 1 - currentMetering / SILENCE_DB)),
       }),
     );
-    // `medium` is mono AAC at 128 kbit/s, so three minutes take about 3 MB.
     const path = `${CachesDirectoryPath}/voice-note-${generateUuid()}.m4a`;
-    await Sound.startRecorder(path, {AudioQuality: 'medium'}, true);
+    // No audio options: optimized iOS builds read their fields wrongly, set or not
+    // (https://github.com/margelo/nitro/issues/1319). The default is AAC at 192 kbit/s, so three
+    // minutes take about 4.3 MB.
+    await Sound.startRecorder(path, undefined, true);
     activateKeepAwake();
   },
 
