@@ -7,6 +7,7 @@ import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {DialogProvider} from './src/components/DialogProvider';
 import {LaunchView} from './src/components/LaunchView';
+import {ApiBaseUrlContext} from './src/components/PublicPicture';
 import {ToastHost} from './src/components/toast';
 import {createStore} from './src/core/createStore';
 import {EnvironmentContext} from './src/hooks/useEnvironment';
@@ -23,22 +24,24 @@ export function App(environment: AppEnvironment): ReactElement {
 
   return (
     <EnvironmentContext value={environment}>
-      <Provider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <StatusBar barStyle="light-content" />
-              <PersistGate persistor={persistor} loading={<LaunchView />}>
-                <DialogProvider>
-                  <RootNavigator />
-                  <ServiceRunner startServices={startServices} />
-                </DialogProvider>
-              </PersistGate>
-              <ToastHost />
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </Provider>
+      <ApiBaseUrlContext value={environment.apiBaseUrl}>
+        <Provider store={store}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <StatusBar barStyle="light-content" />
+                <PersistGate persistor={persistor} loading={<LaunchView />}>
+                  <DialogProvider>
+                    <RootNavigator />
+                    <ServiceRunner startServices={startServices} />
+                  </DialogProvider>
+                </PersistGate>
+                <ToastHost />
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </Provider>
+      </ApiBaseUrlContext>
     </EnvironmentContext>
   );
 }

@@ -1,7 +1,20 @@
+CREATE TYPE "public"."click_kind" AS ENUM('interest', 'message', 'button');--> statement-breakpoint
 CREATE TYPE "public"."member_field_kind" AS ENUM('link', 'text');--> statement-breakpoint
+CREATE TYPE "public"."team_color" AS ENUM('blue', 'teal', 'green', 'orange', 'red', 'pink', 'purple', 'charcoal');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'es', 'pt', 'fr', 'de');--> statement-breakpoint
 ALTER TYPE "public"."item_type" ADD VALUE 'image';--> statement-breakpoint
 ALTER TYPE "public"."upload_kind" ADD VALUE 'picture';--> statement-breakpoint
+CREATE TABLE "clicks" (
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', now()) * 1000)::bigint), 12, '0') || '7' || substr(gen_random_uuid()::text, 16))::uuid NOT NULL,
+	"share_id" uuid NOT NULL,
+	"kind" "click_kind" NOT NULL,
+	"button_id" uuid,
+	"label" text NOT NULL,
+	"open_id" uuid,
+	"clicked_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "clicks_share_button_unique" UNIQUE NULLS NOT DISTINCT("share_id","kind","button_id")
+);
+--> statement-breakpoint
 CREATE TABLE "contacts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -59,17 +72,29 @@ CREATE TABLE "deleted_shares" (
 	CONSTRAINT "deleted_shares_user_id_share_id_pk" PRIMARY KEY("user_id","share_id")
 );
 --> statement-breakpoint
+CREATE TABLE "team_pages" (
+	"team_id" uuid PRIMARY KEY NOT NULL,
+	"color" "team_color" DEFAULT 'blue' NOT NULL,
+	"logo_key" text,
+	"is_interest_enabled" boolean DEFAULT true NOT NULL,
+	"buttons" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
 DROP INDEX "activities_share_kind_unique";--> statement-breakpoint
 DROP INDEX "shares_user_index";--> statement-breakpoint
 DROP INDEX "shares_needs_follow_up_index";--> statement-breakpoint
 DROP INDEX "shares_version_index";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "photo_key" text;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "contact_method" jsonb;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "small_video_key" text;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "page_count" integer;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "page_aspect_ratios" real[];--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "rendered_page_count" integer;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "pictures" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "items" ADD COLUMN "buttons" jsonb;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "is_team_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD COLUMN "click_id" uuid;--> statement-breakpoint
 ALTER TABLE "activities" ADD COLUMN "source_share_id" uuid;--> statement-breakpoint
 ALTER TABLE "open_events" ADD COLUMN "viewed_page_count" integer;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "contact_id" uuid;--> statement-breakpoint
@@ -84,6 +109,7 @@ ALTER TABLE "teams" ADD COLUMN "language" "language" DEFAULT 'en' NOT NULL;--> s
 ALTER TABLE "teams" ADD COLUMN "follow_up_item_id" uuid;--> statement-breakpoint
 ALTER TABLE "uploads" ADD COLUMN "width" integer;--> statement-breakpoint
 ALTER TABLE "uploads" ADD COLUMN "height" integer;--> statement-breakpoint
+ALTER TABLE "clicks" ADD CONSTRAINT "clicks_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -91,6 +117,7 @@ ALTER TABLE "member_fields" ADD CONSTRAINT "member_fields_team_id_teams_id_fk" F
 ALTER TABLE "replaced_goals" ADD CONSTRAINT "replaced_goals_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retained_removals" ADD CONSTRAINT "retained_removals_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_shares" ADD CONSTRAINT "deleted_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_pages" ADD CONSTRAINT "team_pages_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "contacts_user_index" ON "contacts" USING btree ("user_id","active_at","id");--> statement-breakpoint
 CREATE INDEX "contacts_reminder_index" ON "contacts" USING btree ("user_id","reminder_date") WHERE "contacts"."reminder_date" is not null;--> statement-breakpoint
 CREATE INDEX "contacts_name_index" ON "contacts" USING btree ("user_id",("name_key" collate "C"),"active_at" desc) WHERE ("contacts"."name_key" collate "C") is not null;--> statement-breakpoint

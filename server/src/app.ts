@@ -4,6 +4,7 @@ import {discardUnreadBody} from './http/discardUnreadBody.ts';
 import {createErrorHandler, handleUnknownRoute} from './http/errorHandler.ts';
 import {addApiRoutes} from './http/route.ts';
 import {createSecurityHeaders} from './http/securityHeaders.ts';
+import {createPictureRouter} from './modules/branding/pictureRouter.ts';
 import {createUploadRouter} from './modules/ingestion/uploads/router.ts';
 import {createFileRouter} from './modules/media/fileRouter.ts';
 import {createSiteRouter} from './modules/site/router.ts';
@@ -25,6 +26,7 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   addApiRoutes(app, apiRoutes, dependencies);
   app.use('/previews', createPreviewRouter(dependencies));
   app.use('/cards', createCardRouter(dependencies));
+  app.use('/pictures', createPictureRouter(dependencies));
   app.use('/assets', createAssetRouter());
   app.use(createSiteRouter(dependencies));
   app.use('/media', createUploadRouter(dependencies));

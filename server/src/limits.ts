@@ -15,6 +15,8 @@ export const limits = {
   memberFieldsPerTeam: 5,
   memberFieldNameLength: 30,
   memberFieldTextLength: 100,
+  buttonLabelLength: 30,
+  buttonsPerPage: 2,
   postTextLength: 1_000,
   dailyGoal: 500,
   categoriesPerTeam: 200,
@@ -29,6 +31,7 @@ export const limits = {
   inlinePdfPages: 1_000,
   pictureBytes: 60 * MEGABYTE,
   pictureMegapixels: 210,
+  profilePictureBytes: 15 * MEGABYTE,
   voiceNoteBytes: 10 * MEGABYTE,
   voiceNoteSeconds: 180,
 } as const;

@@ -1,6 +1,7 @@
 import type {Route} from './http/route.ts';
 import {accountRoutes} from './modules/accounts/routes.ts';
 import {authRoutes} from './modules/auth/routes.ts';
+import {brandingRoutes} from './modules/branding/routes.ts';
 import {exportRoutes} from './modules/exports/routes.ts';
 import {favoriteRoutes} from './modules/favorites/routes.ts';
 import {feedRoutes} from './modules/feed/routes.ts';
@@ -15,6 +16,7 @@ import {shareRoutes} from './modules/shares/routes.ts';
 import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
 import {suggestionRoutes} from './modules/suggestions/routes.ts';
+import {teamPageRoutes} from './modules/teamPages/routes.ts';
 import {teamRoutes} from './modules/teams/routes.ts';
 import {trackingRoutes} from './modules/tracking/routes.ts';
 
@@ -24,6 +26,7 @@ export const apiRoutes: Route[] = [
   ...libraryRoutes,
   ...accountRoutes,
   ...authRoutes,
+  ...brandingRoutes,
   ...exportRoutes,
   ...favoriteRoutes,
   ...feedRoutes,
@@ -36,5 +39,6 @@ export const apiRoutes: Route[] = [
   ...statsRoutes,
   ...subscriptionRoutes,
   ...suggestionRoutes,
+  ...teamPageRoutes,
   ...teamRoutes,
 ];

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useColors, type Tone} from '../theme';
 import {getInitials} from '../utils/text';
 import {IconTile} from './IconTile';
+import {PublicPicture} from './PublicPicture';
 import {Text} from './Text';
 
 const TONES: Tone[] = ['info', 'accent', 'success', 'warning', 'danger'];
@@ -15,12 +16,14 @@ function selectTone(name: string): Tone {
 
 interface Props {
   name: string | null;
+  /** A member's photo. The initials show while it loads, and if it cannot. */
+  photoPath?: string | null;
   size?: number;
   /** Defaults to a tone that is stable for `name`. */
   tone?: Tone;
 }
 
-export function Avatar({name, size = 44, tone}: Props): ReactElement {
+export function Avatar({name, photoPath, size = 44, tone}: Props): ReactElement {
   const {tones} = useColors();
   if (!name) {
     return <IconTile icon={User} tone="neutral" size={size} round />;
@@ -33,6 +36,7 @@ export function Avatar({name, size = 44, tone}: Props): ReactElement {
       <Text variant="label" allowFontScaling={false} style={textStyle}>
         {getInitials(name)}
       </Text>
+      {!!photoPath && <PublicPicture path={photoPath} style={[StyleSheet.absoluteFill, shape]} />}
     </View>
   );
 }

@@ -20,7 +20,8 @@ function migrateSessionToVersion2(state: PersistedState): PersistedState {
   }
   const permissions = account.membership?.role === 'leader' ? VERSION_1_LEADER_PERMISSIONS : [];
   const team = account.team && {...account.team, language: 'en'};
-  return Object.assign(state, {account: {...account, team, permissions, memberFields: []}});
+  const user = {...account.user, photoPath: null, contactMethod: null};
+  return Object.assign(state, {account: {...account, user, team, permissions, memberFields: []}});
 }
 
 /** The fields that version 2 added to an item. */

@@ -8,7 +8,7 @@ export function createSecurityHeaders(): RequestHandler {
       directives: {
         defaultSrc: ["'none'"],
         baseUri: ["'none'"],
-        formAction: ["'none'"],
+        formAction: ["'self'"],
         frameAncestors: ["'none'"],
         connectSrc: ["'self'"],
         fontSrc: ["'self'"],

@@ -11,6 +11,7 @@ export const serverEventSchemas = {
   'feed:post': postSchema,
   'item:updated': libraryChangeSchema,
   'push:message': pushMessageSchema,
+  'share:clicked': z.object({shareId: z.uuid()}).meta({id: 'ShareClick'}),
   'share:opened': shareProgressSchema,
   'team:updated': z.object({teamId: z.uuid()}).meta({id: 'TeamChange'}),
   'upload:progress': conversionProgressSchema,

@@ -47,6 +47,18 @@ DELETE /team/removals/{userId}  leader  204  404
 PUT /team/members/{userId}/role  owner  204  404
 PUT /team/leader  owner  204  404
 
+PUT /me/photo  member  204
+DELETE /me/photo  signedIn  204
+PUT /me/contact-method  signedIn  204
+DELETE /me/contact-method  signedIn  204
+GET /team/page  member  200
+PATCH /team/page  leader  200
+PUT /team/logo  leader  200
+DELETE /team/logo  leader  200
+POST /team/buttons  leader  201
+PUT /team/buttons/{id}  leader  200  404
+DELETE /team/buttons/{id}  leader  204
+
 GET /library  member  200
 PUT /library/category-order  leader  204
 GET /library/export  leader  200

@@ -3,11 +3,13 @@ import {Metadata} from '@tus/utils';
 import {getMediaPath} from '../../src/modules/media/service.ts';
 import {createCategory, createMember, generateEmail} from '../support/factories.ts';
 import {createGallery} from '../support/pictures.ts';
+import {createImage} from '../support/mediaFiles.ts';
 import {removeMember} from '../support/teams.ts';
 import {anonymousClient, server} from '../support/testServer.ts';
 import {getUploadId, PATCH_HEADERS, startUpload, TUS_HEADERS} from '../support/tusClient.ts';
 
 const timeZone = 'Europe/Lisbon';
+const button = {label: 'Order now', url: 'example.com/shop'};
 const csvFile = Buffer.from('category,title,message\nPrice,Hello,Hi there');
 
 /** Only its uploader may continue an upload, so a co-leader starts their own. */
@@ -99,6 +101,18 @@ const requestBuilders = {
   'PATCH /shares/{id}': () => ({body: {recipientName: 'Sam'}}),
   'DELETE /shares/{id}/events/{eventId}': () => ({params: {eventId: randomUUID()}}),
   'DELETE /shares/{id}/conversion': () => ({query: {timeZone}}),
+  'PUT /me/photo': async () => ({body: await createImage().png().toBuffer()}),
+  'PUT /me/contact-method': () => ({body: {kind: 'instagram', address: 'maya'}}),
+  'PATCH /team/page': () => ({body: {color: 'green'}}),
+  'PUT /team/logo': async () => ({body: await createImage().png().toBuffer()}),
+  'POST /team/buttons': () => ({body: button}),
+  'PUT /team/buttons/{id}': async ({leader}) => ({
+    params: (await leader.client.post('/team/buttons').send(button).expect(201)).body,
+    body: button,
+  }),
+  'DELETE /team/buttons/{id}': () => ({params: {id: randomUUID()}}),
+  'POST /s/{slug}/clicks': () => ({body: {kind: 'interest'}}),
+  'POST /s/{slug}/opens': () => ({body: {openId: randomUUID()}}),
   'POST /s/{slug}/progress': () => ({body: {watchedSec: 1}}),
 
   'POST /posts': () => ({body: {id: randomUUID(), text: 'Good morning'}}),

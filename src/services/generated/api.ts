@@ -257,6 +257,45 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/auth/session`, method: "DELETE" }),
     }),
+    setPhoto: build.mutation<SetPhotoApiResponse, SetPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/me/photo`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
+    deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
+      query: () => ({ url: `/me/photo`, method: "DELETE" }),
+    }),
+    setContactMethod: build.mutation<
+      SetContactMethodApiResponse,
+      SetContactMethodApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/contact-method`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
+    deleteContactMethod: build.mutation<
+      DeleteContactMethodApiResponse,
+      DeleteContactMethodApiArg
+    >({
+      query: () => ({ url: `/me/contact-method`, method: "DELETE" }),
+    }),
+    setTeamLogo: build.mutation<SetTeamLogoApiResponse, SetTeamLogoApiArg>({
+      query: (queryArg) => ({
+        url: `/team/logo`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
+    deleteTeamLogo: build.mutation<
+      DeleteTeamLogoApiResponse,
+      DeleteTeamLogoApiArg
+    >({
+      query: () => ({ url: `/team/logo`, method: "DELETE" }),
+    }),
     exportLibrary: build.query<ExportLibraryApiResponse, ExportLibraryApiArg>({
       query: () => ({ url: `/library/export` }),
     }),
@@ -595,6 +634,48 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getTeamPage: build.query<GetTeamPageApiResponse, GetTeamPageApiArg>({
+      query: () => ({ url: `/team/page` }),
+    }),
+    updateTeamPage: build.mutation<
+      UpdateTeamPageApiResponse,
+      UpdateTeamPageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/page`,
+        method: "PATCH",
+        body: queryArg,
+      }),
+    }),
+    createTeamButton: build.mutation<
+      CreateTeamButtonApiResponse,
+      CreateTeamButtonApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/buttons`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    updateTeamButton: build.mutation<
+      UpdateTeamButtonApiResponse,
+      UpdateTeamButtonApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/buttons/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.pageButtonInput,
+      }),
+    }),
+    deleteTeamButton: build.mutation<
+      DeleteTeamButtonApiResponse,
+      DeleteTeamButtonApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/buttons/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
     createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
       query: (queryArg) => ({ url: `/teams`, method: "POST", body: queryArg }),
     }),
@@ -783,6 +864,18 @@ export type VerifyCodeApiResponse = /** status 200 Success */ Session;
 export type VerifyCodeApiArg = CodeVerification;
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
+export type SetPhotoApiResponse = unknown;
+export type SetPhotoApiArg = Blob;
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = void;
+export type SetContactMethodApiResponse = unknown;
+export type SetContactMethodApiArg = ContactMethod;
+export type DeleteContactMethodApiResponse = unknown;
+export type DeleteContactMethodApiArg = void;
+export type SetTeamLogoApiResponse = /** status 200 Success */ TeamPage;
+export type SetTeamLogoApiArg = Blob;
+export type DeleteTeamLogoApiResponse = /** status 200 Success */ TeamPage;
+export type DeleteTeamLogoApiArg = void;
 export type ExportLibraryApiResponse = /** status 200 Success */ CsvFile;
 export type ExportLibraryApiArg = void;
 export type ExportTeamStatsApiResponse = /** status 200 Success */ CsvFile;
@@ -935,6 +1028,19 @@ export type GetLastShareApiArg = {
   contactId?: string;
   recipientName?: string;
 };
+export type GetTeamPageApiResponse = /** status 200 Success */ TeamPage;
+export type GetTeamPageApiArg = void;
+export type UpdateTeamPageApiResponse = /** status 200 Success */ TeamPage;
+export type UpdateTeamPageApiArg = TeamPageUpdate;
+export type CreateTeamButtonApiResponse = /** status 201 Success */ PageButton;
+export type CreateTeamButtonApiArg = PageButtonInput;
+export type UpdateTeamButtonApiResponse = /** status 200 Success */ PageButton;
+export type UpdateTeamButtonApiArg = {
+  id: string;
+  pageButtonInput: PageButtonInput;
+};
+export type DeleteTeamButtonApiResponse = unknown;
+export type DeleteTeamButtonApiArg = string;
 export type CreateTeamApiResponse = /** status 201 Success */ Team;
 export type CreateTeamApiArg = NewTeam;
 export type UpdateTeamApiResponse = /** status 200 Success */ Team;
@@ -977,6 +1083,7 @@ export type ReceiveEventsApiResponse =
     "feed:post": Post;
     "item:updated": LibraryChange;
     "push:message": PushMessage;
+    "share:clicked": ShareClick;
     "share:opened": ShareProgress;
     "team:updated": TeamChange;
     "upload:progress": ConversionProgress;
@@ -1227,10 +1334,18 @@ export type ItemUpdate = {
 export type PreviewUrl = {
   url: string;
 };
-export type User = {
+export type ContactMethod = {
+  kind: "whatsapp" | "sms" | "instagram" | "email";
+  /** A phone number with its country code, an Instagram username or an email address */
+  address: string;
+};
+export type Profile = {
   id: string;
   email: string;
   displayName: string | null;
+  /** Needs no signed URL */
+  photoPath: string | null;
+  contactMethod: ContactMethod | null;
 };
 export type Language = "en" | "es" | "pt" | "fr" | "de";
 export type Team = {
@@ -1281,7 +1396,7 @@ export type Subscription = {
   expiresAt: string | null;
 };
 export type Account = {
-  user: User;
+  user: Profile;
   team: Team | null;
   membership: Membership | null;
   permissions: Permission[];
@@ -1299,6 +1414,11 @@ export type AccountUpdate = {
 export type CodeRequest = {
   email: string;
 };
+export type User = {
+  id: string;
+  email: string;
+  displayName: string | null;
+};
 export type Session = {
   token: string;
   user: User;
@@ -1309,6 +1429,32 @@ export type CodeVerification = {
   code: string;
   /** Random and secret. A retry with the same one returns the same session */
   attemptId?: string;
+};
+export type TeamColorName =
+  "blue" | "teal" | "green" | "orange" | "red" | "pink" | "purple" | "charcoal";
+export type PageButton = {
+  id: string;
+  label: string;
+  labels: {
+    en?: string;
+    es?: string;
+    pt?: string;
+    fr?: string;
+    de?: string;
+  };
+  url: string;
+};
+export type TeamPage = {
+  color: TeamColorName;
+  colorChoices: {
+    name: TeamColorName;
+    primary: string;
+    tint: string;
+  }[];
+  logoPath: string | null;
+  isInterestEnabled: boolean;
+  /** For every item that does not choose its own */
+  buttons: PageButton[];
 };
 export type CsvFile = {
   fileName: string;
@@ -1659,6 +1805,25 @@ export type LastShare = {
   recipientName: string;
   createdAt: string;
 };
+export type TeamPageUpdate = {
+  color?: TeamColorName;
+  isInterestEnabled?: boolean;
+};
+export type PageButtonInput = {
+  /** Chosen by the client, so that a retry adds no second button */
+  id?: string;
+  label: string;
+  /** By language. A page whose language has none shows `label` */
+  labels?: {
+    en?: string;
+    es?: string;
+    pt?: string;
+    fr?: string;
+    de?: string;
+  };
+  /** May hold placeholders */
+  url: string;
+};
 export type NewTeam = {
   name: string;
 };
@@ -1715,6 +1880,9 @@ export type LibraryChange = {
   items: Item[];
   itemPositions: ItemPosition[];
   deletedItemIds: string[];
+};
+export type ShareClick = {
+  shareId: string;
 };
 export type ShareProgress = {
   id: string;

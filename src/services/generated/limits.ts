@@ -12,6 +12,8 @@ export const limits = {
   "memberFieldsPerTeam": 5,
   "memberFieldNameLength": 30,
   "memberFieldTextLength": 100,
+  "buttonLabelLength": 30,
+  "buttonsPerPage": 2,
   "postTextLength": 1000,
   "dailyGoal": 500,
   "categoriesPerTeam": 200,
@@ -26,6 +28,7 @@ export const limits = {
   "inlinePdfPages": 1000,
   "pictureBytes": 62914560,
   "pictureMegapixels": 210,
+  "profilePictureBytes": 15728640,
   "voiceNoteBytes": 10485760,
   "voiceNoteSeconds": 180
 } as const;

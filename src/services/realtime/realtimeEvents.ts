@@ -4,6 +4,7 @@ import type {
   Post,
   PostDeletion,
   PushMessage,
+  ShareClick,
   ShareProgress,
   TeamChange,
 } from '../generated/api';
@@ -15,6 +16,7 @@ export const libraryChangeReceived = createAction<LibraryChange>('realtime/libra
 export const postReceived = createAction<Post>('realtime/postReceived');
 export const postDeletionReceived = createAction<PostDeletion>('realtime/postDeletionReceived');
 export const pushMessageReceived = createAction<PushMessage>('realtime/pushMessageReceived');
+export const shareClickReceived = createAction<ShareClick>('realtime/shareClickReceived');
 export const shareProgressReceived = createAction<ShareProgress>('realtime/shareProgressReceived');
 export const teamChangeReceived = createAction<TeamChange>('realtime/teamChangeReceived');
 
@@ -24,6 +26,7 @@ export const actionsByEventName = {
   'feed:post': postReceived,
   'item:updated': libraryChangeReceived,
   'push:message': pushMessageReceived,
+  'share:clicked': shareClickReceived,
   'share:opened': shareProgressReceived,
   'team:updated': teamChangeReceived,
 };

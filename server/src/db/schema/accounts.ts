@@ -1,11 +1,21 @@
-import {index, integer, pgTable, text, timestamp, uuid} from 'drizzle-orm/pg-core';
+import {index, integer, jsonb, pgTable, text, timestamp, uuid} from 'drizzle-orm/pg-core';
 import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
 
-/** A deleted user keeps a row, without `email` and `displayName`, so that team totals hold. */
+export const contactMethodKinds = ['whatsapp', 'sms', 'instagram', 'email'] as const;
+
+/** How recipients can write to a user. `address` is a phone number, a handle or an email address. */
+export interface ContactMethod {
+  kind: (typeof contactMethodKinds)[number];
+  address: string;
+}
+
+/** A deleted user keeps a row, without their personal data, so that team totals hold. */
 export const users = pgTable('users', {
   id: idColumn,
   email: text().unique(),
   displayName: text(),
+  photoKey: text(),
+  contactMethod: jsonb().$type<ContactMethod>(),
   createdAt: createdAtColumn,
   deletedAt: timestamp(timestampOptions),
 });

@@ -12,6 +12,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import {idColumn, timestampOptions} from '../columns.ts';
+import type {StoredButton} from './teamPages.ts';
 import {teams} from './teams.ts';
 
 export const itemType = pgEnum('item_type', ['script', 'video', 'guide', 'pdf', 'link', 'image']);
@@ -86,6 +87,8 @@ export const items = pgTable(
     /** In the leader's order. A column, so that the recipient's page needs no join. */
     pictures: jsonb().$type<StoredPicture[]>().notNull().default([]),
     followUpItemId: uuid().references((): AnyPgColumn => items.id, {onDelete: 'set null'}),
+    /** Null shows the team's buttons on the recipient's page, and an empty list shows none. */
+    buttons: jsonb().$type<StoredButton[]>(),
     /** For members alone: it cannot be shared, and the links that were sent do not show it. */
     isTeamOnly: boolean().notNull().default(false),
     /** Incremented by every save from the editor, which sends it back to detect a conflict. */

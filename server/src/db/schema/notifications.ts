@@ -24,6 +24,8 @@ export const pushMessages = pgTable(
   {
     shareId: uuid().notNull(),
     userId: uuid().notNull(),
+    /** Null for a message about an open. */
+    clickId: uuid(),
     createdAt: createdAtColumn,
   },
   table => [primaryKey({columns: [table.userId, table.createdAt, table.shareId]})],

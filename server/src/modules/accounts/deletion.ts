@@ -9,6 +9,7 @@ import {getAccountRoom} from '../../realtime/rooms.ts';
 import {deleteUserSessions} from '../auth/sessions.ts';
 import {deleteSignInCode} from '../auth/signInCodes.ts';
 import {deleteAuthorPosts, publishPostDeletions} from '../feed/service.ts';
+import {enqueueDirectoryDeletion} from '../media/jobQueue.ts';
 import {anonymizeUserShares} from '../shares/anonymizeShares.ts';
 import {releaseUserSubscriptions} from '../subscriptions/service.ts';
 import {deleteMembership, deleteUserMemberships, publishMembersChange} from '../teams/members.ts';
@@ -49,6 +50,8 @@ export async function deleteAccount(
     }
     await retainRemovals(transaction, config.SECRET_KEY, user);
     await anonymizeUser(transaction, userId);
+    // The user's own directory holds their photo.
+    await enqueueDirectoryDeletion(transaction, userId);
     await deleteSignInCode(transaction, config.SECRET_KEY, user.email);
     await erasePersonalData(transaction, userId);
     await enqueueJob(

@@ -5,11 +5,11 @@ import {permissionNames} from '../../permissions.ts';
 import {memberFieldSchema} from '../memberFields/schemas.ts';
 import {subscriptionSchema} from '../subscriptions/schemas.ts';
 import {membershipSchema, teamSchema} from '../teams/schemas.ts';
-import {userSchema} from '../users/schemas.ts';
+import {profileSchema} from '../users/schemas.ts';
 
 export const accountSchema = z
   .object({
-    user: userSchema,
+    user: profileSchema,
     team: z.union([teamSchema, z.null()]),
     membership: z.union([membershipSchema, z.null()]),
     permissions: z.array(z.enum(permissionNames).meta({id: 'Permission'})),

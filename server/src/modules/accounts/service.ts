@@ -1,8 +1,9 @@
 import type {Dependencies} from '../../dependencies.ts';
 import type {Caller} from '../../http/caller.ts';
+import {getPicturePath} from '../media/pictures.ts';
 import {listMemberFields, presentMemberField} from '../memberFields/queries.ts';
 import {presentTeam} from '../teams/service.ts';
-import {setDisplayName} from '../users/service.ts';
+import {getPublicDetails, setDisplayName} from '../users/service.ts';
 import type {Account} from './schemas.ts';
 
 export async function getAccount(
@@ -11,8 +12,9 @@ export async function getAccount(
 ): Promise<Account> {
   const {user, team, membership, permissions, subscription} = caller;
   const fields = team ? await listMemberFields(database, team.id) : [];
+  const {photoKey, contactMethod} = await getPublicDetails(database, user.id);
   return {
-    user,
+    user: {...user, photoPath: getPicturePath(photoKey), contactMethod},
     team: team && presentTeam(config, team, permissions),
     membership,
     permissions,

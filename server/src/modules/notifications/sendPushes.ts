@@ -1,11 +1,10 @@
 import type {Dependencies} from '../../dependencies.ts';
 import {composeMessage, type PushSubject} from './composeMessage.ts';
 
+export type PushedShare = PushSubject & {pushedAt: Date | null};
+
 /** Sends a message for each share with a `pushedAt`. A failure is logged and never fails an open. */
-export function sendPushes(
-  {logger, pushSender}: Dependencies,
-  shares: (PushSubject & {pushedAt: Date | null})[],
-): void {
+export function sendPushes({logger, pushSender}: Dependencies, shares: PushedShare[]): void {
   const messages = shares.flatMap(share =>
     share.pushedAt ? composeMessage(share, share.pushedAt) : [],
   );

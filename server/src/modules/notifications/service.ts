@@ -1,5 +1,6 @@
 import {and, desc, eq, gt, gte, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
+import {clicks} from '../../db/schema/clicks.ts';
 import {items} from '../../db/schema/library.ts';
 import {deviceTokens, pushMessages} from '../../db/schema/notifications.ts';
 import {isSharedItem, shares} from '../../db/schema/shares.ts';
@@ -29,6 +30,7 @@ export async function listPushMessages(database: Database, caller: Caller): Prom
       userId: shares.userId,
       recipientName: shares.recipientName,
       itemType: items.type,
+      click: {kind: clicks.kind, label: clicks.label},
       createdAt: pushMessages.createdAt,
     })
     .from(pushMessages)
@@ -38,6 +40,7 @@ export async function listPushMessages(database: Database, caller: Caller): Prom
       and(eq(shares.id, pushMessages.shareId), eq(shares.pushedAt, pushMessages.createdAt)),
     )
     .leftJoin(items, isSharedItem)
+    .leftJoin(clicks, eq(clicks.id, pushMessages.clickId))
     .where(
       and(
         eq(pushMessages.userId, caller.user.id),

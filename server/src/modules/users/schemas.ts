@@ -1,4 +1,6 @@
 import {z} from 'zod';
+import {contactMethodKinds} from '../../db/schema/accounts.ts';
+import {createTextSchema} from '../../http/validation.ts';
 import {limits} from '../../limits.ts';
 
 const EMAIL_MESSAGE = 'Enter an email address like you@example.com.';
@@ -14,3 +16,20 @@ export const emailSchema = z
 export const userSchema = z
   .object({id: z.uuid(), email: z.string(), displayName: z.string().nullable()})
   .meta({id: 'User'});
+
+export const contactMethodSchema = z
+  .object({
+    kind: z.enum(contactMethodKinds),
+    address: createTextSchema('The address', limits.emailLength).describe(
+      'A phone number with its country code, an Instagram username or an email address',
+    ),
+  })
+  .meta({id: 'ContactMethod'});
+
+export const profileSchema = z
+  .object({
+    ...userSchema.shape,
+    photoPath: z.string().nullable().describe('Needs no signed URL'),
+    contactMethod: z.union([contactMethodSchema, z.null()]),
+  })
+  .meta({id: 'Profile'});

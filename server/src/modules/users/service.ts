@@ -1,7 +1,7 @@
 import {and, eq, isNull, type SQLWrapper} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
-import {users} from '../../db/schema/accounts.ts';
+import {users, type ContactMethod} from '../../db/schema/accounts.ts';
 
 export async function findOrCreateUser(
   database: Database,
@@ -27,11 +27,47 @@ export async function setDisplayName(
     .where(and(eq(users.id, userId), isNull(users.deletedAt)));
 }
 
+export async function getPublicDetails(
+  database: Database,
+  userId: string,
+): Promise<{photoKey: string | null; contactMethod: ContactMethod | null}> {
+  const columns = {photoKey: users.photoKey, contactMethod: users.contactMethod};
+  return getOnlyRow(await database.select(columns).from(users).where(eq(users.id, userId)));
+}
+
+/** Call it with the account locked. Returns the previous `photoKey`. */
+export async function replacePhotoKey(
+  transaction: Database,
+  userId: string,
+  photoKey: string | null,
+): Promise<string | null> {
+  const previous = await getPublicDetails(transaction, userId);
+  await transaction.update(users).set({photoKey}).where(eq(users.id, userId));
+  return previous.photoKey;
+}
+
+export async function setContactMethod(
+  database: Database,
+  userId: string,
+  contactMethod: ContactMethod | null,
+): Promise<void> {
+  await database
+    .update(users)
+    .set({contactMethod})
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)));
+}
+
 /** The row stays, so that team totals hold. */
 export async function anonymizeUser(transaction: Database, userId: string): Promise<void> {
   await transaction
     .update(users)
-    .set({email: null, displayName: null, deletedAt: new Date()})
+    .set({
+      email: null,
+      displayName: null,
+      photoKey: null,
+      contactMethod: null,
+      deletedAt: new Date(),
+    })
     .where(eq(users.id, userId));
 }
 
