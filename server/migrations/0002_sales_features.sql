@@ -51,6 +51,24 @@ CREATE TABLE "member_fields" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "playbook_items" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"team_id" uuid NOT NULL,
+	"sort_index" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "playbook_progress" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"opened_item_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"has_keyboard" boolean DEFAULT false NOT NULL,
+	"is_onboarded" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feed_views" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"seen_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "replaced_goals" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"team_id" uuid NOT NULL,
@@ -95,6 +113,9 @@ ALTER TABLE "items" ADD COLUMN "pictures" jsonb DEFAULT '[]'::jsonb NOT NULL;-->
 ALTER TABLE "items" ADD COLUMN "buttons" jsonb;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "is_team_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD COLUMN "click_id" uuid;--> statement-breakpoint
+ALTER TABLE "posts" ADD COLUMN "item_id" uuid;--> statement-breakpoint
+ALTER TABLE "posts" ADD COLUMN "is_pinned" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "posts" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "activities" ADD COLUMN "source_share_id" uuid;--> statement-breakpoint
 ALTER TABLE "open_events" ADD COLUMN "viewed_page_count" integer;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "contact_id" uuid;--> statement-breakpoint
@@ -105,6 +126,7 @@ ALTER TABLE "shares" ADD COLUMN "page_count" integer;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "follow_up_id" uuid;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "is_follow_up_provisional" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "conversion_id" uuid;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "are_posts_muted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "teams" ADD COLUMN "language" "language" DEFAULT 'en' NOT NULL;--> statement-breakpoint
 ALTER TABLE "teams" ADD COLUMN "follow_up_item_id" uuid;--> statement-breakpoint
 ALTER TABLE "uploads" ADD COLUMN "width" integer;--> statement-breakpoint
@@ -114,6 +136,10 @@ ALTER TABLE "contacts" ADD CONSTRAINT "contacts_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_field_values" ADD CONSTRAINT "member_field_values_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_fields" ADD CONSTRAINT "member_fields_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playbook_items" ADD CONSTRAINT "playbook_items_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playbook_items" ADD CONSTRAINT "playbook_items_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playbook_progress" ADD CONSTRAINT "playbook_progress_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_views" ADD CONSTRAINT "feed_views_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replaced_goals" ADD CONSTRAINT "replaced_goals_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retained_removals" ADD CONSTRAINT "retained_removals_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_shares" ADD CONSTRAINT "deleted_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -126,9 +152,14 @@ CREATE INDEX "contacts_label_index" ON "contacts" USING btree ("user_id",("label
 CREATE INDEX "contacts_last_label_word_index" ON "contacts" USING btree ("user_id",(substring("label_key", ' ([^ ]+)$') collate "C"),"active_at" desc) WHERE (substring("contacts"."label_key", ' ([^ ]+)$') collate "C") is not null;--> statement-breakpoint
 CREATE INDEX "member_field_values_team_index" ON "member_field_values" USING btree ("team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "member_fields_team_key_unique" ON "member_fields" USING btree ("team_id","key");--> statement-breakpoint
+CREATE INDEX "playbook_items_team_index" ON "playbook_items" USING btree ("team_id","sort_index");--> statement-breakpoint
 CREATE INDEX "replaced_goals_team_index" ON "replaced_goals" USING btree ("team_id","replaced_at");--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "posts_item_index" ON "posts" USING btree ("item_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "posts_pinned_unique" ON "posts" USING btree ("team_id") WHERE "posts"."is_pinned";--> statement-breakpoint
 CREATE INDEX "activities_share_index" ON "activities" USING btree ("share_id","kind");--> statement-breakpoint
+CREATE INDEX "activities_conversion_index" ON "activities" USING btree ("user_id","team_id","at") WHERE "activities"."kind" = 'conversion';--> statement-breakpoint
 CREATE INDEX "shares_contact_index" ON "shares" USING btree ("contact_id","created_at") WHERE "shares"."contact_id" is not null;--> statement-breakpoint
 CREATE INDEX "shares_follow_up_index" ON "shares" USING btree ("follow_up_id") WHERE "shares"."follow_up_id" is not null;--> statement-breakpoint
 CREATE INDEX "shares_conversion_index" ON "shares" USING btree ("conversion_id") WHERE "shares"."conversion_id" is not null;--> statement-breakpoint

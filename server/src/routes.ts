@@ -2,6 +2,7 @@ import type {Route} from './http/route.ts';
 import {accountRoutes} from './modules/accounts/routes.ts';
 import {authRoutes} from './modules/auth/routes.ts';
 import {brandingRoutes} from './modules/branding/routes.ts';
+import {coachingRoutes} from './modules/coaching/routes.ts';
 import {exportRoutes} from './modules/exports/routes.ts';
 import {favoriteRoutes} from './modules/favorites/routes.ts';
 import {feedRoutes} from './modules/feed/routes.ts';
@@ -27,6 +28,7 @@ export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...brandingRoutes,
+  ...coachingRoutes,
   ...exportRoutes,
   ...favoriteRoutes,
   ...feedRoutes,

@@ -30,3 +30,8 @@ export function getLibraryRoom(teamId: string, scope: LibraryScope): string {
 export function getPermissionRoom(teamId: string, permission: Permission): string {
   return `permission:${teamId}:${permission}`;
 }
+
+/** The members who have not muted posts. */
+export function getPostNotificationRoom(teamId: string): string {
+  return `post-notifications:${teamId}`;
+}

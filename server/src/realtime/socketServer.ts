@@ -13,6 +13,7 @@ import {
   getLibraryRoom,
   getMemberRoom,
   getPermissionRoom,
+  getPostNotificationRoom,
   getSessionRoom,
   getTeamRoom,
 } from './rooms.ts';
@@ -32,6 +33,7 @@ function listRooms(caller: Caller): string[] {
     ...accountRooms,
     getMemberRoom(caller.user.id),
     getTeamRoom(caller.team.id),
+    ...(caller.membership.arePostsMuted ? [] : [getPostNotificationRoom(caller.team.id)]),
     getLibraryRoom(caller.team.id, getLibraryScope(caller.permissions)),
     ...caller.permissions.map(permission => getPermissionRoom(caller.team.id, permission)),
   ];

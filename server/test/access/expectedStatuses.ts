@@ -37,6 +37,7 @@ POST /subscription/notifications  public  400
 POST /teams  createTeam  201
 POST /invites/lookup  joinTeam  200
 POST /memberships  joinTeam  201
+PATCH /membership  member  204
 DELETE /membership  leaveTeam  204
 PATCH /team  leader  200
 DELETE /team  owner  204
@@ -108,11 +109,19 @@ DELETE /favorites/{itemId}  member  204
 
 GET /posts  member  200
 POST /posts  leader  201
+PATCH /posts/{id}  leader  200  404
+PUT /posts/{id}/view  member  204  404
 DELETE /posts/{id}  leader  204  404
 GET /stats/today  member  200
 GET /stats/week  member  200
 GET /stats/team  leader  200
 GET /stats/team/members  leader  200
+GET /team/coaching  leader  200
+GET /team/coaching/members  leader  200
+GET /team/members/{userId}  leader  200  404
+GET /playbook  member  200
+PUT /playbook  leader  204  404
+PATCH /playbook/progress  member  204
 GET /stats/team/export  leader  200
 `;
 

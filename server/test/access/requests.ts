@@ -20,6 +20,12 @@ async function createUpload({leader, caller, item}) {
   };
 }
 
+async function createPost({leader}) {
+  const post = {id: randomUUID(), text: 'Good morning'};
+  await leader.client.post('/posts').send(post).expect(201);
+  return post;
+}
+
 /** For each route that needs them: a valid `body`, `query`, `headers` and path `params`. */
 const requestBuilders = {
   'POST /auth/code': () => ({body: {email: generateEmail()}}),
@@ -116,11 +122,18 @@ const requestBuilders = {
   'POST /s/{slug}/progress': () => ({body: {watchedSec: 1}}),
 
   'POST /posts': () => ({body: {id: randomUUID(), text: 'Good morning'}}),
-  'DELETE /posts/{id}': async ({leader}) => {
-    const post = {id: randomUUID(), text: 'Good morning'};
-    await leader.client.post('/posts').send(post).expect(201);
-    return {params: post};
-  },
+  'PATCH /posts/{id}': async scenario => ({
+    params: await createPost(scenario),
+    body: {isPinned: true},
+  }),
+  'PUT /posts/{id}/view': async scenario => ({params: await createPost(scenario)}),
+  'DELETE /posts/{id}': async scenario => ({params: await createPost(scenario)}),
+  'PATCH /membership': () => ({body: {arePostsMuted: true}}),
+  'GET /team/coaching': () => ({query: {timeZone}}),
+  'GET /team/coaching/members': () => ({query: {group: 'new'}}),
+  'GET /team/members/{userId}': ({leader}) => ({params: leader, query: {timeZone}}),
+  'PUT /playbook': ({item}) => ({body: {itemIds: [item.id]}}),
+  'PATCH /playbook/progress': () => ({body: {hasKeyboard: true}}),
   'GET /stats/today': () => ({query: {timeZone}}),
   'GET /stats/week': () => ({query: {timeZone}}),
   'GET /stats/team': () => ({query: {timeZone}}),

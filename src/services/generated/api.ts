@@ -296,6 +296,46 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/team/logo`, method: "DELETE" }),
     }),
+    getCoachingSummary: build.query<
+      GetCoachingSummaryApiResponse,
+      GetCoachingSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/coaching`,
+        params: {
+          timeZone: queryArg,
+        },
+      }),
+    }),
+    listGroupMembers: build.query<
+      ListGroupMembersApiResponse,
+      ListGroupMembersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/coaching/members`,
+        params: {
+          group: queryArg.group,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getMemberDetail: build.query<
+      GetMemberDetailApiResponse,
+      GetMemberDetailApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/members/${encodeURIComponent(String(queryArg.userId))}`,
+        params: {
+          timeZone: queryArg.timeZone,
+        },
+      }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/team/members/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
     exportLibrary: build.query<ExportLibraryApiResponse, ExportLibraryApiArg>({
       query: () => ({ url: `/library/export` }),
     }),
@@ -338,10 +378,23 @@ const injectedRtkApi = api.injectEndpoints({
     createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
       query: (queryArg) => ({ url: `/posts`, method: "POST", body: queryArg }),
     }),
+    updatePost: build.mutation<UpdatePostApiResponse, UpdatePostApiArg>({
+      query: (queryArg) => ({
+        url: `/posts/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.postUpdate,
+      }),
+    }),
     deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
       query: (queryArg) => ({
         url: `/posts/${encodeURIComponent(String(queryArg))}`,
         method: "DELETE",
+      }),
+    }),
+    markPostSeen: build.mutation<MarkPostSeenApiResponse, MarkPostSeenApiArg>({
+      query: (queryArg) => ({
+        url: `/posts/${encodeURIComponent(String(queryArg))}/view`,
+        method: "PUT",
       }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
@@ -434,6 +487,29 @@ const injectedRtkApi = api.injectEndpoints({
       ListPushMessagesApiArg
     >({
       query: () => ({ url: `/push-messages` }),
+    }),
+    getPlaybook: build.query<GetPlaybookApiResponse, GetPlaybookApiArg>({
+      query: () => ({ url: `/playbook` }),
+    }),
+    setPlaybookItems: build.mutation<
+      SetPlaybookItemsApiResponse,
+      SetPlaybookItemsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/playbook`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
+    savePlaybookProgress: build.mutation<
+      SavePlaybookProgressApiResponse,
+      SavePlaybookProgressApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/playbook/progress`,
+        method: "PATCH",
+        body: queryArg,
+      }),
     }),
     setTeamOnly: build.mutation<SetTeamOnlyApiResponse, SetTeamOnlyApiArg>({
       query: (queryArg) => ({
@@ -705,6 +781,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    updateMembership: build.mutation<
+      UpdateMembershipApiResponse,
+      UpdateMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/membership`,
+        method: "PATCH",
+        body: queryArg,
+      }),
+    }),
     leaveTeam: build.mutation<LeaveTeamApiResponse, LeaveTeamApiArg>({
       query: () => ({ url: `/membership`, method: "DELETE" }),
     }),
@@ -717,12 +803,6 @@ const injectedRtkApi = api.injectEndpoints({
           search: queryArg.search,
           cursor: queryArg.cursor,
         },
-      }),
-    }),
-    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
-      query: (queryArg) => ({
-        url: `/team/members/${encodeURIComponent(String(queryArg))}`,
-        method: "DELETE",
       }),
     }),
     allowRejoin: build.mutation<AllowRejoinApiResponse, AllowRejoinApiArg>({
@@ -876,6 +956,23 @@ export type SetTeamLogoApiResponse = /** status 200 Success */ TeamPage;
 export type SetTeamLogoApiArg = Blob;
 export type DeleteTeamLogoApiResponse = /** status 200 Success */ TeamPage;
 export type DeleteTeamLogoApiArg = void;
+export type GetCoachingSummaryApiResponse =
+  /** status 200 Success */ CoachingSummary;
+export type GetCoachingSummaryApiArg =
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */ string;
+export type ListGroupMembersApiResponse = /** status 200 Success */ GroupPage;
+export type ListGroupMembersApiArg = {
+  group: CoachingGroup;
+  cursor?: string;
+};
+export type GetMemberDetailApiResponse = /** status 200 Success */ MemberDetail;
+export type GetMemberDetailApiArg = {
+  userId: string;
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
+  timeZone: string;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = string;
 export type ExportLibraryApiResponse = /** status 200 Success */ CsvFile;
 export type ExportLibraryApiArg = void;
 export type ExportTeamStatsApiResponse = /** status 200 Success */ CsvFile;
@@ -894,8 +991,15 @@ export type ListPostsApiResponse = /** status 200 Success */ PostPage;
 export type ListPostsApiArg = string | undefined;
 export type CreatePostApiResponse = /** status 201 Success */ Post;
 export type CreatePostApiArg = NewPost;
+export type UpdatePostApiResponse = /** status 200 Success */ Post;
+export type UpdatePostApiArg = {
+  id: string;
+  postUpdate: PostUpdate;
+};
 export type DeletePostApiResponse = unknown;
 export type DeletePostApiArg = string;
+export type MarkPostSeenApiResponse = unknown;
+export type MarkPostSeenApiArg = string;
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: "ok";
 };
@@ -931,6 +1035,14 @@ export type SaveDeviceTokenApiArg = DeviceToken;
 export type ListPushMessagesApiResponse =
   /** status 200 Success */ PushMessageList;
 export type ListPushMessagesApiArg = void;
+export type GetPlaybookApiResponse = /** status 200 Success */ Playbook;
+export type GetPlaybookApiArg = void;
+export type SetPlaybookItemsApiResponse = unknown;
+export type SetPlaybookItemsApiArg = {
+  itemIds: string[];
+};
+export type SavePlaybookProgressApiResponse = unknown;
+export type SavePlaybookProgressApiArg = PlaybookProgressUpdate;
 export type SetTeamOnlyApiResponse = /** status 200 Success */ Item;
 export type SetTeamOnlyApiArg = {
   id: string;
@@ -1053,6 +1165,10 @@ export type LookUpInviteApiResponse = /** status 200 Success */ InvitePreview;
 export type LookUpInviteApiArg = Invite;
 export type JoinTeamApiResponse = /** status 201 Success */ Membership;
 export type JoinTeamApiArg = Invite;
+export type UpdateMembershipApiResponse = unknown;
+export type UpdateMembershipApiArg = {
+  arePostsMuted: boolean;
+};
 export type LeaveTeamApiResponse = unknown;
 export type LeaveTeamApiArg = void;
 export type ListMembersApiResponse = /** status 200 Success */ MemberPage;
@@ -1062,8 +1178,6 @@ export type ListMembersApiArg = {
   search?: string;
   cursor?: string;
 };
-export type RemoveMemberApiResponse = unknown;
-export type RemoveMemberApiArg = string;
 export type AllowRejoinApiResponse = unknown;
 export type AllowRejoinApiArg = string;
 export type SetMemberRoleApiResponse = unknown;
@@ -1081,8 +1195,10 @@ export type ReceiveEventsApiResponse =
   /** status 200 The payload of each event, by event name */ {
     "feed:deleted": PostDeletion;
     "feed:post": Post;
+    "feed:updated": Post;
     "item:updated": LibraryChange;
     "push:message": PushMessage;
+    "push:post": PostMessage;
     "share:clicked": ShareClick;
     "share:opened": ShareProgress;
     "team:updated": TeamChange;
@@ -1371,6 +1487,7 @@ export type Membership = {
   role: "leader" | "member";
   status: "active" | "removed";
   joinedAt: string;
+  arePostsMuted: boolean;
 };
 export type Permission =
   | "editLibrary"
@@ -1456,6 +1573,70 @@ export type TeamPage = {
   /** For every item that does not choose its own */
   buttons: PageButton[];
 };
+export type CoachingSummary = {
+  memberCount: number;
+  /** Active members who have shared since Monday */
+  sharedThisWeekCount: number;
+  countsByGroup: {
+    slowing_down: number;
+    not_started: number;
+    new: number;
+    first_conversion: number;
+  };
+};
+export type GroupMember = {
+  userId: string;
+  displayName: string | null;
+  role: "leader" | "member";
+  status: "active" | "removed";
+  joinedAt: string;
+  isSubscribed: boolean;
+  isOwner: boolean;
+  /** Tells apart members with the same name */
+  maskedEmail: string | null;
+  lastSharedAt: string | null;
+};
+export type GroupPage = {
+  members: GroupMember[];
+  nextCursor: string | null;
+};
+export type CoachingGroup =
+  "slowing_down" | "not_started" | "new" | "first_conversion";
+export type Member = {
+  userId: string;
+  displayName: string | null;
+  role: "leader" | "member";
+  status: "active" | "removed";
+  joinedAt: string;
+  isSubscribed: boolean;
+  isOwner: boolean;
+  /** Tells apart members with the same name */
+  maskedEmail: string | null;
+};
+export type MemberDetail = {
+  member: Member;
+  groups: CoachingGroup[];
+  lastSharedAt: string | null;
+  /** The last share, follow-up or conversion */
+  lastActiveAt: string | null;
+  /** Four weeks, ending with the current one. The rates and counts cover them */
+  weeks: {
+    weekStart: string;
+    shareCount: number;
+  }[];
+  /** Null without shares */
+  openRatePct: number | null;
+  followUpCount: number;
+  conversionCount: number;
+  playbook: {
+    doneCount: number;
+    stepCount: number;
+  };
+  fields: {
+    name: string;
+    hasValue: boolean;
+  }[];
+};
 export type CsvFile = {
   fileName: string;
   /** CSV with a byte-order mark and CRLF, to be saved as UTF-8 */
@@ -1465,24 +1646,43 @@ export type Post = {
   id: string;
   authorId: string;
   authorName: string;
+  isByFormerLeader: boolean;
   text: string | null;
   /** Exchange it for a URL at POST /media-urls */
   audioPath: string | null;
   audioSec: number | null;
   /** Loudness over time, each from 0 to 1 */
   waveform: number[] | null;
+  /** The attached library item */
+  itemId: string | null;
+  isPinned: boolean;
   createdAt: string;
+  editedAt: string | null;
 };
 export type PostPage = {
   posts: Post[];
   nextCursor: string | null;
+  /** Whichever page holds it */
+  pinnedPost: Post | null;
+  /** Later posts by others are new to the caller */
+  seenUntil: string;
+  /** By post ID. Empty without the permission publishPosts */
+  viewerCounts: {
+    [key: string]: number;
+  };
 };
 export type NewPost = {
-  /** Chosen by the client, so that a retry returns the same post */
+  /** Chosen by the client, so that a retry replaces the same post */
   id: string;
   text?: string | null;
+  itemId?: string | null;
   /** The caller's finished voice_note upload */
   uploadId?: string | null;
+};
+export type PostUpdate = {
+  text?: string | null;
+  itemId?: string | null;
+  isPinned?: boolean;
 };
 export type ImportItem = {
   /** Null unless several sheets are imported */
@@ -1553,8 +1753,37 @@ export type PushMessage = {
   title: string;
   body: string;
 };
+export type PostMessage = {
+  /** The same on every delivery, so that a device shows the message once */
+  id: string;
+  title: string;
+  body: string;
+  postId: string;
+  /** This user's devices do not show it */
+  authorId: string;
+};
 export type PushMessageList = {
   messages: PushMessage[];
+  postMessages: PostMessage[];
+};
+export type PlaybookStep = {
+  kind: "item" | "links" | "keyboard" | "share";
+  /** Null unless kind is item */
+  itemId: string | null;
+  isDone: boolean;
+};
+export type Playbook = {
+  /** The leader's items, then the member's set-up */
+  steps: PlaybookStep[];
+  ownerName: string | null;
+  /** True for a new member with steps left */
+  isShownOnHome: boolean;
+};
+export type PlaybookProgressUpdate = {
+  openedItemId?: string;
+  hasKeyboard?: true;
+  /** Hides the checklist from Home */
+  isOnboarded?: true;
 };
 export type TodayStats = {
   date: string;
@@ -1843,17 +2072,6 @@ export type InvitePreview = {
 export type Invite = {
   joinCode?: string;
   inviteToken?: string;
-};
-export type Member = {
-  userId: string;
-  displayName: string | null;
-  role: "leader" | "member";
-  status: "active" | "removed";
-  joinedAt: string;
-  isSubscribed: boolean;
-  isOwner: boolean;
-  /** Tells apart members with the same name */
-  maskedEmail: string | null;
 };
 export type MemberPage = {
   members: Member[];

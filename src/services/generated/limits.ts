@@ -15,6 +15,7 @@ export const limits = {
   "buttonLabelLength": 30,
   "buttonsPerPage": 2,
   "postTextLength": 1000,
+  "playbookItems": 10,
   "dailyGoal": 500,
   "categoriesPerTeam": 200,
   "itemsPerTeam": 5000,

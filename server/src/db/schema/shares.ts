@@ -141,6 +141,10 @@ export const activities = pgTable(
     index('activities_share_index').on(table.shareId, table.kind),
     index('activities_user_index').on(table.userId, table.at),
     index('activities_team_index').on(table.teamId, table.at),
+    // Finds a member's earlier conversions without reading their shares.
+    index('activities_conversion_index')
+      .on(table.userId, table.teamId, table.at)
+      .where(sql`${table.kind} = 'conversion'`),
   ],
 );
 

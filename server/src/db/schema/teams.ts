@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -50,6 +51,8 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: membershipRole().notNull(),
     status: membershipStatus().notNull().default('active'),
+    /** The member gets no notification of a post. */
+    arePostsMuted: boolean().notNull().default(false),
     joinedAt: timestamp(timestampOptions).notNull().defaultNow(),
   },
   table => [

@@ -8,7 +8,7 @@ import {enqueueJob} from '../../jobs/enqueueJob.ts';
 import {getAccountRoom} from '../../realtime/rooms.ts';
 import {deleteUserSessions} from '../auth/sessions.ts';
 import {deleteSignInCode} from '../auth/signInCodes.ts';
-import {deleteAuthorPosts, publishPostDeletions} from '../feed/service.ts';
+import {deleteAuthorPosts, publishPostDeletions} from '../feed/deletePosts.ts';
 import {enqueueDirectoryDeletion} from '../media/jobQueue.ts';
 import {anonymizeUserShares} from '../shares/anonymizeShares.ts';
 import {releaseUserSubscriptions} from '../subscriptions/service.ts';

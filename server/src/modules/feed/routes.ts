@@ -1,7 +1,16 @@
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
-import {newPostSchema, postListQuerySchema, postPageSchema, postSchema} from './schemas.ts';
-import {createPost, deletePost, listPosts} from './service.ts';
+import {deletePost} from './deletePosts.ts';
+import {listPosts} from './listPosts.ts';
+import {createPost, updatePost} from './savePost.ts';
+import {
+  newPostSchema,
+  postListQuerySchema,
+  postPageSchema,
+  postSchema,
+  postUpdateSchema,
+} from './schemas.ts';
+import {markPostSeen} from './views.ts';
 
 export const feedRoutes = [
   defineRoute({
@@ -13,7 +22,7 @@ export const feedRoutes = [
     query: postListQuerySchema,
     result: postPageSchema,
     handle: ({dependencies, caller, query}) =>
-      listPosts(dependencies.database, caller.team.id, query.cursor),
+      listPosts(dependencies.database, caller, query.cursor),
   }),
   defineRoute({
     operationId: 'createPost',
@@ -26,6 +35,29 @@ export const feedRoutes = [
     result: postSchema,
     successStatus: 201,
     handle: ({dependencies, caller, body}) => createPost(dependencies, caller, body),
+  }),
+  defineRoute({
+    operationId: 'updatePost',
+    summary: "Change a post's text or attached item, or pin or unpin it",
+    method: 'patch',
+    path: '/posts/:id',
+    access: 'subscribedMember',
+    permission: 'publishPosts',
+    params: idParamsSchema,
+    body: postUpdateSchema,
+    result: postSchema,
+    handle: ({dependencies, caller, params, body}) =>
+      updatePost(dependencies, caller, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'markPostSeen',
+    summary: 'Record that the caller has seen this post and all before it',
+    method: 'put',
+    path: '/posts/:id/view',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    handle: ({dependencies, caller, params}) =>
+      markPostSeen(dependencies.database, caller, params.id),
   }),
   defineRoute({
     operationId: 'deletePost',

@@ -1,4 +1,5 @@
 import {defineRoute} from '../../http/route.ts';
+import {listPostMessages} from './postMessages.ts';
 import {deviceTokenSchema, pushMessageListSchema} from './schemas.ts';
 import {listPushMessages, saveDeviceToken} from './service.ts';
 
@@ -22,6 +23,7 @@ export const notificationRoutes = [
     result: pushMessageListSchema,
     handle: async ({dependencies, caller}) => ({
       messages: await listPushMessages(dependencies.database, caller),
+      postMessages: await listPostMessages(dependencies.database, caller),
     }),
   }),
 ];

@@ -18,9 +18,15 @@ export const pushMessageSchema = z
   })
   .meta({id: 'PushMessage'});
 
+export const postMessageSchema = pushMessageSchema
+  .pick({id: true, title: true, body: true})
+  .extend({postId: z.uuid(), authorId: z.uuid().describe("This user's devices do not show it")})
+  .meta({id: 'PostMessage'});
+
 export const pushMessageListSchema = z
-  .object({messages: z.array(pushMessageSchema)})
+  .object({messages: z.array(pushMessageSchema), postMessages: z.array(postMessageSchema)})
   .meta({id: 'PushMessageList'});
 
 export type DeviceToken = z.output<typeof deviceTokenSchema>;
+export type PostMessage = z.output<typeof postMessageSchema>;
 export type PushMessage = z.output<typeof pushMessageSchema>;

@@ -43,7 +43,7 @@ export function getPeriod({firstDate, dayCount, timeZone}: DayRange): {start: Da
 /** Counts the activities that match `ownerFilter` on each day of `range`, oldest day first. */
 export async function countActivitiesByDay(
   database: Database,
-  ownerFilter: SQL,
+  ownerFilter: SQL | undefined,
   range: DayRange,
 ): Promise<DayCounts[]> {
   const dates = Array.from({length: range.dayCount}, (_, index) => addDays(range.firstDate, index));

@@ -2,6 +2,7 @@ import {defineRoute} from '../../http/route.ts';
 import {joinTeam, lookUpInvite} from './invites.ts';
 import {listMembers} from './listMembers.ts';
 import {allowRejoin, leaveTeam, removeMember} from './members.ts';
+import {setPostsMuted} from './postMuting.ts';
 import {setMemberRole, transferTeam} from './roles.ts';
 import {
   invitePreviewSchema,
@@ -9,6 +10,7 @@ import {
   memberPageSchema,
   memberQuerySchema,
   membershipSchema,
+  membershipUpdateSchema,
   newTeamSchema,
   roleUpdateSchema,
   teamSchema,
@@ -79,6 +81,16 @@ export const teamRoutes = [
     result: membershipSchema,
     successStatus: 201,
     handle: ({dependencies, caller, body}) => joinTeam(dependencies, caller, body),
+  }),
+  defineRoute({
+    operationId: 'updateMembership',
+    summary: "Turn the caller's notifications of posts off or on",
+    method: 'patch',
+    path: '/membership',
+    access: 'subscribedMember',
+    body: membershipUpdateSchema,
+    handle: ({dependencies, caller, body}) =>
+      setPostsMuted(dependencies, caller, body.arePostsMuted),
   }),
   defineRoute({
     operationId: 'leaveTeam',

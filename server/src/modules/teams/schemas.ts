@@ -37,8 +37,11 @@ export const membershipSchema = z
     role: z.enum(membershipRole.enumValues),
     status: z.enum(membershipStatus.enumValues),
     joinedAt: dateTimeSchema,
+    arePostsMuted: z.boolean(),
   })
   .meta({id: 'Membership'});
+
+export const membershipUpdateSchema = membershipSchema.pick({arePostsMuted: true});
 
 const teamNameSchema = createRequiredTextSchema('The team name', limits.nameLength);
 
