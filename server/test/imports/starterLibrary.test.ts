@@ -1,6 +1,6 @@
 import {beforeEach, expect, test} from 'vitest';
 import {starterRows} from '../../src/modules/imports/starterLibrary.ts';
-import {personalizeBody} from '../../src/modules/shares/shareText.ts';
+import {fillText} from '../../src/placeholders.ts';
 import {createLeader} from '../support/factories.ts';
 
 let leader;
@@ -29,6 +29,6 @@ test('it is added once', async () => {
 });
 
 test('no script leaves stray punctuation without a name', () => {
-  const texts = starterRows.map(row => personalizeBody(row.values.message, null));
+  const texts = starterRows.map(row => fillText(row.values.message, {}));
   expect(texts.filter(text => /,[.!?,]| [.!?,]|[{}]/.test(text))).toEqual([]);
 });

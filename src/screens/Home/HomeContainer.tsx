@@ -17,6 +17,7 @@ import {refreshShares} from '../../services/shares/shareSync';
 import {useGetSuggestionsQuery} from '../../services/suggestions/suggestions.api';
 import {LatestPostCard} from '../Feed/LatestPostCard';
 import {KeyboardInvitationCard} from '../KeyboardSetup/KeyboardInvitationCard';
+import {MissingFieldsCard} from '../MemberFields/OwnFields';
 import {MemberInvitationCard} from '../TeamSettings/MemberInvitationCard';
 import {FollowUpsCard} from './FollowUpsCard';
 import {GoalsCard, GoalsSkeleton} from './GoalsCard';
@@ -56,6 +57,7 @@ export function HomeContainer(): ReactElement {
         {error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
         <GoalsCard stats={today.stats} />
         <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
+        <MissingFieldsCard />
         {canManageMembers && <MemberInvitationCard />}
         <KeyboardInvitationCard />
         <RecentOpensCard

@@ -8,8 +8,9 @@ import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
 import {useEnvironment} from '../../hooks/useEnvironment';
 import {useAppSelector} from '../../hooks/useStore';
 import {useLazyGetAccountQuery} from '../../services/session/account.api';
-import {selectAccount} from '../../services/session/session.slice';
+import {isSubscribed, selectAccount} from '../../services/session/session.slice';
 import {KeyboardSettingsRow} from '../KeyboardSetup/KeyboardSettingsRow';
+import {OwnFieldsRow} from '../MemberFields/OwnFields';
 import {DeleteAccountRow, LeaveTeamRow, SignOutRow} from './ExitRows';
 import {IdentityCard} from './IdentityCard';
 import {OperatorContact} from './OperatorContact';
@@ -33,6 +34,7 @@ export function ProfileContainer(): ReactElement | null {
         {team && (
           <SettingsGroup>
             <TeamRow team={team} canManageMembers={permissions.includes('manageMembers')} />
+            {account.memberFields.length > 0 && isSubscribed(account) && <OwnFieldsRow />}
             <KeyboardSettingsRow />
           </SettingsGroup>
         )}

@@ -73,6 +73,12 @@ export const sessionSlice = createSlice({
           state.expiry = 'assumed';
         }
       })
+      .addMatcher(
+        accountApi.endpoints.setMemberFieldValue.matchFulfilled,
+        ({account}, {payload}) => {
+          Object.assign(account?.memberFields.find(({id}) => id === payload.id) ?? {}, payload);
+        },
+      )
       .addMatcher(verifyPurchase.matchFulfilled, (state, {payload}) => {
         if (state.account) {
           state.account.subscription = payload;

@@ -13,6 +13,7 @@ import {createContactNotFoundError} from '../contacts/errors.ts';
 import {buildRecipientUpsert} from '../contacts/service.ts';
 import {createItemNotFoundError} from '../library/errors.ts';
 import {createTeamOnlyError} from '../library/teamOnly.ts';
+import {assertMemberFieldsFilled} from '../memberFields/values.ts';
 import {lockAccount} from '../users/lockAccount.ts';
 import {
   createDailyLimitError,
@@ -37,6 +38,8 @@ const getContentQuery = definePreparedQuery(database =>
     .select({
       item: sharedItemColumns,
       isTeamOnly: items.isTeamOnly,
+      linkUrl: items.url,
+      guideBody: items.guideBody,
       versionId: versions.id,
       body: versions.body,
     })
@@ -56,15 +59,18 @@ const getContentQuery = definePreparedQuery(database =>
 /** The published item with the version that `input` names, or else its first. */
 async function getShareContent(
   database: Database,
-  teamId: string,
+  caller: MemberCaller,
   {itemId, versionId}: NewShare,
 ): Promise<ShareContent> {
-  const contents = await getContentQuery(database).execute({teamId, itemId});
+  const contents = await getContentQuery(database).execute({teamId: caller.team.id, itemId});
   if (contents[0]?.isTeamOnly) {
     throw createTeamOnlyError(itemId);
   }
   const content = versionId ? contents.find(row => row.versionId === versionId) : contents[0];
   if (content) {
+    const {item, body, linkUrl, guideBody} = content;
+    const title = item.recipientTitle ?? item.title;
+    await assertMemberFieldsFilled(database, caller, [title, body, linkUrl, guideBody]);
     return content;
   }
   throw versionId && contents.length > 0
@@ -145,7 +151,7 @@ async function insertShare(
   const userId = caller.user.id;
   const teamId = caller.team.id;
   const {isSent = true} = input;
-  const content = await getShareContent(database, teamId, input);
+  const content = await getShareContent(database, caller, input);
   return database.transaction(async transaction => {
     // The lock makes simultaneous shares of one user count each other.
     await lockAccount(transaction, userId);

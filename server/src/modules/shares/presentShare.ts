@@ -1,6 +1,7 @@
 import type {Config} from '../../config.ts';
 import type {ItemRow} from '../../db/schema/library.ts';
 import type {MemberCaller} from '../../http/caller.ts';
+import {buildPlaceholderValues} from '../../placeholders.ts';
 import {presentProgress, type ProgressColumns} from './progress.ts';
 import type {Share} from './schemas.ts';
 import {composeShareText} from './shareText.ts';
@@ -34,13 +35,16 @@ function presentItem(
 
 export function presentShare(config: Config, caller: MemberCaller, row: SelectedShare): Share {
   const url = `${config.PUBLIC_URL}/s/${row.slug}`;
+  // A link from a former team must not get this team's values.
+  const fieldValues = row.item?.teamId === caller.team.id ? caller.memberFieldValues : null;
+  const values = buildPlaceholderValues(row.recipientName, caller.user.displayName, fieldValues);
   return Object.assign(presentProgress(row), {
     itemId: row.item?.id ?? null,
     versionId: row.versionId,
     item: row.item && presentItem(row.item, caller),
     slug: row.slug,
     url,
-    text: composeShareText(row.body, row.recipientName, url),
+    text: composeShareText(row.body, values, url),
     contactId: row.contactId,
     recipientName: row.recipientName,
     channel: row.channel,

@@ -6,7 +6,7 @@ import {getInitials, sendPage} from '../../web/pages.ts';
 import {createTranslator, type Translate} from '../../web/translations.ts';
 import {getMediaPath} from '../media/service.ts';
 import {signPath} from '../media/signedUrls.ts';
-import {personalizeBody} from '../shares/shareText.ts';
+import {fillText} from '../../placeholders.ts';
 import {markdown} from './markdown.ts';
 import type {PageContent} from './pageContent.ts';
 import {renderMessage} from './renderMessage.ts';
@@ -56,7 +56,7 @@ export function sendItemPage(
     themeColor: teamColors[DEFAULT_TEAM_COLOR].primary,
     title: content.title,
     previewTitle: content.title,
-    messageHtml: renderMessage(personalizeBody(content.body ?? '', open?.recipientName ?? null)),
+    messageHtml: renderMessage(fillText(content.body ?? '', {first_name: open?.recipientName})),
     senderNameHtml: `<bdi>${markdown.utils.escapeHtml(senderFirstName)}</bdi>`,
     senderInitials: getInitials(senderName ?? ''),
     teamName: content.teamName,
