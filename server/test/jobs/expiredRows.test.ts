@@ -9,8 +9,8 @@ import {database, dependencies} from '../support/testServer.ts';
 const getDaysAgo = dayCount => sql`now() - make_interval(days => ${dayCount})`;
 
 test.each([
-  [1, 1],
-  [8, 0],
+  [15, 1],
+  [31, 0],
 ])('a push message of %i days ago leaves %i rows', async (dayCount, expectedCount) => {
   const leader = await createLeader();
   await openLink(await createShare(leader, await createItem(leader)));

@@ -1,34 +1,14 @@
-import {copyFile, mkdir, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-import {drizzle} from 'drizzle-orm/node-postgres';
-import {migrate} from 'drizzle-orm/node-postgres/migrator';
+import {readFile} from 'node:fs/promises';
 import supertest from 'supertest';
 import {beforeEach, expect, onTestFinished, test} from 'vitest';
 import {createTemporaryDatabase} from '../../dev/databases.ts';
 import {startTemporaryServer} from '../../dev/temporaryServer.ts';
 import {connectClient} from '../../src/db/connect.ts';
 import {migrateDatabase} from '../../src/db/migrate.ts';
-import {resolvePackagePath} from '../../src/paths.ts';
+import {applyMigrations} from '../support/migrations.ts';
 import {PHONE_USER_AGENT} from '../support/userAgents.ts';
 
 let databaseUrl, databaseClient;
-
-async function applyInitialMigration() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'pitchkey-migrations-'));
-  const journal = JSON.parse(await readFile(resolvePackagePath('migrations/meta/_journal.json')));
-  await mkdir(path.join(directory, 'meta'));
-  await writeFile(
-    path.join(directory, 'meta/_journal.json'),
-    JSON.stringify({...journal, entries: journal.entries.slice(0, 1)}),
-  );
-  await copyFile(
-    resolvePackagePath('migrations/0000_initial.sql'),
-    path.join(directory, '0000_initial.sql'),
-  );
-  await migrate(drizzle({client: databaseClient}), {migrationsFolder: directory});
-  await rm(directory, {recursive: true});
-}
 
 beforeEach(async () => {
   const database = await createTemporaryDatabase();
@@ -38,7 +18,7 @@ beforeEach(async () => {
     await databaseClient.end();
     await database.drop();
   });
-  await applyInitialMigration();
+  await applyMigrations(databaseClient, 1);
   await databaseClient.query(await readFile(new URL('initialData.sql', import.meta.url), 'utf8'));
 });
 
