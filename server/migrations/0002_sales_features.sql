@@ -126,6 +126,8 @@ ALTER TABLE "shares" ADD COLUMN "page_count" integer;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "follow_up_id" uuid;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "is_follow_up_provisional" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "conversion_id" uuid;--> statement-breakpoint
+ALTER TABLE "shares" ADD COLUMN "last_clicked_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "shares" ADD COLUMN "pending_click_id" uuid;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "are_posts_muted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "teams" ADD COLUMN "language" "language" DEFAULT 'en' NOT NULL;--> statement-breakpoint
 ALTER TABLE "teams" ADD COLUMN "follow_up_item_id" uuid;--> statement-breakpoint
@@ -165,4 +167,4 @@ CREATE INDEX "shares_follow_up_index" ON "shares" USING btree ("follow_up_id") W
 CREATE INDEX "shares_conversion_index" ON "shares" USING btree ("conversion_id") WHERE "shares"."conversion_id" is not null;--> statement-breakpoint
 CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id","recipient_search_key","is_sent");--> statement-breakpoint
 CREATE INDEX "shares_needs_follow_up_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null and "shares"."followed_up_at" is null and "shares"."conversion_id" is null;--> statement-breakpoint
-CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at") WHERE "shares"."is_sent";
+CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at","last_clicked_at") WHERE "shares"."is_sent";

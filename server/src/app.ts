@@ -9,7 +9,11 @@ import {createUploadRouter} from './modules/ingestion/uploads/router.ts';
 import {createFileRouter} from './modules/media/fileRouter.ts';
 import {createSiteRouter} from './modules/site/router.ts';
 import {createCardRouter} from './modules/tracking/cards/router.ts';
-import {createPreviewRouter, createTrackingHandlers} from './modules/tracking/router.ts';
+import {
+  createInterestFormHandlers,
+  createPreviewRouter,
+  createTrackingHandlers,
+} from './modules/tracking/router.ts';
 import {apiRoutes} from './routes.ts';
 import {createAssetRouter} from './web/assets.ts';
 
@@ -24,6 +28,7 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   // Express tries these in order, so the frequent requests come first.
   app.get(/^\/s(?:\/|$)/, createTrackingHandlers(dependencies));
   addApiRoutes(app, apiRoutes, dependencies);
+  app.post('/s/:slug', createInterestFormHandlers(dependencies));
   app.use('/previews', createPreviewRouter(dependencies));
   app.use('/cards', createCardRouter(dependencies));
   app.use('/pictures', createPictureRouter(dependencies));

@@ -7,6 +7,7 @@ import {
 } from '../modules/ingestion/jobs.ts';
 import {runDeleteAccountJob} from '../modules/operator/deleteAccountCommand.ts';
 import {runDetachTeamHistoryJob} from '../modules/shares/detachTeamHistory.ts';
+import {runPushClickJob} from '../modules/shares/recordClick.ts';
 import {runDisconnectRoomJob} from '../realtime/disconnectRoomJob.ts';
 import {deleteExpiredRows} from './deleteExpiredRows.ts';
 import {unlockInterruptedJobs, withRunnerLock} from './interruptedJobs.ts';
@@ -28,6 +29,7 @@ function createTaskList(dependencies: Dependencies): TaskList {
     deleteAccount: payload => runDeleteAccountJob(dependencies, payload),
     detachTeamHistory: payload => runDetachTeamHistoryJob(dependencies, payload),
     disconnectRoom: payload => runDisconnectRoomJob(dependencies, payload),
+    pushClick: payload => runPushClickJob(dependencies, payload),
     erasePersonalData: payload => runErasePersonalDataJob(dependencies, payload),
     unlockInterruptedJobs: () => unlockInterruptedJobs(database, Object.keys(taskList)),
   };

@@ -8,11 +8,16 @@ import {createTranslator} from './translations.ts';
 /** `<%= %>` escapes its value, so users' text stays text. */
 const templates = new Eta({views: resolvePackagePath('web/templates'), cache: true});
 
+export function renderTemplate(templateName: string, data: object): string {
+  return templates.render(templateName, data);
+}
+
+/** A browser reuses a `no-cache` page for Back and Forward alone, so those are not new opens. */
 export function sendPage(response: Response, templateName: string, data: object): void {
   response.setHeader('Content-Type', 'text/html; charset=utf-8');
-  response.setHeader('Cache-Control', 'no-store');
+  response.setHeader('Cache-Control', 'private, no-cache');
   response.setHeader('X-Robots-Tag', 'noindex');
-  response.end(templates.render(templateName, {...data, assetPath, icons: iconElements}));
+  response.end(renderTemplate(templateName, {...data, assetPath, icons: iconElements}));
 }
 
 export interface Notice {
@@ -25,8 +30,10 @@ export function sendNoticePage(response: Response, notice: Notice, language = 'e
   sendPage(response, 'notice', {...notice, language, t: createTranslator(language)});
 }
 
-/** The first letters of the first and last word of `name`, for an avatar. */
+/** The first letters of the first and last word of `name`. A note in brackets is not a word. */
 export function getInitials(name: string): string {
-  const letters = name.split(/\s+/).map(([firstCharacter = '']) => firstCharacter.toUpperCase());
-  return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
+  const words = name.replace(/[([].*?(?:[)\]]|$)/g, ' ').split(/\s+/);
+  const letters = words.flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const initials = letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters[0];
+  return (initials ?? name.match(/[^\s\p{P}]/u)?.[0] ?? '').toUpperCase();
 }

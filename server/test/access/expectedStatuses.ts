@@ -101,6 +101,8 @@ DELETE /shares/{id}/follow-up  member  200  404
 PUT /shares/{id}/conversion  member  200  404
 DELETE /shares/{id}/conversion  member  200  404
 PUT /shares/{id}/dismissal  member  204  404
+POST /s/{slug}/clicks  public  204
+POST /s/{slug}/opens  public  204
 POST /s/{slug}/progress  public  204
 GET /push-messages  member  200
 GET /suggestions  member  200

@@ -9,8 +9,8 @@ beforeEach(async () => {
   leader = await createLeader();
 });
 
-async function getPreviewPath(user, item) {
-  const {body} = await user.client.get(`/items/${item.id}/preview-url`).expect(200);
+async function getPreviewPath(user, item, query = {}) {
+  const {body} = await user.client.get(`/items/${item.id}/preview-url`).query(query).expect(200);
   return body.url.replace(dependencies.config.PUBLIC_URL, '');
 }
 
@@ -37,4 +37,12 @@ test('a preview stops working for a removed member', async () => {
 test('a draft has no preview', async () => {
   const draft = await createItem(leader, {type: 'video'});
   expect((await leader.client.get(`/items/${draft.id}/preview-url`)).status).toBe(404);
+});
+
+test('a preview shows the chosen version with the chosen name', async () => {
+  const versions = ['Hi', 'Hello'].map(label => ({label, body: `${label} {first_name}`}));
+  const item = await createItem(leader, {versions});
+  const choices = {versionId: item.versions[1].id, recipientName: 'Zoë/?'};
+  const {text} = await anonymousClient.get(await getPreviewPath(leader, item, choices));
+  expect(text).toContain('Hello Zoë/?');
 });

@@ -42,7 +42,7 @@ export function RecipientPageButton({itemId}: {itemId: string}): ReactElement {
 
   async function openPage(): Promise<void> {
     try {
-      const {url} = await getPreviewUrl(itemId).unwrap();
+      const {url} = await getPreviewUrl({id: itemId}).unwrap();
       await Linking.openURL(url);
     } catch (error) {
       showErrorToast(getErrorMessage(error));

@@ -11,6 +11,20 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.progressReport,
       }),
     }),
+    reportClick: build.mutation<ReportClickApiResponse, ReportClickApiArg>({
+      query: (queryArg) => ({
+        url: `/s/${encodeURIComponent(String(queryArg.slug))}/clicks`,
+        method: "POST",
+        body: queryArg.clickReport,
+      }),
+    }),
+    confirmOpen: build.mutation<ConfirmOpenApiResponse, ConfirmOpenApiArg>({
+      query: (queryArg) => ({
+        url: `/s/${encodeURIComponent(String(queryArg.slug))}/opens`,
+        method: "POST",
+        body: queryArg.openConfirmation,
+      }),
+    }),
     createShare: build.mutation<CreateShareApiResponse, CreateShareApiArg>({
       query: (queryArg) => ({ url: `/shares`, method: "POST", body: queryArg }),
     }),
@@ -219,7 +233,11 @@ const injectedRtkApi = api.injectEndpoints({
       GetItemPreviewUrlApiArg
     >({
       query: (queryArg) => ({
-        url: `/items/${encodeURIComponent(String(queryArg))}/preview-url`,
+        url: `/items/${encodeURIComponent(String(queryArg.id))}/preview-url`,
+        params: {
+          versionId: queryArg.versionId,
+          recipientName: queryArg.recipientName,
+        },
       }),
     }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
@@ -840,6 +858,16 @@ export type ReportProgressApiArg = {
   slug: string;
   progressReport: ProgressReport;
 };
+export type ReportClickApiResponse = unknown;
+export type ReportClickApiArg = {
+  slug: string;
+  clickReport: ClickReport;
+};
+export type ConfirmOpenApiResponse = unknown;
+export type ConfirmOpenApiArg = {
+  slug: string;
+  openConfirmation: OpenConfirmation;
+};
 export type CreateShareApiResponse = /** status 201 Success */ Share;
 export type CreateShareApiArg = NewShare;
 export type ListSharesApiResponse = /** status 200 Success */ SharePage;
@@ -931,7 +959,12 @@ export type DeleteItemApiArg = string;
 export type DeleteItemThumbnailApiResponse = /** status 200 Success */ Item;
 export type DeleteItemThumbnailApiArg = string;
 export type GetItemPreviewUrlApiResponse = /** status 200 Success */ PreviewUrl;
-export type GetItemPreviewUrlApiArg = string;
+export type GetItemPreviewUrlApiArg = {
+  id: string;
+  /** Defaults to the item's first version */
+  versionId?: string;
+  recipientName?: string;
+};
 export type GetAccountApiResponse = /** status 200 Success */ Account;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Success */ Account;
@@ -1226,6 +1259,15 @@ export type ProgressReport = {
   watchedSec: number;
   openId?: string;
 };
+export type ClickReport = {
+  kind: "interest" | "message" | "button";
+  /** Required for the kind `button` */
+  buttonId?: string | null;
+  openId?: string | null;
+};
+export type OpenConfirmation = {
+  openId: string;
+};
 export type ItemType = "script" | "video" | "guide" | "pdf" | "link" | "image";
 export type ShareChannel = "app" | "keyboard";
 export type Share = {
@@ -1291,6 +1333,11 @@ export type OpenEvent = {
   userAgentClass: "bot" | "human";
   watchPct: number | null;
 };
+export type Click = {
+  kind: "interest" | "message" | "button";
+  label: string;
+  clickedAt: string;
+};
 export type ShareDetail = {
   id: string;
   status: "sent" | "opened" | "watched";
@@ -1321,6 +1368,8 @@ export type ShareDetail = {
   convertedAt: string | null;
   /** The latest 50 human opens, newest first */
   events: OpenEvent[];
+  /** The first tap on each button, newest first */
+  clicks: Click[];
 };
 export type ShareChange = {
   /** Moves the share to this contact */
@@ -1450,10 +1499,10 @@ export type ItemUpdate = {
 export type PreviewUrl = {
   url: string;
 };
+export type ChatApp = "whatsapp" | "sms" | "instagram" | "messenger" | "email";
 export type ContactMethod = {
-  kind: "whatsapp" | "sms" | "instagram" | "email";
-  /** A phone number with its country code, an Instagram username or an email address */
-  address: string;
+  app: ChatApp;
+  handle: string;
 };
 export type Profile = {
   id: string;
@@ -1875,6 +1924,8 @@ export type VersionResult = {
   shareCount: number;
   /** Shares that were opened at least once */
   openedCount: number;
+  /** Shares on whose page a button was tapped */
+  clickedCount: number;
   conversionCount: number;
   isBest: boolean;
 };
@@ -1888,7 +1939,6 @@ export type Purchase = {
 export type StoreNotification = {
   signedPayload: string;
 };
-export type ChatApp = "whatsapp" | "sms" | "instagram" | "messenger" | "email";
 export type Contact = {
   id: string;
   name: string;

@@ -1,13 +1,6 @@
 import {index, integer, jsonb, pgTable, text, timestamp, uuid} from 'drizzle-orm/pg-core';
+import type {Chat} from '../../chatLinks.ts';
 import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
-
-export const contactMethodKinds = ['whatsapp', 'sms', 'instagram', 'email'] as const;
-
-/** How recipients can write to a user. `address` is a phone number, a handle or an email address. */
-export interface ContactMethod {
-  kind: (typeof contactMethodKinds)[number];
-  address: string;
-}
 
 /** A deleted user keeps a row, without their personal data, so that team totals hold. */
 export const users = pgTable('users', {
@@ -15,7 +8,8 @@ export const users = pgTable('users', {
   email: text().unique(),
   displayName: text(),
   photoKey: text(),
-  contactMethod: jsonb().$type<ContactMethod>(),
+  /** The chat that the Message button on the user's pages opens. */
+  contactMethod: jsonb().$type<Chat>(),
   createdAt: createdAtColumn,
   deletedAt: timestamp(timestampOptions),
 });

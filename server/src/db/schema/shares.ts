@@ -67,7 +67,10 @@ export const shares = pgTable(
     conversionId: uuid(),
     /** When the sender last dismissed this share's recipient from the follow-up suggestions. */
     dismissedAt: timestamp(timestampOptions),
-    /** When an open last pushed to the sender. It enforces the limit of one push an hour. */
+    lastClickedAt: timestamp(timestampOptions),
+    /** The click whose push waits for the end of the hour. Opens do not push meanwhile. */
+    pendingClickId: uuid(),
+    /** When the share last pushed to its sender. It enforces the limit of one push an hour. */
     pushedAt: timestamp(timestampOptions),
   },
   table => [
@@ -100,7 +103,7 @@ export const shares = pgTable(
     index('shares_item_index').on(table.itemId, table.userId, table.createdAt),
     // Covers the per-version counts. Indexing `openCount` or `lastOpenedAt` would slow every open.
     index('shares_version_index')
-      .on(table.versionId, table.firstOpenedAt, table.convertedAt)
+      .on(table.versionId, table.firstOpenedAt, table.convertedAt, table.lastClickedAt)
       .where(sql`${table.isSent}`),
   ],
 );

@@ -5,7 +5,6 @@ import {limits} from '../../limits.ts';
 import {teamPageSchema} from '../teamPages/schemas.ts';
 import {contactMethodSchema} from '../users/schemas.ts';
 import {setContactMethod} from '../users/service.ts';
-import {normalizeContactMethod} from './contactMethod.ts';
 import {setLogo, setPhoto, storePicture} from './pictures.ts';
 
 const pictureSchema = z
@@ -47,7 +46,7 @@ export const brandingRoutes = [
     access: 'signedIn',
     body: contactMethodSchema,
     handle: ({dependencies, caller, body}) =>
-      setContactMethod(dependencies.database, caller.user.id, normalizeContactMethod(body)),
+      setContactMethod(dependencies.database, caller.user.id, body),
   }),
   defineRoute({
     operationId: 'deleteContactMethod',

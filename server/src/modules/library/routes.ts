@@ -6,7 +6,7 @@ import {createCategory, deleteCategory, updateCategory} from './categories.ts';
 import {deleteItem} from './deleteItems.ts';
 import {itemActionRoutes} from './itemActionRoutes.ts';
 import {createItem, updateItem} from './items.ts';
-import {createPreviewUrl} from './previewUrl.ts';
+import {createPreviewUrl, previewChoicesSchema} from './previewUrl.ts';
 import {formatLibraryEtag} from './queries.ts';
 import {
   categoryInputSchema,
@@ -162,7 +162,9 @@ export const libraryRoutes = [
     path: '/items/:id/preview-url',
     access: 'subscribedMember',
     params: idParamsSchema,
+    query: previewChoicesSchema,
     result: z.object({url: z.string()}).meta({id: 'PreviewUrl'}),
-    handle: ({dependencies, caller, params}) => createPreviewUrl(dependencies, caller, params.id),
+    handle: ({dependencies, caller, params, query}) =>
+      createPreviewUrl(dependencies, caller, params.id, query),
   }),
 ];

@@ -6,6 +6,7 @@ import {v7 as generateTimeOrderedId} from 'uuid';
 import type {userAgentClass} from '../../db/schema/shares.ts';
 import type {LockOption} from './createShareBatcher.ts';
 import type {ProgressColumns} from './progress.ts';
+import {PUSH_INTERVAL_SEC} from './pushLimit.ts';
 
 export interface Open {
   slug: string;
@@ -46,7 +47,8 @@ function buildOpensStatement(lockOption: LockOption): string {
   return `
   with opens as (
     select shares.id as share_id, class, open_id,
-      class = 'human' and coalesce(pushed_at <= now() - interval '1 hour', true) as is_push_due
+      class = 'human' and pending_click_id is null and coalesce(
+        pushed_at <= now() - interval '${PUSH_INTERVAL_SEC} seconds', true) as is_push_due
     from unnest((select $1::text[]), (select $2::user_agent_class[]), (select $3::uuid[]))
       as requests (slug, class, open_id)
     join shares using (slug)

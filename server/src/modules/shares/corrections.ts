@@ -6,6 +6,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {getContactRow} from '../contacts/queries.ts';
 import {insertContact} from '../contacts/service.ts';
+import {deleteOpenClicks} from './clicks.ts';
 import {editShare} from './editShare.ts';
 import {filterHumanOpens} from './queries.ts';
 import {refreshContact, resolveRecipient} from './recipients.ts';
@@ -65,6 +66,7 @@ export function deleteOpenEvent(
       .where(and(eq(openEvents.id, eventId), filterHumanOpens(shareId)));
     if (deletion.rowCount === 1) {
       await recomputeProgress(transaction, shareId);
+      await deleteOpenClicks(transaction, shareId, eventId);
     }
   });
 }

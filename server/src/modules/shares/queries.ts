@@ -5,6 +5,7 @@ import {items, versions} from '../../db/schema/library.ts';
 import {isSharedItem, openEvents, shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
+import {listClicks} from './clicks.ts';
 import {createShareNotFoundError} from './errors.ts';
 import {presentShare} from './presentShare.ts';
 import {progressColumns} from './progress.ts';
@@ -83,5 +84,5 @@ export async function getShare(
     .where(filterHumanOpens(shareId))
     .orderBy(desc(openEvents.openedAt))
     .limit(MAX_EVENT_COUNT);
-  return {...share, events};
+  return {...share, events, clicks: await listClicks(dependencies.database, shareId)};
 }

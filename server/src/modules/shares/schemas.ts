@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {timeZoneSchema} from '../../calendar.ts';
+import {clickKind} from '../../db/schema/clicks.ts';
 import {shareChannel, userAgentClass} from '../../db/schema/shares.ts';
 import {
   createTextSchema,
@@ -57,10 +58,15 @@ const openEventSchema = z
   })
   .meta({id: 'OpenEvent'});
 
+const clickSchema = z
+  .object({kind: z.enum(clickKind.enumValues), label: z.string(), clickedAt: dateTimeSchema})
+  .meta({id: 'Click'});
+
 export const shareDetailSchema = z
   .object({
     ...shareSchema.shape,
     events: z.array(openEventSchema).describe('The latest 50 human opens, newest first'),
+    clicks: z.array(clickSchema).describe('The first tap on each button, newest first'),
   })
   .meta({id: 'ShareDetail'});
 

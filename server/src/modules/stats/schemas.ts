@@ -126,6 +126,7 @@ const versionResultSchema = z
     label: z.string(),
     shareCount: z.int(),
     openedCount: z.int().describe('Shares that were opened at least once'),
+    clickedCount: z.int().describe('Shares on whose page a button was tapped'),
     conversionCount: z.int(),
     isBest: z.boolean(),
   })

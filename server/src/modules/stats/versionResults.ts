@@ -14,11 +14,12 @@ type VersionCounts = Omit<VersionResult, 'label' | 'isBest'>;
 function compareRates(first: VersionCounts, second: VersionCounts): number {
   return (
     second.conversionCount / second.shareCount - first.conversionCount / first.shareCount ||
+    second.clickedCount / second.shareCount - first.clickedCount / first.shareCount ||
     second.openedCount / second.shareCount - first.openedCount / first.shareCount
   );
 }
 
-/** Ranks by conversion rate, then open rate. It needs two samples of `MIN_SAMPLE_SIZE`, and no tie. */
+/** Ranks by conversion, then tap, then open rate. It needs two samples of `MIN_SAMPLE_SIZE`, and no tie. */
 function findBestVersionId(versions: VersionCounts[]): string | undefined {
   const [first, second] = versions
     .filter(version => version.shareCount >= MIN_SAMPLE_SIZE)
@@ -66,6 +67,7 @@ export async function getItemResults(
       versionId: shares.versionId,
       shareCount: count(),
       openedCount: count(shares.firstOpenedAt),
+      clickedCount: count(shares.lastClickedAt),
       convertedCount: count(shares.convertedAt),
     })
     .from(shares)
@@ -74,9 +76,9 @@ export async function getItemResults(
   const excludedCounts = await countConversionsAfterLeaving(database, versionIds);
   const versions = item.versions.map(({id, label}) => {
     const row = rows.find(({versionId}) => versionId === id);
-    const {shareCount = 0, openedCount = 0, convertedCount = 0} = row ?? {};
+    const {shareCount = 0, openedCount = 0, clickedCount = 0, convertedCount = 0} = row ?? {};
     const conversionCount = convertedCount - (excludedCounts.get(id) ?? 0);
-    return {versionId: id, label, shareCount, openedCount, conversionCount};
+    return {versionId: id, label, shareCount, openedCount, clickedCount, conversionCount};
   });
   const bestVersionId = findBestVersionId(versions);
   return {

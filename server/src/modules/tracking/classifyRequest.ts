@@ -1,7 +1,11 @@
 import type {IncomingHttpHeaders} from 'node:http';
-import {isbot} from 'isbot';
+import {isbot, isbotMatch} from 'isbot';
 
-export type UserAgentClass = 'bot' | 'human';
+/**
+ * `human` counts as an open at once, and `bot` never does. `unconfirmed` may be a scanner or a
+ * person: it is a `bot` event until the page's script reports that it is displayed.
+ */
+export type RequestClass = 'bot' | 'unconfirmed' | 'human';
 
 /** Samsung Messages fetches previews as this browser, which isbot does not flag. */
 const SAMSUNG_MESSAGES =
@@ -9,10 +13,28 @@ const SAMSUNG_MESSAGES =
 
 /** Browsers start with one of these. Background clients such as `OneOutlook/` do not. */
 const BROWSER_PREFIX = /^(Mozilla|Opera)\//;
+const PHONE_OR_TABLET = /Android|iPhone|iPad|iPod|Mobi|Opera Mini/;
+const ANDROID_MODEL = /^Mozilla\/5\.0 \(Linux;(?: U;)? Android [\d.]+; ([^)]+)\)/;
 
-export function classifyUserAgent(userAgent: string): UserAgentClass {
-  const isBrowser = BROWSER_PREFIX.test(userAgent) && userAgent !== SAMSUNG_MESSAGES;
-  return isBrowser && !isbot(userAgent) ? 'human' : 'bot';
+/** isbot takes a word in some phones' names, such as "Discovery" or "bot", for a crawler's. */
+function isFlaggedForModelOnly(userAgent: string, flaggedText: string): boolean {
+  const model = ANDROID_MODEL.exec(userAgent)?.[1];
+  return !!model?.includes(flaggedText) && !isbot(userAgent.replaceAll(flaggedText, ''));
+}
+
+export function classifyUserAgent(userAgent: string): RequestClass {
+  if (!BROWSER_PREFIX.test(userAgent) || userAgent === SAMSUNG_MESSAGES) {
+    return 'bot';
+  }
+  const flaggedText = isbotMatch(userAgent);
+  if (flaggedText === null) {
+    return 'human';
+  }
+  return isFlaggedForModelOnly(userAgent, flaggedText) ? 'unconfirmed' : 'bot';
+}
+
+export function isKnownBot(headers: IncomingHttpHeaders): boolean {
+  return classifyUserAgent(headers['user-agent'] ?? '') === 'bot';
 }
 
 export function isPrefetch(headers: IncomingHttpHeaders): boolean {
@@ -20,7 +42,13 @@ export function isPrefetch(headers: IncomingHttpHeaders): boolean {
   return purpose?.includes('prefetch') ?? false;
 }
 
-/** Only a `human` request counts as an open. */
-export function classifyRequest(method: string, headers: IncomingHttpHeaders): UserAgentClass {
-  return method === 'GET' ? classifyUserAgent(headers['user-agent'] ?? '') : 'bot';
+/**
+ * Mail scanners copy a desktop browser's User-Agent, but not its `Sec-Fetch-Mode`. Browsers omit
+ * that header over plain HTTP, and so does Safari before 16.4, so its absence proves nothing.
+ */
+export function classifyRequest(method: string, headers: IncomingHttpHeaders): RequestClass {
+  const userAgent = headers['user-agent'] ?? '';
+  const userAgentClass = method === 'GET' ? classifyUserAgent(userAgent) : 'bot';
+  const mayBeScanner = headers['sec-fetch-mode'] !== 'navigate' && !PHONE_OR_TABLET.test(userAgent);
+  return userAgentClass === 'human' && mayBeScanner ? 'unconfirmed' : userAgentClass;
 }

@@ -1,15 +1,14 @@
-import type {Notice} from '../../web/pages.ts';
+import type {Response} from 'express';
+import type {Language} from '../../languages.ts';
+import {sendNoticePage, type Notice} from '../../web/pages.ts';
+import {createTranslator} from '../../web/translations.ts';
 
+/** For pages whose language is unknown. */
 export const notices = {
   linkNotFound: {
     icon: 'search',
     title: 'Link not found',
     message: 'Check that you have the whole link, or ask the sender for a new one.',
-  },
-  itemRemoved: {
-    icon: 'archive',
-    title: 'Item removed',
-    message: 'This is no longer available. Ask the sender for something newer.',
   },
   previewExpired: {
     icon: 'clock',
@@ -17,3 +16,13 @@ export const notices = {
     message: 'Open the item in the Pitchkey app and choose Preview again.',
   },
 } satisfies Record<string, Notice>;
+
+export function sendUnavailablePage(
+  response: Response,
+  reason: 'itemRemoved' | 'linkUnavailable',
+  language?: Language | null,
+): void {
+  const translate = createTranslator(language ?? 'en');
+  const texts = {title: translate(`${reason}.title`), message: translate(`${reason}.message`)};
+  sendNoticePage(response, {icon: 'archive', ...texts}, language ?? 'en');
+}

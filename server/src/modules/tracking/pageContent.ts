@@ -1,57 +1,80 @@
-import {and, eq, not, sql} from 'drizzle-orm';
+import {and, eq, not, sql, type SQL} from 'drizzle-orm';
+import type {SelectResultFields} from 'drizzle-orm/query-builders/select.types';
+import type {Chat} from '../../chatLinks.ts';
 import type {Database} from '../../db/client.ts';
 import {filterByTextArray} from '../../db/columns.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {users} from '../../db/schema/accounts.ts';
-import {items, versions, type ItemType} from '../../db/schema/library.ts';
+import {items, versions} from '../../db/schema/library.ts';
+import {memberFieldValues} from '../../db/schema/memberFields.ts';
 import {isSharedItem, shares} from '../../db/schema/shares.ts';
+import {teamPages, type StoredButton} from '../../db/schema/teamPages.ts';
 import {isActiveMembership, memberships, teams} from '../../db/schema/teams.ts';
-import type {Dependencies} from '../../dependencies.ts';
-import {firstVersionBody, isSharedVersion, shareBody} from '../shares/shareBody.ts';
-import {viewColumns, type ViewItem} from './views/index.ts';
-
-/** What a recipient may see of an item and its sender. */
-export interface PageContent extends ViewItem {
-  senderName: string | null;
-  teamName: string | null;
-  itemId: string;
-  itemType: ItemType;
-  itemUpdatedAt: Date;
-  title: string;
-  body: string | null;
-}
-
-/** What a share's link shows. `content` is null once the item is deleted or team only. */
-export interface LinkPage {
-  recipientName: string | null;
-  content: PageContent | null;
-}
+import type {Language} from '../../languages.ts';
+import type {TeamColorName} from '../../teamColors.ts';
+import {isSharedVersion, shareBody} from '../shares/shareBody.ts';
+import {viewColumns} from './views/index.ts';
 
 const itemColumns = {
-  itemId: items.id,
-  itemType: items.type,
-  itemUpdatedAt: items.updatedAt,
+  id: items.id,
+  type: items.type,
+  updatedAt: items.updatedAt,
   title: items.title,
   recipientTitle: items.recipientTitle,
   ...viewColumns,
 };
 
-const contentColumns = {item: itemColumns, senderName: users.displayName, teamName: teams.name};
+export type PageItem = SelectResultFields<typeof itemColumns>;
 
-type SenderFields = 'senderName' | 'teamName' | 'body';
-type SelectedItem = Omit<PageContent, SenderFields> & {recipientTitle: string | null};
-
-function buildPageContent(
-  item: SelectedItem,
-  {senderName, teamName, body}: Pick<PageContent, SenderFields>,
-): PageContent {
-  return Object.assign(item, {
-    title: item.recipientTitle ?? item.title,
-    senderName,
-    teamName,
-    body,
-  });
+/** What a recipient may see of an item, its team and its sender. */
+export interface PageContent {
+  item: PageItem;
+  body: string | null;
+  language: Language | null;
+  buttons: StoredButton[] | null;
+  teamName: string | null;
+  color: TeamColorName | null;
+  logoKey: string | null;
+  isInterestEnabled: boolean | null;
+  /** Null before the sender has chosen a name, and once their account is deleted. */
+  senderName: string | null;
+  senderDeletedAt: Date | null;
+  photoKey: string | null;
+  contactMethod: Chat | null;
+  memberFieldValues: Record<string, string> | null;
 }
+
+/** What a share's link shows. `item` is null once it is deleted or team only. */
+export interface LinkPage extends Omit<PageContent, 'item'> {
+  item: PageItem | null;
+  recipientName: string | null;
+}
+
+export function hasItem<Page extends LinkPage>(page: Page): page is Page & PageContent {
+  return page.item !== null;
+}
+
+const buttons: SQL<StoredButton[] | null> = sql`coalesce(${items.buttons}, ${teamPages.buttons})`;
+
+const contentColumns = {
+  item: itemColumns,
+  language: teams.language,
+  buttons,
+  teamName: teams.name,
+  color: teamPages.color,
+  logoKey: teamPages.logoKey,
+  isInterestEnabled: teamPages.isInterestEnabled,
+  senderName: users.displayName,
+  senderDeletedAt: users.deletedAt,
+  photoKey: users.photoKey,
+  contactMethod: users.contactMethod,
+  memberFieldValues: memberFieldValues.valuesByKey,
+};
+
+const isSenderValues = and(
+  eq(memberFieldValues.userId, users.id),
+  eq(memberFieldValues.teamId, teams.id),
+);
 
 const getLinkPagesQuery = definePreparedQuery(database =>
   database
@@ -64,6 +87,8 @@ const getLinkPagesQuery = definePreparedQuery(database =>
     .from(shares)
     .innerJoin(users, eq(users.id, shares.userId))
     .leftJoin(teams, eq(teams.id, shares.teamId))
+    .leftJoin(teamPages, eq(teamPages.teamId, shares.teamId))
+    .leftJoin(memberFieldValues, isSenderValues)
     .leftJoin(items, and(isSharedItem, not(items.isTeamOnly)))
     .leftJoin(versions, isSharedVersion)
     .where(filterByTextArray(shares.slug, 'slugs'))
@@ -76,27 +101,29 @@ export async function findLinkPages(
   slugs: string[],
 ): Promise<Map<string, LinkPage>> {
   const rows = await getLinkPagesQuery(database).execute({slugs});
-  return new Map(
-    rows.map(row => [
-      row.slug,
-      {recipientName: row.recipientName, content: row.item && buildPageContent(row.item, row)},
-    ]),
-  );
+  return new Map(rows.map(row => [row.slug, row]));
 }
 
-/** A published item with its first version, as `senderId` would send it. Team-only items need one. */
+/**
+ * A published item as `senderId` would send it, with its first version if `versionId` is not one
+ * of its own. A team-only item needs a sender.
+ */
 export async function findPageContent(
-  {database}: Dependencies,
+  database: Database,
   itemId: string,
-  senderId: string | null,
-): Promise<(PageContent & {isSenderOnTeam: boolean}) | undefined> {
+  {senderId, versionId}: {senderId?: string; versionId?: string} = {},
+): Promise<(PageContent & {senderId: string | null}) | undefined> {
   const isSender = senderId ? eq(memberships.userId, senderId) : sql`false`;
+  const isVersion = versionId ? eq(versions.id, versionId) : sql`false`;
   const [row] = await database
-    .select({...contentColumns, senderId: users.id, body: firstVersionBody})
+    .select({...contentColumns, senderId: users.id, body: shareBody})
     .from(items)
     .innerJoin(teams, eq(teams.id, items.teamId))
+    .leftJoin(teamPages, eq(teamPages.teamId, teams.id))
     .leftJoin(memberships, and(eq(memberships.teamId, teams.id), isSender, isActiveMembership))
     .leftJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(memberFieldValues, isSenderValues)
+    .leftJoin(versions, and(eq(versions.itemId, items.id), isVersion))
     .where(
       and(
         eq(items.id, itemId),
@@ -104,5 +131,5 @@ export async function findPageContent(
         senderId ? undefined : not(items.isTeamOnly),
       ),
     );
-  return row && {...buildPageContent(row.item, row), isSenderOnTeam: row.senderId !== null};
+  return row;
 }

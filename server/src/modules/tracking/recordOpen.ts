@@ -7,7 +7,7 @@ import {createShareBatcher, type LockOption} from '../shares/createShareBatcher.
 import {publishProgress} from '../shares/progress.ts';
 import {findLinkPages, type LinkPage} from './pageContent.ts';
 
-type RecordedOpen = WrittenOpen & LinkPage;
+type RecordedOpen = WrittenOpen & {page: LinkPage};
 
 async function recordOpens(
   dependencies: Dependencies,
@@ -24,7 +24,7 @@ async function recordOpens(
   const recordedOpens = opens.map(({slug}, index) => {
     const writtenOpen = writtenOpens[index];
     const page = pagesBySlug.get(slug);
-    return writtenOpen && page && Object.assign(writtenOpen, page);
+    return writtenOpen && page && Object.assign(writtenOpen, {page});
   });
 
   const humanOpens = recordedOpens
@@ -34,11 +34,11 @@ async function recordOpens(
   openedShares.forEach(share => publishProgress(dependencies.publisher, share));
   sendPushes(
     dependencies,
-    openedShares.map(({id, userId, recipientName, content, pushedAt}) => ({
+    openedShares.map(({id, userId, page, pushedAt}) => ({
       id,
       userId,
-      recipientName,
-      itemType: content?.itemType ?? null,
+      recipientName: page.recipientName,
+      itemType: page.item?.type ?? null,
       pushedAt,
     })),
   );

@@ -1,10 +1,9 @@
 import express from 'express';
 import {z} from 'zod';
-import {ApiError} from '../../http/ApiError.ts';
 import {defineRoute} from '../../http/route.ts';
 import {idSchema} from '../../http/validation.ts';
-import {notices} from './notices.ts';
-import {unknownSlugsPerIpAddress} from './rateLimits.ts';
+import {pageRoutes, slugParamsSchema} from './pageRoutes.ts';
+import {refuseUnknownSlug} from './rateLimits.ts';
 import {recordProgress} from './recordProgress.ts';
 
 const progressReportSchema = z
@@ -21,7 +20,7 @@ export const trackingRoutes = [
     method: 'post',
     path: '/s/:slug/progress',
     access: 'public',
-    params: z.object({slug: z.string().regex(/^[A-Za-z0-9]{1,64}$/)}),
+    params: slugParamsSchema,
     body: progressReportSchema,
     bodyParser: {
       contentType: 'application/json',
@@ -29,16 +28,9 @@ export const trackingRoutes = [
       middleware: express.json({type: ['application/json', 'text/plain'], limit: 1024}),
     },
     async handle({dependencies, params, body, request}) {
-      if (await recordProgress(dependencies, {slug: params.slug, ...body})) {
-        return undefined;
-      }
-      await dependencies.rateLimiter.consume(unknownSlugsPerIpAddress, request.ip ?? '');
-      throw new ApiError({
-        status: 404,
-        code: 'link_not_found',
-        title: notices.linkNotFound.title,
-        detail: 'No share has params.slug',
-      });
+      const isKnownSlug = await recordProgress(dependencies, {slug: params.slug, ...body});
+      return isKnownSlug ? undefined : refuseUnknownSlug(dependencies, request);
     },
   }),
+  ...pageRoutes,
 ];

@@ -1,6 +1,5 @@
 import {z} from 'zod';
-import {contactMethodKinds} from '../../db/schema/accounts.ts';
-import {createTextSchema} from '../../http/validation.ts';
+import {chatSchema} from '../../chatLinks.ts';
 import {limits} from '../../limits.ts';
 
 const EMAIL_MESSAGE = 'Enter an email address like you@example.com.';
@@ -17,14 +16,7 @@ export const userSchema = z
   .object({id: z.uuid(), email: z.string(), displayName: z.string().nullable()})
   .meta({id: 'User'});
 
-export const contactMethodSchema = z
-  .object({
-    kind: z.enum(contactMethodKinds),
-    address: createTextSchema('The address', limits.emailLength).describe(
-      'A phone number with its country code, an Instagram username or an email address',
-    ),
-  })
-  .meta({id: 'ContactMethod'});
+export const contactMethodSchema = chatSchema.meta({id: 'ContactMethod'});
 
 export const profileSchema = z
   .object({

@@ -1,7 +1,8 @@
 import {and, eq, isNull, type SQLWrapper} from 'drizzle-orm';
+import type {Chat} from '../../chatLinks.ts';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
-import {users, type ContactMethod} from '../../db/schema/accounts.ts';
+import {users} from '../../db/schema/accounts.ts';
 
 export async function findOrCreateUser(
   database: Database,
@@ -30,7 +31,7 @@ export async function setDisplayName(
 export async function getPublicDetails(
   database: Database,
   userId: string,
-): Promise<{photoKey: string | null; contactMethod: ContactMethod | null}> {
+): Promise<{photoKey: string | null; contactMethod: Chat | null}> {
   const columns = {photoKey: users.photoKey, contactMethod: users.contactMethod};
   return getOnlyRow(await database.select(columns).from(users).where(eq(users.id, userId)));
 }
@@ -49,7 +50,7 @@ export async function replacePhotoKey(
 export async function setContactMethod(
   database: Database,
   userId: string,
-  contactMethod: ContactMethod | null,
+  contactMethod: Chat | null,
 ): Promise<void> {
   await database
     .update(users)

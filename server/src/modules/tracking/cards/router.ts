@@ -1,20 +1,27 @@
 import {buffer} from 'node:stream/consumers';
 import express, {type Router} from 'express';
 import {LRUCache} from 'lru-cache';
+import {z} from 'zod';
 import type {Dependencies} from '../../../dependencies.ts';
 import {idParamsSchema, parseInput} from '../../../http/validation.ts';
+import {languages} from '../../../languages.ts';
 import {findPageContent, type PageContent} from '../pageContent.ts';
+import {getCardPath} from './cardPath.ts';
 import {renderCard, renderRemovedCard} from './renderCard.ts';
 
-/**
- * Serves preview cards. `:version` only makes messaging apps refetch after an edit: every version
- * returns the current card, so a URL never stops working.
- */
-export function createCardRouter(dependencies: Dependencies): Router {
+const languageSchema = z.enum(languages).optional().catch(undefined);
+
+/** Serves the preview cards that `getCardPath` names. */
+export function createCardRouter({database, mediaStore}: Dependencies): Router {
+  async function readPicture(key: string | null): Promise<Buffer | undefined> {
+    return key ? buffer(await mediaStore.openStream(key)) : undefined;
+  }
+
   async function renderItemCard(content: PageContent): Promise<Buffer> {
-    const imageKey = content.thumbnailKey ?? content.posterKey;
-    const stream = imageKey ? await dependencies.mediaStore.openStream(imageKey) : undefined;
-    return renderCard(content, stream && (await buffer(stream)));
+    return renderCard(content, {
+      image: await readPicture(content.item.thumbnailKey ?? content.item.posterKey),
+      logo: await readPicture(content.logoKey),
+    });
   }
 
   const cards = new LRUCache<string, Buffer, {content?: PageContent}>({
@@ -26,11 +33,13 @@ export function createCardRouter(dependencies: Dependencies): Router {
 
   return express.Router().get('/:id/:version.jpg', async (request, response) => {
     const {id} = parseInput(idParamsSchema, request.params, 'params');
-    const content = await findPageContent(dependencies, id, null);
-    const cacheKey = content
-      ? `${id} ${content.itemUpdatedAt.getTime()} ${content.teamName}`
-      : 'removed';
-    const card = await cards.fetch(cacheKey, {context: {content}});
+    const content = await findPageContent(database, id);
+    if (content) {
+      content.language = languageSchema.parse(request.query.language) ?? content.language;
+    }
+    const card = await cards.fetch(content ? getCardPath(content) : 'removed', {
+      context: {content},
+    });
     response.set({'Cache-Control': 'public, max-age=86400', 'X-Robots-Tag': 'noindex'});
     response.type('jpeg').send(card);
   });

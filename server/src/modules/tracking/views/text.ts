@@ -1,4 +1,6 @@
 import {items} from '../../../db/schema/library.ts';
+import {fillMarkdown} from '../../../placeholders.ts';
+import {fillLinkUrl} from '../fillLinkUrl.ts';
 import {renderGuide} from '../renderGuide.ts';
 import type {SelectedItem, ViewContext} from './itemView.ts';
 
@@ -11,11 +13,11 @@ export const textColumns = {
 /** The view of a script, a guide and a link. */
 export function buildTextView(
   item: SelectedItem<typeof textColumns>,
-  {signKey}: ViewContext,
+  {signKey, values}: ViewContext,
 ): object {
   return {
     coverUrl: signKey(item.thumbnailKey),
-    guideHtml: item.guideBody && renderGuide(item.guideBody),
-    linkUrl: item.url,
+    guideHtml: item.guideBody && renderGuide(fillMarkdown(item.guideBody, values)),
+    linkUrl: item.url && fillLinkUrl(item.url, values),
   };
 }
