@@ -17,6 +17,7 @@ export const limits = {
   memberFieldTextLength: 100,
   buttonLabelLength: 30,
   buttonsPerPage: 2,
+  contactNoteLength: 2_000,
   postTextLength: 1_000,
   playbookItems: 10,
   dailyGoal: 500,

@@ -13,6 +13,7 @@ import {mediaRoutes} from './modules/media/routes.ts';
 import {memberFieldRoutes} from './modules/memberFields/routes.ts';
 import {notificationRoutes} from './modules/notifications/routes.ts';
 import {playbookRoutes} from './modules/playbook/routes.ts';
+import {peopleRoutes} from './modules/people/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
 import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
@@ -38,6 +39,7 @@ export const apiRoutes: Route[] = [
   ...memberFieldRoutes,
   ...notificationRoutes,
   ...playbookRoutes,
+  ...peopleRoutes,
   ...statsRoutes,
   ...subscriptionRoutes,
   ...suggestionRoutes,

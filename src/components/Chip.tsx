@@ -1,3 +1,4 @@
+import type {LucideIcon} from 'lucide-react-native';
 import {useEffect, useRef, useState, type ReactElement, type Ref} from 'react';
 import {
   ScrollView,
@@ -13,13 +14,20 @@ import {Touchable} from './Touchable';
 
 interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
+  icon?: LucideIcon;
   /** If defined, the chip is announced as one of several tabs. */
   selected?: boolean;
   onGradient?: boolean;
   onPress: () => void;
 }
 
-export function Chip({label, selected, onGradient, ...handlers}: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon: Icon,
+  selected,
+  onGradient,
+  ...handlers
+}: ChipProps): ReactElement {
   const colors = useColors();
   const [selectedColors, unselectedColors] = onGradient
     ? [
@@ -38,6 +46,7 @@ export function Chip({label, selected, onGradient, ...handlers}: ChipProps): Rea
       style={styles.target}
       {...handlers}>
       <View style={[styles.chip, {backgroundColor: fill}]}>
+        {Icon && <Icon size={16} color={text} />}
         <Text variant={selected ? 'label' : 'control'} numberOfLines={1} style={{color: text}}>
           {label}
         </Text>
@@ -116,7 +125,10 @@ const styles = StyleSheet.create({
   target: {minHeight: metrics.touchTarget, justifyContent: 'center'},
   chip: {
     minWidth: metrics.touchTarget,
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: radius.full,

@@ -11,6 +11,7 @@ interface Props {
   /** Shown directly after the title. */
   titleAccessory?: ReactNode;
   subtitle?: string;
+  subtitleTone?: Tone;
   /** Shown below the subtitle. */
   status?: ReactNode;
   leading?: ReactNode;
@@ -24,6 +25,7 @@ export function ListRow({
   titleTone,
   titleAccessory,
   subtitle,
+  subtitleTone,
   status,
   leading,
   trailing,
@@ -45,7 +47,11 @@ export function ListRow({
           {titleAccessory}
         </View>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            tone={subtitleTone}
+            numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}

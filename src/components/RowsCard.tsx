@@ -3,19 +3,27 @@ import {StyleSheet} from 'react-native';
 import {Button} from './Button';
 import {Card, DividedRows} from './Card';
 
+interface CardLinkProps {
+  label: string;
+  'aria-label'?: string;
+  onPress: () => void;
+}
+
+/** A card's `accessory` that does not make its title line taller. */
+export function CardLink(props: CardLinkProps): ReactElement {
+  return <Button {...props} variant="plain" style={styles.link} />;
+}
+
 interface Props {
   title: string;
-  link?: {label: string; 'aria-label'?: string; onPress: () => void};
+  link?: CardLinkProps;
   children: ReactNode;
 }
 
 /** A titled card of a few rows with dividers. */
 export function RowsCard({title, link, children}: Props): ReactElement {
   return (
-    <Card
-      title={title}
-      accessory={link && <Button {...link} variant="plain" style={styles.link} />}
-      style={styles.card}>
+    <Card title={title} accessory={link && <CardLink {...link} />} style={styles.card}>
       <DividedRows>{children}</DividedRows>
     </Card>
   );

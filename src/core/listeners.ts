@@ -1,3 +1,4 @@
+import {registerReminderListeners} from '../services/contacts/reminderSync';
 import {registerFeedListeners} from '../services/feed/feedSync';
 import {registerKeyboardListeners} from '../services/keyboard/keyboardSync';
 import {registerLibraryListeners} from '../services/library/librarySync';
@@ -24,6 +25,7 @@ export function registerListeners(startListening: StartListening): void {
   registerKeyboardListeners(startListening);
   registerFeedListeners(startListening);
   registerPushListeners(startListening);
+  registerReminderListeners(startListening);
   registerShareListeners(startListening);
   registerShareQueueListeners(startListening);
   registerUploadListeners(startListening);

@@ -2,12 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {usePlatform} from '../hooks/useEnvironment';
 
-/** Opens Share Detail when a notification is tapped. Use it where that screen exists. */
+/** Opens the share or the person of a tapped notification. Use it where those screens exist. */
 export function useNotificationNavigation(): void {
   const navigation = useNavigation();
   const {notifications} = usePlatform();
   useEffect(
-    () => notifications.onPress(shareId => navigation.navigate('ShareDetail', {shareId})),
+    () =>
+      notifications.onPress(target =>
+        'shareId' in target ? navigation.navigate('ShareDetail', target) : undefined,
+      ),
     [navigation, notifications],
   );
 }

@@ -1,5 +1,8 @@
 import moment from 'moment';
 
+/** How the API writes a day. Such dates compare as strings. */
+export const DATE_FORMAT = 'YYYY-MM-DD';
+
 /** "1:40", or "1:01:40" from one hour. */
 export function formatDuration(durationSec: number): string {
   return moment.utc(durationSec * 1000).format(durationSec >= 3600 ? 'H:mm:ss' : 'm:ss');

@@ -1,4 +1,5 @@
-import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
+import notifee, {AlarmType, AuthorizationStatus, EventType} from '@notifee/react-native';
+import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import {Platform} from 'react-native';
 import {createNotifications} from './notifications';
 
@@ -6,8 +7,10 @@ jest.mock('@notifee/react-native', () => ({
   __esModule: true,
   ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
   ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+  ...jest.requireActual('@notifee/react-native/dist/types/Trigger'),
   default: {
-    cancelDisplayedNotifications: jest.fn(),
+    cancelAllNotifications: jest.fn(),
+    createTriggerNotification: jest.fn(),
     createChannel: jest.fn(async channel => channel.id),
     displayNotification: jest.fn(),
     getInitialNotification: jest.fn(async () => null),
@@ -61,7 +64,7 @@ test.each([
 test('a tap in the foreground is reported', async () => {
   notifications.onPress(listener);
   await notifee.onForegroundEvent.mock.lastCall[0](pressEvent);
-  expect(listener.mock.calls).toEqual([['share-1']]);
+  expect(listener.mock.calls).toEqual([[{shareId: 'share-1'}]]);
 });
 
 test('a dismissal is not reported', async () => {
@@ -74,12 +77,14 @@ test('a tap before any listener exists is reported once, later', async () => {
   await notifee.onBackgroundEvent.mock.lastCall[0](pressEvent);
   notifications.onPress(listener)();
   notifications.onPress(listener);
-  expect(listener.mock.calls).toEqual([['share-1']]);
+  expect(listener.mock.calls).toEqual([[{shareId: 'share-1'}]]);
 });
 
 test('the notification that started the app is reported', async () => {
   notifee.getInitialNotification.mockResolvedValueOnce({notification});
-  expect(await new Promise(resolve => notifications.onPress(resolve))).toBe('share-1');
+  expect(await new Promise(resolve => notifications.onPress(resolve))).toEqual({
+    shareId: 'share-1',
+  });
 });
 
 test('only the first listener asks for the notification that started the app', () => {
@@ -93,4 +98,32 @@ test('removing the notifications drops an unreported tap', async () => {
   await notifications.removeAll();
   notifications.onPress(listener);
   expect(listener).not.toHaveBeenCalled();
+});
+
+describe('a reminder', () => {
+  async function scheduleReminder(time) {
+    await notifications.scheduleReminder({contactId: 'contact-1', title: 'Maria', body: '', time});
+    const [scheduled, trigger] = notifee.createTriggerNotification.mock.lastCall;
+    return {scheduled, trigger: validateTrigger(trigger)};
+  }
+
+  test('uses an alarm that needs no exact-alarm permission', async () => {
+    const {trigger} = await scheduleReminder(Date.now() + 60_000);
+    expect(trigger.alarmManager.type).toBe(AlarmType.SET_AND_ALLOW_WHILE_IDLE);
+  });
+
+  test('whose time has passed is one that notifee accepts', async () => {
+    const {trigger} = await scheduleReminder(Date.now() - 60_000);
+    expect(trigger.timestamp).toBeGreaterThan(Date.now());
+  });
+
+  test('reports its contact when tapped', async () => {
+    const {scheduled} = await scheduleReminder(Date.now() + 60_000);
+    notifications.onPress(listener);
+    await notifee.onForegroundEvent.mock.lastCall[0]({
+      type: EventType.PRESS,
+      detail: {notification: scheduled},
+    });
+    expect(listener.mock.calls).toEqual([[{contactId: 'contact-1'}]]);
+  });
 });

@@ -1,15 +1,23 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
-import type {Notifications} from '../push';
+import type {Notifications, NotificationTarget} from '../push';
 
-const channel = {id: 'opens', name: 'Opened links', importance: AndroidImportance.HIGH};
+const channels = {
+  opens: {id: 'opens', name: 'Opened links', importance: AndroidImportance.HIGH},
+  reminders: {id: 'reminders', name: 'Reminders', importance: AndroidImportance.HIGH},
+};
+
+/** notifee refuses a trigger whose time passes before it is validated. */
+const MIN_TRIGGER_DELAY_MS = 5_000;
 
 function isAuthorized({authorizationStatus}: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -20,16 +28,44 @@ function escapeText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
+async function buildNotification(
+  channelName: keyof typeof channels,
+  {id, title, body}: {id: string; title: string; body: string},
+  target: NotificationTarget,
+): Promise<Notification> {
+  const channelId = await notifee.createChannel(channels[channelName]);
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    data: target,
+    android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
+    ios: {sound: 'default'},
+  };
+}
+
+function findTarget(notification: Notification | undefined): NotificationTarget | undefined {
+  const {shareId, contactId} = notification?.data ?? {};
+  if (typeof shareId === 'string') {
+    return {shareId};
+  }
+  return typeof contactId === 'string' ? {contactId} : undefined;
+}
+
+function getReminderId(contactId: string): string {
+  return `reminder-${contactId}`;
+}
+
 export function createNotifications(): Notifications {
-  let pressListener: ((shareId: string) => void) | undefined;
+  let pressListener: ((target: NotificationTarget) => void) | undefined;
   let unreportedPress: Notification | undefined;
   let isInitialPressRead = false;
 
   function reportPress(notification: Notification | undefined): void {
-    const shareId = notification?.data?.shareId;
-    if (typeof shareId === 'string') {
+    const target = findTarget(notification);
+    if (target) {
       unreportedPress = pressListener ? undefined : notification;
-      pressListener?.(shareId);
+      pressListener?.(target);
     }
   }
 
@@ -43,20 +79,25 @@ export function createNotifications(): Notifications {
     hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
     async showMessage({shareId, title, body}) {
-      const channelId = await notifee.createChannel(channel);
-      await notifee.displayNotification({
-        // A share's later message replaces its earlier one.
-        id: shareId,
-        title: escapeText(title),
-        body: escapeText(body),
-        data: {shareId},
-        android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
-        ios: {sound: 'default'},
+      // A share's later message replaces its earlier one.
+      await notifee.displayNotification(
+        await buildNotification('opens', {id: shareId, title, body}, {shareId}),
+      );
+    },
+    async scheduleReminder({contactId, title, body, time}) {
+      const content = {id: getReminderId(contactId), title, body};
+      const notification = await buildNotification('reminders', content, {contactId});
+      await notifee.createTriggerNotification(notification, {
+        type: TriggerType.TIMESTAMP,
+        timestamp: Math.max(time, Date.now() + MIN_TRIGGER_DELAY_MS),
+        // On Android this alarm fires in Doze too, and needs no exact-alarm permission.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
       });
     },
+    cancelReminder: contactId => notifee.cancelNotification(getReminderId(contactId)),
     removeAll() {
       unreportedPress = undefined;
-      return notifee.cancelDisplayedNotifications();
+      return notifee.cancelAllNotifications();
     },
     registerHandlers() {
       notifee.onForegroundEvent(handleEvent);

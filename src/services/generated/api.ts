@@ -536,6 +536,96 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+      query: (queryArg) => ({
+        url: `/contacts`,
+        params: {
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createContact: build.mutation<
+      CreateContactApiResponse,
+      CreateContactApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
+    exportContacts: build.query<
+      ExportContactsApiResponse,
+      ExportContactsApiArg
+    >({
+      query: () => ({ url: `/contacts/export` }),
+    }),
+    getContact: build.query<GetContactApiResponse, GetContactApiArg>({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg))}`,
+      }),
+    }),
+    updateContact: build.mutation<
+      UpdateContactApiResponse,
+      UpdateContactApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.contactChange,
+      }),
+    }),
+    deleteContact: build.mutation<
+      DeleteContactApiResponse,
+      DeleteContactApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg))}`,
+        method: "DELETE",
+      }),
+    }),
+    getContactTimeline: build.query<
+      GetContactTimelineApiResponse,
+      GetContactTimelineApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg.id))}/timeline`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    setReminder: build.mutation<SetReminderApiResponse, SetReminderApiArg>({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg.id))}/reminder`,
+        method: "PUT",
+        body: queryArg.body,
+      }),
+    }),
+    mergeContacts: build.mutation<
+      MergeContactsApiResponse,
+      MergeContactsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/contacts/${encodeURIComponent(String(queryArg.id))}/merge`,
+        method: "POST",
+        body: queryArg.contactMerge,
+      }),
+    }),
+    listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>({
+      query: () => ({ url: `/reminders` }),
+    }),
+    setDefaultFollowUpScript: build.mutation<
+      SetDefaultFollowUpScriptApiResponse,
+      SetDefaultFollowUpScriptApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/team/follow-up-script`,
+        method: "PUT",
+        body: queryArg,
+      }),
+    }),
     getTodayStats: build.query<GetTodayStatsApiResponse, GetTodayStatsApiArg>({
       query: (queryArg) => ({
         url: `/stats/today`,
@@ -604,89 +694,6 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/subscription/notifications`,
         method: "POST",
-        body: queryArg,
-      }),
-    }),
-    listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
-      query: (queryArg) => ({
-        url: `/contacts`,
-        params: {
-          search: queryArg.search,
-          cursor: queryArg.cursor,
-        },
-      }),
-    }),
-    createContact: build.mutation<
-      CreateContactApiResponse,
-      CreateContactApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/contacts`,
-        method: "POST",
-        body: queryArg,
-      }),
-    }),
-    exportContacts: build.query<
-      ExportContactsApiResponse,
-      ExportContactsApiArg
-    >({
-      query: () => ({ url: `/contacts/export` }),
-    }),
-    getContact: build.query<GetContactApiResponse, GetContactApiArg>({
-      query: (queryArg) => ({
-        url: `/contacts/${encodeURIComponent(String(queryArg))}`,
-      }),
-    }),
-    updateContact: build.mutation<
-      UpdateContactApiResponse,
-      UpdateContactApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/contacts/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PATCH",
-        body: queryArg.contactChange,
-      }),
-    }),
-    deleteContact: build.mutation<
-      DeleteContactApiResponse,
-      DeleteContactApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/contacts/${encodeURIComponent(String(queryArg))}`,
-        method: "DELETE",
-      }),
-    }),
-    getContactTimeline: build.query<
-      GetContactTimelineApiResponse,
-      GetContactTimelineApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/contacts/${encodeURIComponent(String(queryArg.id))}/timeline`,
-        params: {
-          cursor: queryArg.cursor,
-        },
-      }),
-    }),
-    mergeContacts: build.mutation<
-      MergeContactsApiResponse,
-      MergeContactsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/contacts/${encodeURIComponent(String(queryArg.id))}/merge`,
-        method: "POST",
-        body: queryArg.contactMerge,
-      }),
-    }),
-    listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>({
-      query: () => ({ url: `/reminders` }),
-    }),
-    setDefaultFollowUpScript: build.mutation<
-      SetDefaultFollowUpScriptApiResponse,
-      SetDefaultFollowUpScriptApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/team/follow-up-script`,
-        method: "PUT",
         body: queryArg,
       }),
     }),
@@ -1083,6 +1090,52 @@ export type SetTeamOnlyApiArg = {
     isTeamOnly: boolean;
   };
 };
+export type ListContactsApiResponse = /** status 200 Success */ ContactPage;
+export type ListContactsApiArg = {
+  /** The start of a name or label, or of its last word; case and accents are ignored */
+  search?: string;
+  cursor?: string;
+};
+export type CreateContactApiResponse = /** status 201 Success */ Contact;
+export type CreateContactApiArg = NewContact;
+export type ExportContactsApiResponse = /** status 200 Success */ CsvFile;
+export type ExportContactsApiArg = void;
+export type GetContactApiResponse = /** status 200 Success */ ContactDetail;
+export type GetContactApiArg = string;
+export type UpdateContactApiResponse = /** status 200 Success */ ContactDetail;
+export type UpdateContactApiArg = {
+  id: string;
+  contactChange: ContactChange;
+};
+export type DeleteContactApiResponse = unknown;
+export type DeleteContactApiArg = string;
+export type GetContactTimelineApiResponse =
+  /** status 200 Success */ TimelinePage;
+export type GetContactTimelineApiArg = {
+  id: string;
+  cursor?: string;
+};
+export type SetReminderApiResponse = unknown;
+export type SetReminderApiArg = {
+  id: string;
+  body: {
+    /** A day in the phone's time zone */
+    reminderDate: string | null;
+  };
+};
+export type MergeContactsApiResponse = /** status 200 Success */ ContactDetail;
+export type MergeContactsApiArg = {
+  id: string;
+  contactMerge: ContactMerge;
+};
+export type ListRemindersApiResponse = /** status 200 Success */ {
+  reminders: Reminder[];
+};
+export type ListRemindersApiArg = void;
+export type SetDefaultFollowUpScriptApiResponse = unknown;
+export type SetDefaultFollowUpScriptApiArg = {
+  itemId: string | null;
+};
 export type GetTodayStatsApiResponse = /** status 200 Success */ TodayStats;
 export type GetTodayStatsApiArg =
   /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */ string;
@@ -1120,44 +1173,6 @@ export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
 export type VerifyPurchaseApiArg = Purchase;
 export type ReceiveStoreNotificationApiResponse = unknown;
 export type ReceiveStoreNotificationApiArg = StoreNotification;
-export type ListContactsApiResponse = /** status 200 Success */ ContactPage;
-export type ListContactsApiArg = {
-  /** The start of a name or label, or of its last word; case and accents are ignored */
-  search?: string;
-  cursor?: string;
-};
-export type CreateContactApiResponse = /** status 201 Success */ Contact;
-export type CreateContactApiArg = NewContact;
-export type ExportContactsApiResponse = /** status 200 Success */ CsvFile;
-export type ExportContactsApiArg = void;
-export type GetContactApiResponse = /** status 200 Success */ ContactDetail;
-export type GetContactApiArg = string;
-export type UpdateContactApiResponse = /** status 200 Success */ ContactDetail;
-export type UpdateContactApiArg = {
-  id: string;
-  contactChange: ContactChange;
-};
-export type DeleteContactApiResponse = unknown;
-export type DeleteContactApiArg = string;
-export type GetContactTimelineApiResponse =
-  /** status 200 Success */ TimelinePage;
-export type GetContactTimelineApiArg = {
-  id: string;
-  cursor?: string;
-};
-export type MergeContactsApiResponse = /** status 200 Success */ ContactDetail;
-export type MergeContactsApiArg = {
-  id: string;
-  contactMerge: ContactMerge;
-};
-export type ListRemindersApiResponse = /** status 200 Success */ {
-  reminders: Reminder[];
-};
-export type ListRemindersApiArg = void;
-export type SetDefaultFollowUpScriptApiResponse = unknown;
-export type SetDefaultFollowUpScriptApiArg = {
-  itemId: string | null;
-};
 export type GetSuggestionsApiResponse = /** status 200 Success */ Suggestions;
 export type GetSuggestionsApiArg =
   | /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */ string
@@ -1834,111 +1849,6 @@ export type PlaybookProgressUpdate = {
   /** Hides the checklist from Home */
   isOnboarded?: true;
 };
-export type TodayStats = {
-  date: string;
-  shareCount: number;
-  followUpCount: number;
-  conversionCount: number;
-  dailyShareGoal: number;
-  dailyFollowUpGoal: number;
-  /** Consecutive days on which both goals were met. Today counts once it is met */
-  streakDays: number;
-};
-export type ActivityCounts = {
-  shareCount: number;
-  followUpCount: number;
-  conversionCount: number;
-};
-export type DayCounts = {
-  date: string;
-  shareCount: number;
-  followUpCount: number;
-  conversionCount: number;
-};
-export type WeekStats = {
-  today: string;
-  weekStart: string;
-  /** Null if there is no earlier activity */
-  previousWeekStart: string | null;
-  totals: ActivityCounts;
-  previousTotals: ActivityCounts;
-  /** Monday to Sunday */
-  days: DayCounts[];
-  dailyShareGoal: number;
-  dailyFollowUpGoal: number;
-};
-export type MemberStats = {
-  userId: string;
-  /** "Former member" for a deleted account */
-  displayName: string;
-  /** False for someone who is no longer on the team */
-  isActive: boolean;
-  shareCount: number;
-  followUpCount: number;
-  conversionCount: number;
-  /** How many of the week's shares were opened */
-  openedCount: number;
-  /** Null without shares */
-  openRatePct: number | null;
-};
-export type ItemStats = {
-  /** Null for the row that sums all deleted items */
-  itemId: string | null;
-  title: string;
-  type: ItemType & (string | null);
-  shareCount: number;
-  openedCount: number;
-  openRatePct: number;
-  /** How many shares had any of the video played */
-  watchedCount: number;
-  /** Null unless the item is a video */
-  watchRatePct: number | null;
-  /** The mean over the watched shares */
-  averageWatchPct: number | null;
-};
-export type TeamStats = {
-  today: string;
-  weekStart: string;
-  /** Null if there is no earlier activity */
-  previousWeekStart: string | null;
-  totals: ActivityCounts;
-  previousTotals: ActivityCounts;
-  /** Monday to Sunday */
-  days: DayCounts[];
-  /** The zone whose days the figures cover */
-  timeZone: string;
-  /** Now, whatever the week */
-  activeMemberCount: number;
-  /** The first rows of GET /stats/team/members. Most shares first */
-  members: MemberStats[];
-  /** Items shared in the week. Most shares first */
-  items: ItemStats[];
-};
-export type MemberStatsPage = {
-  members: MemberStats[];
-  nextCursor: string | null;
-};
-export type VersionResult = {
-  versionId: string;
-  label: string;
-  shareCount: number;
-  /** Shares that were opened at least once */
-  openedCount: number;
-  /** Shares on whose page a button was tapped */
-  clickedCount: number;
-  conversionCount: number;
-  isBest: boolean;
-};
-export type ItemResults = {
-  versions: VersionResult[];
-};
-export type Purchase = {
-  productId: string;
-  purchaseToken: string;
-};
-export type StoreNotification = {
-  signedPayload: string;
-};
 export type Contact = {
   id: string;
   name: string;
@@ -2047,6 +1957,111 @@ export type Reminder = {
   name: string;
   label: string | null;
   reminderDate: string;
+};
+export type TodayStats = {
+  date: string;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+  dailyShareGoal: number;
+  dailyFollowUpGoal: number;
+  /** Consecutive days on which both goals were met. Today counts once it is met */
+  streakDays: number;
+};
+export type ActivityCounts = {
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+};
+export type DayCounts = {
+  date: string;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+};
+export type WeekStats = {
+  today: string;
+  weekStart: string;
+  /** Null if there is no earlier activity */
+  previousWeekStart: string | null;
+  totals: ActivityCounts;
+  previousTotals: ActivityCounts;
+  /** Monday to Sunday */
+  days: DayCounts[];
+  dailyShareGoal: number;
+  dailyFollowUpGoal: number;
+};
+export type MemberStats = {
+  userId: string;
+  /** "Former member" for a deleted account */
+  displayName: string;
+  /** False for someone who is no longer on the team */
+  isActive: boolean;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+  /** How many of the week's shares were opened */
+  openedCount: number;
+  /** Null without shares */
+  openRatePct: number | null;
+};
+export type ItemStats = {
+  /** Null for the row that sums all deleted items */
+  itemId: string | null;
+  title: string;
+  type: ItemType & (string | null);
+  shareCount: number;
+  openedCount: number;
+  openRatePct: number;
+  /** How many shares had any of the video played */
+  watchedCount: number;
+  /** Null unless the item is a video */
+  watchRatePct: number | null;
+  /** The mean over the watched shares */
+  averageWatchPct: number | null;
+};
+export type TeamStats = {
+  today: string;
+  weekStart: string;
+  /** Null if there is no earlier activity */
+  previousWeekStart: string | null;
+  totals: ActivityCounts;
+  previousTotals: ActivityCounts;
+  /** Monday to Sunday */
+  days: DayCounts[];
+  /** The zone whose days the figures cover */
+  timeZone: string;
+  /** Now, whatever the week */
+  activeMemberCount: number;
+  /** The first rows of GET /stats/team/members. Most shares first */
+  members: MemberStats[];
+  /** Items shared in the week. Most shares first */
+  items: ItemStats[];
+};
+export type MemberStatsPage = {
+  members: MemberStats[];
+  nextCursor: string | null;
+};
+export type VersionResult = {
+  versionId: string;
+  label: string;
+  shareCount: number;
+  /** Shares that were opened at least once */
+  openedCount: number;
+  /** Shares on whose page a button was tapped */
+  clickedCount: number;
+  conversionCount: number;
+  isBest: boolean;
+};
+export type ItemResults = {
+  versions: VersionResult[];
+};
+export type Purchase = {
+  productId: string;
+  purchaseToken: string;
+};
+export type StoreNotification = {
+  signedPayload: string;
 };
 export type FollowUp = {
   kind: "clicked" | "reminder" | "opened" | "unopened";

@@ -14,6 +14,7 @@ export const limits = {
   "memberFieldTextLength": 100,
   "buttonLabelLength": 30,
   "buttonsPerPage": 2,
+  "contactNoteLength": 2000,
   "postTextLength": 1000,
   "playbookItems": 10,
   "dailyGoal": 500,

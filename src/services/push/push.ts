@@ -1,28 +1,16 @@
-import axios from 'axios';
 import {sessionEnded} from '../actions';
+import {syncReminders} from '../contacts/reminderSync';
 import type {AppEnvironment} from '../environment';
 import {generatedApi, type PushMessageList} from '../generated/api';
 import {pushMessageReceived, realtimeConnected} from '../realtime/realtimeEvents';
 import {selectActiveTeamId} from '../session/session.slice';
 import type {AppThunk, StartListening} from '../state';
+import {fetchWithoutStore} from './fetchWithoutStore';
 
-/** iOS ends a background fetch after 30 seconds. */
-const FETCH_TIMEOUT_MS = 20_000;
-
-/** Uses no store, because a background fetch runs without `App`. */
-async function fetchStoredMessages({apiBaseUrl, platform}: AppEnvironment): Promise<void> {
-  const token = await platform.tokenStorage.getToken();
-  if (token === null) {
-    return;
-  }
-  const {data} = await axios.get<PushMessageList>('/push-messages', {
-    baseURL: apiBaseUrl,
-    headers: {Authorization: `Bearer ${token}`},
-    timeout: FETCH_TIMEOUT_MS,
-  });
-  // The user may have signed out during the request.
-  if (token === (await platform.tokenStorage.getToken())) {
-    await platform.push.receiveMessages(data.messages);
+async function fetchStoredMessages(environment: AppEnvironment): Promise<void> {
+  const reply = await fetchWithoutStore<PushMessageList>(environment, '/push-messages');
+  if (reply) {
+    await environment.platform.push.receiveMessages(reply.messages);
   }
 }
 
@@ -43,7 +31,11 @@ export function startPush(environment: AppEnvironment): void {
   const {backgroundFetch, notifications, push} = environment.platform;
   push.onMessage(message => notifications.showMessage(message));
   notifications.registerHandlers();
-  backgroundFetch.registerTask(() => ignoreFailure(fetchStoredMessages(environment)));
+  backgroundFetch.registerTask(async () => {
+    await Promise.all(
+      [fetchStoredMessages(environment), syncReminders(environment)].map(ignoreFailure),
+    );
+  });
 }
 
 export function registerPushListeners(startListening: StartListening): void {

@@ -14,7 +14,7 @@ export function combineDetails(target: Contact, source: Contact): ContactChange 
   ]);
   const note = [...paragraphs].filter(Boolean).join('\n');
   const noteLength = Array.from(note).length;
-  if (noteLength > limits.versionBodyLength) {
+  if (noteLength > limits.contactNoteLength) {
     throw createMergedNoteTooLongError(noteLength);
   }
   const [earliestReminderDate] = [target.reminderDate, source.reminderDate].filter(Boolean).sort();

@@ -15,7 +15,7 @@ export function createMergedNoteTooLongError(noteLength: number): ApiError {
   return new ApiError({
     status: 409,
     code: 'merged_note_too_long',
-    title: `Together, their notes are over ${formatCount(limits.versionBodyLength)} characters. Shorten one first.`,
-    detail: `The merged note has ${noteLength} characters; expected at most ${limits.versionBodyLength}`,
+    title: `Together, their notes are over ${formatCount(limits.contactNoteLength)} characters. Shorten one first.`,
+    detail: `The merged note has ${noteLength} characters; expected at most ${limits.contactNoteLength}`,
   });
 }

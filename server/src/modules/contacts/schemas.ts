@@ -33,15 +33,19 @@ export const contactSchema = z
   })
   .meta({id: 'Contact'});
 
+const reminderDateSchema = z.iso
+  .date(DATE_MESSAGE)
+  .regex(/^2/, DATE_MESSAGE)
+  .nullable()
+  .describe("A day in the phone's time zone");
+
+export const reminderChangeSchema = z.object({reminderDate: reminderDateSchema});
+
 const contactFieldsSchema = z.object({
   name: createRequiredTextSchema('The name', limits.nameLength),
   label: createTextSchema('The label', limits.nameLength).nullish(),
-  note: createTextSchema('The note', limits.versionBodyLength).nullish(),
-  reminderDate: z.iso
-    .date(DATE_MESSAGE)
-    .regex(/^2/, DATE_MESSAGE)
-    .nullish()
-    .describe("A day in the phone's time zone"),
+  note: createTextSchema('The note', limits.contactNoteLength).nullish(),
+  reminderDate: reminderDateSchema.optional(),
   chat: chatSchema.nullish(),
 });
 

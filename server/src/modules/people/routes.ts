@@ -10,6 +10,7 @@ import {
   contactPageSchema,
   contactSchema,
   newContactSchema,
+  reminderChangeSchema,
   reminderSchema,
 } from '../contacts/schemas.ts';
 import {csvFileSchema} from '../exports/schemas.ts';
@@ -97,6 +98,17 @@ export const peopleRoutes = [
       await updateContact(database, caller.user.id, params.id, body);
       return getContactDetail(database, caller, params.id);
     },
+  }),
+  defineRoute({
+    operationId: 'setReminder',
+    summary: "Set or remove a contact's reminder. Android's HTTP client cannot send PATCH",
+    method: 'put',
+    path: '/contacts/:id/reminder',
+    access: 'subscribedMember',
+    params: idParamsSchema,
+    body: reminderChangeSchema,
+    handle: ({dependencies, caller, params, body}) =>
+      updateContact(dependencies.database, caller.user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteContact',

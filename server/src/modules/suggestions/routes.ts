@@ -3,7 +3,6 @@ import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
 import {listRecentContacts} from '../contacts/queries.ts';
 import {listFavoriteItemIds} from '../favorites/service.ts';
-import {peopleRoutes} from '../people/routes.ts';
 import {dismissFollowUp, undoDismissal} from '../shares/dismissal.ts';
 import {listFollowUps} from './followUps.ts';
 import {findLastShare, listRecentItemIds} from './history.ts';
@@ -17,7 +16,6 @@ import {
 const MAX_RECENT_NAME_COUNT = 50;
 
 export const suggestionRoutes = [
-  ...peopleRoutes,
   defineRoute({
     operationId: 'getSuggestions',
     summary: "Get the caller's favorites, recent items, recent contacts and follow-ups",
