@@ -16,8 +16,8 @@ await generateEndpoints({
   useUnknown: true,
   // tus-js-client sends these.
   filterEndpoints: (_name, {operation}) => !operation.tags?.includes('tus'),
-  // The library slice is the only cache of the library, so the request bypasses the query cache.
-  endpointOverrides: [{pattern: 'getLibrary', type: 'mutation'}],
+  // These only read. They use POST to keep their arguments out of URLs.
+  endpointOverrides: [{pattern: ['createMediaUrl', 'lookUpInvite'], type: 'query'}],
 });
 
 const document = JSON.parse(await readFile(SCHEMA_FILE, 'utf8'));

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type {ReactElement} from 'react';
+import Clock from 'lucide-react-native/icons/clock';
+import type {ComponentProps, ReactElement} from 'react';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -19,22 +20,28 @@ export function showSuccessToast(message: string): void {
   Toast.show({type: 'success', text1: message, visibilityTime: 2500});
 }
 
-function ToastView({message, isError}: {message?: string; isError?: boolean}): ReactElement | null {
+/** For something that neither failed nor is done. */
+export function showPendingToast(message: string): void {
+  announceMessage(message);
+  Toast.show({type: 'pending', text1: message, visibilityTime: 4000});
+}
+
+function ToastView({
+  message,
+  ...props
+}: Partial<ComponentProps<typeof Banner>>): ReactElement | null {
   const styles = useStyles();
   return message ? (
     <View style={styles.toast}>
-      {isError ? (
-        <Banner message={message} />
-      ) : (
-        <Banner message={message} tone="success" icon={CircleCheck} />
-      )}
+      <Banner message={message} {...props} />
     </View>
   ) : null;
 }
 
 const toastConfig: ToastConfig = {
-  error: ({text1}) => <ToastView message={text1} isError />,
-  success: ({text1}) => <ToastView message={text1} />,
+  error: ({text1}) => <ToastView message={text1} />,
+  success: ({text1}) => <ToastView message={text1} tone="success" icon={CircleCheck} />,
+  pending: ({text1}) => <ToastView message={text1} tone="warning" icon={Clock} />,
 };
 
 export function ToastHost(): ReactElement {

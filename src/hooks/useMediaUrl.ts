@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect, useEffectEvent} from 'react';
 import {selectIsOnline} from '../services/realtime/connectivity.slice';
-import {useGetMediaUrlQuery} from '../services/uploads/media.api';
+import {useCreateMediaUrlQuery} from '../services/uploads/media.api';
 import {useNow} from './useNow';
 import {useAppSelector} from './useStore';
 
@@ -19,7 +19,7 @@ export function useMediaUrl(path: string | null | undefined): MediaUrlState {
   const isOnline = useAppSelector(selectIsOnline);
   const now = useNow();
   // A new URL restarts playback, so a working one is kept on focus and on reconnect.
-  const query = useGetMediaUrlQuery(path ?? skipToken, {
+  const query = useCreateMediaUrlQuery(path ? {path} : skipToken, {
     refetchOnFocus: false,
     refetchOnReconnect: false,
   });

@@ -1,49 +1,33 @@
-import {useRef} from 'react';
-import {v4 as generateUuid} from 'uuid';
-import {showSuccessToast} from '../components/toast';
-import {hasProblemCode} from '../services/problem';
-import {selectIsOnline} from '../services/realtime/connectivity.slice';
-import {queueShare, sendShare} from '../services/shares/shareQueue';
-import {selectQueuedShares, type ShareRequest} from '../services/shares/shareQueue.slice';
-import {useAppDispatch, useAppSelector} from './useStore';
+import {showPendingToast, showSuccessToast} from '../components/toast';
+import {sendShare, startShare, type ShareOutcome} from '../services/shares/sendShare';
+import type {ShareRequest} from '../services/shares/shareQueue.slice';
+import {useAppDispatch} from './useStore';
 
-function getRequestKey({itemId, versionId, recipientName, followUpShareId}: ShareRequest): string {
-  return JSON.stringify([itemId, versionId, recipientName?.trim() || null, followUpShareId]);
+function reportOutcome(outcome: ShareOutcome): void {
+  if (outcome === 'queued') {
+    showPendingToast("Saved. You can send it from Shares once you're connected.");
+  } else if (outcome === 'cancelled') {
+    showPendingToast("Not sent. It's waiting in Shares.");
+  } else if (outcome === 'alreadyOpened') {
+    showSuccessToast('You already sent this, and they opened it.');
+  }
 }
 
 /**
- * Returns a function that creates a share and opens the share sheet, or queues the share if the
- * server cannot be reached. It rejects on any other failure.
+ * Returns a function that opens the share sheet with a new share, or with the unsent one of
+ * `queuedShareId`. A new share is queued if the server cannot be reached. Other failures reject.
  */
-export function useSendShare(): (request: ShareRequest) => Promise<void> {
+export function useSendShare(): (
+  request: ShareRequest,
+  queuedShareId?: string,
+) => Promise<ShareOutcome> {
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
-  const queuedShares = useAppSelector(selectQueuedShares);
-  const failedAttempt = useRef<{id: string; request: ShareRequest}>(undefined);
 
-  /** A repeated request reuses its ID, because an attempt without a response may have succeeded. */
-  function getShareId(request: ShareRequest): string {
-    const earlierAttempt = [failedAttempt.current, ...queuedShares].find(
-      attempt => attempt && getRequestKey(attempt.request) === getRequestKey(request),
+  return async (request, queuedShareId) => {
+    const outcome = await dispatch(
+      queuedShareId ? sendShare(queuedShareId, request) : startShare(request),
     );
-    return earlierAttempt?.id ?? generateUuid();
-  }
-
-  async function addToQueue(id: string, request: ShareRequest): Promise<void> {
-    await dispatch(queueShare(id, request));
-    showSuccessToast("Saved. You can send it from Shares once you're connected.");
-  }
-
-  return async request => {
-    const id = getShareId(request);
-    failedAttempt.current = {id, request};
-    if (isOnline) {
-      await dispatch(sendShare(id, request)).catch(error =>
-        hasProblemCode(error, 'network_error') ? addToQueue(id, request) : Promise.reject(error),
-      );
-    } else {
-      await addToQueue(id, request);
-    }
-    failedAttempt.current = undefined;
+    reportOutcome(outcome);
+    return outcome;
   };
 }

@@ -11,13 +11,14 @@ import Send from 'lucide-react-native/icons/send';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAppSelector} from '../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {FeedContainer} from '../screens/Feed/FeedContainer';
 import {HomeContainer} from '../screens/Home/HomeContainer';
 import type {TabRoutes} from '../screens/routes';
 import {SharesContainer} from '../screens/Shares/SharesContainer';
 import {StatsContainer} from '../screens/Stats/StatsContainer';
 import {selectIsTeamCreator} from '../services/session/onboarding.slice';
+import {followUpEnded} from '../services/shares/followUp.slice';
 import {selectReadyShareCount} from '../services/shares/shareQueue.slice';
 import {createStyles, fonts, radius, typography, useColors} from '../theme';
 import {LibraryStack} from './LibraryStack';
@@ -55,12 +56,21 @@ export function TabNavigator(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
   const readyShareCount = useAppSelector(selectReadyShareCount);
   const isTeamCreator = useAppSelector(selectIsTeamCreator);
   useNotificationNavigation();
   return (
     <Tabs.Navigator
       initialRouteName={isTeamCreator ? 'LibraryTab' : undefined}
+      screenListeners={{
+        // Leaving the library ends the choice of a follow-up.
+        state({data: {state}}) {
+          if (state.routes[state.index]?.name !== 'LibraryTab') {
+            dispatch(followUpEnded());
+          }
+        },
+      }}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.link,

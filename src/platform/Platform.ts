@@ -34,8 +34,8 @@ export interface Clipboard {
 }
 
 export interface ShareSheet {
-  /** Resolves whether or not the user sent `text`: Android cannot tell. */
-  shareText(text: string): Promise<void>;
+  /** Resolves to `cancelled` only if nothing was sent for certain, which Android cannot tell. */
+  shareText(text: string): Promise<'completed' | 'cancelled'>;
 }
 
 /** The device's capabilities. The entry point builds them and passes them to `App`. */

@@ -1,13 +1,10 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Invite, InvitePreview} from '../services/generated/api';
-import type {ShareFilter} from '../services/shares/shareList';
-
-/** Carried through the library when a follow-up has no chosen script. */
-export type RecipientParams = {recipientName?: string; followUpShareId?: string};
+import type {ShareFilter} from '../services/shares/shares.api';
 
 export type LibraryStackRoutes = {
-  Library: RecipientParams | undefined;
+  Library: undefined;
   Category: {categoryId: string};
 };
 
@@ -38,7 +35,7 @@ export type RootStackRoutes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  ItemDetail: {itemId: string} & RecipientParams;
+  ItemDetail: {itemId: string};
   ItemEditor: {itemId: string} | {categoryId?: string};
   Import: undefined;
   ItemPreview: {itemId: string; pictureId?: string};

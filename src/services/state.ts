@@ -14,6 +14,7 @@ import {purchasesSlice} from './purchases/purchases.slice';
 import {connectivitySlice} from './realtime/connectivity.slice';
 import {onboardingSlice} from './session/onboarding.slice';
 import {sessionSlice} from './session/session.slice';
+import {followUpSlice} from './shares/followUp.slice';
 import {shareQueueSlice} from './shares/shareQueue.slice';
 import {unsavedTextSlice} from './unsavedText/unsavedText.slice';
 import {uploadsSlice} from './uploads/uploads.slice';
@@ -23,6 +24,7 @@ export const reducers = {
   api: baseApi.reducer,
   connectivity: connectivitySlice.reducer,
   feed: feedSlice.reducer,
+  followUp: followUpSlice.reducer,
   library: librarySlice.reducer,
   onboarding: onboardingSlice.reducer,
   playback: playbackSlice.reducer,

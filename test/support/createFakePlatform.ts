@@ -72,7 +72,7 @@ export function createFakePlatform(token: string | null = 'test-token') {
     keyValueStorage,
     ...createFakePushCapabilities(keyValueStorage),
     networkStatus: createFakeNetworkStatus(),
-    shareSheet: {shareText: jest.fn(async () => undefined)},
+    shareSheet: {shareText: jest.fn(async () => 'completed')},
     PdfViewer: jest.fn(() => null),
     VideoPlayer: jest.fn(() => null),
     tokenStorage: createFakeTokenStorage(token),

@@ -2,7 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query/react';
 import {FormikProvider} from 'formik';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShareIcon from 'lucide-react-native/icons/share';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {object} from 'yup';
 import {StackScreen} from '../../components/connected/AppScreen';
 import {RemovedScreen} from '../../components/connected/RemovedScreen';
@@ -13,11 +13,13 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {useForm} from '../../hooks/useForm';
 import {usePermission} from '../../hooks/usePermission.ts';
 import {useSendShare} from '../../hooks/useSendShare';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {limits} from '../../services/generated/limits';
 import {selectCategory, selectItem} from '../../services/library/library.slice';
+import {followUpEnded, selectFollowUpRecipient} from '../../services/shares/followUp.slice';
 import {useGetItemResultsQuery} from '../../services/suggestions/suggestions.api';
 import {createTextSchema} from '../../utils/validation';
+import {RecipientBanner} from '../Library/RecipientBanner';
 import {useLibraryRefresh} from '../Library/useLibraryRefresh';
 import type {ScreenProps} from '../routes';
 import {QueuedShares} from '../Shares/QueuedShares';
@@ -29,7 +31,9 @@ import {VersionResultsCard} from './VersionResults';
 const validationSchema = object({recipientName: createTextSchema('The name', limits.nameLength)});
 
 export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail'>): ReactElement {
-  const {itemId, followUpShareId, recipientName: initialName = ''} = route.params;
+  const {itemId} = route.params;
+  const dispatch = useAppDispatch();
+  const followUp = useAppSelector(selectFollowUpRecipient);
   const canEditLibrary = usePermission('editLibrary');
   const item = useAppSelector(state => selectItem(state, itemId));
   const category = useAppSelector(state => item && selectCategory(state, item.categoryId));
@@ -48,17 +52,23 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
   const refresh = useLibraryRefresh();
   const sendShare = useSendShare();
   const form = useForm({
-    initialValues: {recipientName: initialName},
+    initialValues: {recipientName: followUp?.recipientName ?? ''},
     validationSchema,
     async onSubmit(values) {
-      await sendShare({...values, itemId, versionId: version?.id, followUpShareId});
+      await sendShare({...followUp, ...values, itemId, versionId: version?.id});
       // The next message is probably for someone else.
-      navigation.setParams({recipientName: undefined, followUpShareId: undefined});
       form.resetForm({values: {recipientName: ''}});
     },
   });
   const recipientName = form.values.recipientName.trim();
   const editItem = (): void => navigation.navigate('ItemEditor', {itemId});
+
+  const hasNameChanged = followUp !== null && recipientName !== (followUp.recipientName ?? '');
+  useEffect(() => {
+    if (hasNameChanged) {
+      dispatch(followUpEnded());
+    }
+  }, [dispatch, hasNameChanged]);
 
   if (!item) {
     return <RemovedScreen title="Item removed" />;
@@ -82,6 +92,7 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
         />
         {isPublished && (
           <FormikProvider value={form}>
+            <RecipientBanner hasChosenItem />
             <RecipientCard itemId={itemId} />
             <QueuedShares itemId={itemId} />
             <RecipientPageButton itemId={itemId} />

@@ -13,9 +13,9 @@ import {
 } from '../../services/session/onboarding.slice';
 import {isSubscribed, selectAccount} from '../../services/session/session.slice';
 import {
-  useGetInvitePreviewQuery,
+  useLookUpInviteQuery,
   useJoinTeamMutation,
-  useLazyGetInvitePreviewQuery,
+  useLazyLookUpInviteQuery,
 } from '../../services/teams/teams.api';
 import type {ScreenProps} from '../routes';
 import {JoinCodeForm} from './JoinCodeForm';
@@ -32,8 +32,8 @@ export function JoinTeamContainer({navigation}: ScreenProps<'JoinTeam'>): ReactE
   const hasSubscription = account !== null && isSubscribed(account);
   const pendingInvite = useAppSelector(selectPendingInvite);
   // A lookup of an outdated invite counts against the user's limit, so focus does not repeat it.
-  const lookup = useGetInvitePreviewQuery(pendingInvite ?? skipToken, {refetchOnFocus: false});
-  const [lookUpInvite] = useLazyGetInvitePreviewQuery({refetchOnFocus: false});
+  const lookup = useLookUpInviteQuery(pendingInvite ?? skipToken, {refetchOnFocus: false});
+  const [lookUpInvite] = useLazyLookUpInviteQuery({refetchOnFocus: false});
   const [joinTeam, joining] = useJoinTeamMutation();
 
   useEffect(

@@ -1,40 +1,29 @@
-import {addListener, isAnyOf, type UnsubscribeListener} from '@reduxjs/toolkit';
 import Flag from 'lucide-react-native/icons/flag';
 import X from 'lucide-react-native/icons/x';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
-import {useAppDispatch} from '../../hooks/useStore';
-import {shareQueued} from '../../services/shares/shareQueue.slice';
-import {sharesApi} from '../../services/shares/shares.api';
-import {usePendingRecipient} from './usePendingRecipient';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {followUpEnded, selectFollowUpRecipient} from '../../services/shares/followUp.slice';
 
-const isShareMade = isAnyOf(sharesApi.endpoints.createShare.matchFulfilled, shareQueued);
-
-/** Names the person that an item is being chosen for, until a share is made or the user cancels. */
-export function RecipientBanner(): ReactElement | null {
+/** Names the person whose follow-up is being chosen, until it is shared or the user cancels. */
+export function RecipientBanner({hasChosenItem}: {hasChosenItem?: boolean}): ReactElement | null {
   const dispatch = useAppDispatch();
-  const {recipientName, followUpShareId, clearRecipient} = usePendingRecipient();
-  const hasRecipient = Boolean(recipientName || followUpShareId);
-
-  useEffect(() => {
-    if (!hasRecipient) {
-      return undefined;
-    }
-    // The listener middleware answers this action with the function that removes the listener.
-    const action = addListener({matcher: isShareMade, effect: clearRecipient});
-    return dispatch(action) as unknown as UnsubscribeListener;
-  }, [clearRecipient, dispatch, hasRecipient]);
-
-  if (!hasRecipient) {
+  const recipient = useAppSelector(selectFollowUpRecipient);
+  if (!recipient) {
     return null;
   }
+  const name = recipient.recipientName;
+  const prompt = name ? `Choose what to send ${name}` : 'Choose your follow-up';
+  const note = name ? `This is your follow-up with ${name}` : 'This is your follow-up';
   return (
     <Banner
       tone="warning"
       icon={Flag}
-      message={recipientName ? `Choose what to send ${recipientName}` : 'Choose your follow-up'}
-      action={<IconButton icon={X} label="Cancel follow-up" onPress={clearRecipient} />}
+      message={hasChosenItem ? note : prompt}
+      action={
+        <IconButton icon={X} label="Cancel follow-up" onPress={() => dispatch(followUpEnded())} />
+      }
     />
   );
 }

@@ -4,11 +4,10 @@ import {Button} from '../../components/Button';
 import {StackScreen} from '../../components/connected/AppScreen';
 import {LoadFailure} from '../../components/connected/LoadFailure';
 import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
-import {useDialogs} from '../../components/DialogProvider';
 import {EmptyState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ListSkeleton} from '../../components/Skeleton';
-import {reportFailure} from '../../hooks/reportFailure';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useNow} from '../../hooks/useNow';
 import {hasProblemCode} from '../../services/problem';
 import {useDeleteOpenEventMutation, useGetShareQuery} from '../../services/shares/shares.api';
@@ -26,7 +25,7 @@ export function ShareDetailContainer({
   route,
 }: ScreenProps<'ShareDetail'>): ReactElement {
   const {shareId} = route.params;
-  const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const now = useNow();
   const {currentData, error, isFetching, refetch} = useGetShareQuery(shareId);
   const [deleteOpenEvent] = useDeleteOpenEventMutation();
@@ -35,14 +34,12 @@ export function ShareDetailContainer({
   const share = isRemoved ? undefined : currentData;
 
   async function confirmOwnOpen(eventId: string): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    await runAction({
       title: 'Did you open it yourself?',
       message: "This open and anything watched during it won't count anymore.",
       confirmLabel: 'That was me',
+      perform: () => deleteOpenEvent({id: shareId, eventId}).unwrap(),
     });
-    if (isConfirmed) {
-      await reportFailure(deleteOpenEvent({id: shareId, eventId}));
-    }
   }
 
   function renderContent(): ReactElement {

@@ -9,7 +9,7 @@ import {useState, type ReactElement} from 'react';
 import {useDialogs, type MenuAction} from '../../components/DialogProvider';
 import {IconButton} from '../../components/IconButton';
 import {showErrorToast, showSuccessToast} from '../../components/toast';
-import {reportFailure} from '../../hooks/reportFailure';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {useFollowUp} from '../../hooks/useFollowUp';
 import {useAppSelector} from '../../hooks/useStore';
@@ -23,6 +23,7 @@ import {RenameSheet} from './RenameSheet';
 export function ShareMenuButton({share}: {share: Share}): ReactElement {
   const navigation = useNavigation();
   const dialogs = useDialogs();
+  const [runAction] = useConfirmedAction();
   const {clipboard, shareSheet} = usePlatform();
   const sendFollowUp = useFollowUp();
   const [deleteShare] = useDeleteShareMutation();
@@ -37,14 +38,17 @@ export function ShareMenuButton({share}: {share: Share}): ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    await runAction({
       title: 'Remove this share?',
       message: "Its link stops working, and it won't count toward your goals.",
       confirmLabel: 'Remove share',
+      async perform() {
+        await deleteShare(share.id).unwrap();
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
+      },
     });
-    if (isConfirmed && (await reportFailure(deleteShare(share.id))) && navigation.isFocused()) {
-      navigation.goBack();
-    }
   }
 
   function listActions(): MenuAction[] {

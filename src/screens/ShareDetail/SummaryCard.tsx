@@ -9,13 +9,13 @@ import {Banner} from '../../components/Banner';
 import {ProgressRing, RingCard, RingPlaceholder} from '../../components/ProgressRing';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
-import type {Share} from '../../services/generated/api';
+import type {ShareDetail} from '../../services/generated/api';
 import {radius, useColors} from '../../theme';
 import {describeItemType} from '../Library/itemTypes';
 import {getItemTitle} from '../Shares/ShareRow';
 import {describeEngagement} from './describeEngagement';
 
-function EngagementRing({share}: {share: Share}): ReactElement {
+function EngagementRing({share}: {share: ShareDetail}): ReactElement {
   const colors = useColors();
   const {item, maxWatchPct, openCount} = share;
   if (item?.type === 'video' || maxWatchPct > 0) {
@@ -43,7 +43,7 @@ function EngagementRing({share}: {share: Share}): ReactElement {
   );
 }
 
-function NextStep({share}: {share: Share}): ReactElement {
+function NextStep({share}: {share: ShareDetail}): ReactElement {
   if (share.convertedAt) {
     return <Banner tone="success" icon={Trophy} message="Converted. Nice work!" />;
   }
@@ -70,7 +70,7 @@ function NextStep({share}: {share: Share}): ReactElement {
   );
 }
 
-export function SummaryCard({share}: {share: Share}): ReactElement {
+export function SummaryCard({share}: {share: ShareDetail}): ReactElement {
   const origin = `Sent from the ${share.channel}`;
   return (
     <RingCard rings={<EngagementRing share={share} />}>

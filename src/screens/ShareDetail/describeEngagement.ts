@@ -1,4 +1,4 @@
-import type {Share} from '../../services/generated/api';
+import type {ShareDetail} from '../../services/generated/api';
 
 const MOSTLY_WATCHED_PCT = 70;
 
@@ -9,11 +9,26 @@ function describeWatching(maxWatchPct: number): string {
   return maxWatchPct >= MOSTLY_WATCHED_PCT ? 'watched most of it' : 'watched part of it';
 }
 
+/** Whether the furthest viewing was during a later visit. `events` has the newest first. */
+function hasWatchedOnReturn({events, openCount, maxWatchPct}: ShareDetail): boolean {
+  const returnVisits = events.slice(0, openCount - 1);
+  const firstVisit = events[openCount - 1];
+  return (
+    firstVisit?.watchPct !== maxWatchPct &&
+    returnVisits.some(({watchPct}) => watchPct === maxWatchPct)
+  );
+}
+
 /** "Sam came back and watched most of it." */
-export function describeEngagement({recipientName, openCount, maxWatchPct}: Share): string {
+export function describeEngagement(share: ShareDetail): string {
+  const {recipientName, openCount, maxWatchPct} = share;
   const name = recipientName ?? 'They';
-  if (maxWatchPct > 0) {
-    return `${name} ${openCount > 1 ? 'came back and ' : ''}${describeWatching(maxWatchPct)}.`;
+  if (maxWatchPct === 0) {
+    return openCount > 1 ? `${name} came back for another look.` : `${name} opened it.`;
   }
-  return openCount > 1 ? `${name} came back for another look.` : `${name} opened it.`;
+  const watching = describeWatching(maxWatchPct);
+  if (hasWatchedOnReturn(share)) {
+    return `${name} came back and ${watching}.`;
+  }
+  return `${name} ${watching}${openCount > 1 ? ', and opened it again' : ''}.`;
 }

@@ -5,7 +5,9 @@ import type {ComponentProps, ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {NoSearchResults} from '../../components/NoSearchResults';
-import type {ShareFilter} from '../../services/shares/shareList';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectQueuedShares} from '../../services/shares/shareQueue.slice';
+import type {ShareFilter} from '../../services/shares/shares.api';
 
 const contentByFilter: Record<ShareFilter, ComponentProps<typeof EmptyState>> = {
   all: {
@@ -32,11 +34,15 @@ interface Props {
   onOpenLibrary: () => void;
 }
 
-export function EmptyShares({filter, search, onOpenLibrary}: Props): ReactElement {
+export function EmptyShares({filter, search, onOpenLibrary}: Props): ReactElement | null {
+  const hasQueuedShares = useAppSelector(state => selectQueuedShares(state).length > 0);
   if (search) {
     const advice =
       filter === 'all' ? 'Check the spelling, or try part of the name.' : 'Try looking under All.';
     return <NoSearchResults advice={`No name here matches “${search}”. ${advice}`} />;
+  }
+  if (filter === 'all' && hasQueuedShares) {
+    return null;
   }
   return (
     <EmptyState {...contentByFilter[filter]}>

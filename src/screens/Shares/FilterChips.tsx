@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ChipTabs} from '../../components/Chip';
-import type {ShareFilter} from '../../services/shares/shareList';
+import type {ShareFilter} from '../../services/shares/shares.api';
 
 const MAX_SHOWN_COUNT = 99;
 

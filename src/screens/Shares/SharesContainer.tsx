@@ -11,33 +11,27 @@ import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
-import {useAppDispatch} from '../../hooks/useStore';
 import {useGetShareSummaryQuery} from '../../services/shares/shares.api';
-import {refreshShares} from '../../services/shares/shareSync';
 import type {TabRoutes} from '../routes';
 import {EmptyShares} from './EmptyShares';
 import {FilterChips} from './FilterChips';
 import {QueuedShares} from './QueuedShares';
 import {ShareListRow} from './ShareListRow';
+import {UnconfirmedSharesBanner} from './UnconfirmedSharesBanner';
 import {useShareList} from './useShareList';
 
 export function SharesContainer({
   navigation,
   route,
 }: BottomTabScreenProps<TabRoutes, 'SharesTab'>): ReactElement {
-  const dispatch = useAppDispatch();
-
   const now = useNow();
   const filter = route.params?.filter ?? 'all';
   // Undefined while the search field is closed.
   const [searchText, setSearchText] = useState<string>();
-  const {shares, search, error, olderPageStatus, loadOlderPage} = useShareList(
-    filter,
-    searchText ?? '',
-  );
-  const {data: summary} = useGetShareSummaryQuery();
+  const {search, rows: shares, error, ...list} = useShareList(filter, searchText ?? '');
+  const {data: summary, refetch: refetchSummary} = useGetShareSummaryQuery();
   const isSearchOpen = searchText !== undefined;
-  const refreshList = (): Promise<unknown> => dispatch(refreshShares());
+  const refreshList = (): Promise<unknown> => Promise.all([list.refreshList(), refetchSummary()]);
 
   function renderPlaceholder(): ReactElement {
     if (shares) {
@@ -68,7 +62,7 @@ export function SharesContainer({
         key={String(isSearchOpen)}
         data={shares}
         onRefresh={refreshList}
-        onEndReached={loadOlderPage}
+        onEndReached={list.loadNextPage}
         ListHeaderComponent={
           <>
             {isSearchOpen && (
@@ -85,16 +79,17 @@ export function SharesContainer({
               onChange={value => navigation.setParams({filter: value})}
             />
             <QueuedShares />
+            <UnconfirmedSharesBanner />
             {shares && error !== undefined && <RefreshErrorBanner onRetry={refreshList} />}
           </>
         }
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={
-          olderPageStatus === 'none' ? null : (
+          !list.hasNextPage ? null : (
             <PagingFooter
               subject="Older shares"
-              hasFailed={olderPageStatus === 'failed'}
-              onRetry={loadOlderPage}
+              hasFailed={list.hasNextPageFailed}
+              onRetry={list.loadNextPage}
             />
           )
         }

@@ -30,7 +30,7 @@ export function InviteCard({team}: {team: Team}): ReactElement | null {
     showSuccessToast(message);
   }
 
-  function shareInvite(): Promise<void> {
+  function shareInvite(): Promise<unknown> {
     // The link comes last, because iPhones preview only a link that starts or ends a message.
     const text = `Join ${name} on Pitchkey with the code ${joinCode}, or tap this link:\n\n${inviteUrl}`;
     return shareSheet.shareText(text).catch(error => showErrorToast(getErrorMessage(error)));

@@ -144,10 +144,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
-    getLibrary: build.mutation<GetLibraryApiResponse, GetLibraryApiArg>({
+    getLibrary: build.query<GetLibraryApiResponse, GetLibraryApiArg>({
       query: (queryArg) => ({
         url: `/library`,
-        method: "GET",
         headers: {
           "If-None-Match": queryArg,
         },
@@ -441,7 +440,7 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/library/starter`, method: "POST" }),
     }),
-    createMediaUrl: build.mutation<
+    createMediaUrl: build.query<
       CreateMediaUrlApiResponse,
       CreateMediaUrlApiArg
     >({
@@ -792,7 +791,7 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/team/join-code`, method: "POST" }),
     }),
-    lookUpInvite: build.mutation<LookUpInviteApiResponse, LookUpInviteApiArg>({
+    lookUpInvite: build.query<LookUpInviteApiResponse, LookUpInviteApiArg>({
       query: (queryArg) => ({
         url: `/invites/lookup`,
         method: "POST",

@@ -1,7 +1,9 @@
 import {generatedApi} from '../generated/api';
 
 /** These endpoints have no cache tags: their results go to the library slice. */
-export const libraryApi = generatedApi;
+export const libraryApi = generatedApi.enhanceEndpoints({
+  endpoints: {getLibrary: {keepUnusedDataFor: 0}},
+});
 
 export const {
   useCreateCategoryMutation,

@@ -72,7 +72,7 @@ export const librarySlice = createSlice({
       .addMatcher(getLibrary.matchRejected, (state, {meta, payload}) => {
         if (meta.requestId === state.pendingRequestId) {
           state.pendingRequestId = null;
-          state.errorMessage = getErrorMessage(payload);
+          state.errorMessage = meta.aborted ? null : getErrorMessage(payload);
         }
       })
       // The leader's own saves show at once, even if the socket is down.

@@ -9,10 +9,20 @@ import {libraryChangeApplied, selectLibraryEtag} from './library.slice';
 /** Revalidates the library with its ETag. A failure is stored in the slice. */
 export function refreshLibrary(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (selectAccessState(getState()) === 'active') {
-      const etag = selectLibraryEtag(getState()) ?? undefined;
-      await dispatch(libraryApi.endpoints.getLibrary.initiate(etag, {track: false}));
+    if (selectAccessState(getState()) !== 'active') {
+      return;
     }
+    const etag = selectLibraryEtag(getState()) ?? undefined;
+    // A query joins a running request for the same ETag, whose response may be outdated by now.
+    const runningRequest = dispatch(libraryApi.util.getRunningQueryThunk('getLibrary', etag));
+    if (runningRequest) {
+      runningRequest.abort();
+      await runningRequest;
+    }
+    // Without a subscription, the unused cache entry's removal would abort the request.
+    const request = dispatch(libraryApi.endpoints.getLibrary.initiate(etag, {forceRefetch: true}));
+    await request;
+    request.unsubscribe();
   };
 }
 

@@ -15,7 +15,7 @@ export function compareInviteWithTeam(invite: Invite): AppThunk<Promise<InviteRe
     if (account.isError || !account.data?.team) {
       return 'undecided';
     }
-    const {error} = await dispatch(teamsApi.endpoints.getInvitePreview.initiate(invite, options));
+    const {error} = await dispatch(teamsApi.endpoints.lookUpInvite.initiate(invite, options));
     if (!isProblem(error) || hasProblemCode(error, 'network_error')) {
       return 'undecided';
     }

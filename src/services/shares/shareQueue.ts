@@ -1,16 +1,16 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import {appForegrounded, appStopped, sessionEnded} from '../actions';
-import type {Problem} from '../generated/api';
+import type {Problem, Share} from '../generated/api';
 import {selectItem} from '../library/library.slice';
 import {isProblem} from '../problem';
 import {selectIsOnline} from '../realtime/connectivity.slice';
-import {realtimeConnected} from '../realtime/realtimeEvents';
+import {realtimeConnected, shareProgressReceived} from '../realtime/realtimeEvents';
 import {selectAccessState, selectAccount} from '../session/session.slice';
 import type {AppThunk, RootState, StartListening} from '../state';
 import {
-  queuedShareRemoved,
+  queuedShareFinished,
   queuedShareSettled,
-  selectNextWaitingShare,
+  selectNextPendingShare,
   selectQueuedShares,
   shareQueued,
   shareQueueLoaded,
@@ -27,7 +27,9 @@ const STORAGE_KEY = 'shareQueue';
 const MAX_QUEUE_LENGTH = 200;
 const RETRY_DELAY_MS = 30_000;
 /** Repeating the request cannot change these outcomes. */
-const PERMANENT_STATUSES = [400, 404, 409];
+const PERMANENT_STATUSES = [400, 404, 409, 410];
+
+const {endpoints} = sharesApi;
 
 const queueFullProblem: Problem = {
   status: 0,
@@ -72,39 +74,67 @@ export function queueShare(id: string, request: ShareRequest): AppThunk<Promise<
   };
 }
 
-/** Creates the share, or gets it if `id` exists, and opens the share sheet with its text. */
-export function sendShare(id: string, request: ShareRequest): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {platform}) => {
-    await platform.shareSheet.shareText(await dispatch(fetchShareText(id, request)));
-    dispatch(queuedShareRemoved(id));
-  };
+/** Gets the share if `id` exists. It counts toward nothing until it is confirmed. */
+export function reserveShare(id: string, request: ShareRequest): AppThunk<Promise<Share>> {
+  const newShare = {...request, id, channel: 'app' as const, isSent: false};
+  return dispatch => dispatch(endpoints.createShare.initiate(newShare, {track: false})).unwrap();
 }
 
-function fetchShareText(id: string, request: ShareRequest): AppThunk<Promise<string>> {
+/** Sends the request that the share's status waits for. Repeat it if the status then is the same. */
+function submitQueuedShare({id, request, status}: QueuedShare): AppThunk<Promise<void>> {
   return async dispatch => {
-    const newShare = {...request, id, channel: 'app' as const};
-    const action = sharesApi.endpoints.createShare.initiate(newShare, {track: false});
-    return (await dispatch(action).unwrap()).text;
-  };
-}
-
-/** Leaves the share waiting unless the server creates it or refuses it permanently. */
-function submitQueuedShare({id, request}: QueuedShare): AppThunk<Promise<void>> {
-  return async dispatch => {
+    let errorMessage: string | undefined;
     try {
-      await dispatch(fetchShareText(id, request));
-      dispatch(queuedShareSettled({id, status: 'ready'}));
-    } catch (error) {
-      if (isProblem(error) && PERMANENT_STATUSES.includes(error.status)) {
-        dispatch(queuedShareSettled({id, status: 'failed', errorMessage: error.title}));
+      if (status === 'waiting') {
+        await dispatch(reserveShare(id, request));
+      } else if (status === 'sent') {
+        await dispatch(endpoints.confirmShare.initiate(id, {track: false})).unwrap();
+      } else {
+        await dispatch(endpoints.deleteShare.initiate(id, {track: false})).unwrap();
       }
+    } catch (error) {
+      if (!isProblem(error) || !PERMANENT_STATUSES.includes(error.status)) {
+        return;
+      }
+      errorMessage = error.title;
     }
+    dispatch(
+      status === 'waiting' ? queuedShareSettled({id, errorMessage}) : queuedShareFinished(id),
+    );
   };
 }
 
 function selectSubmittableShare(state: RootState): QueuedShare | undefined {
-  const canSubmit = selectIsOnline(state) && selectActiveUserId(state) === state.shareQueue.userId;
-  return canSubmit ? selectNextWaitingShare(state) : undefined;
+  const canSubmit = selectIsOnline(state) && selectActiveUserId(state) !== undefined;
+  return canSubmit ? selectNextPendingShare(state) : undefined;
+}
+
+/** A share leaves the queue when it turns out to be opened, which confirms it, or deleted. */
+function registerOutcomeListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: shareProgressReceived,
+    effect({payload}, {dispatch}) {
+      dispatch(queuedShareFinished(payload.id));
+    },
+  });
+
+  startListening({
+    matcher: endpoints.listSharePages.matchFulfilled,
+    effect({payload}, {dispatch, getState}) {
+      const queuedIds = new Set(selectQueuedShares(getState()).map(({id}) => id));
+      payload.pages
+        .flatMap(page => page.shares)
+        .filter(share => share.openCount > 0 && queuedIds.has(share.id))
+        .forEach(share => dispatch(queuedShareFinished(share.id)));
+    },
+  });
+
+  startListening({
+    matcher: endpoints.deleteShare.matchFulfilled,
+    effect({meta}, {dispatch}) {
+      dispatch(queuedShareFinished(meta.arg.originalArgs));
+    },
+  });
 }
 
 const isRetryTrigger = isAnyOf(appForegrounded, realtimeConnected);
@@ -119,9 +149,7 @@ export function registerShareQueueListeners(startListening: StartListening): voi
 
   startListening({
     predicate: (_action, state, previousState) =>
-      previousState.shareQueue.userId !== null &&
-      state.shareQueue.userId !== null &&
-      state.shareQueue !== previousState.shareQueue,
+      state.shareQueue.userId !== null && state.shareQueue !== previousState.shareQueue,
     effect: (_action, {extra, getState}) =>
       extra.platform.keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(getState().shareQueue)),
   });
@@ -130,6 +158,8 @@ export function registerShareQueueListeners(startListening: StartListening): voi
     actionCreator: sessionEnded,
     effect: (_action, {extra}) => extra.platform.keyValueStorage.removeItem(STORAGE_KEY),
   });
+
+  registerOutcomeListeners(startListening);
 
   // Settling a share changes the selector's result, which restarts this effect for the next one.
   startListening({

@@ -1,6 +1,7 @@
-import {original} from '@reduxjs/toolkit';
-import {generatedApi, type SharePage} from '../generated/api';
-import {mergeFirstPage, type ShareList, type ShareListArguments} from './shareList';
+import {generatedApi, type ListSharesApiArg, type SharePage} from '../generated/api';
+import {createPageQuery, cursorPagingOptions} from '../paging';
+
+export type ShareFilter = NonNullable<ListSharesApiArg['filter']>;
 
 export const sharesApi = generatedApi
   .enhanceEndpoints({
@@ -8,7 +9,8 @@ export const sharesApi = generatedApi
     endpoints: {
       getShare: {providesTags: (_share, _error, id) => [{type: 'Shares', id}]},
       getShareSummary: {providesTags: ['Shares']},
-      createShare: {invalidatesTags: ['Shares']},
+      // `createShare` only reserves a link, which changes no list or count.
+      confirmShare: {invalidatesTags: ['Shares']},
       updateShare: {invalidatesTags: ['Shares']},
       deleteShare: {invalidatesTags: ['Shares']},
       deleteOpenEvent: {invalidatesTags: ['Shares']},
@@ -19,16 +21,15 @@ export const sharesApi = generatedApi
     },
   })
   .injectEndpoints({
-    // An infinite query would refetch every loaded page, or drop them and the scroll position.
-    // `getShareList` refetches the first page only; `shareSync.ts` appends and patches the rest.
     endpoints: build => ({
-      getShareList: build.query<ShareList, ShareListArguments>({
-        query: params => ({url: '/shares', params: {...params}}),
-        merge: (draft, firstPage) => mergeFirstPage(original(draft) ?? draft, firstPage),
+      listSharePages: build.infiniteQuery<
+        SharePage,
+        Omit<ListSharesApiArg, 'cursor'>,
+        string | null
+      >({
+        query: createPageQuery('/shares'),
+        infiniteQueryOptions: cursorPagingOptions,
         providesTags: ['Shares'],
-      }),
-      loadOlderShares: build.mutation<SharePage, ShareListArguments & {cursor: string}>({
-        query: params => ({url: '/shares', params: {...params}}),
       }),
     }),
   });
@@ -36,10 +37,9 @@ export const sharesApi = generatedApi
 export const {
   useDeleteOpenEventMutation,
   useDeleteShareMutation,
-  useGetShareListQuery,
   useGetShareQuery,
   useGetShareSummaryQuery,
-  useLoadOlderSharesMutation,
+  useListSharePagesInfiniteQuery,
   useMarkConversionMutation,
   useMarkFollowUpMutation,
   useUnmarkConversionMutation,

@@ -1,4 +1,4 @@
-import type {Invite, InvitePreview, ListMembersApiArg, MemberPage} from '../generated/api';
+import type {ListMembersApiArg, MemberPage} from '../generated/api';
 import {accountApi} from '../session/account.api';
 
 type MemberListArguments = Omit<ListMembersApiArg, 'cursor'>;
@@ -16,6 +16,7 @@ export const teamsApi = accountApi
       joinTeam: {
         invalidatesTags: (_result, error) => (error ? ['Account', 'Invite'] : ['Account']),
       },
+      lookUpInvite: {providesTags: ['Invite'], keepUnusedDataFor: 0},
       leaveTeam: {invalidatesTags: ['Account']},
       listMembers: {providesTags: ['Members']},
       removeMember: {invalidatesTags: ['Members']},
@@ -24,12 +25,6 @@ export const teamsApi = accountApi
   })
   .injectEndpoints({
     endpoints: build => ({
-      // The generator makes every POST a mutation, but the lookup only reads.
-      getInvitePreview: build.query<InvitePreview, Invite>({
-        query: body => ({url: '/invites/lookup', method: 'POST', body}),
-        providesTags: ['Invite'],
-        keepUnusedDataFor: 0,
-      }),
       listMemberPages: build.infiniteQuery<MemberPage, MemberListArguments, string | null>({
         query: ({queryArg, pageParam}) => ({
           url: '/team/members',
@@ -46,9 +41,9 @@ export const {
   useAllowRejoinMutation,
   useCreateTeamMutation,
   useDeleteTeamMutation,
-  useGetInvitePreviewQuery,
+  useLookUpInviteQuery,
   useJoinTeamMutation,
-  useLazyGetInvitePreviewQuery,
+  useLazyLookUpInviteQuery,
   useLeaveTeamMutation,
   useListMemberPagesInfiniteQuery,
   useListMembersQuery,
