@@ -112,6 +112,8 @@ ALTER TABLE "items" ADD COLUMN "rendered_page_count" integer;--> statement-break
 ALTER TABLE "items" ADD COLUMN "pictures" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "buttons" jsonb;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "is_team_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "items" ADD COLUMN "edited_by_id" uuid;--> statement-breakpoint
+ALTER TABLE "versions" ADD COLUMN "language" "language";--> statement-breakpoint
 ALTER TABLE "push_messages" ADD COLUMN "click_id" uuid;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "item_id" uuid;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "is_pinned" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -156,6 +158,7 @@ CREATE INDEX "member_field_values_team_index" ON "member_field_values" USING btr
 CREATE UNIQUE INDEX "member_fields_team_key_unique" ON "member_fields" USING btree ("team_id","key");--> statement-breakpoint
 CREATE INDEX "playbook_items_team_index" ON "playbook_items" USING btree ("team_id","sort_index");--> statement-breakpoint
 CREATE INDEX "replaced_goals_team_index" ON "replaced_goals" USING btree ("team_id","replaced_at");--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_edited_by_id_users_id_fk" FOREIGN KEY ("edited_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "posts_item_index" ON "posts" USING btree ("item_id");--> statement-breakpoint

@@ -933,7 +933,7 @@ export type DeleteItemsApiArg = ItemSelection;
 export type GetLibraryApiResponse = /** status 200 Success */ Library;
 export type GetLibraryApiArg = string | undefined;
 export type CreateCategoryApiResponse = /** status 201 Success */ Category;
-export type CreateCategoryApiArg = CategoryInput;
+export type CreateCategoryApiArg = NewCategory;
 export type UpdateCategoryApiResponse = /** status 200 Success */ Category;
 export type UpdateCategoryApiArg = {
   id: string;
@@ -1409,6 +1409,8 @@ export type Version = {
   id: string;
   label: string;
   body: string;
+  /** Absent for the team's language */
+  language?: "en" | "es" | "pt" | "fr" | "de";
 };
 export type Item = {
   id: string;
@@ -1473,6 +1475,12 @@ export type Library = {
   categories: Category[];
   items: Item[];
 };
+export type NewCategory = {
+  name: string;
+  icon?: CategoryIcon;
+  /** Makes a retry save over the same category */
+  id?: string;
+};
 export type CategoryInput = {
   name: string;
   icon?: CategoryIcon;
@@ -1480,11 +1488,14 @@ export type CategoryInput = {
 export type SortOrder = {
   ids: string[];
 };
+export type Language = "en" | "es" | "pt" | "fr" | "de";
 export type VersionInput = {
   /** Keeps an existing version and its results */
   id?: string;
   label: string;
   body: string;
+  /** Null for the team's. Absent keeps an existing version's */
+  language?: Language | null;
 };
 export type NewItem = {
   categoryId: string;
@@ -1526,7 +1537,6 @@ export type Profile = {
   photoPath: string | null;
   contactMethod: ContactMethod | null;
 };
-export type Language = "en" | "es" | "pt" | "fr" | "de";
 export type Team = {
   id: string;
   name: string;

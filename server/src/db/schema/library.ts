@@ -13,7 +13,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import {idColumn, timestampOptions} from '../columns.ts';
 import type {StoredButton} from './teamPages.ts';
-import {teams} from './teams.ts';
+import {users} from './accounts.ts';
+import {language, teams} from './teams.ts';
 
 export const itemType = pgEnum('item_type', ['script', 'video', 'guide', 'pdf', 'link', 'image']);
 export const itemStatus = pgEnum('item_status', ['draft', 'published']);
@@ -93,6 +94,8 @@ export const items = pgTable(
     isTeamOnly: boolean().notNull().default(false),
     /** Incremented by every save from the editor, which sends it back to detect a conflict. */
     revision: integer().notNull().default(1),
+    /** Who saved `revision`, so that a conflict can name them. */
+    editedById: uuid().references(() => users.id),
     sortIndex: integer().notNull(),
     updatedAt: timestamp(timestampOptions).notNull().defaultNow(),
   },
@@ -112,6 +115,8 @@ export const versions = pgTable(
       .references(() => items.id, {onDelete: 'cascade'}),
     label: text().notNull(),
     body: text().notNull(),
+    /** Null for the team's language. */
+    language: language(),
     sortIndex: integer().notNull(),
   },
   table => [index('versions_item_index').on(table.itemId, table.sortIndex)],

@@ -1,6 +1,7 @@
 import {itemTypes} from '../../itemTypes.ts';
+import {normalizePlaceholders} from '../../placeholders.ts';
+import {normalizeItemPlaceholders} from '../library/itemPlaceholders.ts';
 import {getEditableColumns} from '../library/items.ts';
-import {NAME_TOKEN, normalizeNameTokens} from '../library/nameToken.ts';
 import {
   categoryInputSchema,
   itemTypeSchema,
@@ -14,7 +15,6 @@ import type {ImportItem} from './schemas.ts';
 const DEFAULT_SCRIPT_RECIPIENT_TITLE = 'A message for you';
 /** `newItemSchema` requires a category ID, and the category may not exist yet. */
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
-const BRACKETED_NAME = /\[\s*(?:first[\s_-]?)?name\s*\]|\{{1,2}\s*name\s*\}{1,2}/gi;
 
 export type ItemFields = Pick<
   ImportItem,
@@ -28,7 +28,7 @@ interface ValidRow {
 }
 
 export function normalizeMessage(message: string): string {
-  return normalizeNameTokens(message.replace(BRACKETED_NAME, NAME_TOKEN));
+  return normalizePlaceholders(message);
 }
 
 function inferType({type, guideText, url}: RowValues): string {
@@ -90,7 +90,7 @@ export function validateRow(values: RowValues): ValidRow | {problem: string} {
   if (!item.success) {
     return {problem: item.error.issues.map(issue => issue.message).join(' ')};
   }
-  const {title, url, guideBody} = getEditableColumns(item.data);
+  const {title, url, guideBody} = getEditableColumns(normalizeItemPlaceholders(item.data, []));
   return {
     fields: {
       type: item.data.type,

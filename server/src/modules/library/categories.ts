@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {and, asc, eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
@@ -10,7 +11,7 @@ import {editLibrary, type LibraryEditor} from './editLibrary.ts';
 import {createCategoryNotFoundError} from './errors.ts';
 import {getNameKey} from './nameKey.ts';
 import {listCategories} from './queries.ts';
-import type {Category, CategoryInput, ItemPosition} from './schemas.ts';
+import type {Category, CategoryInput, ItemPosition, NewCategory} from './schemas.ts';
 
 export const DEFAULT_CATEGORY_ICON = 'message';
 
@@ -59,20 +60,30 @@ export async function positionItems(
   return itemIds.map((id, sortIndex) => ({id, categoryId, sortIndex}));
 }
 
+/** A repeated `id` is a retry after a lost reply, which may bring another name. */
 export async function createCategory(
   dependencies: Dependencies,
   editor: LibraryEditor,
-  {name, icon = DEFAULT_CATEGORY_ICON}: CategoryInput,
+  {id = randomUUID(), name, icon = DEFAULT_CATEGORY_ICON}: NewCategory,
 ): Promise<Category> {
   const {teamId} = editor;
   const {category} = await editLibrary(dependencies, editor, async transaction => {
     const existingCategories = await listCategories(transaction, teamId);
-    assertNameIsFree(existingCategories, name);
+    assertNameIsFree(
+      existingCategories.filter(other => other.id !== id),
+      name,
+    );
     const sortIndex = (existingCategories.at(-1)?.sortIndex ?? -1) + 1;
     const rows = await transaction
       .insert(categories)
-      .values({teamId, name, icon, sortIndex})
+      .values({id, teamId, name, icon, sortIndex})
+      .onConflictDoUpdate({
+        target: categories.id,
+        set: {name, icon},
+        setWhere: eq(categories.teamId, teamId),
+      })
       .returning();
+    await assertCategoryExists(transaction, teamId, id);
     await assertLibraryCapacity(transaction, teamId);
     return {category: getOnlyRow(rows), categories: await listCategories(transaction, teamId)};
   });

@@ -3,14 +3,16 @@ import {isDeepStrictEqual} from 'node:util';
 import {and, eq, notInArray, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
+import {users} from '../../db/schema/accounts.ts';
 import {items, versions, type ItemRow} from '../../db/schema/library.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {itemTypes} from '../../itemTypes.ts';
+import {listMemberFields} from '../memberFields/queries.ts';
 import {assertLibraryCapacity} from './capacity.ts';
 import {assertCategoryExists} from './categories.ts';
 import {editLibrary, type LibraryEditor} from './editLibrary.ts';
-import {normalizeLinkUrl} from './linkUrl.ts';
+import {resolveItemPlaceholders} from './itemPlaceholders.ts';
 import {getItem} from './queries.ts';
 import type {Item, ItemInput, ItemUpdate, NewItem} from './schemas.ts';
 
@@ -25,7 +27,7 @@ export function getEditableColumns(input: ItemInput): EditableColumns {
     categoryId: input.categoryId,
     title: input.title,
     recipientTitle: input.recipientTitle || null,
-    url: (input.type === 'link' && normalizeLinkUrl(input.url ?? '')) || null,
+    url: (input.type === 'link' && input.url) || null,
     guideBody: (input.type === 'guide' && input.guideBody) || null,
     followUpItemId: input.followUpItemId ?? null,
   };
@@ -69,8 +71,8 @@ async function saveVersions(
   currentVersions: Item['versions'],
 ): Promise<void> {
   const reusableIds = new Set(currentVersions.map(version => version.id));
-  const rows = inputs.map(({id, label, body}, sortIndex) => {
-    return {id: id && reusableIds.delete(id) ? id : randomUUID(), itemId, label, body, sortIndex};
+  const rows = inputs.map(({id, ...version}, sortIndex) => {
+    return {...version, id: id && reusableIds.delete(id) ? id : randomUUID(), itemId, sortIndex};
   });
   const savedIds = rows.map(row => row.id);
   await database
@@ -84,10 +86,11 @@ async function saveVersions(
 export async function createItem(
   dependencies: Dependencies,
   editor: LibraryEditor,
-  input: NewItem,
+  newItem: NewItem,
 ): Promise<Item> {
   const {teamId} = editor;
   const edit = await editLibrary(dependencies, editor, async transaction => {
+    const input = resolveItemPlaceholders(newItem, await listMemberFields(transaction, teamId));
     await assertReferencesExist(transaction, teamId, input);
     const id = input.id ?? randomUUID();
     const insertion = await transaction
@@ -96,6 +99,7 @@ export async function createItem(
         ...getEditableColumns(input),
         id,
         teamId,
+        editedById: editor.userId,
         type: input.type,
         status: itemTypes[input.type].hasFiles ? 'draft' : 'published',
         sortIndex: selectNextSortIndex(input.categoryId),
@@ -111,7 +115,11 @@ export async function createItem(
 }
 
 function getContent(input: ItemInput): object {
-  const versionTexts = input.versions.map(({label, body}) => ({label, body}));
+  const versionTexts = input.versions.map(({label, body, language}) => [
+    label,
+    body,
+    language ?? null,
+  ]);
   return {...getEditableColumns(input), type: input.type, versionTexts};
 }
 
@@ -122,12 +130,34 @@ function isRepeatedSave(item: Item, update: ItemUpdate): boolean {
   );
 }
 
-function assertItemIsEditable(item: Item, update: ItemUpdate): void {
+/** The name of the other leader who saved the item last, if it was not `editor`. */
+async function findOtherEditorName(
+  database: Database,
+  itemId: string,
+  editor: LibraryEditor,
+): Promise<string | null> {
+  const [user] = await database
+    .select({id: users.id, displayName: users.displayName})
+    .from(items)
+    .innerJoin(users, eq(users.id, items.editedById))
+    .where(eq(items.id, itemId));
+  return user && user.id !== editor.userId ? user.displayName : null;
+}
+
+async function assertItemIsEditable(
+  database: Database,
+  editor: LibraryEditor,
+  item: Item,
+  update: ItemUpdate,
+): Promise<void> {
   if (item.revision !== update.revision) {
+    const editorName = await findOtherEditorName(database, item.id, editor);
     throw new ApiError({
       status: 409,
       code: 'item_changed',
-      title: 'This item was changed somewhere else after you opened it.',
+      title: editorName
+        ? `${editorName} changed this item after you opened it.`
+        : 'This item was changed somewhere else after you opened it.',
       detail: `body.revision is ${update.revision}; the current revision is ${item.revision}`,
     });
   }
@@ -145,15 +175,16 @@ export async function updateItem(
   dependencies: Dependencies,
   editor: LibraryEditor,
   itemId: string,
-  update: ItemUpdate,
+  input: ItemUpdate,
 ): Promise<Item> {
   const {teamId} = editor;
   const edit = await editLibrary(dependencies, editor, async transaction => {
     const item = await getItem(transaction, teamId, itemId);
+    const update = resolveItemPlaceholders(input, await listMemberFields(transaction, teamId));
     if (isRepeatedSave(item, update)) {
       return {items: [item]};
     }
-    assertItemIsEditable(item, update);
+    await assertItemIsEditable(transaction, editor, item, update);
     await assertReferencesExist(transaction, teamId, update);
     const keepsCategory = item.categoryId === update.categoryId;
     await transaction
@@ -161,6 +192,7 @@ export async function updateItem(
       .set({
         ...getEditableColumns(update),
         revision: item.revision + 1,
+        editedById: editor.userId,
         sortIndex: keepsCategory ? item.sortIndex : selectNextSortIndex(update.categoryId),
         updatedAt: new Date(),
       })

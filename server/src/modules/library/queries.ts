@@ -41,7 +41,9 @@ export async function listItems(database: Database, teamId: string, filter?: SQL
       ...getTableColumns(items),
       versions: sql<Item['versions']>`(
         select coalesce(
-          json_agg(json_build_object('id', id, 'label', label, 'body', body) order by sort_index),
+          json_agg(
+            json_strip_nulls(json_build_object('id', id, 'label', label, 'body', body, 'language', language))
+            order by sort_index),
           '[]')
         from versions where versions.item_id = items.id)`,
       upload: sql<Item['upload']>`(

@@ -14,6 +14,7 @@ import {
   itemSchema,
   itemUpdateSchema,
   librarySchema,
+  newCategorySchema,
   newItemSchema,
   sortOrderSchema,
 } from './schemas.ts';
@@ -51,7 +52,7 @@ export const libraryRoutes = [
     path: '/categories',
     access: 'subscribedMember',
     permission: 'editLibrary',
-    body: categoryInputSchema,
+    body: newCategorySchema,
     result: categorySchema,
     successStatus: 201,
     handle: ({dependencies, caller, body}) => createCategory(dependencies, caller.membership, body),

@@ -6,10 +6,13 @@ import {
   createTextSchema,
   dateTimeSchema,
   idSchema,
+  refuseLineBreaks,
 } from '../../http/validation.ts';
 import {limits} from '../../limits.ts';
-import {normalizeLinkUrl} from './linkUrl.ts';
-import {normalizeNameTokens} from './nameToken.ts';
+import {normalizeUrlTemplate} from '../../linkUrl.ts';
+import {getPlaceholderKey, normalizePlaceholders} from '../../placeholders.ts';
+import {languageSchema} from '../teams/schemas.ts';
+import {getNameKey} from './nameKey.ts';
 
 export const itemTypeSchema = z.enum(itemType.enumValues).meta({id: 'ItemType'});
 const categoryIconSchema = z.enum(categoryIcon.enumValues).meta({id: 'CategoryIcon'});
@@ -19,7 +22,12 @@ export const categorySchema = z
   .meta({id: 'Category'});
 
 const versionSchema = z
-  .object({id: z.uuid(), label: z.string(), body: z.string()})
+  .object({
+    id: z.uuid(),
+    label: z.string(),
+    body: z.string(),
+    language: languageSchema.optional().describe("Absent for the team's language"),
+  })
   .meta({id: 'Version'});
 
 const itemUploadSchema = z
@@ -88,12 +96,34 @@ export const libraryChangeSchema = z
   })
   .meta({id: 'LibraryChange'});
 
+function createNameSchema(label: string, maxLength: number): z.ZodString {
+  return refuseLineBreaks(label, createRequiredTextSchema(label, maxLength));
+}
+
+/** Text that may hold placeholders. Rewriting a spelling such as `[Name]` can lengthen it. */
+function createTemplateSchema(label: string, maxLength: number): z.ZodString {
+  return createTextSchema(label, maxLength)
+    .overwrite(text => normalizePlaceholders(text))
+    .refine(text => [...text].length <= maxLength, {
+      error: `${label} can have at most ${formatCount(maxLength)} characters.`,
+      when: payload => payload.issues.length === 0,
+    });
+}
+
+function createTitleSchema(label: string): z.ZodString {
+  return refuseLineBreaks(label, createTemplateSchema(label, limits.titleLength));
+}
+
 export const categoryInputSchema = z
   .object({
-    name: createRequiredTextSchema('The category name', limits.categoryNameLength),
+    name: createNameSchema('The category name', limits.categoryNameLength),
     icon: categoryIconSchema.optional(),
   })
   .meta({id: 'CategoryInput'});
+
+export const newCategorySchema = categoryInputSchema
+  .extend({id: idSchema.optional().describe('Makes a retry save over the same category')})
+  .meta({id: 'NewCategory'});
 
 export const sortOrderSchema = z
   .object({ids: z.array(idSchema).max(limits.itemsPerTeam)})
@@ -102,23 +132,25 @@ export const sortOrderSchema = z
 const versionInputSchema = z
   .object({
     id: idSchema.optional().describe('Keeps an existing version and its results'),
-    label: createRequiredTextSchema('The version name', limits.versionLabelLength),
-    body: createRequiredTextSchema('The message', limits.versionBodyLength)
-      .overwrite(normalizeNameTokens)
-      .refine(body => [...body].length <= limits.versionBodyLength, {
-        error: `The message can have at most ${formatCount(limits.versionBodyLength)} characters.`,
-        when: payload => payload.issues.length === 0,
-      }),
+    label: createNameSchema('The version name', limits.versionLabelLength),
+    body: createTemplateSchema('The message', limits.versionBodyLength).min(
+      1,
+      'The message is required.',
+    ),
+    language: z
+      .union([languageSchema, z.null()])
+      .optional()
+      .describe("Null for the team's. Absent keeps an existing version's"),
   })
   .meta({id: 'VersionInput'});
 
 const itemFieldsSchema = z.object({
   categoryId: idSchema,
   type: itemTypeSchema,
-  title: createRequiredTextSchema('The title', limits.titleLength),
-  recipientTitle: createTextSchema('The title for recipients', limits.titleLength).nullish(),
+  title: createTitleSchema('The title').min(1, 'The title is required.'),
+  recipientTitle: createTitleSchema('The title for recipients').nullish(),
   url: createTextSchema('The link', limits.urlLength).nullish(),
-  guideBody: createTextSchema('The guide', limits.guideBodyLength).nullish(),
+  guideBody: createTemplateSchema('The guide', limits.guideBodyLength).nullish(),
   followUpItemId: idSchema.nullish(),
   versions: z
     .array(versionInputSchema)
@@ -138,7 +170,9 @@ function checkTypeRequirements(item: ItemInput, context: z.RefinementCtx): void 
     addIssue('guideBody', 'A guide needs some text.');
   }
   if (item.type === 'link') {
-    const url = normalizeLinkUrl(item.url ?? '');
+    // Any bracketed name may be a member field's. The service checks the team's own.
+    const fieldKeys = (item.url?.match(/[[{<][^\]}>]+/g) ?? []).map(getPlaceholderKey);
+    const url = normalizeUrlTemplate(item.url ?? '', fieldKeys);
     if (!url) {
       addIssue('url', 'Enter a web address like example.com/page.');
     } else if (url.length > limits.urlLength && context.issues.length === 0) {
@@ -151,18 +185,30 @@ function checkTypeRequirements(item: ItemInput, context: z.RefinementCtx): void 
   }
 }
 
+function checkVersionLabels({versions}: ItemInput, context: z.RefinementCtx): void {
+  const keys = versions.map(version => getNameKey(version.label));
+  const index = keys.findIndex((key, keyIndex) => keys.indexOf(key) < keyIndex);
+  if (index >= 0) {
+    const message = 'Another version has this name. Give each version its own.';
+    context.addIssue({code: 'custom', path: ['versions', index, 'label'], message});
+  }
+}
+
 export const newItemSchema = itemFieldsSchema
   .extend({id: idSchema.optional().describe('Makes a retry return the same item')})
   .superRefine(checkTypeRequirements)
+  .superRefine(checkVersionLabels)
   .meta({id: 'NewItem'});
 
 export const itemUpdateSchema = itemFieldsSchema
   .extend({revision: z.int32().describe('The revision that the editor opened')})
   .superRefine(checkTypeRequirements)
+  .superRefine(checkVersionLabels)
   .meta({id: 'ItemUpdate'});
 
 export type Category = z.output<typeof categorySchema>;
 export type CategoryInput = z.output<typeof categoryInputSchema>;
+export type NewCategory = z.output<typeof newCategorySchema>;
 export type Item = z.output<typeof itemSchema>;
 export type ItemPosition = z.output<typeof itemPositionSchema>;
 export type NewItem = z.output<typeof newItemSchema>;

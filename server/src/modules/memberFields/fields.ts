@@ -66,23 +66,37 @@ function generateKey(otherFields: MemberFieldRow[], name: string): string {
   return key;
 }
 
+async function deleteUnusedField(transaction: Database, field: MemberFieldRow): Promise<void> {
+  const uses = await listFieldUses(transaction, field);
+  if (uses.length > 0) {
+    throw createFieldInUseError(field, uses);
+  }
+  await transaction.delete(memberFields).where(eq(memberFields.id, field.id));
+  await deleteFieldValues(transaction, field);
+}
+
+/** A repeated `id` is a retry after a lost reply. It replaces that attempt's field if they differ. */
 export function createMemberField(
   dependencies: Dependencies,
   caller: MemberCaller,
   {id, name, kind}: NewMemberField,
 ): Promise<MemberField> {
   return editFields(dependencies, caller, async (transaction, fields) => {
-    const existingField = fields.find(field => field.id === id);
-    if (existingField) {
-      return presentMemberField(existingField, caller.memberFieldValues);
+    const earlierField = fields.find(field => field.id === id);
+    if (earlierField?.name === name && earlierField.kind === kind) {
+      return presentMemberField(earlierField, caller.memberFieldValues);
     }
-    assertNameIsFree(fields, name);
-    if (fields.length >= limits.memberFieldsPerTeam) {
+    if (earlierField) {
+      await deleteUnusedField(transaction, earlierField);
+    }
+    const otherFields = fields.filter(field => field !== earlierField);
+    assertNameIsFree(otherFields, name);
+    if (otherFields.length >= limits.memberFieldsPerTeam) {
       throw createFieldLimitError();
     }
     const [field] = await transaction
       .insert(memberFields)
-      .values({id, teamId: caller.team.id, name, kind, key: generateKey(fields, name)})
+      .values({id, teamId: caller.team.id, name, kind, key: generateKey(otherFields, name)})
       .onConflictDoNothing()
       .returning();
     if (!field) {
@@ -114,13 +128,7 @@ export function deleteMemberField(
   caller: MemberCaller,
   fieldId: string,
 ): Promise<void> {
-  return editFields(dependencies, caller, async (transaction, fields) => {
-    const field = getField(fields, fieldId);
-    const uses = await listFieldUses(transaction, field);
-    if (uses.length > 0) {
-      throw createFieldInUseError(field, uses);
-    }
-    await transaction.delete(memberFields).where(eq(memberFields.id, fieldId));
-    await deleteFieldValues(transaction, field);
-  });
+  return editFields(dependencies, caller, (transaction, fields) =>
+    deleteUnusedField(transaction, getField(fields, fieldId)),
+  );
 }
