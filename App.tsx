@@ -12,6 +12,7 @@ import {ToastHost} from './src/components/toast';
 import {createStore} from './src/core/createStore';
 import {EnvironmentContext} from './src/hooks/useEnvironment';
 import {RootNavigator} from './src/navigation/RootNavigator';
+import {MissingFieldsProvider} from './src/screens/MemberFields/MissingFieldsProvider';
 import type {AppEnvironment} from './src/services/environment';
 
 function ServiceRunner({startServices}: {startServices: () => () => void}): null {
@@ -32,7 +33,9 @@ export function App(environment: AppEnvironment): ReactElement {
                 <StatusBar barStyle="light-content" />
                 <PersistGate persistor={persistor} loading={<LaunchView />}>
                   <DialogProvider>
-                    <RootNavigator />
+                    <MissingFieldsProvider>
+                      <RootNavigator />
+                    </MissingFieldsProvider>
                     <ServiceRunner startServices={startServices} />
                   </DialogProvider>
                 </PersistGate>

@@ -1,7 +1,15 @@
+import {createContext, useContext} from 'react';
 import {showPendingToast, showSuccessToast} from '../components/toast';
+import type {Item, Version} from '../services/generated/api';
+import {selectItem} from '../services/library/library.slice';
 import {sendShare, startShare, type ShareOutcome} from '../services/shares/sendShare';
 import type {ShareRequest} from '../services/shares/shareQueue.slice';
 import {useAppDispatch} from './useStore';
+
+type RequestValues = (item: Item, version: Version | undefined) => Promise<boolean>;
+
+/** Asks for the member fields that an item needs, and resolves to whether the user has them now. */
+export const RequestValuesContext = createContext<RequestValues>(async () => true);
 
 function reportOutcome(outcome: ShareOutcome): void {
   if (outcome === 'queued') {
@@ -16,18 +24,25 @@ function reportOutcome(outcome: ShareOutcome): void {
 /**
  * Returns a function that opens the share sheet with a new share, or with the unsent one of
  * `queuedShareId`. A new share is queued if the server cannot be reached. Other failures reject.
+ * It resolves to false if the user declined to add a value that the item needs.
  */
 export function useSendShare(): (
   request: ShareRequest,
   queuedShareId?: string,
-) => Promise<ShareOutcome> {
+) => Promise<boolean> {
   const dispatch = useAppDispatch();
+  const requestValues = useContext(RequestValuesContext);
 
   return async (request, queuedShareId) => {
+    const item = dispatch((_dispatch, getState) => selectItem(getState(), request.itemId));
+    const version = item?.versions.find(({id}) => id === request.versionId) ?? item?.versions[0];
+    if (item && !(await requestValues(item, version))) {
+      return false;
+    }
     const outcome = await dispatch(
       queuedShareId ? sendShare(queuedShareId, request) : startShare(request),
     );
     reportOutcome(outcome);
-    return outcome;
+    return true;
   };
 }

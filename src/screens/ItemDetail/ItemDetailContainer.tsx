@@ -55,7 +55,9 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
     initialValues: {recipientName: followUp?.recipientName ?? ''},
     validationSchema,
     async onSubmit(values) {
-      await sendShare({...followUp, ...values, itemId, versionId: version?.id});
+      if (!(await sendShare({...followUp, ...values, itemId, versionId: version?.id}))) {
+        return;
+      }
       // The next message is probably for someone else.
       form.resetForm({values: {recipientName: ''}});
     },

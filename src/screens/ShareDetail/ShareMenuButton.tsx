@@ -58,8 +58,7 @@ export function ShareMenuButton({share}: {share: Share}): ReactElement {
         description: followUpItemId ? "Your team's follow-up message" : 'Choose from the library',
         icon: Send,
         tone: 'warning',
-        onPress: () =>
-          sendFollowUp({shareId: share.id, recipientName: share.recipientName, followUpItemId}),
+        onPress: () => sendFollowUp({...share, shareId: share.id}),
       },
       share.item !== null && {
         label: 'Send again',

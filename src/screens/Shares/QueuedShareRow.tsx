@@ -58,7 +58,7 @@ export function QueuedShareRow({share}: {share: QueuedShare}): ReactElement {
     <View style={styles.row}>
       <ListRow
         title={name ?? 'No name'}
-        subtitle={request.followUpShareId ? `Follow-up · ${itemTitle}` : itemTitle}
+        subtitle={request.isFollowUp ? `Follow-up · ${itemTitle}` : itemTitle}
         leading={<Avatar name={name} />}
         status={
           status === 'waiting' &&

@@ -1,6 +1,10 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import type {ShareProgress} from '../generated/api';
-import {realtimeConnected, shareProgressReceived} from '../realtime/realtimeEvents';
+import {
+  realtimeConnected,
+  shareClickReceived,
+  shareProgressReceived,
+} from '../realtime/realtimeEvents';
 import type {AppThunk, RootState, StartListening} from '../state';
 import {suggestionsApi} from '../suggestions/suggestions.api';
 import {sharesApi} from './shares.api';
@@ -85,7 +89,7 @@ export function registerShareListeners(startListening: StartListening): void {
   registerProgressListener(startListening);
 
   startListening({
-    actionCreator: realtimeConnected,
+    matcher: isAnyOf(realtimeConnected, shareClickReceived),
     async effect(_action, {dispatch}) {
       await dispatch(refreshShares());
     },
