@@ -31,7 +31,11 @@ export function createNotifications(): Notifications {
       localStorage.setItem(PERMISSION_KEY, 'granted');
       return true;
     },
-    showMessage: ({shareId, title}) => showBanner(title, {shareId}),
+    showMessage: message =>
+      showBanner(
+        message.title,
+        'shareId' in message ? {shareId: message.shareId} : {postId: message.postId},
+      ),
     // A browser shows it only while the page is open.
     async scheduleReminder({contactId, title, time}) {
       await cancelReminder(contactId);

@@ -1,5 +1,5 @@
 import type {MigrationManifest, PersistedState} from 'redux-persist';
-import type {Account, Item, Permission} from '../services/generated/api';
+import type {Account, Item, Permission, Post} from '../services/generated/api';
 
 /** Increment this, and add a migration, when the shape of a released, persisted field changes. */
 export const PERSISTED_FORMAT_VERSION = 2;
@@ -37,8 +37,24 @@ function migrateLibraryToVersion2(state: PersistedState): PersistedState {
   return state;
 }
 
+/** The fields that version 2 added to a post. */
+const VERSION_2_POST_DEFAULTS: Partial<Post> = {
+  authorPhotoPath: null,
+  isByFormerLeader: false,
+  itemId: null,
+  isPinned: false,
+  editedAt: null,
+};
+
+function migrateFeedToVersion2(state: PersistedState): PersistedState {
+  const {recentPosts} = state as {recentPosts?: Post[] | null};
+  recentPosts?.forEach(post => Object.assign(post, VERSION_2_POST_DEFAULTS));
+  return state;
+}
+
 /** By slice name, then by the version that a migration produces. */
 export const migrationsBySlice: Record<string, MigrationManifest> = {
+  feed: {2: migrateFeedToVersion2},
   library: {2: migrateLibraryToVersion2},
   session: {2: migrateSessionToVersion2},
 };

@@ -6,7 +6,11 @@ import {useConfirmedAction} from './useConfirmedAction';
  * Asks before the screen closes with unsaved changes, and calls `onRemove` if it then closes.
  * Returns a function that disables the question.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean, onRemove?: () => void): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  onRemove?: () => void,
+  message = "What you entered here hasn't been saved.",
+): () => void {
   const navigation = useNavigation();
   const [runAction] = useConfirmedAction();
   const isRemovalAllowed = useRef(false);
@@ -14,7 +18,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, onRemove?: () => voi
   usePreventRemove(hasUnsavedChanges, async ({data}) => {
     await runAction({
       title: 'Discard your changes?',
-      message: "What you entered here hasn't been saved.",
+      message,
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       skipsConfirmation: isRemovalAllowed.current,

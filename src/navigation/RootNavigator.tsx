@@ -5,6 +5,8 @@ import {useDialogs} from '../components/DialogProvider';
 import {LaunchView} from '../components/LaunchView';
 import {usePermission} from '../hooks/usePermission.ts';
 import {useAppSelector} from '../hooks/useStore';
+import {CoachingGroupContainer} from '../screens/Coaching/CoachingGroupContainer';
+import {MemberDetailContainer} from '../screens/Coaching/MemberDetailContainer';
 import {CreateTeamContainer} from '../screens/CreateTeam/CreateTeamContainer';
 import {PostComposerContainer} from '../screens/Feed/PostComposerContainer';
 import {ImportContainer} from '../screens/Import/ImportContainer';
@@ -13,6 +15,8 @@ import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
 import {ItemPreviewContainer} from '../screens/ItemPreview/ItemPreviewContainer';
 import {JoinTeamContainer} from '../screens/JoinTeam/JoinTeamContainer';
 import {KeyboardSetupContainer} from '../screens/KeyboardSetup/KeyboardSetupContainer';
+import {PlaybookContainer} from '../screens/Playbook/PlaybookContainer';
+import {PlaybookEditorContainer} from '../screens/Playbook/PlaybookEditorContainer';
 import {ProfileContainer} from '../screens/Profile/ProfileContainer';
 import {ReorderContainer} from '../screens/Reorder/ReorderContainer';
 import type {RootStackRoutes} from '../screens/routes';
@@ -39,16 +43,20 @@ import {useInviteLinks} from './useInviteLinks';
 
 const Stack = createNativeStackNavigator<RootStackRoutes>();
 
-/** The access state decides which screens exist, so a change of state moves the user at once. */
+/** The access state and the permissions decide which screens exist, so a change moves the user at once. */
 export function RootNavigator(): ReactElement {
   const colors = useColors();
   const accessState = useAppSelector(selectAccessState);
+  const canEditLibrary = usePermission('editLibrary');
+  const canPublishPosts = usePermission('publishPosts');
+  const canViewTeamStats = usePermission('viewTeamStats');
   const canManageMembers = usePermission('manageMembers');
+  const canManageOwnership = usePermission('manageOwnership');
   const accountQuery = useGetAccountQuery(undefined, {skip: useAppSelector(selectToken) === null});
   const dialogs = useDialogs();
   useInviteLinks();
   // A dialog must not outlast the screen that opened it.
-  useEffect(() => dialogs.dismiss(), [accessState, dialogs]);
+  useEffect(() => dialogs.dismiss(), [accessState, canManageMembers, dialogs]);
 
   if (accessState === 'restoring') {
     return <LaunchView />;
@@ -85,16 +93,31 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
 
             <Stack.Screen name="ItemDetail" component={ItemDetailContainer} />
-            <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
-            <Stack.Screen name="Import" component={ImportContainer} />
             <Stack.Screen name="ItemPreview" component={ItemPreviewContainer} />
-            <Stack.Screen name="Reorder" component={ReorderContainer} />
 
-            <Stack.Screen name="PostComposer" component={PostComposerContainer} />
             <Stack.Screen name="ShareDetail" component={ShareDetailContainer} />
 
-            <Stack.Screen name="MemberStats" component={MemberStatsContainer} />
-            <Stack.Screen name="ItemStats" component={ItemStatsContainer} />
+            <Stack.Screen name="Playbook" component={PlaybookContainer} />
+
+            {canEditLibrary && (
+              <>
+                <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
+                <Stack.Screen name="Import" component={ImportContainer} />
+                <Stack.Screen name="Reorder" component={ReorderContainer} />
+                <Stack.Screen name="PlaybookEditor" component={PlaybookEditorContainer} />
+              </>
+            )}
+            {canPublishPosts && (
+              <Stack.Screen name="PostComposer" component={PostComposerContainer} />
+            )}
+            {canViewTeamStats && (
+              <>
+                <Stack.Screen name="ItemStats" component={ItemStatsContainer} />
+                <Stack.Screen name="MemberStats" component={MemberStatsContainer} />
+                <Stack.Screen name="CoachingGroup" component={CoachingGroupContainer} />
+                <Stack.Screen name="MemberDetail" component={MemberDetailContainer} />
+              </>
+            )}
           </Stack.Group>
         )}
         {/* These exist in several states. The key closes them when the state changes. */}
@@ -105,7 +128,9 @@ export function RootNavigator(): ReactElement {
             <>
               <Stack.Screen name="TeamSettings" component={TeamSettingsContainer} />
               <Stack.Screen name="Members" component={MembersContainer} />
-              <Stack.Screen name="TransferTeam" component={TransferTeamContainer} />
+              {canManageOwnership && (
+                <Stack.Screen name="TransferTeam" component={TransferTeamContainer} />
+              )}
             </>
           )}
         </Stack.Group>

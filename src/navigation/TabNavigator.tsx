@@ -13,6 +13,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {FeedContainer} from '../screens/Feed/FeedContainer';
+import {useUnreadPostCount} from '../screens/Feed/useFeed';
 import {HomeContainer} from '../screens/Home/HomeContainer';
 import type {TabRoutes} from '../screens/routes';
 import {SharesContainer} from '../screens/Shares/SharesContainer';
@@ -25,6 +26,7 @@ import {LibraryStack} from './LibraryStack';
 import {useNotificationNavigation} from './useNotificationNavigation';
 
 const TAB_BAR_HEIGHT = 68;
+const MAX_BADGE_COUNT = 9;
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function TabIcon({
@@ -52,6 +54,14 @@ function describeTab(title: string, icon: LucideIcon): BottomTabNavigationOption
   };
 }
 
+function describeUnreadPosts(count: number): BottomTabNavigationOptions {
+  if (count === 0) {
+    return {};
+  }
+  const badge = count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count;
+  return {tabBarBadge: badge, tabBarAccessibilityLabel: `Feed, ${badge} unread`};
+}
+
 export function TabNavigator(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
@@ -59,6 +69,7 @@ export function TabNavigator(): ReactElement {
   const dispatch = useAppDispatch();
   const readyShareCount = useAppSelector(selectReadyShareCount);
   const isTeamCreator = useAppSelector(selectIsTeamCreator);
+  const unreadPostCount = useUnreadPostCount();
   useNotificationNavigation();
   return (
     <Tabs.Navigator
@@ -99,7 +110,11 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="FeedTab"
         component={FeedContainer}
-        options={describeTab('Feed', Megaphone)}
+        options={{
+          ...describeTab('Feed', Megaphone),
+          ...describeUnreadPosts(unreadPostCount),
+          tabBarBadgeStyle: [styles.badge, styles.unreadBadge],
+        }}
       />
       <Tabs.Screen
         name="StatsTab"
@@ -129,6 +144,7 @@ const useStyles = createStyles(colors => ({
     color: colors.onBrand,
     backgroundColor: colors.primary,
   },
+  unreadBadge: {backgroundColor: colors.dangerFill},
   focusedPill: {backgroundColor: colors.tones.info.fill},
   label: {...typography.caption, fontFamily: fonts.medium, marginTop: 2},
 }));

@@ -1,10 +1,9 @@
-export interface PushMessage {
+export type PushMessage = ({shareId: string} | {postId: string}) & {
   /** The same on every delivery of this message. */
   id: string;
-  shareId: string;
   title: string;
   body: string;
-}
+};
 
 export interface DeviceRegistration {
   token: string;
@@ -29,7 +28,7 @@ export interface ReminderNotification {
 }
 
 /** The screen that a tapped notification opens. */
-export type NotificationTarget = {shareId: string} | {contactId: string};
+export type NotificationTarget = {shareId: string} | {contactId: string} | {postId: string};
 
 export interface Notifications {
   hasPermission(): Promise<boolean>;

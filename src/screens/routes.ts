@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Invite, InvitePreview} from '../services/generated/api';
+import type {CoachingGroup, Invite, InvitePreview} from '../services/generated/api';
 import type {ShareFilter} from '../services/shares/shares.api';
 
 export type LibraryStackRoutes = {
@@ -46,6 +46,11 @@ export type RootStackRoutes = {
 
   MemberStats: {weekStart: string};
   ItemStats: {weekStart: string};
+  CoachingGroup: {group: CoachingGroup};
+  MemberDetail: {userId: string};
+
+  Playbook: undefined;
+  PlaybookEditor: undefined;
 };
 
 type StackRoutes = RootStackRoutes & LibraryStackRoutes;

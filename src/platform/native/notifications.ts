@@ -13,6 +13,7 @@ import type {Notifications, NotificationTarget} from '../push';
 
 const channels = {
   opens: {id: 'opens', name: 'Opened links', importance: AndroidImportance.HIGH},
+  posts: {id: 'posts', name: 'Team posts', importance: AndroidImportance.HIGH},
   reminders: {id: 'reminders', name: 'Reminders', importance: AndroidImportance.HIGH},
 };
 
@@ -45,9 +46,12 @@ async function buildNotification(
 }
 
 function findTarget(notification: Notification | undefined): NotificationTarget | undefined {
-  const {shareId, contactId} = notification?.data ?? {};
+  const {shareId, contactId, postId} = notification?.data ?? {};
   if (typeof shareId === 'string') {
     return {shareId};
+  }
+  if (typeof postId === 'string') {
+    return {postId};
   }
   return typeof contactId === 'string' ? {contactId} : undefined;
 }
@@ -78,11 +82,17 @@ export function createNotifications(): Notifications {
   return {
     hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
-    async showMessage({shareId, title, body}) {
+    async showMessage(message) {
       // A share's later message replaces its earlier one.
-      await notifee.displayNotification(
-        await buildNotification('opens', {id: shareId, title, body}, {shareId}),
-      );
+      const notification =
+        'shareId' in message
+          ? buildNotification(
+              'opens',
+              {...message, id: message.shareId},
+              {shareId: message.shareId},
+            )
+          : buildNotification('posts', message, {postId: message.postId});
+      await notifee.displayNotification(await notification);
     },
     async scheduleReminder({contactId, title, body, time}) {
       const content = {id: getReminderId(contactId), title, body};

@@ -4,11 +4,14 @@ import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/DialogProvider';
+import {useNow} from '../../hooks/useNow';
 import {fetchTeamStatsCsv} from '../../services/spreadsheets/exports.api';
 import {getTimeZone} from '../../utils/timeZone';
+import {formatWeekRange, getWeekStart} from '../Stats/weeks';
 import {useCsvExport} from './useCsvExport';
 
 export function ExportStatsButton({weekStart}: {weekStart: string}): ReactElement {
+  const now = useNow();
   const dialogs = useDialogs();
   const {isExporting, exportFile} = useCsvExport();
 
@@ -34,7 +37,7 @@ export function ExportStatsButton({weekStart}: {weekStart: string}): ReactElemen
 
   return (
     <Button
-      label="Export this week"
+      label={`Export ${weekStart === getWeekStart(now) ? 'this week' : formatWeekRange(weekStart, now)}`}
       variant="surface"
       icon={Download}
       busy={isExporting}

@@ -1,79 +1,56 @@
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {TabScreen} from '../../components/connected/AppScreen';
 import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
 import {PagingFooter} from '../../components/PagingFooter';
 import {ListBody} from '../../components/ScreenBody';
-import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useNow} from '../../hooks/useNow';
-import {usePermission} from '../../hooks/usePermission.ts';
+import {usePermission} from '../../hooks/usePermission';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useDeletePostMutation} from '../../services/feed/feed.api';
-import {selectFeedError, selectHasOlderPosts, selectPosts} from '../../services/feed/feed.slice';
-import {loadOlderPosts, refreshFeed} from '../../services/feed/feedSync';
-import {hasProblemCode} from '../../services/problem';
-import {selectIsOnline} from '../../services/realtime/connectivity.slice';
+import {refreshFeed} from '../../services/feed/feedSync';
+import type {Post} from '../../services/generated/api';
+import {getErrorMessage} from '../../services/problem';
 import {selectAccount} from '../../services/session/session.slice';
+import {metrics} from '../../theme';
+import {NotificationPrompt} from '../Home/NotificationPrompt';
 import {ComposerBar} from './ComposerBar';
+import {EditPostSheet} from './EditPostSheet';
+import {MuteButton} from './MuteButton';
 import {PostCard} from './PostCard';
 import {PostSkeleton} from './PostSkeleton';
+import {useFeed} from './useFeed';
+import {useNewPostIds} from './useNewPostIds';
 
 export function FeedContainer(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [runAction] = useConfirmedAction();
   const now = useNow();
-  const posts = useAppSelector(selectPosts);
-  const error = useAppSelector(selectFeedError);
-  const hasOlderPosts = useAppSelector(selectHasOlderPosts);
-  const isOnline = useAppSelector(selectIsOnline);
+  const {rows: posts, error, ...list} = useFeed();
+  const newPostIds = useNewPostIds();
+  const isMuted = useAppSelector(selectAccount)?.membership?.arePostsMuted ?? false;
   const canPublishPosts = usePermission('publishPosts');
-  const leaderId = useAppSelector(selectAccount)?.team?.leaderId;
-  const [deletePost] = useDeletePostMutation();
-  const [deletingPostId, setDeletingPostId] = useState<string>();
+  const [editor, setEditor] = useState<{post: Post; isVisible: boolean}>();
 
-  const handleRefresh = (): Promise<void> => dispatch(refreshFeed());
-  const handleLoadOlder = (): Promise<void> => dispatch(loadOlderPosts());
+  // No event announces a view, so returning to the tab refreshes a leader's counts.
+  useFocusEffect(
+    useCallback(() => {
+      if (canPublishPosts) {
+        dispatch(refreshFeed());
+      }
+    }, [canPublishPosts, dispatch]),
+  );
+
   const openComposer = (startsRecording: boolean): void =>
     navigation.navigate('PostComposer', {startsRecording});
-
-  async function handleDelete(postId: string): Promise<void> {
-    await runAction({
-      title: 'Delete this post?',
-      message: "It disappears from everyone's feed. You can't undo this.",
-      confirmLabel: 'Delete',
-      async perform() {
-        setDeletingPostId(postId);
-        const result = await deletePost(postId);
-        setDeletingPostId(undefined);
-        if (hasProblemCode(result.error, 'post_not_found')) {
-          await handleRefresh();
-        } else if (result.error) {
-          throw result.error;
-        }
-      },
-    });
-  }
-
-  function renderHeader(): ReactElement | null {
-    const showsError = posts !== null && error !== null && !error.isForOlderPosts && isOnline;
-    return canPublishPosts || showsError ? (
-      <>
-        {canPublishPosts && (
-          <ComposerBar onWrite={() => openComposer(false)} onRecord={() => openComposer(true)} />
-        )}
-        {showsError && <RefreshErrorBanner onRetry={handleRefresh} />}
-      </>
-    ) : null;
-  }
 
   function renderPlaceholder(): ReactElement {
     if (!posts) {
       return error ? (
-        <ErrorState message={error.message} onRetry={handleRefresh} />
+        <ErrorState message={getErrorMessage(error)} onRetry={list.refreshList} />
       ) : (
         <PostSkeleton count={3} />
       );
@@ -95,19 +72,32 @@ export function FeedContainer(): ReactElement {
   }
 
   return (
-    <TabScreen title="Feed">
+    <TabScreen title="Feed" actions={<MuteButton isMuted={isMuted} />}>
       <ListBody
         data={posts}
-        onRefresh={handleRefresh}
-        onEndReached={error ? undefined : handleLoadOlder}
-        ListHeaderComponent={renderHeader()}
+        onRefresh={list.refreshList}
+        onEndReached={list.hasNextPageFailed ? undefined : list.loadNextPage}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <>
+            {canPublishPosts && (
+              <ComposerBar
+                onWrite={() => openComposer(false)}
+                onRecord={() => openComposer(true)}
+              />
+            )}
+            {posts && error !== undefined && <RefreshErrorBanner onRetry={list.refreshList} />}
+            {!canPublishPosts && !isMuted && <NotificationPrompt subject="posts" dismissible />}
+            <View />
+          </>
+        }
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={
-          hasOlderPosts ? (
+          list.hasNextPage ? (
             <PagingFooter
               subject="Older posts"
-              hasFailed={error !== null}
-              onRetry={handleLoadOlder}
+              hasFailed={list.hasNextPageFailed}
+              onRetry={list.loadNextPage}
             />
           ) : null
         }
@@ -115,12 +105,22 @@ export function FeedContainer(): ReactElement {
           <PostCard
             post={post}
             now={now}
-            isByLeader={post.authorId === leaderId}
-            isDeleting={post.id === deletingPostId}
-            onDelete={canPublishPosts ? () => handleDelete(post.id) : undefined}
+            isNew={newPostIds.has(post.id)}
+            onEdit={() => setEditor({post, isVisible: true})}
           />
         )}
       />
+      {editor && canPublishPosts && (
+        <EditPostSheet
+          key={editor.post.id}
+          post={editor.post}
+          visible={editor.isVisible}
+          onClose={() => setEditor({...editor, isVisible: false})}
+        />
+      )}
     </TabScreen>
   );
 }
+
+// The header ends with an empty view, so that a gap follows it only if it shows something.
+const styles = StyleSheet.create({header: {gap: metrics.gutter}});

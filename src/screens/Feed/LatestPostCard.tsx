@@ -7,24 +7,25 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectLatestPost} from '../../services/feed/feed.slice';
+import {selectLatestPost} from '../../services/feed/feedSelectors';
+import {selectPlayingPost} from '../../services/feed/playback.slice';
 import {selectAccount} from '../../services/session/session.slice';
 import {metrics, useColors} from '../../theme';
+import {AttachedItem} from './AttachedItem';
 import {formatPostTime, PostContent} from './PostContent';
 
-/** The newest post, for Home. It renders nothing while the feed is empty. */
+/** The newest post, for Home. A playing voice note stays until it ends. Nothing if there is none. */
 export function LatestPostCard(): ReactElement | null {
   const navigation = useNavigation();
   const colors = useColors();
   const now = useNow();
-  const post = useAppSelector(selectLatestPost);
+  const post = useAppSelector(state => selectPlayingPost(state) ?? selectLatestPost(state));
   const account = useAppSelector(selectAccount);
   if (!post) {
     return null;
   }
   const isOwnPost = post.authorId === account?.user.id;
-  const isByLeader = post.authorId === account?.team?.leaderId;
-  const authorTitle = isByLeader ? 'From your leader' : 'From the feed';
+  const authorTitle = post.isByFormerLeader ? 'From the feed' : 'From your leader';
   const time = formatPostTime(post, now);
   return (
     <Card
@@ -41,6 +42,7 @@ export function LatestPostCard(): ReactElement | null {
         </Touchable>
       }>
       <PostContent key={post.id} post={post} numberOfLines={3} />
+      <AttachedItem itemId={post.itemId} />
     </Card>
   );
 }

@@ -2,31 +2,36 @@ import {FormikProvider} from 'formik';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
-import {object} from 'yup';
 import {Card} from '../../components/Card';
 import {StackScreen} from '../../components/connected/AppScreen';
+import {useDialogs} from '../../components/DialogProvider';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {SubmitButton} from '../../components/SubmitButton';
 import {FormTextField} from '../../components/TextField';
+import {showSuccessToast} from '../../components/toast';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {useForm} from '../../hooks/useForm';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {unconfirmedPostChanged} from '../../services/feed/feed.slice';
 import {limits} from '../../services/generated/limits';
+import {selectItem} from '../../services/library/library.slice';
 import {
   selectUnsavedPostText,
   unsavedPostChanged,
 } from '../../services/unsavedText/unsavedText.slice';
 import {formatCharacterCount} from '../../utils/text';
-import {createTextSchema} from '../../utils/validation';
 import type {ScreenProps} from '../routes';
+import {AttachmentField} from './AttachmentField';
+import {postFormSchema} from './postFormSchema';
 import {RecorderCard} from './RecorderCard';
 import {useSendPost} from './useSendPost';
 import {useVoiceRecorder} from './useVoiceRecorder';
 
-const postFormSchema = object({text: createTextSchema('A post', limits.postTextLength)});
+const MAY_BE_POSTED_MESSAGE =
+  "This post may have reached your team already. If it's in the feed, you can delete it there.";
 
 export function PostComposerContainer({
   navigation,
@@ -38,7 +43,10 @@ export function PostComposerContainer({
   const [runAction] = useConfirmedAction();
   const [restoredText] = useState(useAppSelector(selectUnsavedPostText));
   const recorder = useVoiceRecorder();
-  const sendPost = useSendPost();
+  const {sendPost, mayBePosted} = useSendPost();
+  const dialogs = useDialogs();
+  const [itemId, setItemId] = useState<string | null>(null);
+  const item = useAppSelector(state => (itemId ? selectItem(state, itemId) : undefined));
   const recordingUri = recorder.state.status === 'recorded' ? recorder.state.uri : undefined;
   const isRecording = ['starting', 'recording', 'stopping'].includes(recorder.state.status);
 
@@ -46,23 +54,33 @@ export function PostComposerContainer({
     initialValues: {text: restoredText},
     validationSchema: postFormSchema,
     async onSubmit({text}) {
-      await sendPost({text: text.trim(), recordingUri});
+      await sendPost({text: text.trim(), itemId: item?.id ?? null, recordingUri});
       // The leader may have left this screen while the request was in flight.
       if (navigation.isFocused()) {
+        dialogs.dismiss();
         allowRemoval();
         navigation.goBack();
+      } else {
+        showSuccessToast('Your post reached the team.');
       }
     },
   });
   const hasContent = form.values.text.trim() !== '' || recordingUri !== undefined;
   const canPost = hasContent && !isRecording;
-  const allowRemoval = useDiscardGuard(hasContent || isRecording, () =>
-    dispatch(unsavedPostChanged('')),
+  const allowRemoval = useDiscardGuard(
+    hasContent || isRecording || mayBePosted,
+    clearDraft,
+    mayBePosted ? MAY_BE_POSTED_MESSAGE : undefined,
   );
 
   useEffect(() => {
     dispatch(unsavedPostChanged(form.values.text.trim()));
   }, [dispatch, form.values.text]);
+
+  function clearDraft(): void {
+    dispatch(unsavedPostChanged(''));
+    dispatch(unconfirmedPostChanged(null));
+  }
 
   function handleStart(): void {
     Keyboard.dismiss();
@@ -115,6 +133,7 @@ export function PostComposerContainer({
               autoFocus={!startsRecording}
               readOnly={form.isSubmitting}
             />
+            <AttachmentField item={item} disabled={form.isSubmitting} onChange={setItemId} />
           </Card>
         </FormikProvider>
         {!startsRecording && recorderCard}

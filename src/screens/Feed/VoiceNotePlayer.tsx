@@ -5,12 +5,16 @@ import {Text} from '../../components/Text';
 import {usePlatform} from '../../hooks/useEnvironment';
 import {useMediaUrl} from '../../hooks/useMediaUrl';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectPosts} from '../../services/feed/feedSelectors';
 import {
   playbackStopped,
   playerActivated,
   selectIsActivePlayer,
 } from '../../services/feed/playback.slice';
 import {PlayBar, type PlaybackStatus} from './PlayBar';
+
+/** How long a note may load or buffer without advancing. */
+const STALL_TIMEOUT_MS = 15_000;
 
 interface Props {
   /** A post's stable media path, or the URI of a recording on the device. */
@@ -26,6 +30,11 @@ export function VoiceNotePlayer({source, durationSec, waveform}: Props): ReactEl
   const dispatch = useAppDispatch();
   const playerId = useId();
   const isActive = useAppSelector(state => selectIsActivePlayer(state, playerId));
+  const post = useAppSelector(state =>
+    selectPosts(state)?.find(
+      ({audioPath}) => 'audioPath' in source && audioPath === source.audioPath,
+    ),
+  );
   const [requestedStatus, setRequestedStatus] = useState<PlaybackStatus | 'failed'>('paused');
   const [positionSec, setPositionSec] = useState(0);
   const [seekTarget, setSeekTarget] = useState({positionSec: 0});
@@ -43,6 +52,15 @@ export function VoiceNotePlayer({source, durationSec, waveform}: Props): ReactEl
       setRequestedStatus('failed');
     }
   }, [urlError]);
+
+  // Players report no error for a connection that hangs.
+  useEffect(() => {
+    if (status === 'paused') {
+      return undefined;
+    }
+    const timer = setTimeout(() => setRequestedStatus('failed'), STALL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status, positionSec]);
 
   useEffect(
     () => navigation.addListener('blur', () => isActive && dispatch(playbackStopped())),
@@ -68,7 +86,9 @@ export function VoiceNotePlayer({source, durationSec, waveform}: Props): ReactEl
       seekTo(positionSec < durationSec ? positionSec : 0);
     }
     setRequestedStatus(isLoaded ? 'playing' : 'loading');
-    dispatch(playerActivated(playerId));
+    if (!isActive) {
+      dispatch(playerActivated({activePlayerId: playerId, post: post ?? null}));
+    }
   }
 
   function handleProgress(currentSec: number): void {

@@ -1,54 +1,63 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useCreatePostMutation} from '../../services/feed/feed.api';
+import {selectUnconfirmedPostId, unconfirmedPostChanged} from '../../services/feed/feed.slice';
 import {hasProblemCode} from '../../services/problem';
 import {uploadFile} from '../../services/uploads/uploadFile';
 
 interface PostDraft {
   text: string;
+  itemId: string | null;
   recordingUri: string | undefined;
 }
 
-interface Attempt extends PostDraft {
-  id: string;
-  /** Set once the recording is on the server. */
-  uploadId?: string;
+interface PostSender {
+  /** Uploads the recording and creates the post. It rejects on failure. */
+  sendPost(draft: PostDraft): Promise<void>;
+  /** A request is in flight or got no reply, so the team may have the post. */
+  mayBePosted: boolean;
 }
 
-/** Returns a function that uploads the recording and creates the post. It rejects on failure. */
-export function useSendPost(): (draft: PostDraft) => Promise<void> {
+/** Every try of one draft has one ID, also after an edit or a restart, so it makes one post. */
+export function useSendPost(): PostSender {
   const dispatch = useAppDispatch();
-  const [createPost] = useCreatePostMutation();
-  const lastAttempt = useRef<Attempt>(undefined);
+  const [createPost, {isLoading}] = useCreatePostMutation();
+  const storedPostId = useAppSelector(selectUnconfirmedPostId);
+  const [postId] = useState(() => storedPostId ?? generateUuid());
+  const [hasLostReply, setHasLostReply] = useState(storedPostId !== null);
+  const lastUpload = useRef<{uri: string; id: string}>(undefined);
   const uploadController = useRef<AbortController>(undefined);
 
   // Discarding the draft during its upload must not post it.
   useEffect(() => () => uploadController.current?.abort(), []);
 
-  return async ({text, recordingUri}) => {
-    // A retry reuses the ID, because a request that timed out may have created the post.
-    if (lastAttempt.current?.text !== text || lastAttempt.current.recordingUri !== recordingUri) {
-      lastAttempt.current = {id: generateUuid(), text, recordingUri};
-    }
-    const attempt = lastAttempt.current;
-    if (recordingUri && !attempt.uploadId) {
+  async function uploadRecording(uri: string): Promise<string> {
+    if (lastUpload.current?.uri !== uri) {
       uploadController.current = new AbortController();
-      attempt.uploadId = await dispatch(
-        uploadFile({
-          uri: recordingUri,
-          filename: 'voice-note.m4a',
-          uploadType: 'voice_note',
-          signal: uploadController.current.signal,
-        }),
-      );
+      const {signal} = uploadController.current;
+      const file = {uri, filename: 'voice-note.m4a', uploadType: 'voice_note', signal} as const;
+      lastUpload.current = {uri, id: await dispatch(uploadFile(file))};
     }
-    const {error} = await createPost({id: attempt.id, text, uploadId: attempt.uploadId});
+    return lastUpload.current.id;
+  }
+
+  async function sendPost({text, itemId, recordingUri}: PostDraft): Promise<void> {
+    const uploadId = recordingUri && (await uploadRecording(recordingUri));
+    dispatch(unconfirmedPostChanged(postId));
+    const {error} = await createPost({id: postId, text, itemId, uploadId});
+    if (hasProblemCode(error, 'network_error')) {
+      setHasLostReply(true);
+    } else if (!error || !hasLostReply) {
+      dispatch(unconfirmedPostChanged(null));
+    }
     if (hasProblemCode(error, 'upload_not_found')) {
-      attempt.uploadId = undefined;
+      lastUpload.current = undefined;
     }
     if (error) {
       throw error;
     }
-  };
+  }
+
+  return {sendPost, mayBePosted: isLoading || hasLostReply};
 }

@@ -15,9 +15,12 @@ import {selectAccount} from '../../services/session/session.slice';
 import {useGetShareSummaryQuery} from '../../services/shares/shares.api';
 import {refreshShares} from '../../services/shares/shareSync';
 import {useGetSuggestionsQuery} from '../../services/suggestions/suggestions.api';
+import {refreshTeam} from '../../services/teams/teamSync';
+import {TeamCard} from '../Coaching/TeamCard';
 import {LatestPostCard} from '../Feed/LatestPostCard';
 import {KeyboardInvitationCard} from '../KeyboardSetup/KeyboardInvitationCard';
 import {MissingFieldsCard} from '../MemberFields/OwnFields';
+import {StartHereCard} from '../Playbook/StartHereCard';
 import {MemberInvitationCard} from '../TeamSettings/MemberInvitationCard';
 import {FollowUpsCard} from './FollowUpsCard';
 import {GoalsCard, GoalsSkeleton} from './GoalsCard';
@@ -31,12 +34,13 @@ export function HomeContainer(): ReactElement {
   const now = useNow();
   const account = useAppSelector(selectAccount);
   const canManageMembers = usePermission('manageMembers');
+  const canViewTeamStats = usePermission('viewTeamStats');
   const today = useTodayStats(now);
   const summary = useGetShareSummaryQuery();
   const suggestions = useGetSuggestionsQuery();
   const hasShared = Boolean(today.stats?.shareCount || summary.data?.recentOpens.length);
   const refreshHome = (): Promise<unknown> =>
-    Promise.all([dispatch(refreshShares()), dispatch(refreshFeed())]);
+    Promise.all([dispatch(refreshShares()), dispatch(refreshFeed()), dispatch(refreshTeam())]);
 
   function renderContent(): ReactElement {
     const error = [today, summary, suggestions].find(
@@ -56,10 +60,13 @@ export function HomeContainer(): ReactElement {
       <>
         {error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
         <GoalsCard stats={today.stats} />
+        {canViewTeamStats && <TeamCard />}
         <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
-        <MissingFieldsCard />
         {canManageMembers && <MemberInvitationCard />}
-        <KeyboardInvitationCard />
+        <StartHereCard>
+          <MissingFieldsCard />
+          <KeyboardInvitationCard />
+        </StartHereCard>
         <RecentOpensCard
           shares={summary.data.recentOpens}
           now={now}

@@ -10,8 +10,18 @@ import {usePlatform} from '../../hooks/useEnvironment';
 
 const DISMISSAL_KEY = 'notificationPrompt.dismissed';
 
+const textsBySubject = {
+  opens: {title: 'Know when they open it', reason: "Get notified and follow up while it's fresh."},
+  posts: {title: 'Never miss a team call', reason: 'Get notified when your leader posts.'},
+};
+
+interface Props {
+  subject?: keyof typeof textsBySubject;
+  dismissible?: boolean;
+}
+
 /** Explains notifications before the system asks. It renders nothing once they are allowed. */
-export function NotificationPrompt({dismissible}: {dismissible?: boolean}): ReactElement | null {
+export function NotificationPrompt({subject = 'opens', dismissible}: Props): ReactElement | null {
   const {keyValueStorage, notifications} = usePlatform();
   const [isVisible, setIsVisible] = useState(false);
   const [wasRefused, setWasRefused] = useState(false);
@@ -48,11 +58,11 @@ export function NotificationPrompt({dismissible}: {dismissible?: boolean}): Reac
       <View style={styles.row}>
         <IconTile icon={BellRing} tone="info" />
         <View style={styles.texts}>
-          <Text variant="label">Know when they open it</Text>
+          <Text variant="label">{textsBySubject[subject].title}</Text>
           <Text variant="caption" color="textMuted">
             {wasRefused
               ? "Notifications are off. Allow them for Pitchkey in your phone's settings."
-              : "Get notified and follow up while it's fresh."}
+              : textsBySubject[subject].reason}
           </Text>
         </View>
       </View>

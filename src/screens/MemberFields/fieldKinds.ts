@@ -15,7 +15,7 @@ export const fieldKinds: Record<MemberFieldKind, FieldKindDefinition> = {
 };
 
 /** "Shop link", or "Shop link, Booking link and Referral code". */
-export function formatFieldNames(fields: MemberField[]): string {
+export function formatFieldNames(fields: Pick<MemberField, 'name'>[]): string {
   const names = fields.map(field => field.name);
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }

@@ -1,10 +1,20 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {CardSegment} from '../../components/Card';
 import {ChipTabs} from '../../components/Chip';
-import type {ItemStats, TeamStats} from '../../services/generated/api';
+import {StackScreen} from '../../components/connected/AppScreen';
+import {LoadFailure} from '../../components/connected/LoadFailure';
+import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
+import {NoSearchResults} from '../../components/NoSearchResults';
+import {ListBody} from '../../components/ScreenBody';
+import {SearchField} from '../../components/SearchField';
+import {ListSkeleton} from '../../components/Skeleton';
+import {useNow} from '../../hooks/useNow';
+import {normalizeSearchText} from '../../utils/search';
 import type {ScreenProps} from '../routes';
 import {ItemStatsRow} from './ItemStatsRow';
 import {sortItems, type ItemSortKey} from './sorting';
-import {TeamStatsList} from './TeamStatsList';
+import {useTeamStats} from './useTeamStats';
+import {formatWeekRange} from './weeks';
 
 const SORT_OPTIONS: {value: ItemSortKey; label: string}[] = [
   {value: 'shareCount', label: 'Most shared'},
@@ -12,25 +22,57 @@ const SORT_OPTIONS: {value: ItemSortKey; label: string}[] = [
   {value: 'watchRatePct', label: 'Watch rate'},
 ];
 
-function getTitle(item: ItemStats): string {
-  return item.title;
-}
-
 export function ItemStatsContainer({route}: ScreenProps<'ItemStats'>): ReactElement {
+  const {weekStart} = route.params;
+  const now = useNow();
   const [sortKey, setSortKey] = useState<ItemSortKey>('shareCount');
-  const selectRows = useCallback(({items}: TeamStats) => sortItems(items, sortKey), [sortKey]);
+  const [searchText, setSearchText] = useState('');
+  const searchWords = normalizeSearchText(useDeferredValue(searchText)).split(/\s+/);
+  const {currentData: stats, error, isFetching, refetch} = useTeamStats(weekStart);
+  const hasFailed = error !== undefined && !isFetching;
+  const entries = useMemo(
+    () =>
+      sortItems(stats?.items ?? [], sortKey).map(item => ({
+        item,
+        searchKey: normalizeSearchText(item.title),
+      })),
+    [sortKey, stats],
+  );
+  const items = entries
+    .filter(({searchKey}) => searchWords.every(word => searchKey.includes(word)))
+    .map(({item}) => item);
+
+  function renderPlaceholder(): ReactElement {
+    if (stats) {
+      return <NoSearchResults advice="Check the spelling, or try fewer words." />;
+    }
+    return hasFailed ? <LoadFailure error={error} onRetry={refetch} /> : <ListSkeleton />;
+  }
+
   return (
-    <TeamStatsList
-      title="Items"
-      weekStart={route.params.weekStart}
-      searchPlaceholder="Search items"
-      selectRows={selectRows}
-      getKey={item => item.itemId ?? 'removed'}
-      getSearchText={getTitle}
-      controls={
-        <ChipTabs options={SORT_OPTIONS} value={sortKey} onGradient onChange={setSortKey} />
-      }
-      renderRow={item => <ItemStatsRow item={item} />}
-    />
+    <StackScreen title={`Items · ${formatWeekRange(weekStart, now)}`}>
+      <ListBody
+        data={items}
+        keyExtractor={item => item.itemId ?? 'removed'}
+        onRefresh={refetch}
+        ListHeaderComponent={
+          <>
+            <SearchField
+              placeholder="Search items"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            <ChipTabs options={SORT_OPTIONS} value={sortKey} onGradient onChange={setSortKey} />
+            {stats && hasFailed && <RefreshErrorBanner onRetry={refetch} />}
+          </>
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        renderItem={({item, index}) => (
+          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+            <ItemStatsRow item={item} />
+          </CardSegment>
+        )}
+      />
+    </StackScreen>
   );
 }

@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
 import type {MemberStats} from '../../services/generated/api';
 import {metrics, useIsTextLarge} from '../../theme';
 import {formatNumber} from '../../utils/text';
@@ -23,12 +25,18 @@ export const MemberStatsRow = memo(function MemberStatsRowView({
 }: {
   member: MemberStats;
 }): ReactElement {
+  const navigation = useNavigation();
   const {width, fontScale} = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const subtitle = describeMember(member);
   const counts = activityMetrics.map(({key, label}) => `${label}: ${member[key]}`);
+  const Container = member.isActive ? Touchable : View;
+  const openMember = (): void => navigation.navigate('MemberDetail', {userId: member.userId});
   return (
-    <View accessible role="group" aria-label={[member.displayName, ...counts, subtitle].join('. ')}>
+    <Container
+      accessible
+      aria-label={[member.displayName, ...counts, subtitle].join('. ')}
+      {...(member.isActive ? {onPress: openMember} : {role: 'group'})}>
       <ListRow
         title={member.displayName}
         subtitle={subtitle}
@@ -54,7 +62,7 @@ export const MemberStatsRow = memo(function MemberStatsRowView({
           </View>
         }
       />
-    </View>
+    </Container>
   );
 });
 

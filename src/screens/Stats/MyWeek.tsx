@@ -5,6 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import type {WeekStats} from '../../services/generated/api';
 import {hasActivity} from './activityMetrics';
 import {DayChart} from './DayChart';
+import {describeEmptyWeek} from './weeks';
 
 interface Props {
   stats: WeekStats;
@@ -17,7 +18,7 @@ export function MyWeek({stats, onOpenLibrary}: Props): ReactElement {
     return (
       <EmptyState
         icon={ChartColumn}
-        title="A quiet week"
+        title={describeEmptyWeek(stats)}
         message="Your shares, follow-ups and conversions show up here, day by day.">
         <Button label="Open the library" onPress={onOpenLibrary} />
       </EmptyState>

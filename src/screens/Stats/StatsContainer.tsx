@@ -8,13 +8,14 @@ import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner'
 import {ScrollBody} from '../../components/ScreenBody';
 import {useNow} from '../../hooks/useNow';
 import {usePermission} from '../../hooks/usePermission.ts';
-import {useGetTeamStatsQuery, useGetWeekStatsQuery} from '../../services/stats/stats.api';
+import {useGetWeekStatsQuery} from '../../services/stats/stats.api';
 import {getTimeZone} from '../../utils/timeZone';
 import {hasActivity} from './activityMetrics';
 import {ComparisonCard} from './ComparisonCard';
 import {MyWeek} from './MyWeek';
 import {StatsSkeleton} from './StatsSkeleton';
 import {TeamWeek} from './TeamWeek';
+import {useTeamStats} from './useTeamStats';
 import {WeekNavigator} from './WeekNavigator';
 import {addWeeks, describeWeek, formatWeekRange, getWeekStart} from './weeks';
 
@@ -32,12 +33,8 @@ export function StatsContainer(): ReactElement {
 
   const showsTeam = canViewTeamStats && scope === 'team';
   const weekStart = addWeeks(getWeekStart(now), weekOffset);
-  const queryArguments = {timeZone: getTimeZone(), weekStart};
-  const myQuery = useGetWeekStatsQuery(queryArguments, {skip: showsTeam});
-  const teamQuery = useGetTeamStatsQuery(queryArguments, {
-    skip: !showsTeam,
-    refetchOnMountOrArgChange: true,
-  });
+  const myQuery = useGetWeekStatsQuery({timeZone: getTimeZone(), weekStart}, {skip: showsTeam});
+  const teamQuery = useTeamStats(showsTeam ? weekStart : undefined);
   const {currentData: stats, error, isFetching, refetch} = showsTeam ? teamQuery : myQuery;
   const hasFailed = error !== undefined && !isFetching;
 

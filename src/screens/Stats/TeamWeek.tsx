@@ -1,17 +1,21 @@
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {RowsCard} from '../../components/RowsCard';
+import {Text} from '../../components/Text';
 import type {TeamStats} from '../../services/generated/api';
+import {describeTimeZone} from '../../utils/timeZone';
 import {ExportStatsButton} from '../Export/ExportStatsButton';
 import {hasActivity} from './activityMetrics';
 import {DayChart} from './DayChart';
 import {ItemStatsRow} from './ItemStatsRow';
 import {MemberStatsRow} from './MemberStatsRow';
 import {MemberTableHeader} from './MemberTableHeader';
-
-const PREVIEW_ROW_COUNT = 5;
+import {PREVIEW_ROW_COUNT} from './useTeamStats';
+import {describeEmptyWeek} from './weeks';
 
 interface Props {
   stats: TeamStats;
@@ -22,6 +26,7 @@ interface Props {
 
 export function TeamWeek({stats, onInvite, onOpenMembers, onOpenItems}: Props): ReactElement {
   const {days, today, totals, members, items} = stats;
+  const isAlone = stats.activeMemberCount === 1;
   return (
     <>
       {hasActivity(totals) ? (
@@ -29,19 +34,25 @@ export function TeamWeek({stats, onInvite, onOpenMembers, onOpenItems}: Props): 
       ) : (
         <EmptyState
           icon={Users}
-          title="A quiet week"
-          message="Invite your team and point them to something worth sharing. Their results show up here.">
-          <Button label="Invite members" onPress={onInvite} />
+          title={describeEmptyWeek(stats)}
+          message={
+            isAlone
+              ? 'Invite your team and point them to something worth sharing. Their results show up here.'
+              : "Your team's shares, follow-ups and conversions show up here, day by day."
+          }>
+          {isAlone && <Button label="Invite members" onPress={onInvite} />}
         </EmptyState>
       )}
-      <RowsCard
-        title="Members"
-        link={{label: 'See all', 'aria-label': 'See all members', onPress: onOpenMembers}}>
-        <MemberTableHeader />
-        {members.slice(0, PREVIEW_ROW_COUNT).map(member => (
-          <MemberStatsRow key={member.userId} member={member} />
-        ))}
-      </RowsCard>
+      {members.length > 0 && (
+        <RowsCard
+          title="Members"
+          link={{label: 'See all', 'aria-label': 'See all members', onPress: onOpenMembers}}>
+          <MemberTableHeader />
+          {members.map(member => (
+            <MemberStatsRow key={member.userId} member={member} />
+          ))}
+        </RowsCard>
+      )}
       {items.length > 0 && (
         <RowsCard
           title="Most shared"
@@ -52,6 +63,13 @@ export function TeamWeek({stats, onInvite, onOpenMembers, onOpenItems}: Props): 
         </RowsCard>
       )}
       <ExportStatsButton weekStart={stats.weekStart} />
+      <Card style={styles.note}>
+        <Text variant="caption" color="textMuted" centered>
+          {`Everyone's days are counted in ${describeTimeZone(stats.timeZone)}.`}
+        </Text>
+      </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({note: {paddingVertical: 12}});

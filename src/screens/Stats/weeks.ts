@@ -35,3 +35,8 @@ export function describeWeek(
     previousLabel: 'Week before',
   };
 }
+
+/** The title of a week without activity. On its Monday, it is too early to call it quiet. */
+export function describeEmptyWeek({today, weekStart}: {today: string; weekStart: string}): string {
+  return today === weekStart ? 'A new week' : 'A quiet week';
+}

@@ -11,7 +11,9 @@ import {showErrorToast, showSuccessToast} from '../../components/toast';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {usePlatform} from '../../hooks/useEnvironment';
 import type {Team} from '../../services/generated/api';
+import {verifyRequest} from '../../services/lostReply';
 import {getErrorMessage} from '../../services/problem';
+import {useLazyGetAccountQuery} from '../../services/session/account.api';
 import {useRegenerateInviteMutation} from '../../services/teams/teams.api';
 import {createStyles, metrics, radius} from '../../theme';
 
@@ -19,6 +21,7 @@ export function InviteCard({team}: {team: Team}): ReactElement | null {
   const styles = useStyles();
   const {clipboard, shareSheet} = usePlatform();
   const [regenerateInvite] = useRegenerateInviteMutation();
+  const [fetchAccount] = useLazyGetAccountQuery();
   const [runRegeneration, isRegenerating] = useConfirmedAction();
   const {name, joinCode, inviteUrl} = team;
   if (joinCode === null || inviteUrl === null) {
@@ -41,7 +44,11 @@ export function InviteCard({team}: {team: Team}): ReactElement | null {
       title: 'Replace the code and link?',
       message: 'The current ones stop working at once. People who already joined stay on the team.',
       confirmLabel: 'Replace them',
-      perform: () => regenerateInvite().unwrap(),
+      perform: () =>
+        verifyRequest(
+          regenerateInvite(),
+          async () => (await fetchAccount().unwrap()).team?.joinCode !== joinCode,
+        ),
       successMessage: 'You have a new code and link.',
     });
   }

@@ -1,10 +1,11 @@
 import Crown from 'lucide-react-native/icons/crown';
 import moment from 'moment';
 import type {ReactElement, ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
 import type {Member} from '../../services/generated/api';
 import {useColors, useIsTextLarge} from '../../theme';
 
@@ -12,32 +13,68 @@ export function getMemberName(member: Member): string {
   return member.displayName ?? 'New member';
 }
 
-function describeMember({status, isSubscribed, joinedAt}: Member): string {
-  if (status === 'removed') {
+export function describeJoinDate({joinedAt}: Member): string {
+  return `Joined ${moment(joinedAt).format('MMM D, YYYY')}`;
+}
+
+function describeStatus(member: Member): string {
+  if (member.status === 'removed') {
     return "Can't rejoin";
   }
-  return isSubscribed ? `Joined ${moment(joinedAt).format('MMM YYYY')}` : 'Subscription ended';
+  return member.isSubscribed ? describeJoinDate(member) : 'Subscription ended';
+}
+
+export function RoleBadge({member}: {member: Member}): ReactElement | null {
+  if (member.isOwner) {
+    return <Badge icon={Crown} label="Owner" tone="warning" />;
+  }
+  return member.role === 'leader' ? <Badge label="Co-leader" tone="accent" /> : null;
 }
 
 interface Props {
   member: Member;
-  /** The control at the end of the row. The leader's row shows a badge instead. */
-  action: ReactNode;
-  busy: boolean;
+  /** Replaces the join date. */
+  detail?: string;
+  /** The control at the end of the row. */
+  action?: ReactNode;
+  busy?: boolean;
+  onPress?: () => void;
 }
 
-export function MemberRow({member, action, busy}: Props): ReactElement {
+/** The photo, join date and masked email tell apart members who have the same name. */
+export function MemberRow({member, detail, action, busy, onPress}: Props): ReactElement {
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
-  const control = busy ? <ActivityIndicator aria-label="Working" color={colors.link} /> : action;
   return (
-    <ListRow
-      title={getMemberName(member)}
-      subtitle={describeMember(member)}
-      leading={!isTextLarge && <Avatar name={member.displayName} />}
-      trailing={
-        member.role === 'leader' ? <Badge icon={Crown} label="You" tone="warning" /> : control
-      }
-    />
+    <View style={[styles.row, isTextLarge && styles.wrappingRow]}>
+      <View style={[styles.main, isTextLarge && styles.wideMain]}>
+        <ListRow
+          title={getMemberName(member)}
+          subtitle={detail ?? describeStatus(member)}
+          status={
+            <View style={styles.status}>
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {member.maskedEmail}
+              </Text>
+              <RoleBadge member={member} />
+            </View>
+          }
+          leading={
+            !isTextLarge && <Avatar name={member.displayName} photoPath={member.photoPath} />
+          }
+          trailing={action ? null : undefined}
+          onPress={onPress}
+        />
+      </View>
+      {busy ? <ActivityIndicator aria-label="Working" color={colors.link} /> : action}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', columnGap: 12},
+  wrappingRow: {flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: 8},
+  main: {flex: 1},
+  wideMain: {minWidth: '75%'},
+  status: {maxWidth: '100%', alignItems: 'flex-start', gap: 4, marginTop: -4},
+});

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -9,43 +11,51 @@ import {StackScreen} from '../../components/connected/AppScreen';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
-import type {Member} from '../../services/generated/api';
-import {useAllowRejoinMutation, useRemoveMemberMutation} from '../../services/teams/teams.api';
+import type {Member, MemberPage} from '../../services/generated/api';
+import {useAllowRejoinMutation} from '../../services/teams/teams.api';
 import {formatNumber} from '../../utils/text';
 import type {ScreenProps} from '../routes';
 import {MemberList} from './MemberList';
 import {getMemberName, MemberRow} from './MemberRow';
+import {useMemberActions} from './useMemberActions';
 
-const FILTERS = [
-  {value: 'active', label: 'On the team', countField: 'activeCount'},
-  {value: 'removed', label: 'Removed', countField: 'removedCount'},
-] as const;
+const FILTERS = {
+  active: {status: 'active'},
+  leaders: {status: 'active', role: 'leader'},
+  removed: {status: 'removed'},
+} as const;
+
+type FilterName = keyof typeof FILTERS;
+
+function listFilterOptions(page: MemberPage | undefined): {value: FilterName; label: string}[] {
+  const formatSuffix = (count?: number): string =>
+    count === undefined ? '' : ` · ${formatNumber(count)}`;
+  return [
+    {value: 'active', label: `On the team${formatSuffix(page?.activeCount)}`},
+    {value: 'leaders', label: 'Leaders'},
+    {value: 'removed', label: `Removed${formatSuffix(page?.removedCount)}`},
+  ];
+}
 
 function ActiveMemberRow({member}: {member: Member}): ReactElement {
-  const [removeMember] = useRemoveMemberMutation();
-  const [runAction, isRunning] = useConfirmedAction();
-  const name = getMemberName(member);
-
-  function confirmRemoval(): Promise<void> {
-    return runAction({
-      title: `Remove ${name}?`,
-      message:
-        "They lose the library and feed at once, and can't rejoin until you allow it. Links they already sent keep working.",
-      confirmLabel: 'Remove from team',
-      perform: () => removeMember(member.userId).unwrap(),
-      successMessage: `${name} was removed.`,
-    });
-  }
-
-  const action = (
+  const navigation = useNavigation();
+  const {canRemove, confirmRemoval, isRunning} = useMemberActions(member);
+  const action = canRemove && (
     <IconButton
       icon={UserMinus}
-      label={`Remove ${name}`}
+      label={`Remove ${getMemberName(member)}`}
       style={styles.removeButton}
-      onPress={confirmRemoval}
+      onPress={() => confirmRemoval()}
     />
   );
-  return <MemberRow member={member} action={action} busy={isRunning} />;
+  return (
+    <MemberRow
+      member={member}
+      action={action}
+      busy={isRunning}
+      onPress={() => navigation.navigate('MemberDetail', {userId: member.userId})}
+    />
+  );
 }
 
 function RemovedMemberRow({member}: {member: Member}): ReactElement {
@@ -77,8 +87,8 @@ function RemovedMemberRow({member}: {member: Member}): ReactElement {
 }
 
 export function MembersContainer({navigation}: ScreenProps<'Members'>): ReactElement {
-  const [status, setStatus] = useState<Member['status']>('active');
-  const Row = status === 'active' ? ActiveMemberRow : RemovedMemberRow;
+  const [filterName, setFilterName] = useState<FilterName>('active');
+  const Row = filterName === 'removed' ? RemovedMemberRow : ActiveMemberRow;
 
   const emptyStates = {
     active: (
@@ -87,6 +97,14 @@ export function MembersContainer({navigation}: ScreenProps<'Members'>): ReactEle
         title="It's just you so far"
         message="Share your code or link, and people appear here as they join.">
         <Button label="Invite members" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    ),
+    leaders: (
+      <EmptyState
+        icon={ShieldPlus}
+        title="No co-leaders yet"
+        message="Open a member and choose Make co-leader. They can then edit the library, post and coach.">
+        <Button label="See the members" onPress={() => setFilterName('active')} />
       </EmptyState>
     ),
     removed: (
@@ -102,20 +120,17 @@ export function MembersContainer({navigation}: ScreenProps<'Members'>): ReactEle
   return (
     <StackScreen title="Members">
       <MemberList
-        status={status}
+        filter={FILTERS[filterName]}
         renderHeader={page => (
           <ChipTabs
-            options={FILTERS.map(({value, label, countField}) => ({
-              value,
-              label: page ? `${label} · ${formatNumber(page[countField])}` : label,
-            }))}
-            value={status}
+            options={listFilterOptions(page)}
+            value={filterName}
             onGradient
-            onChange={setStatus}
+            onChange={setFilterName}
           />
         )}
         renderMember={member => <Row member={member} />}
-        emptyState={emptyStates[status]}
+        emptyState={emptyStates[filterName]}
       />
     </StackScreen>
   );

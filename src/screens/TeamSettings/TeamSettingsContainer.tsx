@@ -9,6 +9,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
 import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
+import {usePermission} from '../../hooks/usePermission';
 import {useAppSelector} from '../../hooks/useStore';
 import {useLazyGetAccountQuery} from '../../services/session/account.api';
 import {isSubscribed, selectAccount} from '../../services/session/session.slice';
@@ -22,6 +23,7 @@ export function TeamSettingsContainer({
   navigation,
 }: ScreenProps<'TeamSettings'>): ReactElement | null {
   const account = useAppSelector(selectAccount);
+  const canManageOwnership = usePermission('manageOwnership');
   const [fetchAccount] = useLazyGetAccountQuery();
   const members = useListMembersQuery({});
   const [deleteTeam] = useDeleteTeamMutation();
@@ -73,23 +75,25 @@ export function TeamSettingsContainer({
             <Button label="See the plans" onPress={() => navigation.popTo('Renew')} />
           </EmptyState>
         )}
-        <SettingsGroup>
-          <SettingsRow
-            icon={Crown}
-            tone="warning"
-            title="Hand over the team"
-            subtitle="Make another member the leader"
-            onPress={() => navigation.navigate('TransferTeam')}
-          />
-          <SettingsRow
-            icon={Trash}
-            tone="danger"
-            title="Delete team"
-            trailing={null}
-            busy={isDeleting}
-            onPress={confirmDeletion}
-          />
-        </SettingsGroup>
+        {canManageOwnership && (
+          <SettingsGroup>
+            <SettingsRow
+              icon={Crown}
+              tone="warning"
+              title="Hand over the team"
+              subtitle="Make another member the owner"
+              onPress={() => navigation.navigate('TransferTeam')}
+            />
+            <SettingsRow
+              icon={Trash}
+              tone="danger"
+              title="Delete team"
+              trailing={null}
+              busy={isDeleting}
+              onPress={confirmDeletion}
+            />
+          </SettingsGroup>
+        )}
       </ScrollBody>
     </StackScreen>
   );

@@ -5,30 +5,16 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {StackScreen} from '../../components/connected/AppScreen';
 import {EmptyState} from '../../components/EmptyState';
-import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import type {Member} from '../../services/generated/api';
-import {useTransferTeamMutation} from '../../services/teams/teams.api';
 import type {ScreenProps} from '../routes';
 import {MemberList} from './MemberList';
 import {getMemberName, MemberRow} from './MemberRow';
+import {useMemberActions} from './useMemberActions';
 
 function CandidateRow({member}: {member: Member}): ReactElement {
-  const [transferTeam] = useTransferTeamMutation();
-  const [runAction, isRunning] = useConfirmedAction();
+  const {canChangeRole, confirmTransfer, isRunning} = useMemberActions(member);
   const name = getMemberName(member);
-
-  function confirmTransfer(): Promise<void> {
-    return runAction({
-      title: `Make ${name} the leader?`,
-      message:
-        "They take over the library, feed, goals and members, and you stay as a member. You can't undo this yourself.",
-      confirmLabel: 'Hand over',
-      perform: () => transferTeam({userId: member.userId}).unwrap(),
-      successMessage: `${name} now leads the team.`,
-    });
-  }
-
-  const action = (
+  const action = canChangeRole && (
     <Button
       label="Choose"
       aria-label={`Choose ${name}`}
@@ -45,7 +31,7 @@ export function TransferTeamContainer({navigation}: ScreenProps<'TransferTeam'>)
   return (
     <StackScreen title="Choose a new leader">
       <MemberList
-        status="active"
+        filter={{status: 'active'}}
         renderHeader={() => (
           <Banner tone="info" icon={Info} message="The new leader needs an active subscription." />
         )}

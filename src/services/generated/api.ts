@@ -1665,6 +1665,7 @@ export type GroupMember = {
   joinedAt: string;
   isSubscribed: boolean;
   isOwner: boolean;
+  photoPath: string | null;
   /** Tells apart members with the same name */
   maskedEmail: string | null;
   lastSharedAt: string | null;
@@ -1683,6 +1684,7 @@ export type Member = {
   joinedAt: string;
   isSubscribed: boolean;
   isOwner: boolean;
+  photoPath: string | null;
   /** Tells apart members with the same name */
   maskedEmail: string | null;
 };
@@ -1699,6 +1701,8 @@ export type MemberDetail = {
   }[];
   /** Null without shares */
   openRatePct: number | null;
+  /** Null without shares */
+  clickRatePct: number | null;
   followUpCount: number;
   conversionCount: number;
   playbook: {
@@ -1719,6 +1723,7 @@ export type Post = {
   id: string;
   authorId: string;
   authorName: string;
+  authorPhotoPath: string | null;
   isByFormerLeader: boolean;
   text: string | null;
   /** Exchange it for a URL at POST /media-urls */

@@ -32,7 +32,7 @@ test('an open still appears on Home if registration fails', async () => {
 });
 
 test('a background fetch shows stored messages without the app', async () => {
-  server.setReply('GET /push-messages', {messages: [message]});
+  server.setReply('GET /push-messages', {messages: [message], postMessages: []});
   const {backgroundFetch, notifications} = startPlatform();
   await backgroundFetch.runTask();
   expect(notifications.showMessage.mock.calls).toEqual([[message]]);
@@ -47,7 +47,7 @@ test('a background fetch shows nothing if the user signs out during its request'
   const {backgroundFetch, notifications, tokenStorage} = startPlatform();
   server.setReply('GET /push-messages', async () => {
     await tokenStorage.removeToken();
-    return {messages: [message]};
+    return {messages: [message], postMessages: []};
   });
   await backgroundFetch.runTask();
   expect(notifications.showMessage).not.toHaveBeenCalled();

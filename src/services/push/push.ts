@@ -2,15 +2,19 @@ import {sessionEnded} from '../actions';
 import {syncReminders} from '../contacts/reminderSync';
 import type {AppEnvironment} from '../environment';
 import {generatedApi, type PushMessageList} from '../generated/api';
-import {pushMessageReceived, realtimeConnected} from '../realtime/realtimeEvents';
-import {selectActiveTeamId} from '../session/session.slice';
+import {
+  postMessageReceived,
+  pushMessageReceived,
+  realtimeConnected,
+} from '../realtime/realtimeEvents';
+import {selectAccount, selectActiveTeamId} from '../session/session.slice';
 import type {AppThunk, StartListening} from '../state';
 import {fetchWithoutStore} from './fetchWithoutStore';
 
 async function fetchStoredMessages(environment: AppEnvironment): Promise<void> {
   const reply = await fetchWithoutStore<PushMessageList>(environment, '/push-messages');
   if (reply) {
-    await environment.platform.push.receiveMessages(reply.messages);
+    await environment.platform.push.receiveMessages([...reply.messages, ...reply.postMessages]);
   }
 }
 
@@ -52,6 +56,15 @@ export function registerPushListeners(startListening: StartListening): void {
   startListening({
     actionCreator: pushMessageReceived,
     effect: ({payload}, {extra}) => ignoreFailure(extra.platform.push.receiveMessages([payload])),
+  });
+
+  startListening({
+    actionCreator: postMessageReceived,
+    async effect({payload}, {extra, getState}) {
+      if (payload.authorId !== selectAccount(getState())?.user.id) {
+        await ignoreFailure(extra.platform.push.receiveMessages([payload]));
+      }
+    },
   });
 
   startListening({

@@ -3,6 +3,7 @@ import type {
   LibraryChange,
   Post,
   PostDeletion,
+  PostMessage,
   PushMessage,
   ShareClick,
   ShareProgress,
@@ -15,6 +16,7 @@ export const realtimeConnected = createAction('realtime/connected');
 export const libraryChangeReceived = createAction<LibraryChange>('realtime/libraryChangeReceived');
 export const postReceived = createAction<Post>('realtime/postReceived');
 export const postDeletionReceived = createAction<PostDeletion>('realtime/postDeletionReceived');
+export const postMessageReceived = createAction<PostMessage>('realtime/postMessageReceived');
 export const pushMessageReceived = createAction<PushMessage>('realtime/pushMessageReceived');
 export const shareClickReceived = createAction<ShareClick>('realtime/shareClickReceived');
 export const shareProgressReceived = createAction<ShareProgress>('realtime/shareProgressReceived');
@@ -24,8 +26,10 @@ export const teamChangeReceived = createAction<TeamChange>('realtime/teamChangeR
 export const actionsByEventName = {
   'feed:deleted': postDeletionReceived,
   'feed:post': postReceived,
+  'feed:updated': postReceived,
   'item:updated': libraryChangeReceived,
   'push:message': pushMessageReceived,
+  'push:post': postMessageReceived,
   'share:clicked': shareClickReceived,
   'share:opened': shareProgressReceived,
   'team:updated': teamChangeReceived,

@@ -1,11 +1,36 @@
+import type {ListMemberStatsApiArg, MemberStatsPage} from '../generated/api';
+import {createPageQuery, cursorPagingOptions} from '../paging';
 import {sharesApi} from '../shares/shares.api';
 
-export const statsApi = sharesApi.enhanceEndpoints({
-  addTagTypes: ['Goals'],
-  endpoints: {
-    getTodayStats: {providesTags: ['Shares', 'Goals']},
-    getWeekStats: {providesTags: ['Shares', 'Goals']},
-  },
-});
+type MemberStatsArguments = Omit<ListMemberStatsApiArg, 'cursor'>;
 
-export const {useGetTodayStatsQuery, useGetWeekStatsQuery, useGetTeamStatsQuery} = statsApi;
+export const statsApi = sharesApi
+  .enhanceEndpoints({
+    addTagTypes: ['Goals'],
+    endpoints: {
+      getTodayStats: {providesTags: ['Shares', 'Goals']},
+      getWeekStats: {providesTags: ['Shares', 'Goals']},
+      // The team's figures leave the phone with the screens that a former leader loses.
+      getTeamStats: {keepUnusedDataFor: 0},
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listMemberStatsPages: build.infiniteQuery<
+        MemberStatsPage,
+        MemberStatsArguments,
+        string | null
+      >({
+        query: createPageQuery('/stats/team/members'),
+        infiniteQueryOptions: cursorPagingOptions,
+        keepUnusedDataFor: 0,
+      }),
+    }),
+  });
+
+export const {
+  useGetTeamStatsQuery,
+  useGetTodayStatsQuery,
+  useGetWeekStatsQuery,
+  useListMemberStatsPagesInfiniteQuery,
+} = statsApi;

@@ -1,13 +1,22 @@
 import {isAnyOf} from '@reduxjs/toolkit';
+import {playbookApi} from '../playbook/playbook.api';
 import {realtimeConnected, teamChangeReceived} from '../realtime/realtimeEvents';
 import {membershipEnded, onboardingReset} from '../session/onboarding.slice';
 import {selectAccount, selectToken} from '../session/session.slice';
-import type {RootState, StartListening} from '../state';
+import type {AppThunk, RootState, StartListening} from '../state';
 import {statsApi} from '../stats/stats.api';
 import {teamsApi} from './teams.api';
 
 function selectTeamId(state: RootState): string | undefined {
   return selectAccount(state)?.team?.id;
+}
+
+/** Refetches the coaching figures and the checklist. */
+export function refreshTeam(): AppThunk {
+  return dispatch => {
+    dispatch(teamsApi.util.invalidateTags(['Members']));
+    dispatch(playbookApi.util.invalidateTags(['Playbook']));
+  };
 }
 
 export function registerTeamListeners(startListening: StartListening): void {

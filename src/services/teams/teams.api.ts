@@ -1,4 +1,5 @@
 import type {ListMembersApiArg, MemberPage} from '../generated/api';
+import {createPageQuery, cursorPagingOptions} from '../paging';
 import {accountApi} from '../session/account.api';
 
 type MemberListArguments = Omit<ListMembersApiArg, 'cursor'>;
@@ -20,17 +21,16 @@ export const teamsApi = accountApi
       leaveTeam: {invalidatesTags: ['Account']},
       listMembers: {providesTags: ['Members']},
       removeMember: {invalidatesTags: ['Members']},
+      setMemberRole: {invalidatesTags: ['Members']},
+      updateMembership: {invalidatesTags: ['Account']},
       allowRejoin: {invalidatesTags: ['Members']},
     },
   })
   .injectEndpoints({
     endpoints: build => ({
       listMemberPages: build.infiniteQuery<MemberPage, MemberListArguments, string | null>({
-        query: ({queryArg, pageParam}) => ({
-          url: '/team/members',
-          params: {...queryArg, cursor: pageParam},
-        }),
-        infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+        query: createPageQuery('/team/members'),
+        infiniteQueryOptions: cursorPagingOptions,
         providesTags: ['Members'],
         keepUnusedDataFor: 0,
       }),
@@ -49,6 +49,8 @@ export const {
   useListMembersQuery,
   useRegenerateInviteMutation,
   useRemoveMemberMutation,
+  useSetMemberRoleMutation,
   useTransferTeamMutation,
+  useUpdateMembershipMutation,
   useUpdateTeamMutation,
 } = teamsApi;

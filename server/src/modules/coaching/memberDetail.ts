@@ -8,7 +8,7 @@ import {getChecklist} from '../playbook/checklist.ts';
 import {countActivitiesByDay, getPeriod, sumCounts} from '../stats/activityCounts.ts';
 import {selectLastActivityTime} from '../stats/lastActivity.ts';
 import {calculatePercent} from '../stats/percent.ts';
-import {filterShares, openedCountColumn} from '../stats/teamPeriod.ts';
+import {clickedCountColumn, filterShares, openedCountColumn} from '../stats/teamPeriod.ts';
 import {resolveWeekStart} from '../stats/week.ts';
 import {createMemberNotFoundError} from '../teams/errors.ts';
 import {selectMembers} from '../teams/listMembers.ts';
@@ -20,7 +20,7 @@ const WEEK_COUNT = 4;
 
 type RecentResults = Pick<
   MemberDetail,
-  'weeks' | 'openRatePct' | 'followUpCount' | 'conversionCount'
+  'weeks' | 'openRatePct' | 'clickRatePct' | 'followUpCount' | 'conversionCount'
 >;
 
 async function getRecentResults(
@@ -33,9 +33,13 @@ async function getRecentResults(
   const range = {firstDate, dayCount: WEEK_COUNT * DAYS_PER_WEEK, timeZone};
   const isOwnActivity = and(eq(activities.userId, userId), eq(activities.teamId, teamId));
   const days = await countActivitiesByDay(database, isOwnActivity, range);
-  const {shareCount, openedCount} = getOnlyRow(
+  const {shareCount, openedCount, clickedCount} = getOnlyRow(
     await database
-      .select({shareCount: count(), openedCount: openedCountColumn})
+      .select({
+        shareCount: count(),
+        openedCount: openedCountColumn,
+        clickedCount: clickedCountColumn,
+      })
       .from(shares)
       .where(and(eq(shares.userId, userId), filterShares({teamId, ...getPeriod(range)}))),
   );
@@ -47,6 +51,7 @@ async function getRecentResults(
       return {weekStart: addDays(firstDate, dayIndex), shareCount: counts.shareCount};
     }),
     openRatePct: shareCount > 0 ? calculatePercent(openedCount, shareCount) : null,
+    clickRatePct: shareCount > 0 ? calculatePercent(clickedCount, shareCount) : null,
     followUpCount,
     conversionCount,
   };

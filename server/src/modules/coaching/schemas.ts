@@ -45,6 +45,7 @@ export const memberDetailSchema = z
       .array(z.object({weekStart: z.iso.date(), shareCount: z.int()}))
       .describe('Four weeks, ending with the current one. The rates and counts cover them'),
     openRatePct: z.int().nullable().describe('Null without shares'),
+    clickRatePct: z.int().nullable().describe('Null without shares'),
     followUpCount: z.int(),
     conversionCount: z.int(),
     playbook: z.object({doneCount: z.int(), stepCount: z.int()}),

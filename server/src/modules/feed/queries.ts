@@ -4,6 +4,7 @@ import {users} from '../../db/schema/accounts.ts';
 import {posts} from '../../db/schema/posts.ts';
 import {isActiveMembership, memberships} from '../../db/schema/teams.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {getPicturePath} from '../media/pictures.ts';
 import {getMediaPath} from '../media/service.ts';
 import type {Post} from './schemas.ts';
 
@@ -27,6 +28,7 @@ export async function selectPosts(
     .select({
       post: posts,
       authorName: sql<string>`coalesce(${users.displayName}, 'Team leader')`,
+      authorPhotoKey: users.photoKey,
       authorRole: memberships.role,
     })
     .from(posts)
@@ -39,10 +41,11 @@ export async function selectPosts(
     .orderBy(desc(posts.createdAt), desc(posts.id))
     .limit(limit);
   // Socket events skip the response schema, so the row's other columns are left out here.
-  return rows.map(({post, authorName, authorRole}) => ({
+  return rows.map(({post, authorName, authorPhotoKey, authorRole}) => ({
     id: post.id,
     authorId: post.authorId,
     authorName,
+    authorPhotoPath: getPicturePath(authorPhotoKey),
     isByFormerLeader: authorRole !== 'leader',
     text: post.text,
     audioPath: post.audioKey && getMediaPath(post.audioKey),

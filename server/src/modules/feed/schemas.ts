@@ -11,6 +11,7 @@ export const postSchema = z
     id: z.uuid(),
     authorId: z.uuid(),
     authorName: z.string(),
+    authorPhotoPath: z.string().nullable(),
     isByFormerLeader: z.boolean(),
     text: z.string().nullable(),
     audioPath: z.string().nullable().describe('Exchange it for a URL at POST /media-urls'),

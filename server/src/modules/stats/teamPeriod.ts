@@ -22,3 +22,4 @@ export function filterShares({teamId, start, end}: TeamPeriod): SQL | undefined 
 }
 
 export const openedCountColumn = countWhere(isNotNull(shares.firstOpenedAt)).as('opened_count');
+export const clickedCountColumn = countWhere(isNotNull(shares.lastClickedAt)).as('clicked_count');

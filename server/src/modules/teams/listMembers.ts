@@ -6,6 +6,7 @@ import {memberships, type TeamRow} from '../../db/schema/teams.ts';
 import {buildSearchKey} from '../../db/searchKey.ts';
 import {filterByCursor, splitPage} from '../../http/cursor.ts';
 import {isTeamOwner} from '../../permissions.ts';
+import {getPicturePath} from '../media/pictures.ts';
 import {
   evaluateSubscription,
   isCurrentSubscription,
@@ -39,6 +40,7 @@ export async function selectMembers(
       userId: users.id,
       displayName: users.displayName,
       email: users.email,
+      photoKey: users.photoKey,
       role: memberships.role,
       status: memberships.status,
       subscription: subscriptions,
@@ -53,10 +55,11 @@ export async function selectMembers(
   const {page, nextCursor} = splitPage(rows, PAGE_SIZE);
   const now = new Date();
   return {
-    members: page.map(({email, subscription, ...row}) => ({
+    members: page.map(({email, photoKey, subscription, ...row}) => ({
       ...row,
       joinedAt: row.createdAt,
       maskedEmail: email && maskEmail(email),
+      photoPath: getPicturePath(photoKey),
       isOwner: isTeamOwner(team, row.userId),
       isSubscribed: isSubscribed(evaluateSubscription(subscription, team, now)),
     })),

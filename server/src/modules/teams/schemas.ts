@@ -99,6 +99,7 @@ export const memberSchema = z
     joinedAt: dateTimeSchema,
     isSubscribed: z.boolean(),
     isOwner: z.boolean(),
+    photoPath: z.string().nullable(),
     maskedEmail: z.string().nullable().describe('Tells apart members with the same name'),
   })
   .meta({id: 'Member'});

@@ -1,0 +1,70 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type {ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useDialogs} from '../../components/DialogProvider';
+import {IconButton} from '../../components/IconButton';
+import {reportFailure} from '../../hooks/reportFailure';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
+import {usePermission} from '../../hooks/usePermission';
+import {useDeletePostMutation, useUpdatePostMutation} from '../../services/feed/feed.api';
+import type {Post} from '../../services/generated/api';
+import {hasProblemCode} from '../../services/problem';
+import {useColors} from '../../theme';
+
+interface Props {
+  post: Post;
+  isPinned: boolean;
+  onEdit: () => void;
+}
+
+export function PostMenuButton({post, isPinned, onEdit}: Props): ReactElement | null {
+  const colors = useColors();
+  const dialogs = useDialogs();
+  const canPublishPosts = usePermission('publishPosts');
+  const [deletePost] = useDeletePostMutation();
+  const [updatePost, {isLoading: isPinning}] = useUpdatePostMutation();
+  const [runAction, isDeleting] = useConfirmedAction();
+
+  function confirmDeletion(): Promise<void> {
+    return runAction({
+      title: 'Delete this post?',
+      message: "It disappears from everyone's feed. You can't undo this.",
+      confirmLabel: 'Delete',
+      async perform() {
+        const {error} = await deletePost(post.id);
+        if (error && !hasProblemCode(error, 'post_not_found')) {
+          throw error;
+        }
+      },
+    });
+  }
+
+  function showMenu(): void {
+    dialogs.showMenu('This post', [
+      {
+        label: isPinned ? 'Unpin' : 'Pin to the top',
+        description: isPinned ? undefined : 'One post can be pinned at a time',
+        icon: isPinned ? PinOff : Pin,
+        tone: 'info',
+        onPress: () => reportFailure(updatePost({id: post.id, postUpdate: {isPinned: !isPinned}})),
+      },
+      {label: 'Edit text', icon: Pencil, tone: 'accent', onPress: onEdit},
+      {label: 'Delete post', icon: Trash2, tone: 'danger', onPress: confirmDeletion},
+    ]);
+  }
+
+  if (!canPublishPosts) {
+    return null;
+  }
+  return isDeleting || isPinning ? (
+    <ActivityIndicator aria-label="Working" color={colors.textMuted} />
+  ) : (
+    <IconButton icon={Ellipsis} label="Post options" style={styles.button} onPress={showMenu} />
+  );
+}
+
+const styles = StyleSheet.create({button: {marginLeft: -8, marginRight: -10}});
