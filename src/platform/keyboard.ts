@@ -6,7 +6,7 @@ export interface KeyboardSession {
 
 /** The file that both keyboards read. `test/vectors/keyboardCache.json` is an example. */
 export interface KeyboardCache {
-  formatVersion: 1;
+  formatVersion: 2;
   userId: string;
   etag: string;
   categories: {id: string; name: string; icon: string}[];
@@ -18,6 +18,9 @@ export interface KeyboardCache {
     durationSec: number | null;
     sortIndex: number;
     versions: {id: string; label: string; body: string}[];
+    guideBody: string | null;
+    pageCount: number | null;
+    pictures: {id: string}[];
   }[];
 }
 

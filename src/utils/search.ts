@@ -1,5 +1,3 @@
-import {NAME_TOKEN} from './nameToken';
-
 interface SearchableItem {
   categoryId: string;
   title: string;
@@ -13,6 +11,8 @@ interface SearchEntry<Item> {
   /** The title, category name, version bodies and guide text, on separate lines. */
   text: string;
 }
+
+const PLACEHOLDER = /\{[a-z0-9_]+\}/g;
 
 /** Characters that Unicode decomposition leaves unchanged. */
 const FOLDED_CHARACTERS: Record<string, string> = {
@@ -52,7 +52,7 @@ export function buildSearchIndex<Item extends SearchableItem>(
     const title = normalizeSearchText(item.title);
     const bodies = [...item.versions.map(({body}) => body), item.guideBody ?? '']
       .join('\n')
-      .replaceAll(NAME_TOKEN, '');
+      .replace(PLACEHOLDER, '');
     const text = [title, categoryNames.get(item.categoryId), normalizeSearchText(bodies)].join(
       '\n',
     );

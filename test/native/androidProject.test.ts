@@ -81,6 +81,13 @@ describe('sources', () => {
     );
   });
 
+  test('each file that uses the extension property isVisible imports it', () => {
+    const lacksImport = text =>
+      /\bisVisible\b/.test(text) && !text.includes('import androidx.core.view.isVisible');
+
+    expect(sourceFiles.filter(filePath => lacksImport(readText(filePath)))).toEqual([]);
+  });
+
   test('the keyboard core is a Gradle project that the app depends on', () => {
     expect(readText('android/settings.gradle')).toContain(':keyboard-core');
     expect(gradleScript).toContain('implementation(project(":keyboard-core"))');

@@ -32,8 +32,11 @@ test('the cache has the format that the keyboards decode', async () => {
   expect((await renderWithCache()).cache).toEqual(expectedCache);
 });
 
-test('the cache holds no drafts', async () => {
-  server.setReply('GET /library', buildLibrary([buildItem({status: 'draft'})]));
+test.each([
+  ['drafts', {status: 'draft'}],
+  ['team-only items', {isTeamOnly: true}],
+])('the cache holds no %s', async (_description, fields) => {
+  server.setReply('GET /library', buildLibrary([buildItem(fields)]));
 
   expect((await renderWithCache()).cache.items).toEqual([]);
 });

@@ -30,12 +30,12 @@ function selectKeyboardSource(state: RootState): KeyboardSource {
 
 function buildCache(source: KeyboardSource, userId: string, etag: string): KeyboardCache {
   return {
-    formatVersion: 1,
+    formatVersion: 2,
     userId,
     etag,
     categories: source.categories.map(({id, name, icon}) => ({id, name, icon})),
     items: Object.values(source.itemsById)
-      .filter(item => item.status === 'published')
+      .filter(item => item.status === 'published' && !item.isTeamOnly)
       .map(item => ({
         id: item.id,
         categoryId: item.categoryId,
@@ -44,6 +44,9 @@ function buildCache(source: KeyboardSource, userId: string, etag: string): Keybo
         durationSec: item.durationSec,
         sortIndex: item.sortIndex,
         versions: item.versions.map(({id, label, body}) => ({id, label, body})),
+        guideBody: item.guideBody,
+        pageCount: item.pageCount ?? null,
+        pictures: item.pictures.map(({id}) => ({id})),
       })),
   };
 }

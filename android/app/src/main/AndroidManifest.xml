@@ -10,6 +10,9 @@
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
 
+    <!-- notifee declares this. Reminders use inexact alarms. -->
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+
     <!-- RECORD_AUDIO would otherwise make a microphone a requirement. -->
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
