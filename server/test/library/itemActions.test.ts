@@ -100,10 +100,11 @@ describe('renaming an item', () => {
     const {id, categoryId, type, title, revision, versions} = items[0];
     await renameItem('Renamed').expect(200);
     const update = {categoryId, type, title, revision, versions};
-    await leader.client.put(`/items/${id}`).send(update).expect(409);
+    const {body} = await leader.client.put(`/items/${id}`).send(update).expect(409);
+    expect(body.code).toBe('item_changed');
   });
 
   test('refuses a blank title', async () => {
-    await renameItem(' ').expect(400);
+    expect((await renameItem(' ').expect(400)).text).toContain('The title is required.');
   });
 });

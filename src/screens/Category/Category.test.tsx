@@ -28,11 +28,11 @@ test('the form is empty again after a category was added', async () => {
   expect(screen.getByLabelText('Category name')).toHaveDisplayValue('');
 });
 
-test('the only category cannot be deleted while it has items', async () => {
+test('deleting the only category says that its items go too', async () => {
   await pressText('Just curious');
   await pressLabel('Category options');
 
   await pressText('Delete');
 
-  expect(await screen.findByText(/Add another category first/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Delete category and 1 item')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,10 +16,16 @@ interface Props {
   category: Category;
   itemCount: number;
   onAddItem: () => void;
+  onSelectItems: () => void;
 }
 
 /** The leader's controls in a category's header. */
-export function CategoryActions({category, itemCount, onAddItem}: Props): ReactElement {
+export function CategoryActions({
+  category,
+  itemCount,
+  onAddItem,
+  onSelectItems,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const startDeletion = useCategoryDeletion(category, itemCount);
@@ -30,7 +37,15 @@ export function CategoryActions({category, itemCount, onAddItem}: Props): ReactE
     tone: 'accent',
     onPress: () => navigation.navigate('Reorder', {categoryId: category.id}),
   };
+  const selectAction: MenuAction = {
+    label: 'Select items',
+    description: 'Move or delete several at once',
+    icon: CircleCheck,
+    tone: 'success',
+    onPress: onSelectItems,
+  };
   const menuActions: MenuAction[] = [
+    ...(itemCount > 0 ? [selectAction] : []),
     {label: 'Change name or icon', icon: Pencil, tone: 'info', onPress: () => setIsEditing(true)},
     ...(itemCount > 1 ? [reorderAction] : []),
     {label: 'Delete', icon: Trash, tone: 'danger', onPress: startDeletion},

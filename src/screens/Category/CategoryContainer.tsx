@@ -1,9 +1,11 @@
+import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {CardSegment} from '../../components/Card';
 import {StackScreen} from '../../components/connected/AppScreen';
 import {RemovedScreen} from '../../components/connected/RemovedScreen';
 import {EmptyState} from '../../components/EmptyState';
+import {IconButton} from '../../components/IconButton';
 import {NoSearchResults} from '../../components/NoSearchResults';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
@@ -11,6 +13,7 @@ import {Text} from '../../components/Text';
 import {usePermission} from '../../hooks/usePermission.ts';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectCategory, selectItemsByCategory} from '../../services/library/library.slice';
+import {formatNumber} from '../../utils/text';
 import {categoryAppearances} from '../Library/categoryAppearances';
 import {ItemRow} from '../Library/ItemRow';
 import {RecipientBanner} from '../Library/RecipientBanner';
@@ -19,6 +22,8 @@ import {useLibraryRefresh} from '../Library/useLibraryRefresh';
 import {usePendingRecipient} from '../Library/usePendingRecipient';
 import type {ScreenProps} from '../routes';
 import {CategoryActions} from './CategoryActions';
+import {SelectionActions} from './SelectionActions';
+import {useItemSelection} from './useItemSelection';
 
 export function CategoryContainer({navigation, route}: ScreenProps<'Category'>): ReactElement {
   const {categoryId} = route.params;
@@ -28,6 +33,7 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
   const {results, fieldProps} = useItemSearch();
   const {openItem} = usePendingRecipient();
   const refresh = useLibraryRefresh();
+  const selection = useItemSelection(items ?? [], canEditLibrary);
   const addItem = (): void => navigation.navigate('ItemEditor', {categoryId});
 
   if (!category || !items) {
@@ -35,7 +41,8 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
   }
   // Matches from other categories follow this one's, so that nobody has to type a search twice.
   const ownRows = results?.filter(item => item.categoryId === categoryId) ?? items;
-  const rows = ownRows.concat(results?.filter(item => item.categoryId !== categoryId) ?? []);
+  const otherRows = results?.filter(item => item.categoryId !== categoryId) ?? [];
+  const rows = selection.isActive ? ownRows : ownRows.concat(otherRows);
 
   const emptyState = (
     <EmptyState
@@ -50,14 +57,33 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
     </EmptyState>
   );
 
+  const categoryHeader = {
+    title: category.name,
+    actions: canEditLibrary && (
+      <CategoryActions
+        category={category}
+        itemCount={items.length}
+        onAddItem={addItem}
+        onSelectItems={() => selection.selectItems([])}
+      />
+    ),
+  };
+  const selectionHeader = {
+    title: `${formatNumber(selection.selectedIds.length)} selected`,
+    leading: (
+      <IconButton
+        icon={X}
+        label="Stop selecting"
+        color="onBrand"
+        onPress={selection.endSelection}
+      />
+    ),
+    actions: <SelectionActions categoryId={categoryId} selection={selection} />,
+  };
+  const isAllSelected = selection.isActive && ownRows.every(({id}) => selection.isSelected(id));
+
   return (
-    <StackScreen
-      title={category.name}
-      actions={
-        canEditLibrary && (
-          <CategoryActions category={category} itemCount={items.length} onAddItem={addItem} />
-        )
-      }>
+    <StackScreen {...(selection.isActive ? selectionHeader : categoryHeader)}>
       <ListBody
         data={rows}
         onRefresh={refresh}
@@ -66,6 +92,16 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
             <>
               <RecipientBanner />
               <SearchField placeholder="Search this category" {...fieldProps} />
+              {selection.isActive && ownRows.length > 0 && (
+                <Button
+                  label={isAllSelected ? 'Select none' : 'Select all'}
+                  variant="surface"
+                  compact
+                  onPress={() =>
+                    selection.selectItems(isAllSelected ? [] : ownRows.map(({id}) => id))
+                  }
+                />
+              )}
             </>
           ) : null
         }
@@ -83,7 +119,13 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
                   </Text>
                 ) : undefined
               }>
-              <ItemRow item={item} showsCategory={isElsewhere} onOpen={openItem} />
+              <ItemRow
+                item={item}
+                showsCategory={isElsewhere}
+                isSelected={selection.isSelected(item.id)}
+                onOpen={openItem}
+                onToggle={selection.toggleItem}
+              />
             </CardSegment>
           );
         }}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDialogs} from '../../components/DialogProvider';
-import {showErrorToast} from '../../components/toast';
+import Trash from 'lucide-react-native/icons/trash';
+import {useDialogs, type MenuAction} from '../../components/DialogProvider';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Category} from '../../services/generated/api';
@@ -9,7 +9,7 @@ import {selectCategories} from '../../services/library/library.slice';
 import {formatCount} from '../../utils/text';
 import {categoryAppearances} from '../Library/categoryAppearances';
 
-/** Returns the function that asks where to move the category's items, confirms, and deletes it. */
+/** Returns the function that asks what to do with the category's items, confirms, and deletes it. */
 export function useCategoryDeletion(category: Category, itemCount: number): () => void {
   const navigation = useNavigation();
   const dialogs = useDialogs();
@@ -18,15 +18,25 @@ export function useCategoryDeletion(category: Category, itemCount: number): () =
   const [deleteCategory] = useDeleteCategoryMutation();
   const itemCountText = formatCount(itemCount, 'item');
 
+  function describeOutcome(target?: Category): string {
+    if (target) {
+      return `Its ${itemCountText} will move to “${target.name}”. Links already sent keep working.`;
+    }
+    return itemCount === 0
+      ? 'It has no items, so nothing else is lost.'
+      : `Its ${itemCountText} will be deleted too, and links already sent will show “Item removed”. This can't be undone.`;
+  }
+
   async function confirmDeletion(target?: Category): Promise<void> {
+    // The server refuses if a category that looked empty has items by now.
+    const deletesItems = !target && itemCount > 0;
     await runAction({
       title: `Delete “${category.name}”?`,
-      message: target
-        ? `Its ${itemCountText} will move to “${target.name}”. Links already sent keep working.`
-        : 'It has no items, so nothing else is lost.',
-      confirmLabel: 'Delete category',
+      message: describeOutcome(target),
+      confirmLabel: deletesItems ? `Delete category and ${itemCountText}` : 'Delete category',
       async perform() {
-        await deleteCategory({id: category.id, moveItemsTo: target?.id}).unwrap();
+        const items = deletesItems ? 'delete' : undefined;
+        await deleteCategory({id: category.id, moveItemsTo: target?.id, items}).unwrap();
         if (navigation.isFocused()) {
           navigation.goBack();
         }
@@ -35,17 +45,21 @@ export function useCategoryDeletion(category: Category, itemCount: number): () =
   }
 
   return () => {
-    if (itemCount === 0) {
+    if (itemCount === 0 || otherCategories.length === 0) {
       confirmDeletion();
-    } else if (otherCategories.length === 0) {
-      showErrorToast(`Add another category first, so its ${itemCountText} can move there.`);
-    } else {
-      const actions = otherCategories.map(target => ({
-        ...categoryAppearances[target.icon],
-        label: target.name,
-        onPress: () => confirmDeletion(target),
-      }));
-      dialogs.showMenu(`Where should its ${itemCountText} go?`, actions);
+      return;
     }
+    const deleteAction: MenuAction = {
+      label: itemCount === 1 ? 'Delete it too' : 'Delete them too',
+      icon: Trash,
+      tone: 'danger',
+      onPress: () => confirmDeletion(),
+    };
+    const moveActions = otherCategories.map(target => ({
+      ...categoryAppearances[target.icon],
+      label: target.name,
+      onPress: () => confirmDeletion(target),
+    }));
+    dialogs.showMenu(`Where should its ${itemCountText} go?`, [...moveActions, deleteAction]);
   };
 }

@@ -2,17 +2,46 @@ import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
 import {memo, type ReactElement} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
-import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useAppSelector} from '../../hooks/useStore';
+import type {Item} from '../../services/generated/api';
 import {selectItemsById} from '../../services/library/library.slice';
 import {useGetSuggestionsQuery} from '../../services/suggestions/suggestions.api';
 import {createStyles, metrics, radius, useColors} from '../../theme';
-import {describeItemType, itemTypes} from './itemTypes';
+import {getPictureLabel, useItemExcerpt} from './itemExcerpt';
+import {ItemThumbnail} from './ItemThumbnail';
+import {PictureLabel} from './PictureLabel';
 
 const TILE_GAP = 8;
-const MIN_TILE_WIDTH = 108;
+const MIN_TILE_WIDTH = 136;
+const COVER_HEIGHT = 84;
+
+/** The item's picture or, if it has none, its first lines. */
+function TileCover({item}: {item: Item}): ReactElement {
+  const styles = useStyles();
+  const excerpt = useItemExcerpt(item);
+  const lineCount = useWindowDimensions().fontScale > 1 ? 3 : 4;
+  const label = getPictureLabel(item);
+  if (excerpt && !item.thumbnailPath) {
+    return (
+      <View aria-hidden style={styles.excerpt}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={lineCount}
+          maxFontSizeMultiplier={metrics.barFontScale}>
+          {excerpt}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <ItemThumbnail type={item.type} path={item.thumbnailPath} width="100%" height={COVER_HEIGHT}>
+      {label !== undefined && <PictureLabel text={label} inset={5} />}
+    </ItemThumbnail>
+  );
+}
 
 /** The user's favorites, then their recently shared items, as one line of tiles. */
 export const ItemShortcuts = memo(function ItemShortcutsView({
@@ -28,8 +57,8 @@ export const ItemShortcuts = memo(function ItemShortcutsView({
   const items = [...new Set([...favoriteItemIds, ...recentItemIds])].flatMap(
     id => itemsById[id] ?? [],
   );
-  // Up to three tiles fill the line. Part of a fourth shows that it scrolls.
-  const visibleTileCount = items.length > 3 ? 3.15 : items.length;
+  // Up to two tiles fill the line. Part of a third shows that it scrolls.
+  const visibleTileCount = items.length > 2 ? 2.5 : 2;
   const gapWidth = (Math.floor(visibleTileCount) - 1) * TILE_GAP;
   const tileWidth = Math.max(
     (width - 2 * metrics.gutter - gapWidth) / visibleTileCount,
@@ -55,20 +84,17 @@ export const ItemShortcuts = memo(function ItemShortcutsView({
             aria-label={`${isFavorite ? 'Favorite' : 'Recent'}: ${item.title}`}
             style={[styles.tile, {width: tileWidth}]}
             onPress={() => onOpenItem(item.id)}>
-            <View style={styles.icons}>
-              <IconTile {...itemTypes[item.type]} size={34} />
+            <TileCover item={item} />
+            <View style={styles.caption}>
+              <Text variant="captionStrong" numberOfLines={2} style={styles.title}>
+                {item.title}
+              </Text>
               {isFavorite ? (
                 <Star size={14} color={colors.favorite} fill={colors.favorite} />
               ) : (
                 <Clock size={14} color={colors.textMuted} />
               )}
             </View>
-            <Text variant="captionStrong" numberOfLines={2} style={styles.title}>
-              {item.title}
-            </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {describeItemType(item)}
-            </Text>
           </Touchable>
         );
       }}
@@ -79,7 +105,15 @@ export const ItemShortcuts = memo(function ItemShortcutsView({
 const useStyles = createStyles(colors => ({
   list: {flexGrow: 0, marginHorizontal: -metrics.gutter},
   listContent: {gap: TILE_GAP, paddingHorizontal: metrics.gutter},
-  tile: {flexGrow: 1, padding: 12, borderRadius: radius.panel, backgroundColor: colors.surface},
-  icons: {flexDirection: 'row', justifyContent: 'space-between', marginBottom: 8},
-  title: {flexGrow: 1},
+  tile: {padding: 6, borderRadius: radius.panel, backgroundColor: colors.surface},
+  excerpt: {
+    height: COVER_HEIGHT,
+    overflow: 'hidden',
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderRadius: radius.tile,
+    backgroundColor: colors.surfaceMuted,
+  },
+  caption: {flexDirection: 'row', alignItems: 'center', gap: 4, padding: 6, paddingTop: 8},
+  title: {flex: 1},
 }));

@@ -7,6 +7,7 @@ import Play from 'lucide-react-native/icons/play';
 import type {IconAppearance} from '../../components/IconTile';
 import type {Item, ItemType} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
+import {formatCount} from '../../utils/text';
 import {formatDuration} from '../../utils/time';
 
 export interface ItemFileDefinition {
@@ -41,8 +42,12 @@ export const itemTypes: Record<ItemType, ItemTypeDefinition> = {
   image: {label: 'Photos', icon: Images, tone: 'success', file: null},
 };
 
-/** "Script", or "Video · 1:40". */
-export function describeItemType({type, durationSec}: Pick<Item, 'type' | 'durationSec'>): string {
-  const {label} = itemTypes[type];
-  return durationSec ? `${label} · ${formatDuration(durationSec)}` : label;
+type DescribedItem = Pick<Item, 'type' | 'durationSec' | 'pageCount'>;
+
+/** "Script", "Video · 1:40" or "PDF · 12 pages". */
+export function describeItemType({type, durationSec, pageCount}: DescribedItem): string {
+  const length = durationSec
+    ? formatDuration(durationSec)
+    : pageCount && formatCount(pageCount, 'page');
+  return [itemTypes[type].label, length].filter(Boolean).join(' · ');
 }

@@ -32,7 +32,16 @@ const initialState: LibraryState = {
   errorMessage: null,
 };
 
-const {getLibrary, createItem, updateItem, deleteItem, createCategory} = libraryApi.endpoints;
+const {
+  createCategory,
+  createItem,
+  deleteItem,
+  deleteItems,
+  getLibrary,
+  renameItem,
+  setItemPictures,
+  updateItem,
+} = libraryApi.endpoints;
 
 export const librarySlice = createSlice({
   name: 'library',
@@ -77,7 +86,7 @@ export const librarySlice = createSlice({
       })
       // The leader's own saves show at once, even if the socket is down.
       .addMatcher(
-        isAnyOf(createItem.matchFulfilled, updateItem.matchFulfilled),
+        isAnyOf(createItem.matchFulfilled, updateItem.matchFulfilled, renameItem.matchFulfilled),
         (state, {payload: item}) => {
           const storedRevision = state.items.entities[item.id]?.revision ?? 0;
           if (state.etag && item.revision > storedRevision) {
@@ -85,6 +94,13 @@ export const librarySlice = createSlice({
           }
         },
       )
+      .addMatcher(setItemPictures.matchFulfilled, (state, {payload: item}) => {
+        const {id, pictures, status, thumbnailPath} = item;
+        itemsAdapter.updateOne(state.items, {id, changes: {pictures, status, thumbnailPath}});
+      })
+      .addMatcher(deleteItems.matchFulfilled, (state, {meta}) => {
+        itemsAdapter.removeMany(state.items, meta.arg.originalArgs.itemIds);
+      })
       .addMatcher(deleteItem.matchFulfilled, (state, {meta}) => {
         itemsAdapter.removeOne(state.items, meta.arg.originalArgs);
       })

@@ -35,8 +35,14 @@ function selectLibraryScope(state: RootState): string {
   ].join();
 }
 
-const {deleteCategory, deleteItemThumbnail, reorderCategories, reorderItems, updateCategory} =
-  libraryApi.endpoints;
+const {
+  deleteCategory,
+  deleteItemThumbnail,
+  moveItems,
+  reorderCategories,
+  reorderItems,
+  updateCategory,
+} = libraryApi.endpoints;
 
 const isRefreshTrigger = isAnyOf(
   realtimeConnected,
@@ -44,6 +50,7 @@ const isRefreshTrigger = isAnyOf(
   // The leader sees these edits even if the socket is down. Otherwise the response is a 304.
   deleteCategory.matchFulfilled,
   deleteItemThumbnail.matchFulfilled,
+  moveItems.matchFulfilled,
   reorderCategories.matchFulfilled,
   reorderItems.matchFulfilled,
   updateCategory.matchFulfilled,

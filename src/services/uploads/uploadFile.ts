@@ -1,9 +1,10 @@
 import {Upload, type DetailedError} from 'tus-js-client';
 import {networkError} from '../baseApi';
 import type {Problem} from '../generated/api';
-import {isProblem} from '../problem';
+import {hasProblemCode, isProblem} from '../problem';
 import {selectToken} from '../session/session.slice';
 import type {AppThunk} from '../state';
+import {mediaApi} from './media.api';
 
 export const CHUNK_BYTES = 4 * 1024 * 1024;
 const RETRY_DELAYS_MS = [0, 1_000, 3_000, 5_000];
@@ -13,7 +14,7 @@ const IDLE_TIMEOUT_MS = 60_000;
 export interface UploadRequest {
   uri: string;
   filename: string;
-  uploadType: 'item' | 'thumbnail' | 'voice_note';
+  uploadType: 'item' | 'thumbnail' | 'picture' | 'voice_note';
   itemId?: string;
   /** Resumes this upload, or starts a new one if the server no longer has it. */
   uploadId?: string | null;
@@ -124,11 +125,19 @@ export function uploadFile(request: UploadRequest): AppThunk<Promise<string>> {
   };
 }
 
-/** Discards an unfinished upload. If this request fails, the server discards it later. */
+/** Discards an unpublished upload. Rejects with a problem unless the server no longer has it. */
 export function deleteUpload(uploadId: string): AppThunk<Promise<void>> {
-  return (_dispatch, getState, {apiBaseUrl}) =>
-    Upload.terminate(`${apiBaseUrl}/media/${uploadId}`, {
-      headers: {Authorization: `Bearer ${selectToken(getState())}`},
-      retryDelays: null,
-    }).catch(() => undefined);
+  return async dispatch => {
+    const {error} = await dispatch(
+      mediaApi.endpoints.deleteUpload.initiate(uploadId, {track: false}),
+    );
+    if (hasProblemCode(error, 'network_error')) {
+      const title =
+        "We couldn't reach Pitchkey to cancel that upload. Try again when you're online.";
+      throw {...networkError, title};
+    }
+    if (error && !hasProblemCode(error, 'upload_not_found')) {
+      throw error;
+    }
+  };
 }
