@@ -7,8 +7,10 @@ import {usePermission} from '../hooks/usePermission.ts';
 import {useAppSelector} from '../hooks/useStore';
 import {CoachingGroupContainer} from '../screens/Coaching/CoachingGroupContainer';
 import {MemberDetailContainer} from '../screens/Coaching/MemberDetailContainer';
+import {ContactContainer} from '../screens/Contact/ContactContainer';
 import {CreateTeamContainer} from '../screens/CreateTeam/CreateTeamContainer';
 import {PostComposerContainer} from '../screens/Feed/PostComposerContainer';
+import {FollowUpsContainer} from '../screens/Home/FollowUpsContainer';
 import {ImportContainer} from '../screens/Import/ImportContainer';
 import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
 import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
@@ -96,6 +98,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ItemPreview" component={ItemPreviewContainer} />
 
             <Stack.Screen name="ShareDetail" component={ShareDetailContainer} />
+            <Stack.Screen name="Contact" component={ContactContainer} />
+            <Stack.Screen name="FollowUps" component={FollowUpsContainer} />
 
             <Stack.Screen name="Playbook" component={PlaybookContainer} />
 

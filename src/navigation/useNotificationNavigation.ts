@@ -11,7 +11,9 @@ export function useNotificationNavigation(): void {
       notifications.onPress(target => {
         if ('shareId' in target) {
           navigation.navigate('ShareDetail', target);
-        } else if ('postId' in target) {
+        } else if ('contactId' in target) {
+          navigation.navigate('Contact', target);
+        } else {
           navigation.navigate('Tabs', {screen: 'FeedTab'}, {pop: true});
         }
       }),

@@ -11,7 +11,7 @@ export type LibraryStackRoutes = {
 export type TabRoutes = {
   HomeTab: undefined;
   LibraryTab: NavigatorScreenParams<LibraryStackRoutes> | undefined;
-  SharesTab: {filter: ShareFilter} | undefined;
+  SharesTab: {filter?: ShareFilter; view?: 'shares' | 'people'} | undefined;
   FeedTab: undefined;
   StatsTab: undefined;
 };
@@ -43,6 +43,8 @@ export type RootStackRoutes = {
 
   PostComposer: {startsRecording: boolean};
   ShareDetail: {shareId: string};
+  Contact: {contactId: string};
+  FollowUps: undefined;
 
   MemberStats: {weekStart: string};
   ItemStats: {weekStart: string};

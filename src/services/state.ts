@@ -16,6 +16,7 @@ import {onboardingSlice} from './session/onboarding.slice';
 import {sessionSlice} from './session/session.slice';
 import {followUpSlice} from './shares/followUp.slice';
 import {shareQueueSlice} from './shares/shareQueue.slice';
+import {suggestionsSlice} from './suggestions/suggestions.slice';
 import {unsavedTextSlice} from './unsavedText/unsavedText.slice';
 import {uploadsSlice} from './uploads/uploads.slice';
 
@@ -31,6 +32,7 @@ export const reducers = {
   purchases: purchasesSlice.reducer,
   session: sessionSlice.reducer,
   shareQueue: shareQueueSlice.reducer,
+  suggestions: suggestionsSlice.reducer,
   unsavedText: unsavedTextSlice.reducer,
   uploads: uploadsSlice.reducer,
 };

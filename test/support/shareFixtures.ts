@@ -68,6 +68,7 @@ export function buildSuggestions(overrides = {}) {
     favoriteItemIds: [],
     recentItemIds: [],
     recentRecipientNames: [],
+    recentContacts: [],
     followUps: [],
     ...overrides,
   };

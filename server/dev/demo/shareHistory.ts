@@ -5,6 +5,8 @@ const HISTORY_DAY_COUNT = 21;
 
 export interface DemoShare {
   recipientName: string | null;
+  /** Tells apart two people with one name. */
+  personKey?: string;
   itemType: ItemType;
   createdAt: Date;
   /** `watchPct` applies only if the item is a video. */
@@ -71,7 +73,7 @@ function describePastDay(
   });
 }
 
-/** Four shares and two follow-ups today, and three people who need follow-up. */
+/** Four shares and two follow-ups today, three people who need follow-up, and two named Maria. */
 function describeLatestShares(now: Date, names: DemoHabits['latestNames']): DemoShare[] {
   const getToday = (minutes: number): Date => getTimeToday(now, minutes);
   const getYesterday = (hour: number): Date => getPastTime(now, 1, hour);
@@ -110,6 +112,21 @@ function describeLatestShares(now: Date, names: DemoHabits['latestNames']): Demo
       createdAt: getYesterday(17.6),
       opens: [{openedAt: getYesterday(18)}],
       followedUpAt: getToday(170),
+    },
+    {recipientName: 'Maria', itemType: 'script', createdAt: getPastTime(now, 5, 9), opens: []},
+    {
+      recipientName: 'Maria',
+      itemType: 'video',
+      createdAt: getPastTime(now, 3, 17),
+      opens: [{openedAt: getPastTime(now, 3, 19), watchPct: 100}],
+      followedUpAt: getPastTime(now, 3, 20),
+    },
+    {
+      recipientName: 'Maria',
+      personKey: 'second Maria',
+      itemType: 'script',
+      createdAt: getPastTime(now, 4, 12),
+      opens: [],
     },
   ];
 }

@@ -2,9 +2,11 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {and, eq} from 'drizzle-orm';
 import type {Database} from '../../src/db/client.ts';
 import {users} from '../../src/db/schema/accounts.ts';
+import {contacts} from '../../src/db/schema/contacts.ts';
 import {items, versions, type ItemType} from '../../src/db/schema/library.ts';
 import {activities, openEvents, shares} from '../../src/db/schema/shares.ts';
 import {memberships} from '../../src/db/schema/teams.ts';
+import {buildDemoContacts} from './contacts.ts';
 import {demoLeader, demoMember} from './people.ts';
 import {describeShareHistory, type DemoHabits, type DemoShare} from './shareHistory.ts';
 
@@ -62,6 +64,7 @@ function selectContent(contents: Content[], itemType: ItemType, index: number): 
 function buildRows(
   owner: {userId: string; teamId: string},
   {recipientName, createdAt, opens, followedUpAt, convertedAt}: DemoShare,
+  contactId: string | null | undefined,
   {itemId, itemType, versionId}: Content,
   index: number,
 ): ShareRows {
@@ -84,6 +87,7 @@ function buildRows(
       itemId,
       versionId,
       slug: randomBytes(4).toString('hex'),
+      contactId,
       recipientName,
       channel: index % 3 === 2 ? 'app' : 'keyboard',
       createdAt,
@@ -109,11 +113,16 @@ export async function createDemoShares(database: Database, teamId: string): Prom
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.teamId, teamId))
     .orderBy(users.email);
-  const rows = members.flatMap(({userId, email}, memberIndex) =>
-    describeShareHistory(now, getHabits(email, memberIndex), memberIndex).map((share, index) =>
-      buildRows({userId, teamId}, share, selectContent(contents, share.itemType, index), index),
-    ),
-  );
+  const rows: ShareRows[] = [];
+  for (const [memberIndex, {userId, email}] of members.entries()) {
+    const history = describeShareHistory(now, getHabits(email, memberIndex), memberIndex);
+    const {rows: contactRows, contactIds} = buildDemoContacts(userId, history);
+    await database.insert(contacts).values(contactRows);
+    history.forEach((share, index) => {
+      const content = selectContent(contents, share.itemType, index);
+      rows.push(buildRows({userId, teamId}, share, contactIds[index], content, index));
+    });
+  }
   await database.insert(shares).values(rows.map(row => row.share));
   await database.insert(openEvents).values(rows.flatMap(row => row.events));
   await database.insert(activities).values(rows.flatMap(row => row.activities));

@@ -1,39 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {RowsCard} from '../../components/RowsCard';
-import {reportFailure} from '../../hooks/reportFailure';
-import {useFollowUp} from '../../hooks/useFollowUp';
+import {useNow} from '../../hooks/useNow';
 import type {FollowUp} from '../../services/generated/api';
-import {useDismissFollowUpMutation} from '../../services/suggestions/suggestions.api';
 import {FollowUpRow} from './FollowUpRow';
+import {useFollowUpRows} from './useFollowUpRows';
 
-const COLLAPSED_ROW_COUNT = 3;
+const MAX_ROW_COUNT = 4;
 
 export function FollowUpsCard({followUps}: {followUps: FollowUp[]}): ReactElement | null {
   const navigation = useNavigation();
-  const sendFollowUp = useFollowUp();
-  const [dismissFollowUp] = useDismissFollowUpMutation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const now = useNow();
+  const rows = useFollowUpRows(followUps);
 
-  if (followUps.length === 0) {
+  if (rows.length === 0) {
     return null;
   }
-  const expansionLink = {
-    label: isExpanded ? 'Show fewer' : `Show all ${followUps.length}`,
-    onPress: () => setIsExpanded(!isExpanded),
+  const link = {
+    label: `See all ${followUps.length}`,
+    onPress: () => navigation.navigate('FollowUps'),
   };
   return (
-    <RowsCard
-      title="Follow up next"
-      link={followUps.length > COLLAPSED_ROW_COUNT ? expansionLink : undefined}>
-      {(isExpanded ? followUps : followUps.slice(0, COLLAPSED_ROW_COUNT)).map(followUp => (
-        <FollowUpRow
-          key={followUp.shareId}
-          followUp={followUp}
-          onPress={() => navigation.navigate('ShareDetail', {shareId: followUp.shareId})}
-          onSend={() => sendFollowUp(followUp)}
-          onDismiss={() => reportFailure(dismissFollowUp(followUp.shareId))}
-        />
+    <RowsCard title="Follow up next" link={rows.length > MAX_ROW_COUNT ? link : undefined}>
+      {rows.slice(0, MAX_ROW_COUNT).map(row => (
+        <FollowUpRow key={row.key} row={row} now={now} />
       ))}
     </RowsCard>
   );

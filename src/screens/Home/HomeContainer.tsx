@@ -48,7 +48,10 @@ export function HomeContainer(): ReactElement {
     )?.error;
     if (!today.stats || !summary.data) {
       return error ? (
-        <LoadFailure error={error} onRetry={refreshHome} />
+        <>
+          <LoadFailure error={error} onRetry={refreshHome} />
+          <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
+        </>
       ) : (
         <>
           <GoalsSkeleton />
@@ -71,7 +74,10 @@ export function HomeContainer(): ReactElement {
           shares={summary.data.recentOpens}
           now={now}
           onSeeAll={() =>
-            navigation.navigate('Tabs', {screen: 'SharesTab', params: {filter: 'opened'}})
+            navigation.navigate('Tabs', {
+              screen: 'SharesTab',
+              params: {filter: 'opened', view: 'shares'},
+            })
           }
           onOpenLibrary={() => navigation.navigate('Tabs', {screen: 'LibraryTab'})}
         />

@@ -1,7 +1,7 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {TabScreen} from '../../components/connected/AppScreen';
 import {LoadFailure} from '../../components/connected/LoadFailure';
 import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
@@ -12,6 +12,7 @@ import {SearchField} from '../../components/SearchField';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useNow} from '../../hooks/useNow';
 import {useGetShareSummaryQuery} from '../../services/shares/shares.api';
+import {PeopleView} from '../People/PeopleView';
 import type {TabRoutes} from '../routes';
 import {EmptyShares} from './EmptyShares';
 import {FilterChips} from './FilterChips';
@@ -19,11 +20,15 @@ import {QueuedShares} from './QueuedShares';
 import {ShareListRow} from './ShareListRow';
 import {UnconfirmedSharesBanner} from './UnconfirmedSharesBanner';
 import {useShareList} from './useShareList';
+import {ViewSwitch} from './ViewSwitch';
 
-export function SharesContainer({
+type Props = BottomTabScreenProps<TabRoutes, 'SharesTab'>;
+
+function ShareListView({
   navigation,
   route,
-}: BottomTabScreenProps<TabRoutes, 'SharesTab'>): ReactElement {
+  viewSwitch,
+}: Props & {viewSwitch: ReactNode}): ReactElement {
   const now = useNow();
   const filter = route.params?.filter ?? 'all';
   // Undefined while the search field is closed.
@@ -65,13 +70,15 @@ export function SharesContainer({
         onEndReached={list.loadNextPage}
         ListHeaderComponent={
           <>
-            {isSearchOpen && (
+            {isSearchOpen ? (
               <SearchField
                 placeholder="Search by name"
                 value={searchText}
                 onChangeText={setSearchText}
                 autoFocus
               />
+            ) : (
+              viewSwitch
             )}
             <FilterChips
               filter={filter}
@@ -103,5 +110,17 @@ export function SharesContainer({
         )}
       />
     </TabScreen>
+  );
+}
+
+export function SharesContainer(props: Props): ReactElement {
+  const view = props.route.params?.view ?? 'shares';
+  const viewSwitch = (
+    <ViewSwitch value={view} onChange={value => props.navigation.setParams({view: value})} />
+  );
+  return view === 'people' ? (
+    <PeopleView viewSwitch={viewSwitch} />
+  ) : (
+    <ShareListView {...props} viewSwitch={viewSwitch} />
   );
 }

@@ -16,6 +16,7 @@ import {isSubscribed, selectAccount} from '../../services/session/session.slice'
 import {useDeleteTeamMutation, useListMembersQuery} from '../../services/teams/teams.api';
 import {formatCount} from '../../utils/text';
 import type {ScreenProps} from '../routes';
+import {DefaultFollowUpRow} from './DefaultFollowUpRow';
 import {InviteCard} from './InviteCard';
 import {DailyGoalsRow, TeamNameRow} from './TeamDetailRows';
 
@@ -63,6 +64,7 @@ export function TeamSettingsContainer({
                 onPress={() => navigation.navigate('Members')}
               />
               <DailyGoalsRow team={team} />
+              <DefaultFollowUpRow team={team} />
               <TeamNameRow team={team} />
             </SettingsGroup>
           </>

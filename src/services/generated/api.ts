@@ -2082,7 +2082,7 @@ export type FollowUp = {
   /** Null for a share without a name */
   contactId: string | null;
   /** The share to follow up; null if the contact has none */
-  shareId: string;
+  shareId: string | null;
   recipientName: string | null;
   label: string | null;
   itemId: string | null;

@@ -61,7 +61,7 @@ test('a tap that started the app opens Share Detail', async () => {
   server.setReply('GET /shares/share-1', buildOpenedShare());
   const platform = startPlatform();
   platform.notifications.onPress.mockImplementation(listener => {
-    listener('share-1');
+    listener({shareId: 'share-1'});
     return jest.fn();
   });
   renderApp(platform);

@@ -1,6 +1,8 @@
+import {useSelector} from 'react-redux';
 import {getTimeZone} from '../../utils/timeZone';
 import {generatedApi, type Suggestions} from '../generated/api';
 import type {AppThunk} from '../state';
+import {selectStoredSuggestions} from './suggestions.slice';
 
 /** Shows `applyChange` at once, and reverts it if `request` fails. */
 function updateOptimistically(
@@ -39,15 +41,8 @@ export const suggestionsApi = generatedApi.enhanceEndpoints({
           }),
         ),
     },
-    dismissFollowUp: {
-      invalidatesTags: ['Suggestions'],
-      onQueryStarted: (shareId, {dispatch, queryFulfilled}) =>
-        dispatch(
-          updateOptimistically(queryFulfilled, draft => {
-            draft.followUps = draft.followUps.filter(followUp => followUp.shareId !== shareId);
-          }),
-        ),
-    },
+    undoDismissal: {invalidatesTags: ['Suggestions']},
+    dismissFollowUp: {invalidatesTags: ['Suggestions']},
   },
 });
 
@@ -57,12 +52,19 @@ export const {
   useGetItemResultsQuery,
   useGetLastShareQuery,
   useRemoveFavoriteMutation,
+  useUndoDismissalMutation,
 } = suggestionsApi;
 
-export function useGetSuggestionsQuery(): {
+interface SuggestionsQuery {
   data?: Suggestions;
   error?: unknown;
   isFetching: boolean;
-} {
-  return suggestionsApi.useGetSuggestionsQuery(getTimeZone());
+  refetch(): PromiseLike<unknown>;
+}
+
+/** Until the server answers, `data` is what it last answered, also before a restart. */
+export function useGetSuggestionsQuery(): SuggestionsQuery {
+  const query = suggestionsApi.useGetSuggestionsQuery(getTimeZone());
+  const storedSuggestions = useSelector(selectStoredSuggestions);
+  return {...query, data: query.data ?? storedSuggestions};
 }

@@ -1,5 +1,6 @@
 import {and, desc, eq, isNull, ne, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
+import {clicks} from '../../db/schema/clicks.ts';
 import {items, versions} from '../../db/schema/library.ts';
 import {activities, isSentShare, isSharedItem, openEvents, shares} from '../../db/schema/shares.ts';
 import {formatPages} from '../../format.ts';
@@ -91,6 +92,27 @@ async function listOpens(
   return rows.map(row => ({...row, ...describeOpen(row)}));
 }
 
+async function listClicks(
+  database: Database,
+  {contactId, teamId, cursor}: TimelineQuery,
+): Promise<TimelineEntry[]> {
+  const position = {id: clicks.id, createdAt: clicks.clickedAt};
+  const rows = await database
+    .select({
+      ...position,
+      shareId: shares.id,
+      subtitle: selectItemTitle(teamId),
+      label: clicks.label,
+    })
+    .from(shares)
+    .innerJoin(clicks, eq(clicks.shareId, shares.id))
+    .leftJoin(items, isSharedItem)
+    .where(and(eq(shares.contactId, contactId), filterByCursor(position, cursor)))
+    .orderBy(desc(position.createdAt), desc(position.id))
+    .limit(PAGE_SIZE + 1);
+  return rows.map(row => ({...row, kind: 'clicked', title: `Tapped ${row.label}`}));
+}
+
 /** A follow-up that was sent is on the timeline as its message. */
 async function listMarks(
   database: Database,
@@ -131,7 +153,7 @@ function compareNewestFirst(first: TimelineEntry, second: TimelineEntry): number
 /** The caller must own the contact. */
 export async function getTimeline(database: Database, query: TimelineQuery): Promise<TimelinePage> {
   const entryLists = await Promise.all(
-    [listSends, listOpens, listMarks].map(listEntries => listEntries(database, query)),
+    [listSends, listOpens, listClicks, listMarks].map(listEntries => listEntries(database, query)),
   );
   const {page, nextCursor} = splitPage(entryLists.flat().sort(compareNewestFirst), PAGE_SIZE);
   return {timeline: page, nextCursor};

@@ -4,7 +4,7 @@ import {shares} from '../../db/schema/shares.ts';
 import {runWithLockedShare} from './editShare.ts';
 import {filterRecipientShares} from './recipients.ts';
 
-/** Hides the share's recipient from the follow-ups until their next open. It logs no activity. */
+/** Hides the share's recipient from the follow-ups until their next open or tap. It logs no activity. */
 export function dismissFollowUp(
   database: Database,
   userId: string,
@@ -17,7 +17,11 @@ export function dismissFollowUp(
       .where(
         and(
           filterRecipientShares(share),
-          or(eq(shares.id, shareId), isNotNull(shares.firstOpenedAt)),
+          or(
+            eq(shares.id, shareId),
+            isNotNull(shares.firstOpenedAt),
+            isNotNull(shares.lastClickedAt),
+          ),
         ),
       ),
   );

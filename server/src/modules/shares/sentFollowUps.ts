@@ -1,4 +1,4 @@
-import {and, eq, gte, isNotNull, ne, type SQL} from 'drizzle-orm';
+import {and, eq, gte, isNotNull, ne, or, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {contacts} from '../../db/schema/contacts.ts';
 import {activities, isSentShare, shares, type ShareRow} from '../../db/schema/shares.ts';
@@ -6,6 +6,7 @@ import {lockShare} from './editShare.ts';
 import {recordFollowUp, undoActivities, type FollowUpMessage} from './outcomes.ts';
 import {shareFilters} from './queries.ts';
 import {filterRecipientShares} from './recipients.ts';
+import {hasUnansweredClick} from './unansweredClicks.ts';
 
 type FollowUpShare = FollowUpMessage & Pick<ShareRow, 'userId' | 'followUpShareId'>;
 
@@ -33,7 +34,7 @@ async function isFollowUpDue(
   const isPendingShare = and(
     filterRecipientShares(followedShare),
     ne(shares.id, message.id),
-    shareFilters.needs_follow_up,
+    or(shareFilters.needs_follow_up, hasUnansweredClick),
   );
   if ((await transaction.$count(shares, isPendingShare)) > 0) {
     return true;

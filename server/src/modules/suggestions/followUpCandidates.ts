@@ -2,12 +2,14 @@ import {and, desc, eq, gt, isNotNull, isNull, lte, notExists, or, sql, type SQL}
 import {alias} from 'drizzle-orm/pg-core';
 import type {Database} from '../../db/client.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
+import {clicks} from '../../db/schema/clicks.ts';
 import {contacts} from '../../db/schema/contacts.ts';
 import {pushMessages} from '../../db/schema/notifications.ts';
 import {isSentShare, shares} from '../../db/schema/shares.ts';
 import {shareFilters} from '../shares/queries.ts';
+import {hasUnansweredClick} from '../shares/unansweredClicks.ts';
 
-// One query for each reason to follow up, with at most one row for each person. Each reads an index
+// One query for each reason to follow up, in the list's order. Each reads an index
 // range of recent or pending rows, so its cost does not depend on the length of the user's history.
 
 export const MAX_FOLLOW_UP_COUNT = 50;
@@ -22,6 +24,21 @@ const otherShares = alias(shares, 'other_shares');
 
 /** Each share without a name is a person of its own. */
 const personId = sql<string>`coalesce(${shares.contactId}, ${shares.id})`;
+
+export const getClickedQuery = definePreparedQuery(database =>
+  database
+    .select({personId, shareId: shares.id, clickedAt: clicks.clickedAt, label: clicks.label})
+    .from(shares)
+    .innerJoin(
+      clicks,
+      and(eq(clicks.shareId, shares.id), eq(clicks.clickedAt, shares.lastClickedAt)),
+    )
+    .where(and(isOwnShare, hasUnansweredClick))
+    .orderBy(desc(shares.lastClickedAt))
+    // A person may have tapped on several shares.
+    .limit(2 * MAX_FOLLOW_UP_COUNT)
+    .prepare('list_clicked_follow_ups'),
+);
 
 export const getDueRemindersQuery = definePreparedQuery(database => {
   const latestShareId = database

@@ -5,6 +5,7 @@ import {contacts} from '../../db/schema/contacts.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {listFollowUpScripts} from '../shares/followUpScripts.ts';
 import {
+  getClickedQuery,
   getDueRemindersQuery,
   getOpenedQuery,
   getUnopenedQuery,
@@ -13,8 +14,7 @@ import {
 import {describeEngagement, describeReminder, describeUnopenedShare} from './followUpReasons.ts';
 import type {FollowUp} from './schemas.ts';
 
-interface Candidate extends Pick<FollowUp, 'kind' | 'reason'> {
-  shareId: string | null;
+interface Candidate extends Pick<FollowUp, 'kind' | 'shareId' | 'reason'> {
   /** The contact's ID, or the share's if it has no name. */
   personId: string;
   clickedAt?: Date;
@@ -27,12 +27,14 @@ async function listCandidates(
   today: string,
 ): Promise<Candidate[]> {
   const values = {userId: caller.user.id, teamId: caller.team.id, today};
-  const [reminders, opened, unopened] = await Promise.all([
+  const [clicked, reminders, opened, unopened] = await Promise.all([
+    getClickedQuery(database).execute(values),
     getDueRemindersQuery(database).execute(values),
     getOpenedQuery(database).execute(values),
     getUnopenedQuery(database).execute(values),
   ]);
   return [
+    ...clicked.map((row): Candidate => ({...row, kind: 'clicked', reason: `Tapped ${row.label}`})),
     ...reminders.map((row): Candidate => ({
       ...row,
       kind: 'reminder',
@@ -74,10 +76,7 @@ export async function listFollowUps(
       .where(and(inArray(contacts.id, personIds), eq(contacts.userId, caller.user.id))),
     listFollowUpScripts(database, caller.team, shareIds),
   ]);
-  return candidates.flatMap(({personId, shareId, kind, reason, clickedAt = null}) => {
-    if (!shareId) {
-      return [];
-    }
+  return candidates.map(({personId, shareId, kind, reason, clickedAt = null}) => {
     const contact = people.find(({id}) => id === personId);
     const script = scripts.find(row => row.shareId === shareId);
     const reminderDate = contact?.reminderDate;

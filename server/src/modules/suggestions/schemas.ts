@@ -8,7 +8,7 @@ const followUpSchema = z
   .object({
     kind: z.enum(['clicked', 'reminder', 'opened', 'unopened']),
     contactId: z.uuid().nullable().describe('Null for a share without a name'),
-    shareId: z.uuid().describe('The share to follow up; null if the contact has none'),
+    shareId: z.uuid().nullable().describe('The share to follow up; null if the contact has none'),
     recipientName: z.string().nullable(),
     label: z.string().nullable(),
     itemId: z.uuid().nullable(),

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {Avatar} from '../../components/Avatar';
+import {Badge} from '../../components/Badge';
+import {ListRow} from '../../components/ListRow';
+import type {Contact} from '../../services/generated/api';
+import {useIsTextLarge} from '../../theme';
+import {describeContact, formatReminderDate} from './describeContact';
+
+interface Props {
+  contact: Contact;
+  now: number;
+  onPress: () => void;
+}
+
+export function ContactRow({contact, now, onPress}: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const {name, reminderDate} = contact;
+  return (
+    <ListRow
+      title={name}
+      subtitle={describeContact(contact, now)}
+      leading={!isTextLarge && <Avatar name={name} />}
+      trailing={
+        reminderDate ? (
+          <Badge label={`Due ${formatReminderDate(reminderDate, now)}`} tone="warning" />
+        ) : undefined
+      }
+      onPress={onPress}
+    />
+  );
+}
