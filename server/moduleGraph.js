@@ -20,6 +20,7 @@ export const tablesByModule = {
   shares: ['shares', 'deletedShares', 'openEvents', 'clicks', 'activities', 'pushMessages'],
   feed: ['posts', 'feedViews'],
   tracking: [],
+  reports: [],
   suggestions: [],
   playbook: ['playbookItems', 'playbookProgress'],
   coaching: [],

@@ -105,6 +105,7 @@ DROP INDEX "shares_version_index";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "photo_key" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "contact_method" jsonb;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "is_suspended" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "small_video_key" text;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "page_count" integer;--> statement-breakpoint
 ALTER TABLE "items" ADD COLUMN "page_aspect_ratios" real[];--> statement-breakpoint

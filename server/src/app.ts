@@ -7,6 +7,7 @@ import {createSecurityHeaders} from './http/securityHeaders.ts';
 import {createPictureRouter} from './modules/branding/pictureRouter.ts';
 import {createUploadRouter} from './modules/ingestion/uploads/router.ts';
 import {createFileRouter} from './modules/media/fileRouter.ts';
+import {createReportRouter} from './modules/reports/router.ts';
 import {createSiteRouter} from './modules/site/router.ts';
 import {createCardRouter} from './modules/tracking/cards/router.ts';
 import {
@@ -30,6 +31,7 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   addApiRoutes(app, apiRoutes, dependencies);
   app.post('/s/:slug', createInterestFormHandlers(dependencies));
   app.use('/previews', createPreviewRouter(dependencies));
+  app.use('/report', createReportRouter(dependencies));
   app.use('/cards', createCardRouter(dependencies));
   app.use('/pictures', createPictureRouter(dependencies));
   app.use('/assets', createAssetRouter());

@@ -5,8 +5,6 @@ import {limits} from './limits.ts';
 interface ItemTypeDefinition {
   /** As in "Sam opened your video". */
   noun: string;
-  /** What the preview card invites the recipient to do. */
-  cardAction: string;
   /** Such an item is a draft until its files are confirmed, and a sheet cannot create it. */
   hasFiles: boolean;
   /** The kind of the item's single file. Null without one, and for an image, which has `pictures`. */
@@ -14,12 +12,12 @@ interface ItemTypeDefinition {
 }
 
 export const itemTypes: Record<ItemType, ItemTypeDefinition> = {
-  script: {noun: 'message', cardAction: 'Read the message', hasFiles: false, uploadKind: null},
-  video: {noun: 'video', cardAction: 'Watch the video', hasFiles: true, uploadKind: 'video'},
-  guide: {noun: 'guide', cardAction: 'Read the guide', hasFiles: false, uploadKind: null},
-  pdf: {noun: 'PDF', cardAction: 'View the PDF', hasFiles: true, uploadKind: 'pdf'},
-  link: {noun: 'link', cardAction: 'Open the link', hasFiles: false, uploadKind: null},
-  image: {noun: 'photo', cardAction: 'See the photos', hasFiles: true, uploadKind: null},
+  script: {noun: 'message', hasFiles: false, uploadKind: null},
+  video: {noun: 'video', hasFiles: true, uploadKind: 'video'},
+  guide: {noun: 'guide', hasFiles: false, uploadKind: null},
+  pdf: {noun: 'PDF', hasFiles: true, uploadKind: 'pdf'},
+  link: {noun: 'link', hasFiles: false, uploadKind: null},
+  image: {noun: 'photo', hasFiles: true, uploadKind: null},
 };
 
 /** The uploads that are an item's own file, as opposed to a thumbnail or a voice note. */

@@ -18,6 +18,7 @@ export const limits = {
   buttonLabelLength: 30,
   buttonsPerPage: 2,
   contactNoteLength: 2_000,
+  reportDetailsLength: 1_000,
   postTextLength: 1_000,
   playbookItems: 10,
   dailyGoal: 500,

@@ -14,6 +14,7 @@ import {memberFieldRoutes} from './modules/memberFields/routes.ts';
 import {notificationRoutes} from './modules/notifications/routes.ts';
 import {playbookRoutes} from './modules/playbook/routes.ts';
 import {peopleRoutes} from './modules/people/routes.ts';
+import {reportRoutes} from './modules/reports/routes.ts';
 import {shareRoutes} from './modules/shares/routes.ts';
 import {statsRoutes} from './modules/stats/routes.ts';
 import {subscriptionRoutes} from './modules/subscriptions/routes.ts';
@@ -40,6 +41,7 @@ export const apiRoutes: Route[] = [
   ...notificationRoutes,
   ...playbookRoutes,
   ...peopleRoutes,
+  ...reportRoutes,
   ...statsRoutes,
   ...subscriptionRoutes,
   ...suggestionRoutes,

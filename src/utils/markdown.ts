@@ -7,6 +7,9 @@ export interface MarkdownNode {
 
 const parser = new MarkdownIt({html: false, linkify: true, breaks: true});
 
+/** Finds web and email addresses. The server's `tracking/markdown.ts` has the same settings. */
+export const linkifier = parser.linkify.set({fuzzyLink: true}).add('ftp:', null).add('//', null);
+
 /** markdown-it lists opening and closing tokens in sequence; this nests what lies between them. */
 function nestTokens(tokens: Token[]): MarkdownNode[] {
   const roots: MarkdownNode[] = [];

@@ -18,7 +18,11 @@ beforeEach(async () => {
   });
 });
 
-function insertShares(user, versionIndex, [shareCount, openedCount, conversionCount]) {
+function insertShares(
+  user,
+  versionIndex,
+  [shareCount, openedCount, conversionCount, clickedCount],
+) {
   const rows = Array.from({length: shareCount}, (_, index) => ({
     id: randomUUID(),
     slug: randomUUID(),
@@ -28,6 +32,7 @@ function insertShares(user, versionIndex, [shareCount, openedCount, conversionCo
     versionId: item.versions[versionIndex].id,
     channel: 'app' as const,
     firstOpenedAt: index < openedCount ? new Date() : null,
+    lastClickedAt: index < clickedCount ? new Date() : null,
     convertedAt: index < conversionCount ? new Date() : null,
   }));
   return database.insert(shares).values(rows);
@@ -49,6 +54,8 @@ test('counts cover the whole team, and versions without shares', async () => {
 test.each([
   ['none with one sample under 20', [20, 20, 9], [19, 1, 0], [false, false]],
   ['the higher conversion rate', [40, 40, 4], [20, 5, 3], [false, true]],
+  ['the higher conversion rate, with fewer taps', [20, 9, 1, 9], [20, 9, 2, 2], [false, true]],
+  ['the higher tap rate at equal conversions', [20, 9, 1, 2], [20, 5, 1, 3], [false, true]],
   ['the higher open rate at equal conversions', [20, 9, 0], [20, 5, 0], [true, false]],
   ['none in a tie', [20, 10, 2], [40, 20, 4], [false, false]],
 ])('the best version is %s', async (_name, firstCounts, secondCounts, expected) => {

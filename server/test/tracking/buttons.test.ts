@@ -79,6 +79,38 @@ test('deleting a field that a button uses names the button', async () => {
   expect(body.title).toContain('the button “Order now”');
 });
 
+describe("an item's own buttons", () => {
+  const buttons = [{label: 'Book a call', url: 'example.com/book'}];
+
+  beforeEach(async () => {
+    await postButton({url: 'example.com'}).expect(201);
+  });
+
+  async function saveAgain(change) {
+    const item = await createItem(leader, {buttons});
+    const update = {...item, buttons: undefined, ...change};
+    return (await leader.client.put(`/items/${item.id}`).send(update).expect(200)).body;
+  }
+
+  test("replace the team's", async () => {
+    const text = await openPage(member, {buttons});
+    expect(text).toContain('Book a call');
+    expect(text).not.toContain('Order now');
+  });
+
+  test('can be none', async () => {
+    expect(await openPage(member, {buttons: []})).not.toContain('data-click="button"');
+  });
+
+  test('survive a save that does not mention them', async () => {
+    expect((await saveAgain({title: 'Renamed'})).buttons).toMatchObject([{label: 'Book a call'}]);
+  });
+
+  test("give way to the team's after a save with null", async () => {
+    expect(await saveAgain({buttons: null})).not.toHaveProperty('buttons');
+  });
+});
+
 describe('"I\'m interested"', () => {
   test('needs no set-up', async () => {
     expect(await openPage(member)).toContain('value="interest"');

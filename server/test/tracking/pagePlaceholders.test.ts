@@ -73,3 +73,8 @@ describe("in the team's language", () => {
     expect(text).toContain(expectedText);
   });
 });
+
+test("a version's language takes precedence over the team's", async () => {
+  const share = await shareItem({versions: [{label: 'Hallo', body: 'Hallo', language: 'de'}]});
+  expect((await openLink(share)).text).toContain('<html lang="de"');
+});

@@ -246,7 +246,7 @@ svg {
   width: 36px;
   height: 36px;
 }
-.notice + .footnote {
+body:not(.share) .footnote {
   margin-top: 12px;
   border-radius: 20px;
   background: var(--background);

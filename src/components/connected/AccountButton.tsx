@@ -8,13 +8,13 @@ import {Touchable} from '../Touchable';
 
 export function AccountButton(): ReactElement {
   const navigation = useNavigation();
-  const displayName = useAppSelector(selectAccount)?.user.displayName ?? null;
+  const user = useAppSelector(selectAccount)?.user;
   return (
     <Touchable
       aria-label="Profile"
       onPress={() => navigation.navigate('Profile')}
       style={styles.button}>
-      <Avatar name={displayName} size={36} tone="info" />
+      <Avatar name={user?.displayName ?? null} photoPath={user?.photoPath} size={36} tone="info" />
     </Touchable>
   );
 }

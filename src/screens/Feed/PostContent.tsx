@@ -13,7 +13,7 @@ export function formatPostTime({createdAt}: Post, now: number): string {
   return day === 'Today' ? formatClockTime(createdAt) : day;
 }
 
-function PostLink({url}: {url: string}): ReactElement {
+function PostLink({text, url}: {text: string; url: string}): ReactElement {
   return (
     <Text
       variant="message"
@@ -21,7 +21,7 @@ function PostLink({url}: {url: string}): ReactElement {
       role="link"
       style={styles.link}
       onPress={() => openUrl(url)}>
-      {url}
+      {text}
     </Text>
   );
 }
@@ -39,7 +39,7 @@ export function PostContent({post, numberOfLines}: Props): ReactElement {
       {text !== null && (
         <Text variant="message" selectable={!numberOfLines} numberOfLines={numberOfLines}>
           {splitLinks(text).map((part, index) =>
-            part.isLink ? <PostLink key={index} url={part.text} /> : part.text,
+            part.url ? <PostLink key={index} text={part.text} url={part.url} /> : part.text,
           )}
         </Text>
       )}

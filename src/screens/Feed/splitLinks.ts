@@ -1,6 +1,17 @@
-const WEB_ADDRESS = /(https?:\/\/[^\s<>]*[^\s<>.,;:!?)\]"'’”])/i;
+import {linkifier} from '../../utils/markdown';
 
-/** Splits `text` around its web addresses. Punctuation that ends a sentence stays outside them. */
-export function splitLinks(text: string): {text: string; isLink: boolean}[] {
-  return text.split(WEB_ADDRESS).map((part, index) => ({text: part, isLink: index % 2 === 1}));
+interface TextPart {
+  text: string;
+  /** Set if `text` is an address. */
+  url?: string;
+}
+
+export function splitLinks(text: string): TextPart[] {
+  const parts: TextPart[] = [];
+  let offset = 0;
+  for (const {index, lastIndex, raw, url} of linkifier.match(text) ?? []) {
+    parts.push({text: text.slice(offset, index)}, {text: raw, url});
+    offset = lastIndex;
+  }
+  return [...parts, {text: text.slice(offset)}];
 }

@@ -20,7 +20,9 @@ export function IdentityCard({user}: {user: Account['user']}): ReactElement {
   return (
     <>
       <Card style={styles.card}>
-        {!isTextLarge && <Avatar name={user.displayName} size={56} tone="info" />}
+        {!isTextLarge && (
+          <Avatar name={user.displayName} photoPath={user.photoPath} size={56} tone="info" />
+        )}
         <View style={styles.texts}>
           <Text variant="heading" role="heading">
             {user.displayName}

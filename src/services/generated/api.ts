@@ -625,6 +625,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        method: "POST",
+        body: queryArg,
+      }),
+    }),
     getTodayStats: build.query<GetTodayStatsApiResponse, GetTodayStatsApiArg>({
       query: (queryArg) => ({
         url: `/stats/today`,
@@ -1135,6 +1142,8 @@ export type SetDefaultFollowUpScriptApiResponse = unknown;
 export type SetDefaultFollowUpScriptApiArg = {
   itemId: string | null;
 };
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = Report;
 export type GetTodayStatsApiResponse = /** status 200 Success */ TodayStats;
 export type GetTodayStatsApiArg =
   /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */ string;
@@ -1405,6 +1414,18 @@ export type ItemUpload = {
   status: "uploading" | "processing" | "failed";
   errorMessage: string | null;
 };
+export type PageButton = {
+  id: string;
+  label: string;
+  labels: {
+    en?: string;
+    es?: string;
+    pt?: string;
+    fr?: string;
+    de?: string;
+  };
+  url: string;
+};
 export type Version = {
   id: string;
   label: string;
@@ -1434,6 +1455,8 @@ export type Item = {
   /** The pending video or PDF upload */
   upload: ItemUpload | null;
   followUpItemId: string | null;
+  /** Absent if its page shows the team's */
+  buttons?: PageButton[];
   /** It cannot be shared, and is absent from the keyboards */
   isTeamOnly: boolean;
   revision: number;
@@ -1488,6 +1511,21 @@ export type CategoryInput = {
 export type SortOrder = {
   ids: string[];
 };
+export type PageButtonInput = {
+  /** Chosen by the client, so that a retry adds no second button */
+  id?: string;
+  label: string;
+  /** By language. A page whose language has none shows `label` */
+  labels?: {
+    en?: string;
+    es?: string;
+    pt?: string;
+    fr?: string;
+    de?: string;
+  };
+  /** May hold placeholders */
+  url: string;
+};
 export type Language = "en" | "es" | "pt" | "fr" | "de";
 export type VersionInput = {
   /** Keeps an existing version and its results */
@@ -1505,6 +1543,8 @@ export type NewItem = {
   url?: string | null;
   guideBody?: string | null;
   followUpItemId?: string | null;
+  /** Null for the team's. Absent keeps the item's */
+  buttons?: PageButtonInput[] | null;
   versions?: VersionInput[];
   /** Makes a retry return the same item */
   id?: string;
@@ -1517,6 +1557,8 @@ export type ItemUpdate = {
   url?: string | null;
   guideBody?: string | null;
   followUpItemId?: string | null;
+  /** Null for the team's. Absent keeps the item's */
+  buttons?: PageButtonInput[] | null;
   versions?: VersionInput[];
   /** The revision that the editor opened */
   revision: number;
@@ -1622,18 +1664,6 @@ export type CodeVerification = {
 };
 export type TeamColorName =
   "blue" | "teal" | "green" | "orange" | "red" | "pink" | "purple" | "charcoal";
-export type PageButton = {
-  id: string;
-  label: string;
-  labels: {
-    en?: string;
-    es?: string;
-    pt?: string;
-    fr?: string;
-    de?: string;
-  };
-  url: string;
-};
 export type TeamPage = {
   color: TeamColorName;
   colorChoices: {
@@ -1972,6 +2002,13 @@ export type Reminder = {
   label: string | null;
   reminderDate: string;
 };
+export type ReportReason = "spam" | "misleading" | "offensive" | "other";
+export type Report = {
+  kind: "item" | "post";
+  id: string;
+  reason: ReportReason;
+  details?: string;
+};
 export type TodayStats = {
   date: string;
   shareCount: number;
@@ -2116,21 +2153,6 @@ export type LastShare = {
 export type TeamPageUpdate = {
   color?: TeamColorName;
   isInterestEnabled?: boolean;
-};
-export type PageButtonInput = {
-  /** Chosen by the client, so that a retry adds no second button */
-  id?: string;
-  label: string;
-  /** By language. A page whose language has none shows `label` */
-  labels?: {
-    en?: string;
-    es?: string;
-    pt?: string;
-    fr?: string;
-    de?: string;
-  };
-  /** May hold placeholders */
-  url: string;
 };
 export type NewTeam = {
   name: string;

@@ -15,6 +15,7 @@ export const limits = {
   "buttonLabelLength": 30,
   "buttonsPerPage": 2,
   "contactNoteLength": 2000,
+  "reportDetailsLength": 1000,
   "postTextLength": 1000,
   "playbookItems": 10,
   "dailyGoal": 500,

@@ -15,7 +15,7 @@ export async function listConsoleWarnings(page: Page) {
 export function findControlFaults(page: Page) {
   return page
     .locator(
-      'button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=slider]',
+      'button, input:not([aria-hidden] *), textarea, [role=button], [role=switch], [role=link], [role=tab], [role=radio], [role=slider]',
     )
     .filter({visible: true})
     .evaluateAll(

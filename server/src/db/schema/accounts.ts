@@ -1,4 +1,4 @@
-import {index, integer, jsonb, pgTable, text, timestamp, uuid} from 'drizzle-orm/pg-core';
+import {boolean, index, integer, jsonb, pgTable, text, timestamp, uuid} from 'drizzle-orm/pg-core';
 import type {Chat} from '../../chatLinks.ts';
 import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
 
@@ -12,6 +12,8 @@ export const users = pgTable('users', {
   contactMethod: jsonb().$type<Chat>(),
   createdAt: createdAtColumn,
   deletedAt: timestamp(timestampOptions),
+  /** Set by the operator: the user cannot sign in, and their links show nothing. */
+  isSuspended: boolean().notNull().default(false),
 });
 
 export const sessions = pgTable(

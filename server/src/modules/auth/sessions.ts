@@ -3,6 +3,7 @@ import {generateToken, hashToken} from '../../crypto.ts';
 import type {Database} from '../../db/client.ts';
 import {sessions, users} from '../../db/schema/accounts.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/ApiError.ts';
 import {getSessionRoom} from '../../realtime/rooms.ts';
 import {findOrCreateUser} from '../users/service.ts';
 import type {Session} from './schemas.ts';
@@ -16,7 +17,15 @@ export function createSession(
 ): Promise<Session> {
   // The upsert locks the user's row, so the session cannot outlive a concurrent account deletion.
   return database.transaction(async transaction => {
-    const user = await findOrCreateUser(transaction, email);
+    const {isSuspended, ...user} = await findOrCreateUser(transaction, email);
+    if (isSuspended) {
+      throw new ApiError({
+        status: 403,
+        code: 'account_suspended',
+        title: 'This account is suspended. The Terms of Use say how to reach us about it.',
+        detail: 'The operator suspended the account of body.email',
+      });
+    }
     await transaction.insert(sessions).values({userId: user.id, tokenHash: hashToken(token)});
     return {token, user: {...user, email}};
   });

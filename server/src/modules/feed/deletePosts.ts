@@ -49,6 +49,17 @@ export async function deletePost(
   publishPostDeletions(publisher, deletedPosts);
 }
 
+/** For the operator, whatever the post's team. Idempotent. */
+export async function removePost(
+  {database, publisher}: Dependencies,
+  postId: string,
+): Promise<void> {
+  const deletedPosts = await database.transaction(transaction =>
+    deletePosts(transaction, eq(posts.id, postId)),
+  );
+  publishPostDeletions(publisher, deletedPosts);
+}
+
 /** A former leader's words and voice are personal data, so account deletion erases them. */
 export function deleteAuthorPosts(transaction: Database, authorId: string): Promise<DeletedPost[]> {
   return deletePosts(transaction, eq(posts.authorId, authorId));

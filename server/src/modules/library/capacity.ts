@@ -13,7 +13,7 @@ export async function assertLibraryCapacity(transaction: Database, teamId: strin
     select
       (select count(*) from categories where team_id = ${teamId})::int as "categoryCount",
       count(*)::int as "itemCount",
-      (coalesce(sum(octet_length(guide_body)), 0) + (
+      (coalesce(sum(octet_length(guide_body)), 0) + coalesce(sum(octet_length(buttons::text)), 0) + (
         select coalesce(sum(octet_length(body)), 0)
         from versions join items on items.id = versions.item_id where team_id = ${teamId}
       ))::int as "textBytes"

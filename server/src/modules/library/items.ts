@@ -9,6 +9,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {itemTypes} from '../../itemTypes.ts';
 import {listMemberFields} from '../memberFields/queries.ts';
+import {prepareItemButtons} from '../teamPages/prepareButton.ts';
 import {assertLibraryCapacity} from './capacity.ts';
 import {assertCategoryExists} from './categories.ts';
 import {editLibrary, type LibraryEditor} from './editLibrary.ts';
@@ -90,13 +91,15 @@ export async function createItem(
 ): Promise<Item> {
   const {teamId} = editor;
   const edit = await editLibrary(dependencies, editor, async transaction => {
-    const input = resolveItemPlaceholders(newItem, await listMemberFields(transaction, teamId));
+    const fields = await listMemberFields(transaction, teamId);
+    const input = resolveItemPlaceholders(newItem, fields);
     await assertReferencesExist(transaction, teamId, input);
     const id = input.id ?? randomUUID();
     const insertion = await transaction
       .insert(items)
       .values({
         ...getEditableColumns(input),
+        buttons: prepareItemButtons(input.buttons, fields),
         id,
         teamId,
         editedById: editor.userId,
@@ -120,7 +123,12 @@ function getContent(input: ItemInput): object {
     body,
     language ?? null,
   ]);
-  return {...getEditableColumns(input), type: input.type, versionTexts};
+  return {
+    ...getEditableColumns(input),
+    type: input.type,
+    buttons: input.buttons ?? null,
+    versionTexts,
+  };
 }
 
 /** Whether `update` repeats a save that succeeded, but whose reply the editor did not receive. */
@@ -180,7 +188,10 @@ export async function updateItem(
   const {teamId} = editor;
   const edit = await editLibrary(dependencies, editor, async transaction => {
     const item = await getItem(transaction, teamId, itemId);
-    const update = resolveItemPlaceholders(input, await listMemberFields(transaction, teamId));
+    const fields = await listMemberFields(transaction, teamId);
+    const buttons =
+      input.buttons === undefined ? item.buttons : prepareItemButtons(input.buttons, fields);
+    const update = {...resolveItemPlaceholders(input, fields), buttons};
     if (isRepeatedSave(item, update)) {
       return {items: [item]};
     }
@@ -191,6 +202,7 @@ export async function updateItem(
       .update(items)
       .set({
         ...getEditableColumns(update),
+        buttons: buttons ?? null,
         revision: item.revision + 1,
         editedById: editor.userId,
         sortIndex: keepsCategory ? item.sortIndex : selectNextSortIndex(update.categoryId),

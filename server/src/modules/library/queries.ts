@@ -59,6 +59,7 @@ export async function listItems(database: Database, teamId: string, filter?: SQL
       ...row,
       mediaPath: row.mediaKey && getMediaPath(row.mediaKey),
       thumbnailPath: imageKey && getMediaPath(imageKey),
+      buttons: row.buttons ?? undefined,
       hasCustomThumbnail: row.thumbnailKey !== null,
       pictures: row.pictures.map(picture => ({
         ...picture,

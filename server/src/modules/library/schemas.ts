@@ -11,6 +11,7 @@ import {
 import {limits} from '../../limits.ts';
 import {normalizeUrlTemplate} from '../../linkUrl.ts';
 import {getPlaceholderKey, normalizePlaceholders} from '../../placeholders.ts';
+import {buttonSchema, itemButtonsSchema} from '../teamPages/schemas.ts';
 import {languageSchema} from '../teams/schemas.ts';
 import {getNameKey} from './nameKey.ts';
 
@@ -69,6 +70,7 @@ export const itemSchema = z
     pictures: z.array(pictureSchema).describe('Those of an image, in order'),
     upload: z.union([itemUploadSchema, z.null()]).describe('The pending video or PDF upload'),
     followUpItemId: z.uuid().nullable(),
+    buttons: z.array(buttonSchema).optional().describe("Absent if its page shows the team's"),
     isTeamOnly: z.boolean().describe('It cannot be shared, and is absent from the keyboards'),
     revision: z.int(),
     sortIndex: z.int(),
@@ -152,6 +154,7 @@ const itemFieldsSchema = z.object({
   url: createTextSchema('The link', limits.urlLength).nullish(),
   guideBody: createTemplateSchema('The guide', limits.guideBodyLength).nullish(),
   followUpItemId: idSchema.nullish(),
+  buttons: itemButtonsSchema.nullish().describe("Null for the team's. Absent keeps the item's"),
   versions: z
     .array(versionInputSchema)
     .max(limits.versionsPerItem, `An item can have at most ${limits.versionsPerItem} versions.`)

@@ -47,3 +47,11 @@ export function prepareButton(
   }
   return {id: input.id ?? randomUUID(), label, labels: Object.fromEntries(translations), url};
 }
+
+/** Null stands for the team's buttons. */
+export function prepareItemButtons(
+  inputs: ButtonInput[] | null | undefined,
+  fields: FieldDefinition[],
+): StoredButton[] | null {
+  return inputs?.map((input, index) => prepareButton(input, fields, `buttons.${index}.`)) ?? null;
+}

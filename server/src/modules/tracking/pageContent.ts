@@ -12,7 +12,7 @@ import {teamPages, type StoredButton} from '../../db/schema/teamPages.ts';
 import {isActiveMembership, memberships, teams} from '../../db/schema/teams.ts';
 import type {Language} from '../../languages.ts';
 import type {TeamColorName} from '../../teamColors.ts';
-import {isSharedVersion, shareBody} from '../shares/shareBody.ts';
+import {isSharedVersion, shareBody, shareLanguage} from '../shares/shareBody.ts';
 import {viewColumns} from './views/index.ts';
 
 const itemColumns = {
@@ -39,6 +39,7 @@ export interface PageContent {
   /** Null before the sender has chosen a name, and once their account is deleted. */
   senderName: string | null;
   senderDeletedAt: Date | null;
+  isSenderSuspended: boolean | null;
   photoKey: string | null;
   contactMethod: Chat | null;
   memberFieldValues: Record<string, string> | null;
@@ -54,11 +55,12 @@ export function hasItem<Page extends LinkPage>(page: Page): page is Page & PageC
   return page.item !== null;
 }
 
+const language: SQL<Language | null> = sql`coalesce(${shareLanguage}, ${teams.language})`;
 const buttons: SQL<StoredButton[] | null> = sql`coalesce(${items.buttons}, ${teamPages.buttons})`;
 
 const contentColumns = {
   item: itemColumns,
-  language: teams.language,
+  language,
   buttons,
   teamName: teams.name,
   color: teamPages.color,
@@ -66,6 +68,7 @@ const contentColumns = {
   isInterestEnabled: teamPages.isInterestEnabled,
   senderName: users.displayName,
   senderDeletedAt: users.deletedAt,
+  isSenderSuspended: users.isSuspended,
   photoKey: users.photoKey,
   contactMethod: users.contactMethod,
   memberFieldValues: memberFieldValues.valuesByKey,

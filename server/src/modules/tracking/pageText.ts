@@ -30,9 +30,15 @@ export function getPageTitle(
     : translate(defaultTitleKey);
 }
 
-/** False if the link has nowhere to go, or the page needs values that left with its sender's account. */
+/**
+ * False if the sender is suspended, the link has nowhere to go, or the page needs values that were
+ * erased with its sender's account.
+ */
 export function isPageAvailable(content: PageContent): boolean {
   const {item, body, senderDeletedAt} = content;
+  if (content.isSenderSuspended) {
+    return false;
+  }
   if (item.url && !fillLinkUrl(item.url, getPlaceholderValues(content, null))) {
     return false;
   }

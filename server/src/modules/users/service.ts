@@ -7,13 +7,13 @@ import {users} from '../../db/schema/accounts.ts';
 export async function findOrCreateUser(
   database: Database,
   email: string,
-): Promise<{id: string; displayName: string | null}> {
+): Promise<{id: string; displayName: string | null; isSuspended: boolean}> {
   return getOnlyRow(
     await database
       .insert(users)
       .values({email})
       .onConflictDoUpdate({target: users.email, set: {email}})
-      .returning({id: users.id, displayName: users.displayName}),
+      .returning({id: users.id, displayName: users.displayName, isSuspended: users.isSuspended}),
   );
 }
 
@@ -56,6 +56,14 @@ export async function setContactMethod(
     .update(users)
     .set({contactMethod})
     .where(and(eq(users.id, userId), isNull(users.deletedAt)));
+}
+
+export async function setSuspension(
+  database: Database,
+  userId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  await database.update(users).set({isSuspended}).where(eq(users.id, userId));
 }
 
 /** The row stays, so that team totals hold. */

@@ -1,0 +1,3 @@
+import {generatedApi} from '../generated/api';
+
+export const {useCreateReportMutation} = generatedApi;
