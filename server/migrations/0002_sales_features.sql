@@ -120,10 +120,13 @@ ALTER TABLE "posts" ADD COLUMN "item_id" uuid;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "is_pinned" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "activities" ADD COLUMN "source_share_id" uuid;--> statement-breakpoint
+ALTER TABLE "open_events" ADD COLUMN "viewed_page_numbers" smallint[];--> statement-breakpoint
 ALTER TABLE "open_events" ADD COLUMN "viewed_page_count" integer;--> statement-breakpoint
+ALTER TABLE "open_events" ADD COLUMN "page_count" integer;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "contact_id" uuid;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "is_sent" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "follow_up_share_id" uuid;--> statement-breakpoint
+ALTER TABLE "shares" ADD COLUMN "viewed_page_numbers" smallint[];--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "viewed_page_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "page_count" integer;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "follow_up_id" uuid;--> statement-breakpoint
@@ -171,4 +174,5 @@ CREATE INDEX "shares_follow_up_index" ON "shares" USING btree ("follow_up_id") W
 CREATE INDEX "shares_conversion_index" ON "shares" USING btree ("conversion_id") WHERE "shares"."conversion_id" is not null;--> statement-breakpoint
 CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id","recipient_search_key","is_sent");--> statement-breakpoint
 CREATE INDEX "shares_needs_follow_up_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null and "shares"."followed_up_at" is null and "shares"."conversion_id" is null;--> statement-breakpoint
-CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at","last_clicked_at") WHERE "shares"."is_sent";
+CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at","last_clicked_at") WHERE "shares"."is_sent";--> statement-breakpoint
+ALTER TABLE "uploads" DROP COLUMN "heartbeat_at";

@@ -1,7 +1,7 @@
-import type {Locker} from '@tus/utils';
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Config} from './config.ts';
+import type {AdvisoryLocks} from './db/advisoryLocks.ts';
 import type {Database} from './db/client.ts';
 import type {RateLimiter} from './http/rateLimiter.ts';
 import type {Mailer} from './mail/mailer.ts';
@@ -21,6 +21,6 @@ export interface Dependencies {
   pushSender: PushSender;
   mailer: Mailer;
   mediaStore: MediaStore;
-  uploadLocker: Locker;
+  advisoryLocks: AdvisoryLocks;
   purchaseVerifier: PurchaseVerifier;
 }

@@ -3,6 +3,7 @@ import type {AddressInfo} from 'node:net';
 import type {RequestHandler} from 'express';
 import {createApp} from './app.ts';
 import type {Config} from './config.ts';
+import {createAdvisoryLocks} from './db/advisoryLocks.ts';
 import {createPool, createPooledDatabase} from './db/client.ts';
 import {migrateDatabase} from './db/migrate.ts';
 import type {Dependencies} from './dependencies.ts';
@@ -12,7 +13,7 @@ import {createRateLimiter} from './http/rateLimiter.ts';
 import {startWorker} from './jobs/worker.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
-import {createUploadLocker} from './modules/ingestion/uploads/locker.ts';
+import {logConverterProblems} from './modules/ingestion/processing/checkConverters.ts';
 import {createMediaStore} from './modules/media/store/createMediaStore.ts';
 import type {PushSender} from './modules/notifications/pushSender.ts';
 import type {PurchaseVerifier} from './modules/subscriptions/purchaseVerifier.ts';
@@ -45,7 +46,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const logger = createLogger(config);
   const pool = createPool(config.DATABASE_URL, logger);
-  const uploadLockPool = createPool(config.DATABASE_URL, logger);
+  const lockPool = createPool(config.DATABASE_URL, logger, 1, {keepsIdleClients: true});
   const transactionPool = createPool(config.DATABASE_URL, logger, TRANSACTION_CLIENT_COUNT);
   const database = createPooledDatabase(pool, transactionPool);
   const socketServer = createSocketServer(database, logger);
@@ -61,17 +62,18 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     pushSender: options.createPushSender(publisher),
     mailer: createSmtpMailer(config),
     mediaStore: await createMediaStore(config),
-    uploadLocker: createUploadLocker(uploadLockPool),
+    advisoryLocks: createAdvisoryLocks(lockPool),
     purchaseVerifier: options.purchaseVerifier,
   };
 
-  const worker = startWorker(dependencies);
+  const worker = await startWorker(dependencies);
   const httpServer = createHttpServer(
     {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
     createApp(dependencies, options.middleware),
   );
   socketServer.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  void logConverterProblems(logger);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
@@ -85,12 +87,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       dependencies.publisher.flushMessages();
       dependencies.mailer.close();
       await socketServer.close();
-      await Promise.all([
-        closeClusterAdapter(),
-        pool.end(),
-        transactionPool.end(),
-        uploadLockPool.end(),
-      ]);
+      await Promise.all([closeClusterAdapter(), pool.end(), transactionPool.end(), lockPool.end()]);
     },
   };
 }

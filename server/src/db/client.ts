@@ -12,10 +12,16 @@ const QUERY_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const TRANSACTION_ATTEMPT_LIMIT = 3;
 
-export function createPool(databaseUrl: string, logger: Logger, maxClientCount = 10): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  maxClientCount = 10,
+  {keepsIdleClients = false} = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxClientCount,
+    min: keepsIdleClients ? maxClientCount : 0,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // TCP takes 15 minutes to give up on a host that vanished, and requests would wait that long.
     query_timeout: QUERY_TIMEOUT_MS,

@@ -7,19 +7,16 @@ import {resolvePackagePath} from '../paths.ts';
 import {buildColorStylesheet} from './colorStylesheet.ts';
 
 const staticDirectory = resolvePackagePath('web/static');
-const pdfjsDirectory = resolvePackagePath('node_modules/pdfjs-dist');
-const PDFJS_SUBDIRECTORIES = ['legacy/build', 'cmaps', 'iccs', 'standard_fonts', 'wasm'];
 
 const staticFileNames = readdirSync(staticDirectory);
 const colorStylesheet = buildColorStylesheet();
 
-/** Changes whenever a file in `web/static`, a team color or the pdf.js release changes. */
+/** Changes whenever a file in `web/static` or a team color changes. */
 const assetVersion = hash(
   'sha256',
   Buffer.concat([
     ...staticFileNames.map(name => readFileSync(path.join(staticDirectory, name))),
     Buffer.from(colorStylesheet),
-    readFileSync(path.join(pdfjsDirectory, 'package.json')),
   ]),
 ).slice(0, 10);
 
@@ -41,15 +38,6 @@ export function createAssetRouter(): Router {
     response.set('Cache-Control', isCurrent ? 'public, max-age=31536000, immutable' : 'no-cache');
     response.type('css').send(colorStylesheet);
   });
-  // The pdf.js worker has its own policy, and decodes scanned pages with WebAssembly.
-  router.use(`/${assetVersion}/pdfjs`, (_request, response, next) => {
-    response.setHeader('Content-Security-Policy', "default-src 'self' 'wasm-unsafe-eval'");
-    next();
-  });
-  for (const name of PDFJS_SUBDIRECTORIES) {
-    const directory = path.join(pdfjsDirectory, name);
-    router.use(`/${assetVersion}/pdfjs/${name}`, express.static(directory, permanentCaching));
-  }
   router.use(`/${assetVersion}`, express.static(staticDirectory, permanentCaching));
   // No version, or that of another release during a deployment: revalidated on every use.
   router.use(/^(\/[0-9a-f]{10})?(?=\/)/, express.static(staticDirectory));

@@ -103,6 +103,7 @@ DELETE /shares/{id}/conversion  member  200  404
 PUT /shares/{id}/dismissal  member  204  404
 POST /s/{slug}/clicks  public  204
 POST /s/{slug}/opens  public  204
+POST /s/{slug}/pages  public  204
 POST /s/{slug}/progress  public  204
 GET /push-messages  member  200
 GET /suggestions  member  200
@@ -117,6 +118,7 @@ DELETE /posts/{id}  leader  204  404
 GET /stats/today  member  200
 GET /stats/week  member  200
 GET /stats/team  leader  200
+GET /stats/team/items/{id}  leader  200  404
 GET /stats/team/members  leader  200
 GET /team/coaching  leader  200
 GET /team/coaching/members  leader  200

@@ -119,6 +119,7 @@ const requestBuilders = {
   'DELETE /team/buttons/{id}': () => ({params: {id: randomUUID()}}),
   'POST /s/{slug}/clicks': () => ({body: {kind: 'interest'}}),
   'POST /s/{slug}/opens': () => ({body: {openId: randomUUID()}}),
+  'POST /s/{slug}/pages': () => ({body: {pageNumbers: [1], pageCount: 1, openId: randomUUID()}}),
   'POST /s/{slug}/progress': () => ({body: {watchedSec: 1}}),
 
   'POST /posts': () => ({body: {id: randomUUID(), text: 'Good morning'}}),
@@ -137,6 +138,7 @@ const requestBuilders = {
   'GET /stats/today': () => ({query: {timeZone}}),
   'GET /stats/week': () => ({query: {timeZone}}),
   'GET /stats/team': () => ({query: {timeZone}}),
+  'GET /stats/team/items/{id}': ({item}) => ({params: {id: item.id}, query: {timeZone}}),
   'GET /stats/team/members': () => ({query: {timeZone}}),
   'GET /stats/team/export': () => ({query: {timeZone, table: 'members'}}),
 };

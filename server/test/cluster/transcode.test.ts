@@ -20,7 +20,7 @@ const video = await generateMedia(
 async function isTranscoding({temporaryDirectory}) {
   // ffmpeg's files can disappear during the listing.
   const paths = await readdir(temporaryDirectory, {recursive: true}).catch(() => []);
-  return paths.some(path => path.endsWith('video.mp4'));
+  return paths.some(path => path.endsWith('video-small.mp4'));
 }
 
 test.each(['SIGKILL', 'SIGTERM'])(

@@ -12,7 +12,13 @@ import {
   rewriteMedia,
 } from '../support/mediaFiles.ts';
 import {sendFile} from '../support/tusClient.ts';
-import {createFileItem, downloadFile, getLibraryItem, uploadItemFile} from '../support/uploads.ts';
+import {
+  createFileItem,
+  downloadFile,
+  getLibraryItem,
+  uploadItemFile,
+  waitForCompletion,
+} from '../support/uploads.ts';
 
 let leader;
 beforeEach(async () => {
@@ -31,7 +37,8 @@ describe('video', () => {
   async function transcodeVideo(content) {
     const item = await createFileItem(leader, 'video', content);
     expect(item).toMatchObject({status: 'published', upload: null});
-    return downloadFile(leader, item.mediaPath);
+    await waitForCompletion(item);
+    return downloadFile(leader, (await getLibraryItem(leader, item)).mediaPath);
   }
 
   async function getOutputStreams(content) {
@@ -54,6 +61,52 @@ describe('video', () => {
       ).toMatchObject([{pix_fmt: 'yuv420p', color_transfer: 'bt709', color_primaries: 'bt709'}]);
     },
   );
+
+  test.each(['arib-std-b67', 'smpte2084'])(
+    'HDR (%s) without other color tags is accepted',
+    async transfer => {
+      const options = `-pix_fmt yuv420p10le -color_trc ${transfer} ${HEVC}`;
+      expect(await getOutputStreams(await generateVideo({size: '64x64', options}))).toMatchObject([
+        {color_transfer: 'bt709'},
+      ]);
+    },
+  );
+
+  test('anamorphic video gets square pixels, in its poster too', async () => {
+    const video = await generateVideo({size: '144x108', options: '-vf setsar=4/3'});
+    const item = await createFileItem(leader, 'video', video);
+    const {streams} = await probeMedia(await downloadFile(leader, item.mediaPath));
+    const poster = await sharp(await downloadFile(leader, item.thumbnailPath)).metadata();
+    expect(streams).toMatchObject([{width: 192, height: 108, sample_aspect_ratio: '1:1'}]);
+    expect(poster).toMatchObject({width: 192, height: 108});
+  });
+
+  test('the default audio track is chosen over a silent first one', async () => {
+    const options =
+      '-f lavfi -i anullsrc=d=2 -f lavfi -i sine=d=2 -map 0 -map 1 -map 2 -disposition:a:0 0 -disposition:a:1 default';
+    const output = await transcodeVideo(await generateVideo({options}));
+    const samples = await rewriteMedia(output, '-f s8', 'pcm');
+    expect(Math.max(...new Int8Array(samples.subarray(0, 20_000)))).toBeGreaterThan(5);
+  });
+
+  test.each([
+    ['avi', '-c:v mpeg4 -c:a pcm_s16le'],
+    ['wmv', '-c:v wmv2 -c:a wmav2'],
+    ['m2ts', '-r 25 -c:v libx264 -flags +ildct+ilme -pix_fmt yuv420p -c:a ac3'],
+    ['mpg', '-r 25'],
+  ])('a .%s file becomes H.264 with AAC', async (extension, codecOptions) => {
+    const video = await generateVideo({options: `-f lavfi -i sine=d=2 ${codecOptions}`, extension});
+    expect(await getOutputStreams(video)).toMatchObject([
+      {codec_name: 'h264', width: 64, height: 36},
+      {codec_name: 'aac'},
+    ]);
+  });
+
+  test('60 frames a second become 30', async () => {
+    expect(await getOutputStreams(await generateVideo({options: '-r 60'}))).toMatchObject([
+      {avg_frame_rate: '30/1'},
+    ]);
+  });
 
   test('rotation metadata becomes upright pixels', async () => {
     const rotatedVideo = await generateVideo();

@@ -59,7 +59,25 @@ export function probeMedia(content: Buffer) {
   });
 }
 
+/** What the store holds for a PDF of one page, sorted. */
+export const PDF_FILE_NAMES = [
+  '1-large.webp',
+  '1-medium.webp',
+  '1-small.webp',
+  '1.json',
+  'document.pdf',
+  'image.jpg',
+];
+
 export function generatePdf({lineCount = 1, trailerEntries = ''} = {}) {
   const lines = Array.from({length: lineCount}, (_, index) => `Line ${index}`);
   return composePdf([{heading: 'Price guide', lines}], trailerEntries);
+}
+
+/** For `composePdf`. */
+export function generatePages(pageCount: number) {
+  return Array.from({length: pageCount}, (_, index) => ({
+    heading: `Section ${index + 1}`,
+    lines: [],
+  }));
 }

@@ -1,7 +1,10 @@
+import {readdir} from 'node:fs/promises';
+import {sql} from 'drizzle-orm';
 import {expect, vi} from 'vitest';
+import {signPath} from '../../src/modules/media/signedUrls.ts';
 import {createItem} from './factories.ts';
 import {generateVideo} from './mediaFiles.ts';
-import {anonymousClient} from './testServer.ts';
+import {anonymousClient, database, dependencies} from './testServer.ts';
 import {getUploadId, sendFile} from './tusClient.ts';
 
 export async function getLibraryItem(user, {id}) {
@@ -54,4 +57,33 @@ export async function getSignedPath(user, path) {
 export async function downloadFile(user, path) {
   const signedPath = await getSignedPath(user, path);
   return (await anonymousClient.get(signedPath).responseType('blob').expect(200)).body;
+}
+
+/** Waits for the jobs that add the item's large rendition or remaining pages. */
+export function waitForCompletion({id}) {
+  const query = sql`select from graphile_worker._private_jobs where payload->>'itemId' = ${id}`;
+  return vi.waitUntil(async () => (await database.execute(query)).rowCount === 0, {
+    interval: 100,
+    timeout: 50_000,
+  });
+}
+
+/** Downloads a file of the PDF's `pages/` with the signature that a recipient's page has. */
+export async function downloadPageFile({mediaPath}, fileName) {
+  const directory = mediaPath.replace('document.pdf', 'pages');
+  const {signedPath} = signPath(dependencies.config.SECRET_KEY, directory);
+  const url = signedPath.replace('?', `/${fileName}?`);
+  return (await anonymousClient.get(url).responseType('blob').expect(200)).body;
+}
+
+/** The names of the files of the leader's team, sorted. */
+export async function listStoredFiles({team}) {
+  const entries = await readdir(dependencies.config.MEDIA_DIRECTORY, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries
+    .filter(entry => entry.isFile() && entry.parentPath.includes(team.id))
+    .map(entry => entry.name)
+    .sort();
 }

@@ -1,14 +1,23 @@
 .player {
   position: relative;
 }
+/* The width at which a 9:16 video is 68% of the screen's height. */
+.player.is-portrait {
+  max-width: calc(68vh * 9 / 16);
+  min-width: 220px;
+  margin: 0 auto;
+}
 .player video {
   display: block;
   width: 100%;
   height: auto;
-  min-height: 150px;
-  max-height: 68vh;
   border-radius: 20px;
-  background: #05070b;
+  background: var(--surface-muted);
+  /* The element has the video's shape, so only a thumbnail of another shape is cropped. */
+  object-fit: cover;
+}
+.player video:fullscreen {
+  object-fit: contain;
 }
 .play-button {
   position: absolute;

@@ -1,4 +1,6 @@
 // Runs on Chrome 80 and Safari 13, so it uses no syntax newer than ES2019.
+import {chooseRendition} from './videoRenditions.js';
+
 const REPORT_INTERVAL_MS = 10000;
 
 const video = document.querySelector('video');
@@ -6,8 +8,10 @@ const playButton = document.querySelector('.play-button');
 const errorMessage = document.querySelector('.media-status');
 const endScreen = document.querySelector('.end-screen');
 const {progressUrl, openId} = video.dataset;
+/** Of this file. The leader may replace it while it plays. */
+const durationSec = Number(video.dataset.durationSec);
 
-/** Kept here because `video.played` is emptied when the video reloads after an error. */
+/** Kept here because `video.played` is emptied when the video reloads or changes its rendition. */
 const watchedSeconds = new Set();
 let resumeTimeSec = 0;
 
@@ -24,7 +28,8 @@ function collectWatchedSeconds() {
 function reportProgress() {
   collectWatchedSeconds();
   if (progressUrl && watchedSeconds.size > 0) {
-    navigator.sendBeacon(progressUrl, JSON.stringify({watchedSec: watchedSeconds.size, openId}));
+    const report = {watchedSec: watchedSeconds.size, durationSec, openId};
+    navigator.sendBeacon(progressUrl, JSON.stringify(report));
   }
 }
 
@@ -66,6 +71,7 @@ document.addEventListener('visibilitychange', reportProgress);
 window.addEventListener('pagehide', reportProgress);
 setInterval(() => video.paused || reportProgress(), REPORT_INTERVAL_MS);
 
+chooseRendition(video, collectWatchedSeconds);
 setPlayButtonVisible(video.paused);
 if (video.error) {
   showError();

@@ -11,6 +11,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.progressReport,
       }),
     }),
+    reportReading: build.mutation<
+      ReportReadingApiResponse,
+      ReportReadingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/s/${encodeURIComponent(String(queryArg.slug))}/pages`,
+        method: "POST",
+        body: queryArg.readingReport,
+      }),
+    }),
     reportClick: build.mutation<ReportClickApiResponse, ReportClickApiArg>({
       query: (queryArg) => ({
         url: `/s/${encodeURIComponent(String(queryArg.slug))}/clicks`,
@@ -675,6 +685,18 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getItemRetention: build.query<
+      GetItemRetentionApiResponse,
+      GetItemRetentionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/stats/team/items/${encodeURIComponent(String(queryArg.id))}`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+        },
+      }),
+    }),
     getItemResults: build.query<
       GetItemResultsApiResponse,
       GetItemResultsApiArg
@@ -870,6 +892,11 @@ export type ReportProgressApiResponse = unknown;
 export type ReportProgressApiArg = {
   slug: string;
   progressReport: ProgressReport;
+};
+export type ReportReadingApiResponse = unknown;
+export type ReportReadingApiArg = {
+  slug: string;
+  readingReport: ReadingReport;
 };
 export type ReportClickApiResponse = unknown;
 export type ReportClickApiArg = {
@@ -1175,6 +1202,15 @@ export type ListMemberStatsApiArg = {
   search?: string;
   cursor?: string;
 };
+export type GetItemRetentionApiResponse =
+  /** status 200 Success */ ItemRetention;
+export type GetItemRetentionApiArg = {
+  id: string;
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+};
 export type GetItemResultsApiResponse = /** status 200 Success */ ItemResults;
 export type GetItemResultsApiArg = string;
 export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
@@ -1280,7 +1316,16 @@ export type Problem = {
 export type ProgressReport = {
   /** The distinct seconds played in this page load */
   watchedSec: number;
+  /** Of the file that was played */
+  durationSec?: number;
   openId?: string;
+};
+export type ReadingReport = {
+  /** The pages read in this page load */
+  pageNumbers: number[];
+  /** Of the file that was read */
+  pageCount: number;
+  openId: string;
 };
 export type ClickReport = {
   kind: "interest" | "message" | "button";
@@ -1299,6 +1344,10 @@ export type Share = {
   needsFollowUp: boolean;
   openCount: number;
   maxWatchPct: number;
+  /** The distinct pages of a PDF that were read */
+  viewedPageCount: number;
+  /** Of the PDF that was read. Until then, a share has its item's, and an event null */
+  pageCount: number | null;
   firstOpenedAt: string | null;
   lastOpenedAt: string | null;
   /** Null once the item is deleted */
@@ -1355,6 +1404,7 @@ export type OpenEvent = {
   openedAt: string;
   userAgentClass: "bot" | "human";
   watchPct: number | null;
+  viewedPageCount: number | null;
 };
 export type Click = {
   kind: "interest" | "message" | "button";
@@ -1367,6 +1417,10 @@ export type ShareDetail = {
   needsFollowUp: boolean;
   openCount: number;
   maxWatchPct: number;
+  /** The distinct pages of a PDF that were read */
+  viewedPageCount: number;
+  /** Of the PDF that was read. Until then, a share has its item's, and an event null */
+  pageCount: number | null;
   firstOpenedAt: string | null;
   lastOpenedAt: string | null;
   /** Null once the item is deleted */
@@ -2070,6 +2124,13 @@ export type ItemStats = {
   watchRatePct: number | null;
   /** The mean over the watched shares */
   averageWatchPct: number | null;
+  /** How many shares had a page of the PDF read */
+  readCount: number;
+  /** Null unless the item is a PDF */
+  readRatePct: number | null;
+  /** The mean over the read shares */
+  averageViewedPageCount: number | null;
+  pageCount: number | null;
 };
 export type TeamStats = {
   today: string;
@@ -2092,6 +2153,12 @@ export type TeamStats = {
 export type MemberStatsPage = {
   members: MemberStats[];
   nextCursor: string | null;
+};
+export type ItemRetention = {
+  /** How many shares had any of the video played, or a page read */
+  viewerCount: number;
+  /** For a video, how many watched at least 10%, 20% and so on. For a PDF, how many saw each page */
+  viewerCounts: number[];
 };
 export type VersionResult = {
   versionId: string;
@@ -2209,6 +2276,10 @@ export type ShareProgress = {
   needsFollowUp: boolean;
   openCount: number;
   maxWatchPct: number;
+  /** The distinct pages of a PDF that were read */
+  viewedPageCount: number;
+  /** Of the PDF that was read. Until then, a share has its item's, and an event null */
+  pageCount: number | null;
   firstOpenedAt: string | null;
   lastOpenedAt: string | null;
 };

@@ -6,6 +6,7 @@ import {
   pgEnum,
   pgTable,
   primaryKey,
+  smallint,
   text,
   timestamp,
   uuid,
@@ -54,6 +55,8 @@ export const shares = pgTable(
     lastOpenedAt: timestamp(timestampOptions),
     openCount: integer().notNull().default(0),
     maxWatchPct: integer().notNull().default(0),
+    /** The distinct pages that any open read. */
+    viewedPageNumbers: smallint().array(),
     viewedPageCount: integer().notNull().default(0),
     /** Of the PDF that was read. */
     pageCount: integer(),
@@ -118,7 +121,9 @@ export const openEvents = pgTable(
     openedAt: timestamp(timestampOptions).notNull().defaultNow(),
     userAgentClass: userAgentClass().notNull(),
     watchPct: integer(),
+    viewedPageNumbers: smallint().array(),
     viewedPageCount: integer(),
+    pageCount: integer(),
   },
   table => [index('open_events_share_index').on(table.shareId, table.openedAt)],
 );

@@ -1,22 +1,42 @@
 import {and, eq, isNull, lt, ne, or, sql} from 'drizzle-orm';
-import type {JobHelpers, TaskList} from 'graphile-worker';
+import type {JobHelpers, Task, TaskList} from 'graphile-worker';
 import {z} from 'zod';
-import {uploads} from '../../db/schema/uploads.ts';
+import {uploads, type UploadRow} from '../../db/schema/uploads.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {getLibraryRoom} from '../../realtime/rooms.ts';
 import {InvalidFileError} from '../media/errors.ts';
 import {enqueueProcessing} from '../media/jobQueue.ts';
 import {discardUploads} from '../media/service.ts';
-import {deleteUploadRow, findUpload, updateUploads} from '../media/uploadRows.ts';
+import {deleteUploadRow, findUpload} from '../media/uploadRows.ts';
+import {completeFile, upgradeStoredMedia} from './completeMedia.ts';
 import {processUpload} from './processing/processUpload.ts';
+import {runWhileNeeded} from './processing/runWhileNeeded.ts';
 import {failUpload} from './uploads/lifecycle.ts';
 
-const HEARTBEAT_INTERVAL_MS = 10_000;
-const staleHeartbeatTime = sql`now() - interval '45 seconds'`;
+const PROCESSING_ATTEMPT_LIMIT = 3;
+const SERVER_FAILURE_MESSAGE = "The server couldn't prepare that file. Please try again later.";
 const uploadExpiryTime = sql`now() - interval '48 hours'`;
 
+const directorySchema = z.string().regex(/^[0-9a-f-]{36}(\/[\w-]+)*$/);
 const processingPayloadSchema = z.object({uploadId: z.uuid()});
-const deletionPayloadSchema = z.object({directory: z.string().regex(/^[0-9a-f-]{36}(\/[\w-]+)*$/)});
+const deletionPayloadSchema = z.object({directory: directorySchema});
+const publishedFileSchema = z.object({
+  itemId: z.guid(),
+  teamId: z.guid(),
+  directory: directorySchema,
+  isUpgrade: z.boolean(),
+});
+
+function publishProgress({publisher}: Dependencies, upload: UploadRow, fraction: number): void {
+  if (Number.isFinite(fraction)) {
+    publisher.publishEvent(getLibraryRoom(upload.teamId, 'all'), 'upload:progress', {
+      uploadId: upload.id,
+      // The poster and the writes to the store follow the encoding.
+      progressPct: Math.min(99, Math.floor(fraction * 100)),
+    });
+  }
+}
 
 async function runProcessingJob(
   dependencies: Dependencies,
@@ -28,51 +48,33 @@ async function runProcessingJob(
   if (upload?.status !== 'processing') {
     return;
   }
-  async function writeHeartbeat(): Promise<void> {
-    await updateUploads(database, eq(uploads.id, uploadId), {heartbeatAt: sql`now()`}).catch(
-      (error: unknown) => logger.warn({error, uploadId}, 'Writing a heartbeat failed'),
-    );
+  if (job.attempts > PROCESSING_ATTEMPT_LIMIT) {
+    // The process died during the last attempt, and this file may be the cause.
+    return failUpload(dependencies, upload, SERVER_FAILURE_MESSAGE);
   }
-
-  await writeHeartbeat();
-  const timer = setInterval(() => void writeHeartbeat(), HEARTBEAT_INTERVAL_MS);
+  const isNeeded = async (): Promise<boolean> =>
+    (await findUpload(database, uploadId))?.status === 'processing';
   try {
-    await processUpload(dependencies, upload, abortSignal);
+    await runWhileNeeded(isNeeded, abortSignal, signal =>
+      processUpload(dependencies, upload, signal, fraction =>
+        publishProgress(dependencies, upload, fraction),
+      ),
+    );
   } catch (error) {
+    if (error instanceof InvalidFileError) {
+      return;
+    }
     if (abortSignal.aborted) {
       // A shutdown is not a failed attempt.
-      await enqueueProcessing(database, uploadId);
-    } else if (!(error instanceof InvalidFileError)) {
-      if (job.attempts >= job.max_attempts) {
-        const message = "The server couldn't prepare that file. Please try again later.";
-        await failUpload(
-          dependencies,
-          upload,
-          error instanceof ApiError ? error.problem.title : message,
-        );
-      }
+      return enqueueProcessing(database, upload);
+    }
+    if (job.attempts < PROCESSING_ATTEMPT_LIMIT) {
       throw error;
     }
-  } finally {
-    clearInterval(timer);
+    logger.error({error, uploadId}, 'Processing an upload failed');
+    const message = error instanceof ApiError ? error.problem.title : SERVER_FAILURE_MESSAGE;
+    await failUpload(dependencies, upload, message);
   }
-}
-
-/**
- * graphile-worker keeps a job locked for four hours if its process was killed or lost the database,
- * so a new job replaces it. A job that is only waiting for a worker keeps its position.
- */
-export async function restartStalledProcessing({database}: Dependencies): Promise<void> {
-  await database.transaction(async transaction => {
-    const stalledUploads = await updateUploads(
-      transaction,
-      and(eq(uploads.status, 'processing'), lt(uploads.heartbeatAt, staleHeartbeatTime)),
-      {heartbeatAt: sql`now()`},
-    );
-    for (const {id} of stalledUploads) {
-      await enqueueProcessing(transaction, id);
-    }
-  });
 }
 
 /** An item keeps its failed upload's row, so that the leader sees why it has no new file. */
@@ -100,13 +102,21 @@ export function createMediaMaintenanceTasks(dependencies: Dependencies): TaskLis
     deleteMediaDirectory: payload =>
       dependencies.mediaStore.deleteDirectory(deletionPayloadSchema.parse(payload).directory),
     deleteExpiredUploads: () => deleteExpiredUploads(dependencies),
-    restartStalledProcessing: () => restartStalledProcessing(dependencies),
+    upgradeStoredMedia: () => upgradeStoredMedia(dependencies),
   };
 }
 
-export function createMediaProcessingTasks(dependencies: Dependencies): TaskList {
-  return {
-    processUpload: (payload, helpers) =>
-      runProcessingJob(dependencies, processingPayloadSchema.parse(payload).uploadId, helpers),
-  };
+/** Each list has its own runner, so that a PDF never waits for a video, nor an upload for a rendition. */
+export function createConversionTaskLists(
+  dependencies: Dependencies,
+): {concurrency: number; taskList: TaskList}[] {
+  const processFile: Task = (payload, helpers) =>
+    runProcessingJob(dependencies, processingPayloadSchema.parse(payload).uploadId, helpers);
+  const completePublishedFile: Task = (payload, {abortSignal}) =>
+    completeFile(dependencies, publishedFileSchema.parse(payload), abortSignal);
+  return [
+    {concurrency: 3, taskList: {processUpload: processFile}},
+    {concurrency: 3, taskList: {processPdfUpload: processFile, addPdfPages: completePublishedFile}},
+    {concurrency: 2, taskList: {addVideoRendition: completePublishedFile}},
+  ];
 }

@@ -11,6 +11,7 @@ import {convertVoiceNote} from './processing/convertVoiceNote.ts';
 
 interface UploadHandler {
   permission: Permission;
+  needsFfmpeg?: boolean;
   convert(input: ConversionInput): Promise<ConversionResult>;
   /** Publishes the files on the upload's item. Without it, they wait for `claimUpload`. */
   getItemMedia?(upload: UploadRow, result: ConversionResult): ItemMedia;
@@ -20,18 +21,19 @@ interface UploadHandler {
 export const uploadHandlers: Record<UploadKind, UploadHandler> = {
   video: {
     permission: 'editLibrary',
+    needsFfmpeg: true,
     convert: convertVideo,
-    getItemMedia: (upload, {video}) => ({
-      ...video,
-      status: 'published',
-      mediaKey: getOutputKey(upload, 'video.mp4'),
-      posterKey: getOutputKey(upload, 'image.jpg'),
-    }),
+    getItemMedia(upload, {video, isIncomplete}) {
+      const mediaKey = getOutputKey(upload, isIncomplete ? 'video-small.mp4' : 'video.mp4');
+      const posterKey = getOutputKey(upload, 'image.jpg');
+      return {...video, status: 'published', mediaKey, smallVideoKey: mediaKey, posterKey};
+    },
   },
   pdf: {
     permission: 'editLibrary',
     convert: convertPdf,
-    getItemMedia: upload => ({
+    getItemMedia: (upload, {pdf}) => ({
+      ...pdf,
       status: 'published',
       mediaKey: getOutputKey(upload, 'document.pdf'),
       posterKey: getOutputKey(upload, 'image.jpg'),
@@ -47,5 +49,5 @@ export const uploadHandlers: Record<UploadKind, UploadHandler> = {
     permission: 'editLibrary',
     convert: input => convertPicture(input, Object.values(pictureSizes)),
   },
-  voice_note: {permission: 'publishPosts', convert: convertVoiceNote},
+  voice_note: {permission: 'publishPosts', needsFfmpeg: true, convert: convertVoiceNote},
 };

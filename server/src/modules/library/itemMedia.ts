@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
 import {items, type ItemRow} from '../../db/schema/library.ts';
@@ -32,4 +32,17 @@ export async function setItemMedia(
     .set({...media, updatedAt: new Date()})
     .where(eq(items.id, itemId));
   return item;
+}
+
+/** Adds to the media of the file that `item` was read with. False if it has another file by now. */
+export async function updateFileMedia(
+  transaction: Database,
+  item: {id: string; mediaKey: string},
+  media: ItemMedia,
+): Promise<boolean> {
+  const {rowCount} = await transaction
+    .update(items)
+    .set(media)
+    .where(and(eq(items.id, item.id), eq(items.mediaKey, item.mediaKey)));
+  return rowCount === 1;
 }

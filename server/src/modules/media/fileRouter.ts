@@ -6,7 +6,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {accessProblems} from '../../http/access.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {createFileNotFoundError} from './errors.ts';
-import {parseMediaPath} from './keys.ts';
+import {getSignatureScope, parseMediaPath} from './keys.ts';
 import {hasValidSignature} from './signedUrls.ts';
 import type {ByteRange} from './store/MediaStore.ts';
 
@@ -22,7 +22,7 @@ function parseRange(request: Request, sizeBytes: number): ByteRange | 'unsatisfi
 }
 
 async function authorizeRequest({config, database}: Dependencies, request: Request): Promise<void> {
-  if (!hasValidSignature(config.SECRET_KEY, request.path, request.query)) {
+  if (!hasValidSignature(config.SECRET_KEY, getSignatureScope(request.path), request.query)) {
     throw new ApiError({
       status: 403,
       code: 'url_expired',

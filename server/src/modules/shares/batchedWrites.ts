@@ -24,6 +24,8 @@ export interface WrittenOpen extends ProgressColumns {
 export interface ProgressReport {
   slug: string;
   watchedSec: number;
+  /** Of the file that was played. Defaults to that of the item's current file. */
+  durationSec?: number;
   openId?: string;
 }
 
@@ -38,6 +40,7 @@ const ISO_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
 const PROGRESS_COLUMNS = `
   shares.id, open_count as "openCount", max_watch_pct as "maxWatchPct",
+  viewed_page_count as "viewedPageCount", page_count as "pageCount",
   to_char(first_opened_at at time zone 'UTC', ${ISO_FORMAT}) as "firstOpenedAt",
   to_char(last_opened_at at time zone 'UTC', ${ISO_FORMAT}) as "lastOpenedAt",
   to_char(followed_up_at at time zone 'UTC', ${ISO_FORMAT}) as "followedUpAt",
@@ -105,12 +108,13 @@ function buildReportsStatement(lockOption: LockOption): string {
   return `
   with reports as (
     select slug, shares.id as share_id, open_id,
-      least(100, coalesce(round(watched_sec * 100 / duration_sec), 0))::int as pct,
+      least(100, case when duration_sec is null then 0
+        else round(watched_sec * 100 / coalesce(file_sec, duration_sec)) end)::int as pct,
       coalesce(open_id, (
         select id from open_events where share_id = shares.id and user_agent_class = 'human'
         order by opened_at desc limit 1)) as event_id
-    from unnest((select $1::text[]), (select $2::numeric[]), (select $3::uuid[]))
-      as requests (slug, watched_sec, open_id)
+    from unnest((select $1::text[]), (select $2::numeric[]), (select $3::uuid[]), (select $4::int[]))
+      as requests (slug, watched_sec, open_id, file_sec)
     join shares using (slug)
     left join items on items.id = shares.item_id and items.team_id = shares.team_id
     for no key update of shares ${lockOption}
@@ -147,6 +151,7 @@ export async function writeReports(
       reports.map(report => report.slug),
       reports.map(report => report.watchedSec),
       reports.map(report => report.openId),
+      reports.map(report => report.durationSec),
     ],
   });
   return rows;

@@ -9,6 +9,7 @@ import {insertContact} from '../contacts/service.ts';
 import {deleteOpenClicks} from './clicks.ts';
 import {editShare} from './editShare.ts';
 import {filterHumanOpens} from './queries.ts';
+import {recomputeReading} from './reading.ts';
 import {refreshContact, resolveRecipient} from './recipients.ts';
 import type {ShareChange, ShareDetail} from './schemas.ts';
 
@@ -43,9 +44,10 @@ async function recomputeProgress(transaction: Database, shareId: string): Promis
       .from(openEvents)
       .where(filterHumanOpens(shareId)),
   );
+  const reading = await recomputeReading(transaction, shareId);
   await transaction
     .update(shares)
-    .set({...progress, maxWatchPct: progress.maxWatchPct ?? 0})
+    .set({...progress, ...reading, maxWatchPct: progress.maxWatchPct ?? 0})
     .where(eq(shares.id, shareId));
   if (progress.openCount === 0) {
     // Resets the hourly limit, so that the recipient's own first open still pushes.

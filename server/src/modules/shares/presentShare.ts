@@ -20,7 +20,10 @@ export interface SelectedShare
       | 'convertedAt'
       | 'versionId'
     > {
-  item: Pick<ItemRow, 'id' | 'teamId' | 'title' | 'recipientTitle' | 'type' | 'durationSec'> | null;
+  item: Pick<
+    ItemRow,
+    'id' | 'teamId' | 'title' | 'recipientTitle' | 'type' | 'durationSec' | 'pageCount'
+  > | null;
   body: string | null;
 }
 
@@ -39,6 +42,7 @@ export function presentShare(config: Config, caller: MemberCaller, row: Selected
   const fieldValues = row.item?.teamId === caller.team.id ? caller.memberFieldValues : null;
   const values = buildPlaceholderValues(row.recipientName, caller.user.displayName, fieldValues);
   return Object.assign(presentProgress(row), {
+    pageCount: row.pageCount ?? row.item?.pageCount ?? null,
     itemId: row.item?.id ?? null,
     versionId: row.versionId,
     item: row.item && presentItem(row.item, caller),

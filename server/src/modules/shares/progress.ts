@@ -6,13 +6,22 @@ import type {Share, ShareProgress} from './schemas.ts';
 
 export type ProgressColumns = Pick<
   Share,
-  'id' | 'openCount' | 'maxWatchPct' | 'firstOpenedAt' | 'lastOpenedAt' | 'followedUpAt'
+  | 'id'
+  | 'openCount'
+  | 'maxWatchPct'
+  | 'viewedPageCount'
+  | 'pageCount'
+  | 'firstOpenedAt'
+  | 'lastOpenedAt'
+  | 'followedUpAt'
 > & {conversionId: string | null};
 
 export const progressColumns = {
   id: shares.id,
   openCount: shares.openCount,
   maxWatchPct: shares.maxWatchPct,
+  viewedPageCount: shares.viewedPageCount,
+  pageCount: shares.pageCount,
   firstOpenedAt: selectIsoTimestamp(shares.firstOpenedAt),
   lastOpenedAt: selectIsoTimestamp(shares.lastOpenedAt),
   followedUpAt: selectIsoTimestamp(shares.followedUpAt),
@@ -34,6 +43,8 @@ export function presentProgress(share: ProgressColumns): ShareProgress {
       share.openCount > 0 && share.followedUpAt === null && share.conversionId === null,
     openCount: share.openCount,
     maxWatchPct: share.maxWatchPct,
+    viewedPageCount: share.viewedPageCount,
+    pageCount: share.pageCount,
     firstOpenedAt: share.firstOpenedAt,
     lastOpenedAt: share.lastOpenedAt,
   };

@@ -42,6 +42,7 @@ export const sharedItemColumns = {
   recipientTitle: items.recipientTitle,
   type: items.type,
   durationSec: items.durationSec,
+  pageCount: items.pageCount,
 };
 
 /** Starts a query whose rows `presentShare` accepts. */

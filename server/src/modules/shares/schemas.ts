@@ -23,6 +23,11 @@ export const shareProgressSchema = z
     needsFollowUp: z.boolean(),
     openCount: z.int(),
     maxWatchPct: z.int(),
+    viewedPageCount: z.int().describe('The distinct pages of a PDF that were read'),
+    pageCount: z
+      .int()
+      .nullable()
+      .describe("Of the PDF that was read. Until then, a share has its item's, and an event null"),
     firstOpenedAt: dateTimeTextSchema.nullable(),
     lastOpenedAt: dateTimeTextSchema.nullable(),
   })
@@ -55,6 +60,7 @@ const openEventSchema = z
     openedAt: dateTimeSchema,
     userAgentClass: z.enum(userAgentClass.enumValues),
     watchPct: z.int().nullable(),
+    viewedPageCount: z.int().nullable(),
   })
   .meta({id: 'OpenEvent'});
 

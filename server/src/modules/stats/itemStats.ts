@@ -9,6 +9,7 @@ import {filterShares, openedCountColumn, type TeamPeriod} from './teamPeriod.ts'
 
 export async function listItemStats(database: Database, period: TeamPeriod): Promise<ItemStats[]> {
   const isWatched = sql`${shares.maxWatchPct} > 0`;
+  const isRead = sql`${shares.viewedPageCount} > 0`;
   const counts = database
     .select({
       itemId: items.id,
@@ -18,6 +19,12 @@ export async function listItemStats(database: Database, period: TeamPeriod): Pro
       averageWatchPct: sql<
         number | null
       >`round(avg(${shares.maxWatchPct}) filter (where ${isWatched}))::int`.as('average_watch_pct'),
+      readCount: countWhere(isRead).as('read_count'),
+      averageViewedPageCount: sql<
+        number | null
+      >`round(avg(${shares.viewedPageCount}) filter (where ${isRead}))::int`.as(
+        'average_viewed_page_count',
+      ),
     })
     .from(shares)
     .leftJoin(items, isSharedItem)
@@ -34,6 +41,9 @@ export async function listItemStats(database: Database, period: TeamPeriod): Pro
       openedCount: counts.openedCount,
       watchedCount: counts.watchedCount,
       averageWatchPct: counts.averageWatchPct,
+      readCount: counts.readCount,
+      averageViewedPageCount: counts.averageViewedPageCount,
+      pageCount: items.pageCount,
     })
     .from(counts)
     .leftJoin(items, eq(items.id, counts.itemId))
@@ -42,5 +52,6 @@ export async function listItemStats(database: Database, period: TeamPeriod): Pro
     ...row,
     openRatePct: calculatePercent(row.openedCount, row.shareCount),
     watchRatePct: row.type === 'video' ? calculatePercent(row.watchedCount, row.shareCount) : null,
+    readRatePct: row.type === 'pdf' ? calculatePercent(row.readCount, row.shareCount) : null,
   }));
 }

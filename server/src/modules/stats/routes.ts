@@ -1,6 +1,7 @@
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/validation.ts';
 import {getMemberStatsPage} from './memberStats.ts';
+import {getItemRetention, itemRetentionSchema} from './retention.ts';
 import {
   itemResultsSchema,
   memberStatsPageSchema,
@@ -13,6 +14,7 @@ import {
   weekStatsSchema,
 } from './schemas.ts';
 import {getTeamStats} from './team.ts';
+import {getTeamWeek} from './teamPeriod.ts';
 import {getTodayStats} from './today.ts';
 import {getItemResults} from './versionResults.ts';
 import {getWeekStats} from './week.ts';
@@ -62,6 +64,19 @@ export const statsRoutes = [
     result: memberStatsPageSchema,
     handle: ({dependencies, caller, query}) =>
       getMemberStatsPage(dependencies.database, caller.team.id, query),
+  }),
+  defineRoute({
+    operationId: 'getItemRetention',
+    summary: "Count how far the recipients of a week's shares got in a video or PDF",
+    method: 'get',
+    path: '/stats/team/items/:id',
+    access: 'subscribedMember',
+    permission: 'viewTeamStats',
+    params: idParamsSchema,
+    query: weekQuerySchema,
+    result: itemRetentionSchema,
+    handle: ({dependencies, caller, params, query}) =>
+      getItemRetention(dependencies.database, getTeamWeek(caller.team.id, query), params.id),
   }),
   defineRoute({
     operationId: 'getItemResults',

@@ -105,6 +105,10 @@ const itemStatsSchema = z
     watchedCount: z.int().describe('How many shares had any of the video played'),
     watchRatePct: percentSchema.nullable().describe('Null unless the item is a video'),
     averageWatchPct: percentSchema.nullable().describe('The mean over the watched shares'),
+    readCount: z.int().describe('How many shares had a page of the PDF read'),
+    readRatePct: percentSchema.nullable().describe('Null unless the item is a PDF'),
+    averageViewedPageCount: z.int().nullable().describe('The mean over the read shares'),
+    pageCount: z.int().nullable(),
   })
   .meta({id: 'ItemStats'});
 

@@ -11,14 +11,26 @@ export interface ConversionInput {
   /** A temporary directory for outputs and intermediate files. */
   outputDirectory: string;
   signal: AbortSignal;
+  /** `fraction` is NaN for a source that declares no duration. */
+  onProgress?(fraction: number): void;
 }
 
 export interface ConversionResult {
   /** The local path of each file to publish. */
   outputPaths: Partial<Record<MediaFileName, string>>;
   video?: Pick<ItemRow, 'durationSec' | 'videoWidth' | 'videoHeight'>;
+  pdf?: Pick<ItemRow, 'pageCount' | 'pageAspectRatios' | 'renderedPageCount'>;
   audio?: {audioSec: number; waveform: number[]};
   picture?: {width: number; height: number};
+  /** The outputs can be published, and `completeMedia.ts` adds more. */
+  isIncomplete?: boolean;
+}
+
+export function getOutputPaths(
+  outputDirectory: string,
+  fileNames: string[],
+): ConversionResult['outputPaths'] {
+  return Object.fromEntries(fileNames.map(name => [name, path.join(outputDirectory, name)]));
 }
 
 /** Returns the media type that the file's content has, whatever its name was. */

@@ -6,6 +6,7 @@ import type {MediaFileName} from '../../media/keys.ts';
 import {
   createWrongTypeError,
   detectContentType,
+  getOutputPaths,
   withTemporaryDirectory,
   type ConversionInput,
   type ConversionResult,
@@ -52,10 +53,8 @@ export async function convertPicture(
       `width × height exceeds ${maxPixelCount}`,
     );
   }
-  const outputPaths = Object.fromEntries(
-    sizes.map(({fileName}) => [fileName, path.join(outputDirectory, fileName)]),
-  );
-  return {outputPaths, picture};
+  const fileNames = sizes.map(size => size.fileName);
+  return {outputPaths: getOutputPaths(outputDirectory, fileNames), picture};
 }
 
 /** Converts a picture that arrived as a request's body. The file exists until `storeFile` ends. */

@@ -13,30 +13,29 @@ import {
   probeFile,
   roundDuration,
   runFfmpeg,
+  type Probe,
+  type VideoStream,
 } from './ffmpeg.ts';
+import {buildVideoFilters, getScaleFactor} from './videoFilters.ts';
 
 const TRANSCODE_TIMEOUT_MS = 60 * 60_000;
-const HDR_TRANSFER_FUNCTIONS = ['smpte2084', 'arib-std-b67'];
 
-/** Fits 1280×720, or 720×1280 in portrait, without enlarging. H.264 needs even dimensions. */
-const SCALE_FILTER =
-  "scale=w='min(iw,if(gte(iw,ih),1280,720))':h='min(ih,if(gte(iw,ih),720,1280))'" +
-  ':force_original_aspect_ratio=decrease:force_divisible_by=2:out_range=tv';
+/** The small one fills about half of a 1.6 Mbit/s connection, which is slow 4G. */
+export const renditions = {
+  small: {
+    fileName: 'video-small.mp4',
+    longEdge: 640,
+    shortEdge: 360,
+    videoKbps: 750,
+    audioKbps: 64,
+  },
+  large: {fileName: 'video.mp4', longEdge: 1280, shortEdge: 720, videoKbps: 2400, audioKbps: 128},
+} as const;
 
-/** Without tone mapping, HDR looks washed out in 8 bits. */
-const TONE_MAP_FILTER =
-  'zscale=t=linear:npl=100,format=gbrpf32le,zscale=p=bt709,tonemap=hable:desat=0,' +
-  'zscale=t=bt709:m=bt709:r=tv';
+type Rendition = (typeof renditions)[keyof typeof renditions];
+type VideoProbe = Probe & {video: VideoStream};
 
-const ENCODER_OPTIONS = [
-  '-map 0:V:0 -map 0:a:0? -fpsmax 30 -max_muxing_queue_size 4096',
-  '-c:v libx264 -preset veryfast -crf 23 -maxrate 2400k -bufsize 2400k',
-  '-c:a aac -b:a 128k -ac 2 -ar 48000',
-].flatMap(options => options.split(' '));
-
-/** Writes an H.264/AAC MP4 that every phone plays, and its poster. ffmpeg applies any rotation. */
-export async function convertVideo(input: ConversionInput): Promise<ConversionResult> {
-  const {sourcePath, outputDirectory, signal} = input;
+async function probeVideo({sourcePath, signal}: ConversionInput): Promise<VideoProbe> {
   const contentType = await detectContentType(sourcePath);
   if (!CONTAINER_CONTENT_TYPES.includes(contentType)) {
     throw createWrongTypeError(
@@ -44,42 +43,83 @@ export async function convertVideo(input: ConversionInput): Promise<ConversionRe
       contentType,
     );
   }
-  const source = await probeFile(sourcePath, 'video', signal);
-  if (!source.video) {
+  const {video, ...probe} = await probeFile(sourcePath, 'video', signal);
+  if (!video) {
     throw new InvalidFileError(
       'video_stream_missing',
       'That file has no picture. Choose a video.',
       'The container has no video stream',
     );
   }
+  return {...probe, video};
+}
 
-  const isHdr = HDR_TRANSFER_FUNCTIONS.includes(source.video.color_transfer ?? '');
-  const filters = [SCALE_FILTER, ...(isHdr ? [TONE_MAP_FILTER] : []), 'format=yuv420p'].join(',');
-  const videoPath = path.join(outputDirectory, 'video.mp4');
-  const options = {noun: 'video', timeoutMs: TRANSCODE_TIMEOUT_MS, signal};
+function buildEncoderOptions(source: VideoProbe, rendition: Rendition): string[] {
+  const {videoKbps, audioKbps} = rendition;
+  return [
+    `-map 0:${source.video.index}`,
+    ...(source.audio ? [`-map 0:${source.audio.index}`] : []),
+    `-vf ${buildVideoFilters(source.video, rendition)} -fpsmax 30 -max_muxing_queue_size 4096`,
+    // A keyframe every two seconds lets the player change renditions with little to download.
+    `-c:v libx264 -preset veryfast -crf 23 -g 60 -maxrate ${videoKbps}k -bufsize ${videoKbps}k`,
+    `-c:a aac -b:a ${audioKbps}k -ac 2 -ar 48000`,
+  ].flatMap(options => options.split(' '));
+}
+
+/** Writes an H.264/AAC MP4 that every phone plays. ffmpeg applies any rotation. */
+async function encodeVideo(
+  {sourcePath, outputDirectory, signal, onProgress}: ConversionInput,
+  source: VideoProbe,
+  rendition: Rendition,
+): Promise<{videoPath: string; video: ConversionResult['video']}> {
+  const videoPath = path.join(outputDirectory, rendition.fileName);
   await runFfmpeg(
     sourcePath,
-    ['-vf', filters, ...ENCODER_OPTIONS, ...MP4_OUTPUT_OPTIONS, videoPath],
-    options,
+    [...buildEncoderOptions(source, rendition), ...MP4_OUTPUT_OPTIONS, videoPath],
+    {
+      noun: 'video',
+      timeoutMs: TRANSCODE_TIMEOUT_MS,
+      signal,
+      onEncodedSec: encodedSec => onProgress?.(encodedSec / source.durationSec),
+    },
   );
   const {video, durationSec} = await probeFile(videoPath, 'video', signal);
   if (!video) {
     throw createDamagedFileError('video', 'ffmpeg decoded no frame');
   }
+  const size = {videoWidth: video.width, videoHeight: video.height};
+  return {videoPath, video: {...size, durationSec: roundDuration(durationSec)}};
+}
 
+async function writePoster(input: ConversionInput, {video}: VideoProbe): Promise<string> {
+  const posterPath = path.join(input.outputDirectory, 'image.jpg');
   // `thumbnail` picks the most typical of the first frames, which skips a black lead-in.
-  const posterPath = path.join(outputDirectory, 'image.jpg');
+  const filters = `${buildVideoFilters(video, renditions.large, 4)},thumbnail=6`;
   await runFfmpeg(
-    videoPath,
-    ['-vf', 'thumbnail=60', '-frames:v', '1', '-q:v', '4', posterPath],
-    options,
+    input.sourcePath,
+    ['-map', `0:${video.index}`, '-vf', filters, '-frames:v', '1', '-q:v', '6', posterPath],
+    {noun: 'video', timeoutMs: TRANSCODE_TIMEOUT_MS, signal: input.signal},
   );
+  return posterPath;
+}
+
+export async function convertToRendition(
+  input: ConversionInput,
+  rendition: Rendition,
+): Promise<ConversionResult> {
+  const {videoPath, video} = await encodeVideo(input, await probeVideo(input), rendition);
+  return {outputPaths: {[rendition.fileName]: videoPath}, video};
+}
+
+/** Writes the poster and the small rendition, which is the final file of a source that small. */
+export async function convertVideo(input: ConversionInput): Promise<ConversionResult> {
+  const source = await probeVideo(input);
+  const {videoPath, video} = await encodeVideo(input, source, renditions.small);
+  const isIncomplete = getScaleFactor(source.video, renditions.small) < 1;
+  const {fileName} = isIncomplete ? renditions.small : renditions.large;
   return {
-    outputPaths: {'video.mp4': videoPath, 'image.jpg': posterPath},
-    video: {
-      durationSec: roundDuration(durationSec),
-      videoWidth: video.width,
-      videoHeight: video.height,
-    },
+    outputPaths: {[fileName]: videoPath, 'image.jpg': await writePoster(input, source)},
+    video,
+    isIncomplete,
   };
 }

@@ -38,13 +38,14 @@ export async function convertVoiceNote(input: ConversionInput): Promise<Conversi
   const {sourcePath, outputDirectory, signal} = input;
   const contentType = await detectContentType(sourcePath);
   const isContainer = CONTAINER_CONTENT_TYPES.includes(contentType);
-  if (!isContainer || !(await probeFile(sourcePath, 'recording', signal)).hasAudio) {
+  const audio = isContainer && (await probeFile(sourcePath, 'recording', signal)).audio;
+  if (!audio) {
     throw createWrongTypeError("That file isn't a voice recording.", contentType);
   }
 
   // The duration is measured on decoded samples, because a container may declare none.
   const maxDurationSec = limits.voiceNoteSeconds + DURATION_TOLERANCE_SEC;
-  const streamOptions = ['-map', '0:a:0', '-ac', '1', '-t', String(maxDurationSec + 1)];
+  const streamOptions = ['-map', `0:${audio.index}`, '-ac', '1', '-t', String(maxDurationSec + 1)];
   const audioPath = path.join(outputDirectory, 'audio.m4a');
   const samplesPath = path.join(outputDirectory, 'samples.pcm');
   await runFfmpeg(

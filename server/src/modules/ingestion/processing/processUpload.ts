@@ -1,36 +1,14 @@
-import {createWriteStream} from 'node:fs';
-import path from 'node:path';
-import {pipeline} from 'node:stream/promises';
 import type {UploadRow} from '../../../db/schema/uploads.ts';
 import type {Dependencies} from '../../../dependencies.ts';
-import {createStorageError, InvalidFileError} from '../../media/errors.ts';
+import {InvalidFileError} from '../../media/errors.ts';
 import {enqueueDirectoryDeletion} from '../../media/jobQueue.ts';
-import {
-  getOutputKey,
-  getSourceKey,
-  getUploadDirectory,
-  type MediaFileName,
-} from '../../media/keys.ts';
+import {getSourceKey, getUploadDirectory} from '../../media/keys.ts';
 import {findUpload} from '../../media/uploadRows.ts';
 import {uploadHandlers} from '../uploadHandlers.ts';
 import {failUpload, isAbandoned} from '../uploads/lifecycle.ts';
-import {withTemporaryDirectory, type ConversionResult} from './conversion.ts';
+import type {ConversionInput} from './conversion.ts';
+import {convertStoredFile} from './convertStoredFile.ts';
 import {publishUpload} from './publishUpload.ts';
-
-async function storeOutputs(
-  {mediaStore, logger}: Dependencies,
-  upload: UploadRow,
-  {outputPaths}: ConversionResult,
-): Promise<void> {
-  try {
-    for (const [fileName, outputPath] of Object.entries(outputPaths)) {
-      await mediaStore.writeFile(getOutputKey(upload, fileName as MediaFileName), outputPath);
-    }
-  } catch (error) {
-    logger.error({error, uploadId: upload.id}, 'The media store refused a write');
-    throw createStorageError();
-  }
-}
 
 /** Deletes what was stored after the upload, its item or its team had been removed. */
 async function deleteOrphanedOutputs({database}: Dependencies, upload: UploadRow): Promise<void> {
@@ -48,20 +26,17 @@ export async function processUpload(
   dependencies: Dependencies,
   upload: UploadRow,
   signal: AbortSignal,
+  onProgress?: ConversionInput['onProgress'],
 ): Promise<void> {
   try {
-    await withTemporaryDirectory(async outputDirectory => {
-      const sourcePath = path.join(outputDirectory, 'source');
-      const source = await dependencies.mediaStore.openStream(getSourceKey(upload));
-      await pipeline(source, createWriteStream(sourcePath), {signal});
-      const result = await uploadHandlers[upload.kind].convert({
-        sourcePath,
-        outputDirectory,
-        signal,
-      });
-      await storeOutputs(dependencies, upload, result);
-      await publishUpload(dependencies, upload, result);
+    const result = await convertStoredFile(dependencies, {
+      sourceKey: getSourceKey(upload),
+      directory: getUploadDirectory(upload),
+      convert: uploadHandlers[upload.kind].convert,
+      signal,
+      onProgress,
     });
+    await publishUpload(dependencies, upload, result);
   } catch (error) {
     if (error instanceof InvalidFileError) {
       await failUpload(dependencies, upload, error.problem.title);

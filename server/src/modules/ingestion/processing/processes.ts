@@ -26,7 +26,7 @@ interface ProcessResult {
  * constant: the limit in kilobytes is `$0`, and the command is the remaining parameters. Only Linux
  * enforces `ulimit -d`.
  */
-const LAUNCH_SCRIPT = 'ulimit -d "$0" 2>/dev/null; exec nice -n 10 "$@"';
+const LAUNCH_SCRIPT = 'ulimit -d "$0" 2>/dev/null; exec nice -n 4 "$@"';
 const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 const DISK_FULL_MESSAGE = /no space left on device/i;
 

@@ -2,8 +2,8 @@ import type {Database} from '../../../db/client.ts';
 import type {UploadRow} from '../../../db/schema/uploads.ts';
 import type {Dependencies} from '../../../dependencies.ts';
 import {setItemMedia, type ItemMedia} from '../../library/itemMedia.ts';
-import {enqueueDirectoryDeletion} from '../../media/jobQueue.ts';
-import {getKeyDirectory, getSourceKey} from '../../media/keys.ts';
+import {enqueueCompletion, enqueueDirectoryDeletion} from '../../media/jobQueue.ts';
+import {getKeyDirectory, getSourceKey, getUploadDirectory} from '../../media/keys.ts';
 import {MAX_URL_LIFETIME_SEC} from '../../media/signedUrls.ts';
 import {uploadHandlers} from '../uploadHandlers.ts';
 import {advanceUpload} from '../uploads/lifecycle.ts';
@@ -30,6 +30,7 @@ export function publishUpload(
 ): Promise<void> {
   const {itemId} = upload;
   const media = uploadHandlers[upload.kind].getItemMedia?.(upload, result);
+  const isVideo = upload.kind === 'video';
   const status = itemId ? 'published' : 'ready';
   return advanceUpload(
     dependencies,
@@ -39,7 +40,18 @@ export function publishUpload(
       if (itemId && media) {
         await attachToItem(transaction, itemId, media);
       }
-      await enqueueDirectoryDeletion(transaction, getKeyDirectory(getSourceKey(upload)));
+      if (itemId && result.isIncomplete) {
+        await enqueueCompletion(transaction, isVideo ? 'addVideoRendition' : 'addPdfPages', {
+          itemId,
+          teamId: upload.teamId,
+          directory: getUploadDirectory(upload),
+          isUpgrade: false,
+        });
+      }
+      // The large rendition is made from the source.
+      if (!(isVideo && result.isIncomplete)) {
+        await enqueueDirectoryDeletion(transaction, getKeyDirectory(getSourceKey(upload)));
+      }
     },
   );
 }

@@ -12,6 +12,8 @@ import {getItem} from '../../library/queries.ts';
 import {InvalidFileError} from '../../media/errors.ts';
 import {discardUploads} from '../../media/service.ts';
 import {insertUpload} from '../../media/uploadRows.ts';
+import {assertFfmpegIsInstalled, assertTemporarySpace} from '../processing/checkConverters.ts';
+import {uploadHandlers} from '../uploadHandlers.ts';
 import {changeUpload} from './lifecycle.ts';
 
 /** `filename` is ignored: the content decides the type, and the server chooses the key. */
@@ -92,8 +94,12 @@ export async function createUpload(
   const {id, teamId, userId, sizeBytes} = request;
   const {kind, itemId} = await resolveTarget(dependencies.database, request);
   assertSizeIsAllowed(kind, sizeBytes);
+  if (uploadHandlers[kind].needsFfmpeg) {
+    await assertFfmpegIsInstalled();
+  }
+  await assertTemporarySpace(sizeBytes);
   await dependencies.rateLimiter.consume(uploadsPerUser, userId);
-  await changeUpload(dependencies, {teamId, itemId}, async transaction => {
+  await changeUpload(dependencies, {teamId, itemId, editorId: userId}, async transaction => {
     if (itemId) {
       // The item may have been deleted before the library was locked.
       await getItem(transaction, teamId, itemId);

@@ -1,6 +1,5 @@
 import {Readable} from 'node:stream';
 import {ERRORS} from '@tus/utils';
-import {sql} from 'drizzle-orm';
 import type {UploadRow} from '../../../db/schema/uploads.ts';
 import type {Dependencies} from '../../../dependencies.ts';
 import {itemUploadKinds} from '../../../itemTypes.ts';
@@ -12,6 +11,7 @@ import {findUpload} from '../../media/uploadRows.ts';
 import {runInlineConversion} from '../processing/inlineConversion.ts';
 import {processUpload} from '../processing/processUpload.ts';
 import {advanceUpload, isAbandoned} from './lifecycle.ts';
+import {createUploadLock} from './locker.ts';
 
 /**
  * Call this once every byte is stored; a repeated call is harmless. An item's file goes to a job.
@@ -26,11 +26,8 @@ export async function finishUpload(dependencies: Dependencies, uploadId: string)
     return;
   }
   if (itemUploadKinds.includes(upload.kind)) {
-    await advanceUpload(
-      dependencies,
-      upload,
-      {status: 'processing', heartbeatAt: sql`now()`},
-      transaction => enqueueProcessing(transaction, uploadId),
+    await advanceUpload(dependencies, upload, {status: 'processing'}, transaction =>
+      enqueueProcessing(transaction, upload),
     );
   } else {
     await runInlineConversion(upload.teamId, signal => processUpload(dependencies, upload, signal));
@@ -62,7 +59,7 @@ export async function recoverFinishedUpload(
   dependencies: Dependencies,
   upload: UploadRow,
 ): Promise<boolean> {
-  const lock = dependencies.uploadLocker.newLock(getSourceKey(upload));
+  const lock = createUploadLock(dependencies.advisoryLocks, getSourceKey(upload));
   await lock.lock(new AbortController().signal, () => undefined);
   const isComplete = await completeSource(dependencies.mediaStore, upload).finally(() =>
     lock.unlock(),

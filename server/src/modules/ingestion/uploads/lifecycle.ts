@@ -15,16 +15,19 @@ export function isAbandoned(upload: UploadRow): boolean {
   return upload.status === 'failed' || upload.status === 'discarded';
 }
 
-/** Runs `applyChange` in a transaction. A change to an item's upload is a library edit. */
+/**
+ * Runs `applyChange` in a transaction. A change to an item's upload is a library edit, for which
+ * `editorId` must still have the permission.
+ */
 export async function changeUpload(
   dependencies: Dependencies,
-  {teamId, itemId}: Pick<UploadRow, 'teamId' | 'itemId'>,
+  {teamId, itemId, editorId}: Pick<UploadRow, 'teamId' | 'itemId'> & {editorId?: string},
   applyChange: (transaction: Database) => Promise<void>,
 ): Promise<void> {
   if (!itemId) {
     return dependencies.database.transaction(applyChange);
   }
-  await editLibrary(dependencies, {teamId}, async transaction => {
+  await editLibrary(dependencies, {teamId, userId: editorId}, async transaction => {
     await applyChange(transaction);
     return {items: await listItems(transaction, teamId, eq(items.id, itemId))};
   });

@@ -81,7 +81,16 @@ export function createUploadRouter(dependencies: Dependencies): Router {
     .post('/', async (request, response) => {
       const {user, team} = await authorizeUploader(request, findUploadType(request));
       const upload = {id: randomUUID(), teamId: team.id, userId: user.id};
-      await createTusServer(dependencies, upload).handle(request, response);
+      try {
+        await createTusServer(dependencies, upload).handle(request, response);
+      } catch (error) {
+        // The store is written after the row. The client has no URL with which to cancel it.
+        const refusedUpload = await findUpload(database, upload.id);
+        if (refusedUpload) {
+          await cancelUpload(dependencies, refusedUpload);
+        }
+        throw error;
+      }
     })
     .head('/:id', continueUpload)
     .patch('/:id', continueUpload)

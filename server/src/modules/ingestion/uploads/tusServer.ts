@@ -8,6 +8,7 @@ import {createStorageError} from '../../media/errors.ts';
 import {getSourceKey} from '../../media/keys.ts';
 import {createUpload} from './createUpload.ts';
 import {finishUpload} from './finishUpload.ts';
+import {createUploadLock} from './locker.ts';
 
 function convertError(logger: Logger, error: Error | {status_code: number; body: string}): Error {
   if (error instanceof Error && findExpectedProblem(error)) {
@@ -36,7 +37,7 @@ export function createTusServer(
   return new Server({
     path: '/media',
     datastore: dependencies.mediaStore.uploadStore,
-    locker: dependencies.uploadLocker,
+    locker: {newLock: sourceKey => createUploadLock(dependencies.advisoryLocks, sourceKey)},
     lockDrainTimeout: 500,
     allowedOrigins: [],
     namingFunction: () => getSourceKey(upload),
