@@ -5,6 +5,7 @@ import {useDialogs} from '../components/DialogProvider';
 import {LaunchView} from '../components/LaunchView';
 import {usePermission} from '../hooks/usePermission.ts';
 import {useAppSelector} from '../hooks/useStore';
+import {AddFilesContainer} from '../screens/AddFiles/AddFilesContainer';
 import {CoachingGroupContainer} from '../screens/Coaching/CoachingGroupContainer';
 import {MemberDetailContainer} from '../screens/Coaching/MemberDetailContainer';
 import {ContactContainer} from '../screens/Contact/ContactContainer';
@@ -106,6 +107,7 @@ export function RootNavigator(): ReactElement {
             {canEditLibrary && (
               <>
                 <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
+                <Stack.Screen name="AddFiles" component={AddFilesContainer} />
                 <Stack.Screen name="Import" component={ImportContainer} />
                 <Stack.Screen name="Reorder" component={ReorderContainer} />
                 <Stack.Screen name="PlaybookEditor" component={PlaybookEditorContainer} />

@@ -37,6 +37,7 @@ export type RootStackRoutes = {
 
   ItemDetail: {itemId: string};
   ItemEditor: {itemId: string} | {categoryId?: string};
+  AddFiles: {categoryId?: string};
   Import: undefined;
   ItemPreview: {itemId: string; pictureId?: string};
   Reorder: {categoryId?: string};

@@ -4,6 +4,7 @@ import type {Dependencies} from '../../src/dependencies.ts';
 import {insertMembership} from '../../src/modules/teams/members.ts';
 import {createTeam} from '../../src/modules/teams/service.ts';
 import {createSubscribedAccount} from '../accounts.ts';
+import {createDemoGalleries} from './galleries.ts';
 import {createDemoLibrary} from './library.ts';
 import {demoLeader, demoMember, otherDemoMembers} from './people.ts';
 import {createDemoPosts} from './posts.ts';
@@ -18,6 +19,7 @@ async function createDemoTeam(dependencies: Dependencies): Promise<void> {
     await insertMembership(database, {teamId: team.id, userId, role: 'member'});
   }
   await createDemoLibrary(dependencies, team.id);
+  await createDemoGalleries(dependencies, team.id);
   await createDemoPosts(dependencies, team.id, leader.userId);
   await createDemoShares(database, team.id);
 }

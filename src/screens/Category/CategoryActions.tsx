@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import {useState, type ReactElement} from 'react';
 import {useDialogs, type MenuAction} from '../../components/DialogProvider';
 import {IconButton} from '../../components/IconButton';
@@ -45,6 +46,12 @@ export function CategoryActions({
     onPress: onSelectItems,
   };
   const menuActions: MenuAction[] = [
+    {
+      label: 'Add files',
+      icon: Upload,
+      tone: 'warning',
+      onPress: () => navigation.navigate('AddFiles', {categoryId: category.id}),
+    },
     ...(itemCount > 0 ? [selectAction] : []),
     {label: 'Change name or icon', icon: Pencil, tone: 'info', onPress: () => setIsEditing(true)},
     ...(itemCount > 1 ? [reorderAction] : []),

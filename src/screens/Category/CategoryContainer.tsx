@@ -53,7 +53,16 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
           ? 'Add the message that works best for this moment.'
           : 'What your leader adds appears here right away.'
       }>
-      {canEditLibrary && <Button label="Add an item" onPress={addItem} />}
+      {canEditLibrary && (
+        <>
+          <Button label="Add an item" onPress={addItem} />
+          <Button
+            label="Add videos, photos or PDFs"
+            variant="plain"
+            onPress={() => navigation.navigate('AddFiles', {categoryId})}
+          />
+        </>
+      )}
     </EmptyState>
   );
 

@@ -4,6 +4,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import Upload from 'lucide-react-native/icons/upload';
 import type {ReactElement} from 'react';
 import {useDialogs, type MenuAction} from '../../components/DialogProvider';
 import {IconButton} from '../../components/IconButton';
@@ -20,13 +21,20 @@ export function LibraryActions({categoryCount, onAddCategory}: Props): ReactElem
 
   const newItemAction: MenuAction = {
     label: 'New item',
-    description: 'A script, video, guide, PDF or link',
+    description: 'A script, video, photo, guide, PDF or link',
     icon: FilePlus,
     tone: 'info',
     onPress: () => navigation.navigate('ItemEditor', {}),
   };
+  const addFilesAction: MenuAction = {
+    label: 'Add files',
+    description: 'Many videos, photos and PDFs at once',
+    icon: Upload,
+    tone: 'warning',
+    onPress: () => navigation.navigate('AddFiles', {}),
+  };
   const menuActions: MenuAction[] = [
-    ...(categoryCount > 0 ? [newItemAction] : []),
+    ...(categoryCount > 0 ? [newItemAction, addFilesAction] : []),
     {
       label: 'New category',
       description: 'Group items by what people need',
