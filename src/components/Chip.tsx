@@ -12,7 +12,7 @@ import {metrics, radius, useColors} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-interface ChipProps extends Pick<ViewProps, 'onLayout'> {
+interface ChipProps extends Pick<ViewProps, 'onLayout' | 'aria-label'> {
   label: string;
   icon?: LucideIcon;
   /** If defined, the chip is announced as one of several tabs. */

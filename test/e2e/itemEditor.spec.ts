@@ -67,13 +67,13 @@ test('a message over 1,000 characters gets a warning', async ({openApp}) => {
   await expect(getVisibleText(app, /^1,001 of 2,000.*Some messaging apps cut/)).toBeVisible();
 });
 
-test('"Insert their name" adds the token at the cursor', async ({openApp}) => {
+test('a chip adds its placeholder at the cursor', async ({openApp}) => {
   const app = await openApp((await createLibrary()).leader);
   await openCategory(app);
   await pressButton(app, 'New item');
   await getField(app, 'Message').pressSequentially('Hi !');
   await getField(app, 'Message').press('ArrowLeft');
-  await pressButton(app, 'Insert their name');
+  await app.getByRole('button', {name: 'Insert Their name'}).first().click();
   await expect(getField(app, 'Message')).toHaveValue('Hi {first_name}!');
 });
 

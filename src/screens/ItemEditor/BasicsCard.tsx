@@ -8,6 +8,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {ItemType} from '../../services/generated/api';
 import {selectCategories} from '../../services/library/library.slice';
 import {itemTypes} from '../Library/itemTypes';
+import {TemplateField} from '../MemberFields/TemplateField';
 import {changeItemType, type ItemFormValues} from './itemForm';
 
 const TITLE_EXAMPLES: Record<ItemType, string> = {
@@ -51,7 +52,8 @@ export function BasicsCard({isNew}: {isNew: boolean}): ReactElement {
         onChange={categoryId => setFieldValue('categoryId', categoryId)}
       />
       {values.type === 'link' && (
-        <FormTextField
+        <TemplateField
+          forUrl
           name="url"
           label="Web address"
           icon={Link}

@@ -4,11 +4,13 @@ import {Button} from '../../components/Button';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
 interface Props {
+  /** Says who changed the item. */
+  message: string;
   onOverwrite: () => void;
   onLoad: () => void;
 }
 
-export function ConflictActions({onOverwrite, onLoad}: Props): ReactElement {
+export function ConflictActions({message, onOverwrite, onLoad}: Props): ReactElement {
   const [runAction] = useConfirmedAction();
 
   async function confirmLoading(): Promise<void> {
@@ -23,10 +25,7 @@ export function ConflictActions({onOverwrite, onLoad}: Props): ReactElement {
 
   return (
     <>
-      <Banner
-        tone="warning"
-        message="This item was changed somewhere else after you opened it. Your text is still here."
-      />
+      <Banner tone="warning" message={`${message} Your text is still here.`} />
       <Button label="Save mine over it" onPress={onOverwrite} />
       <Button label="Load the other change" variant="tinted" onPress={confirmLoading} />
     </>

@@ -6,32 +6,47 @@ import {ChipTabs} from '../../components/Chip';
 import {Field} from '../../components/Field';
 import {Markdown} from '../../components/Markdown';
 import {Text} from '../../components/Text';
-import {FormTextField} from '../../components/TextField';
 import {limits} from '../../services/generated/limits';
+import {fillMarkdown} from '../../services/generated/placeholders';
 import {formatCharacterCount} from '../../utils/text';
+import {TemplateField} from '../MemberFields/TemplateField';
+import {previewModes, useTextPreview, type PreviewMode} from './useTextPreview';
 
 const MODES = [
   {value: 'write', label: 'Write'},
   {value: 'preview', label: 'Preview'},
 ];
 
-export function GuideCard(): ReactElement {
+function GuidePreview(): ReactElement {
   const [{value: guideBody}, {error, touched}] = useField<string>('guideBody');
+  const [mode, setMode] = useState<PreviewMode>('named');
+  const {savedText, values} = useTextPreview(guideBody, mode);
+  const markdown = fillMarkdown(savedText, values);
+  return (
+    <Field label="Guide" error={touched ? error : undefined}>
+      {markdown !== savedText && (
+        <ChipTabs options={previewModes} value={mode} onChange={setMode} />
+      )}
+      {markdown ? (
+        <Markdown source={markdown} />
+      ) : (
+        <Text color="textMuted">Nothing to preview yet.</Text>
+      )}
+    </Field>
+  );
+}
+
+export function GuideCard(): ReactElement {
+  const [{value: guideBody}] = useField<string>('guideBody');
   const [mode, setMode] = useState('write');
   const characterCount = formatCharacterCount(guideBody, limits.guideBodyLength);
   return (
     <Card>
       <ChipTabs options={MODES} value={mode} onChange={setMode} />
       {mode === 'preview' ? (
-        <Field label="Guide" error={touched ? error : undefined}>
-          {guideBody.trim() ? (
-            <Markdown source={guideBody} />
-          ) : (
-            <Text color="textMuted">Nothing to preview yet.</Text>
-          )}
-        </Field>
+        <GuidePreview />
       ) : (
-        <FormTextField
+        <TemplateField
           name="guideBody"
           label="Guide"
           placeholder={'## How it works\n\n1. First, …'}

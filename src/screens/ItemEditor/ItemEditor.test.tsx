@@ -1,24 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {getStoredText} from '../../../test/support/createFakePlatform';
-import {buildAccount, buildItem, buildLibrary} from '../../../test/support/fixtures';
-import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {buildItem, buildLibrary} from '../../../test/support/fixtures';
+import {openCategory, openEditor} from '../../../test/support/itemEditor';
+import {fillField, pressLabel, pressText} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
-
-async function openCategory(platform?) {
-  server.setReply('GET /me', buildAccount('leader'));
-  const usedPlatform = renderApp(platform);
-  await pressLabel('Library');
-  await pressText('Just curious');
-  return usedPlatform;
-}
-
-async function openEditor(itemOverrides = {}, platform?) {
-  server.setReply('GET /library', buildLibrary([buildItem(itemOverrides)]));
-  const usedPlatform = await openCategory(platform);
-  await pressText('First hello');
-  await pressLabel('Edit item');
-  return usedPlatform;
-}
 
 test('a retried creation saves the text that was edited in between', async () => {
   await openCategory();
@@ -38,15 +23,15 @@ test('a retried creation saves the text that was edited in between', async () =>
   expect(await screen.findByText('Second title')).toBeOnTheScreen();
 });
 
-test('a conflict keeps the typed text', async () => {
+test('a conflict keeps the typed text, and says who changed the item', async () => {
   await openEditor();
-  server.setProblem('PUT /items/item-1', 409, 'item_changed', 'Changed elsewhere.');
+  server.setProblem('PUT /items/item-1', 409, 'item_changed', 'Noor changed this.');
   server.setReply('GET /library', buildLibrary([buildItem({title: 'Theirs', revision: 2})]));
   await fillField('Title', 'Mine');
 
   await pressLabel('Save');
 
-  await screen.findByText('Save mine over it');
+  await screen.findByText('Noor changed this. Your text is still here.');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mine');
 });
 

@@ -1,6 +1,6 @@
 import {FormikProvider} from 'formik';
 import {useState, type ReactElement} from 'react';
-import {v4 as generateUuid} from 'uuid';
+import {Banner} from '../../components/Banner';
 import {StackScreen} from '../../components/connected/AppScreen';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
@@ -9,6 +9,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {selectItem} from '../../services/library/library.slice';
 import {itemTypes} from '../Library/itemTypes.ts';
 import type {ScreenProps} from '../routes';
+import {ItemButtonsCard} from '../TeamPage/ItemButtonsCard';
 import {BasicsCard} from './BasicsCard';
 import {ConflictActions} from './ConflictActions';
 import {DeleteItemButton} from './DeleteItemButton';
@@ -26,20 +27,35 @@ export function ItemEditorContainer({
   navigation,
   route: {params},
 }: ScreenProps<'ItemEditor'>): ReactElement {
-  const [itemId] = useState(() => ('itemId' in params ? params.itemId : generateUuid()));
-  const latestItem = useAppSelector(state => selectItem(state, itemId));
   // The item as it was when the editor opened. Later changes must not replace typed text.
-  const [openedItem] = useState(latestItem);
+  const [openedItem] = useState(
+    useAppSelector(state => ('itemId' in params ? selectItem(state, params.itemId) : undefined)),
+  );
+  const {
+    form,
+    itemId,
+    isRestored,
+    isDeleted,
+    conflictMessage,
+    allowRemoval,
+    discardChanges,
+    overwriteLatest,
+  } = useItemForm({
+    openedItem,
+    categoryId: ('categoryId' in params && params.categoryId) || '',
+    onSaved: closeAfterSave,
+  });
+  const latestItem = useAppSelector(state => selectItem(state, itemId));
   const savedItem = openedItem && latestItem;
-  const {form, isRestored, hasConflict, allowRemoval, discardChanges, overwriteLatest} =
-    useItemForm({
-      itemId,
-      openedItem,
-      categoryId: ('categoryId' in params && params.categoryId) || '',
-      onSaved: closeAfterSave,
-    });
   const {type, file} = form.values;
   const fileDefinition = itemTypes[type].file;
+
+  function getSaveLabel(): string {
+    if (isDeleted) {
+      return 'Save as a new item';
+    }
+    return fileDefinition && !file && !openedItem ? 'Save as draft' : 'Save';
+  }
 
   function closeAfterSave(values: ItemFormValues): void {
     // The leader may have left this screen while the request was in flight.
@@ -47,7 +63,11 @@ export function ItemEditorContainer({
       return;
     }
     allowRemoval();
-    if (!openedItem && (values.file || values.thumbnail)) {
+    if (isDeleted) {
+      // The screen below shows the deleted item.
+      navigation.popToTop();
+      navigation.navigate('ItemDetail', {itemId});
+    } else if (!openedItem && (values.file || values.thumbnail)) {
       // Item Detail shows the upload's progress.
       navigation.replace('ItemDetail', {itemId});
     } else {
@@ -66,7 +86,12 @@ export function ItemEditorContainer({
     <StackScreen title={openedItem ? 'Edit item' : 'New item'}>
       <FormikProvider value={form}>
         <ScrollBody>
-          {isRestored && <RestoredTextBanner onDiscard={discardChanges} />}
+          {isRestored && (
+            <RestoredTextBanner
+              isCreated={!openedItem && latestItem !== undefined}
+              onDiscard={discardChanges}
+            />
+          )}
           <BasicsCard isNew={!openedItem} />
           {fileDefinition && (
             <FileCard key={type} type={type} fileDefinition={fileDefinition} item={savedItem} />
@@ -74,18 +99,26 @@ export function ItemEditorContainer({
           {type === 'guide' && <GuideCard />}
           <VersionList />
           <LinkPreviewCard item={savedItem} />
+          {type !== 'link' && <ItemButtonsCard />}
           <FollowUpCard itemId={itemId} />
-          {openedItem && <DeleteItemButton itemId={itemId} onDeleted={closeAfterDeletion} />}
+          {savedItem && <DeleteItemButton itemId={itemId} onDeleted={closeAfterDeletion} />}
         </ScrollBody>
         <ScreenFooter>
           <InvalidFieldsBanner />
-          {hasConflict ? (
-            <ConflictActions onOverwrite={overwriteLatest} onLoad={discardChanges} />
-          ) : (
-            <SubmitButton
-              form={form}
-              label={fileDefinition && !file && !openedItem ? 'Save as draft' : 'Save'}
+          {isDeleted && (
+            <Banner
+              tone="warning"
+              message="This item was deleted after you opened it. Your text is still here."
             />
+          )}
+          {conflictMessage !== undefined ? (
+            <ConflictActions
+              message={conflictMessage}
+              onOverwrite={overwriteLatest}
+              onLoad={discardChanges}
+            />
+          ) : (
+            <SubmitButton form={form} label={getSaveLabel()} />
           )}
         </ScreenFooter>
       </FormikProvider>

@@ -6,10 +6,10 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Field} from '../../components/Field';
 import {IconButton} from '../../components/IconButton';
-import {FormTextField} from '../../components/TextField';
 import type {Item} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits.ts';
 import {ItemThumbnail} from '../Library/ItemThumbnail';
+import {TemplateField} from '../MemberFields/TemplateField';
 import {UploadStatus} from '../Uploads/UploadStatus';
 import type {ItemFormValues} from './itemForm';
 import {useFileChoice} from './useFileChoice';
@@ -23,7 +23,7 @@ export function LinkPreviewCard({item}: {item?: Item}): ReactElement {
 
   return (
     <Card title="Link preview">
-      <FormTextField
+      <TemplateField
         name="recipientTitle"
         label="Title for recipients"
         optional

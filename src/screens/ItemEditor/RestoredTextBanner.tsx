@@ -4,7 +4,13 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
-export function RestoredTextBanner({onDiscard}: {onDiscard: () => void}): ReactElement {
+interface Props {
+  /** The text belongs to a new item whose save succeeded without a reply. */
+  isCreated: boolean;
+  onDiscard: () => void;
+}
+
+export function RestoredTextBanner({isCreated, onDiscard}: Props): ReactElement {
   const [runAction] = useConfirmedAction();
 
   async function confirmDiscard(): Promise<void> {
@@ -21,7 +27,11 @@ export function RestoredTextBanner({onDiscard}: {onDiscard: () => void}): ReactE
     <Banner
       tone="info"
       icon={RotateCcwClock}
-      message="We kept your unsaved text."
+      message={
+        isCreated
+          ? 'This item is in your library. Saving again updates it.'
+          : 'We kept your unsaved text.'
+      }
       action={<Button label="Discard" variant="plain" tone="info" onPress={confirmDiscard} />}
     />
   );

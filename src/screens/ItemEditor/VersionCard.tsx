@@ -1,15 +1,15 @@
 import {useField} from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import {useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {FormTextField} from '../../components/TextField';
 import {limits} from '../../services/generated/limits';
-import {NAME_TOKEN} from '../../utils/nameToken';
 import {countCharacters, formatCharacterCount} from '../../utils/text';
+import {TemplateField} from '../MemberFields/TemplateField';
+import {VersionLanguageField} from './VersionLanguageField';
+import {VersionPreview} from './VersionPreview';
 
 const LONG_MESSAGE_LENGTH = 1_000;
 
@@ -28,15 +28,7 @@ export function VersionCard({
   onRemove?: () => void;
 }): ReactElement {
   const bodyField = `versions.${index}.body`;
-  const [{value: body}, , {setValue: setBody}] = useField<string>(bodyField);
-  const selection = useRef<{start: number; end: number}>(undefined);
-
-  function insertNameToken(): void {
-    const {start, end} = selection.current ?? {start: body.length, end: body.length};
-    setBody(body.slice(0, start) + NAME_TOKEN + body.slice(end));
-    selection.current = {start: start + NAME_TOKEN.length, end: start + NAME_TOKEN.length};
-  }
-
+  const [{value: body}] = useField<string>(bodyField);
   return (
     <Card
       title={`Version ${index + 1}`}
@@ -51,23 +43,15 @@ export function VersionCard({
         )
       }>
       <FormTextField name={`versions.${index}.label`} label="Version name" placeholder="Friendly" />
-      <FormTextField
+      <TemplateField
         name={bodyField}
         label="Message"
-        placeholder={`Hi ${NAME_TOKEN}, …`}
+        placeholder="Hi {first_name}, …"
         multiline
         hint={describeLength(body)}
-        onSelectionChange={event => {
-          selection.current = event.nativeEvent.selection;
-        }}
       />
-      <Button
-        label="Insert their name"
-        icon={UserPlus}
-        variant="tinted"
-        compact
-        onPress={insertNameToken}
-      />
+      <VersionPreview body={body} />
+      <VersionLanguageField name={`versions.${index}.language`} />
     </Card>
   );
 }

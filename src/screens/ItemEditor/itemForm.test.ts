@@ -19,3 +19,15 @@ test("changing the type drops the other type's file", () => {
 test("a new version's label differs from the remaining ones", () => {
   expect(createEmptyVersion([{label: 'Version 2', body: 'Hi'}]).label).toBe('Version 3');
 });
+
+describe('a guide that becomes a script', () => {
+  const guide = {...changeItemType(values, 'guide'), guideBody: '## Steps'};
+
+  test('has its text as the message', () => {
+    expect(changeItemType(guide, 'script').versions).toMatchObject([{body: '## Steps'}]);
+  });
+
+  test('has its text once after changing back', () => {
+    expect(changeItemType(changeItemType(guide, 'script'), 'guide')).toEqual(guide);
+  });
+});

@@ -57,6 +57,7 @@ export function createNewItemValues(categoryId: string): ItemFormValues {
     guideBody: '',
     followUpItemId: null,
     versions: [createEmptyVersion()],
+    buttons: null,
     ...unchangedFiles,
   };
 }
@@ -71,20 +72,59 @@ export function convertToFormValues(item: Item): ItemFormValues {
     guideBody: item.guideBody ?? '',
     followUpItemId: item.followUpItemId,
     versions: item.versions,
+    buttons: item.buttons ?? null,
     ...unchangedFiles,
   };
 }
 
 export function getTextValues(values: ItemFormValues): ItemTextValues {
-  const {categoryId, type, title, recipientTitle, url, guideBody, followUpItemId, versions} =
-    values;
-  return {categoryId, type, title, recipientTitle, url, guideBody, followUpItemId, versions};
+  const {categoryId, type, title, recipientTitle, url, guideBody, followUpItemId} = values;
+  const {versions, buttons} = values;
+  return {
+    categoryId,
+    type,
+    title,
+    recipientTitle,
+    url,
+    guideBody,
+    followUpItemId,
+    versions,
+    buttons,
+  };
+}
+
+/** `values` without the file choices that saving `savedValues` has handed to the uploads. */
+export function removeSavedFiles(
+  values: ItemFormValues,
+  savedValues: ItemFormValues,
+): ItemFormValues {
+  return {
+    ...values,
+    file: values.file === savedValues.file ? null : values.file,
+    thumbnail: values.thumbnail === savedValues.thumbnail ? null : values.thumbnail,
+    removesThumbnail: values.removesThumbnail && !savedValues.removesThumbnail,
+  };
+}
+
+/** The typed text that only an item of `type` saves. */
+function getTypeText({guideBody, url}: ItemFormValues, type: ItemType): string {
+  const textsByType: Partial<Record<ItemType, string>> = {guide: guideBody, link: url};
+  return textsByType[type]?.trim() ?? '';
+}
+
+/** Text whose field `type` hides becomes a message, until the type is changed back. */
+function listVersionsForType(values: ItemFormValues, type: ItemType): VersionInput[] {
+  const versions = values.versions.filter(
+    ({body}) => body.trim() && body !== getTypeText(values, type),
+  );
+  const hiddenText = type === values.type ? '' : getTypeText(values, values.type);
+  return hiddenText ? [...versions, {...createEmptyVersion(versions), body: hiddenText}] : versions;
 }
 
 /** Applies the defaults of `type` to a new item, and keeps everything that was typed. */
 export function changeItemType(values: ItemFormValues, type: ItemType): ItemFormValues {
   const isScript = type === 'script';
-  const writtenVersions = values.versions.filter(({body}) => body.trim());
+  const writtenVersions = listVersionsForType(values, type);
   const hasDefaultTitle = ['', SCRIPT_RECIPIENT_TITLE].includes(values.recipientTitle);
   const defaultTitle = isScript ? SCRIPT_RECIPIENT_TITLE : '';
   return {

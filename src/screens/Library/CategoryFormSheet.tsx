@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {v4 as generateUuid} from 'uuid';
 import {object} from 'yup';
 import {FormSheet} from '../../components/connected/FormSheet';
 import {FormTextField} from '../../components/TextField';
@@ -25,6 +26,14 @@ interface Props {
 export function CategoryFormSheet({category, visible, onClose}: Props): ReactElement {
   const [createCategory] = useCreateCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();
+  // A retry keeps the ID, because an attempt without a response may have succeeded.
+  const [newCategoryId, setNewCategoryId] = useState(() => generateUuid());
+
+  function closeSheet(): void {
+    setNewCategoryId(generateUuid());
+    onClose();
+  }
+
   return (
     <FormSheet
       visible={visible}
@@ -35,9 +44,9 @@ export function CategoryFormSheet({category, visible, onClose}: Props): ReactEle
       onSave={values =>
         category
           ? updateCategory({id: category.id, categoryInput: values}).unwrap()
-          : createCategory(values).unwrap()
+          : createCategory({...values, id: newCategoryId}).unwrap()
       }
-      onClose={onClose}>
+      onClose={closeSheet}>
       <FormTextField
         name="name"
         label="Category name"

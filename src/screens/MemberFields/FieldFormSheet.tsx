@@ -43,20 +43,21 @@ interface SheetProps {
   onClose: () => void;
 }
 
-export function NewFieldSheet(props: SheetProps): ReactElement {
+export function NewFieldSheet({visible, onClose}: SheetProps): ReactElement {
   const [createField] = useCreateMemberFieldMutation();
   // A retry keeps the ID, because an attempt without a response may have succeeded.
   const [id, setId] = useState(() => generateUuid());
   return (
     <FormSheet
-      {...props}
+      visible={visible}
       title="New member field"
       saveLabel="Add field"
       savedValues={{name: '', kind: 'link' as MemberFieldKind}}
       validationSchema={validationSchema}
-      onSave={async values => {
-        await createField({...values, id}).unwrap();
+      onSave={values => createField({...values, id}).unwrap()}
+      onClose={() => {
         setId(generateUuid());
+        onClose();
       }}>
       <FormTextField name="name" label="Name" placeholder="e.g. Shop link" enterKeyHint="done" />
       <KindField />

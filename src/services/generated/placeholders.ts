@@ -72,8 +72,12 @@ function parseKey(placeholder: string): string {
   return placeholder === '{first_name}' ? RECIPIENT_NAME_KEY : getPlaceholderKey(placeholder);
 }
 
+function hasBrace(text: string): boolean {
+  return text.includes('{') || text.includes('}');
+}
+
 function listPlaceholders(text: string): string[] {
-  return (/[{}]/.test(text) && text.match(PLACEHOLDER)) || [];
+  return (hasBrace(text) && text.match(PLACEHOLDER)) || [];
 }
 
 /** Rewrites spellings such as `[Name]`, `{{name}}` and `[Shop link]` to their placeholders. */
@@ -216,7 +220,7 @@ function fillPlaceholders(
   values: PlaceholderValues,
   formatValue: (value: string, key: string) => string,
 ): string {
-  if (!/[{}]/.test(text)) {
+  if (!hasBrace(text)) {
     return text;
   }
   const gappedText = (/[/?]\S|www\./i.test(text) ? fillUrlsInText(text, values) : text).replace(

@@ -1,6 +1,8 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type {Item, MemberField, Version} from '../generated/api';
 import {findPlaceholderProblem, getPlaceholderKey, listFieldKeys} from '../generated/placeholders';
+import {selectItemsById} from '../library/library.slice';
 import {selectAccount} from '../session/session.slice';
 import type {RootState} from '../state';
 
@@ -14,8 +16,13 @@ export function getFieldKey({placeholder}: MemberField): string {
   return getPlaceholderKey(placeholder);
 }
 
-export const selectFieldKeys = createSelector([selectMemberFields], fields =>
-  fields.map(getFieldKey),
+export const selectFieldKeys = createSelector(
+  [selectMemberFields],
+  fields => fields.map(getFieldKey),
+  {
+    // Every fetch of the account replaces its fields.
+    memoizeOptions: {resultEqualityCheck: shallowEqual},
+  },
 );
 
 /** The texts of an item that reach a recipient who is sent one of `versions`. */
@@ -38,7 +45,15 @@ export function listMissingFields(
   return fields.filter(field => !field.value && keys.includes(getFieldKey(field)));
 }
 
-/** The message for an unknown or unclosed placeholder in a stored item, if it has one. */
-export function findItemProblem(item: Item, fieldKeys: string[]): string | undefined {
-  return findPlaceholderProblem(listRecipientTexts(item, item.versions).join('\n'), fieldKeys);
-}
+const hasPlaceholderProblem = weakMapMemoize((item: Item, fieldKeys: string[]): boolean => {
+  // Nearly every text has no other placeholder, and removing this one spares it the slow search.
+  const text = listRecipientTexts(item, item.versions).join('\n').replaceAll('{first_name}', ' ');
+  return findPlaceholderProblem(text, fieldKeys) !== undefined;
+});
+
+/** The stored items that have an unknown or unclosed placeholder. */
+export const selectItemsWithProblems = createSelector(
+  [selectItemsById, selectFieldKeys],
+  (itemsById, fieldKeys) =>
+    Object.values(itemsById).filter(item => hasPlaceholderProblem(item, fieldKeys)),
+);

@@ -1,6 +1,7 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
-import {sessionEnded, teamAccessEnded} from '../actions';
-import type {ItemType, VersionInput} from '../generated/api';
+import {sessionEnded} from '../actions';
+import type {ItemType, NewItem, VersionInput} from '../generated/api';
+import {membershipEnded} from '../session/onboarding.slice';
 
 /** The item editor's values, without its files. */
 export interface ItemTextValues {
@@ -12,22 +13,24 @@ export interface ItemTextValues {
   guideBody: string;
   followUpItemId: string | null;
   versions: VersionInput[];
+  /** Null for the team's buttons. */
+  buttons: NewItem['buttons'];
 }
 
-interface UnsavedItem {
+export interface UnsavedItem {
   values: ItemTextValues;
   /** The revision that `values` were edited from. Undefined for a new item. */
   baseRevision: number | undefined;
+  /** The ID under which a save creates the item, so that a retry after a restart creates one. */
+  newItemId?: string;
 }
 
-/** The text of open forms, persisted so that it outlives the app's process. */
+/** The text of open forms, persisted so that it outlives the app's process and a lapsed subscription. */
 interface UnsavedTextState {
   postText: string;
-  /** By item ID, or by `NEW_ITEM_KEY`. */
+  /** By item ID, or by the key from `selectNewItemKey`. */
   itemsByKey: Record<string, UnsavedItem>;
 }
-
-export const NEW_ITEM_KEY = 'new';
 
 const initialState: UnsavedTextState = {postText: '', itemsByKey: {}};
 
@@ -46,13 +49,15 @@ export const unsavedTextSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(sessionEnded, teamAccessEnded), () => initialState),
+    builder.addMatcher(isAnyOf(sessionEnded, membershipEnded), () => initialState),
   selectors: {
     selectUnsavedPostText: state => state.postText,
+    selectUnsavedItems: state => state.itemsByKey,
     selectUnsavedItem: (state, key: string): UnsavedItem | undefined => state.itemsByKey[key],
   },
 });
 
 export const {unsavedItemChanged, unsavedItemRemoved, unsavedPostChanged} =
   unsavedTextSlice.actions;
-export const {selectUnsavedItem, selectUnsavedPostText} = unsavedTextSlice.selectors;
+export const {selectUnsavedItem, selectUnsavedItems, selectUnsavedPostText} =
+  unsavedTextSlice.selectors;
