@@ -42,7 +42,8 @@ export function useFollowUp(): (target: FollowUpTarget) => Promise<void> {
 
   return async ({shareId, itemId, contactId, recipientName}) => {
     const recipient = {recipientName, contactId, followUpShareId: shareId, isFollowUp: true};
-    const script = dispatch(findFollowUpScript(itemId));
+    // A script that asks about an earlier message would puzzle someone who got none.
+    const script = shareId !== null && dispatch(findFollowUpScript(itemId));
     if (!script) {
       openLibrary(recipient);
       return;

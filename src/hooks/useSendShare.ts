@@ -1,8 +1,9 @@
 import {createContext, useContext} from 'react';
+import {v4 as generateUuid} from 'uuid';
 import {showPendingToast, showSuccessToast} from '../components/toast';
 import type {Item, Version} from '../services/generated/api';
 import {selectItem} from '../services/library/library.slice';
-import {sendShare, startShare, type ShareOutcome} from '../services/shares/sendShare';
+import {sendOrQueueShare, sendShare, type ShareOutcome} from '../services/shares/sendShare';
 import type {ShareRequest} from '../services/shares/shareQueue.slice';
 import {useAppDispatch} from './useStore';
 
@@ -24,12 +25,12 @@ function reportOutcome(outcome: ShareOutcome): void {
 /**
  * Returns a function that opens the share sheet with a new share, or with the unsent one of
  * `queuedShareId`. A new share is queued if the server cannot be reached. Other failures reject.
- * It resolves to false if the user declined to add a value that the item needs.
+ * It resolves to the share's ID, or to null if the user declined to add a value that the item needs.
  */
 export function useSendShare(): (
   request: ShareRequest,
   queuedShareId?: string,
-) => Promise<boolean> {
+) => Promise<string | null> {
   const dispatch = useAppDispatch();
   const requestValues = useContext(RequestValuesContext);
 
@@ -37,12 +38,10 @@ export function useSendShare(): (
     const item = dispatch((_dispatch, getState) => selectItem(getState(), request.itemId));
     const version = item?.versions.find(({id}) => id === request.versionId) ?? item?.versions[0];
     if (item && !(await requestValues(item, version))) {
-      return false;
+      return null;
     }
-    const outcome = await dispatch(
-      queuedShareId ? sendShare(queuedShareId, request) : startShare(request),
-    );
-    reportOutcome(outcome);
-    return true;
+    const shareId = queuedShareId ?? generateUuid();
+    reportOutcome(await dispatch((queuedShareId ? sendShare : sendOrQueueShare)(shareId, request)));
+    return shareId;
   };
 }

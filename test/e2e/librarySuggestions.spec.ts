@@ -39,7 +39,7 @@ test('a recent recipient fills the name and shows the earlier share', async ({op
   const app = await openApp(leader);
   await openItem(app);
 
-  await pressButton(app, 'Dana');
+  await app.getByRole('tab', {name: /^Dana ·/}).click();
 
   await expect(getField(app, 'Who is it for?')).toHaveValue('Dana');
   await expect(getVisibleText(app, 'You sent Dana this today')).toBeVisible();
@@ -54,7 +54,7 @@ test("a member's recipients are not suggested to the leader", async ({openApp}) 
 
   await openItem(app);
 
-  await expect(app.getByRole('button', {name: 'Sam', exact: true})).toBeVisible();
+  await expect(app.getByRole('tab', {name: /^Sam ·/})).toBeVisible();
   await expect(app.getByText('Dana')).toHaveCount(0);
 });
 
@@ -68,10 +68,11 @@ test("Item Detail shows each version's results and marks the best", async ({open
   );
   await callApi(leader, 'PUT', `/shares/${shares[1].id}/conversion`);
   const app = await openApp(await createMember(leader));
-
   await openItem(app);
 
-  await expect(getVisibleText(app, '0 of 20 opened · 1 conversion')).toBeVisible();
+  await pressButton(app, /Results across your team/);
+
+  await expect(getVisibleText(app, '0 of 20 opened · 0 of 20 tapped · 1 conversion')).toBeVisible();
   await expect(getVisibleText(app, 'Works best').locator('../..')).toContainText('Direct');
 });
 
@@ -110,7 +111,9 @@ test.describe('a follow-up without a chosen script', () => {
 
   test('carries the name through the library and is logged', async ({openApp, page}) => {
     const {leader, share} = await sendFollowUp(openApp, page);
-    expect((await callApi(leader, 'GET', `/shares/${share.id}`)).followedUpAt).not.toBeNull();
+    await expect
+      .poll(async () => (await callApi(leader, 'GET', `/shares/${share.id}`)).followedUpAt)
+      .not.toBeNull();
   });
 
   test('does not apply to the next item', async ({openApp, page}) => {

@@ -38,8 +38,9 @@ test('browsing', async ({openApp}) => {
   await pressButton(app, /It costs too much/);
   await getVisibleText(app, 'Results across your team').waitFor();
   await captureScreen(app, 'item-detail');
+  await pressButton(app, /Results across your team/);
   await captureScreen(app, 'item-detail-results', getVisibleText(app, 'Results across your team'));
-  await pressButton(app, 'Dana');
+  await app.getByRole('tab', {name: /^Dana ·/}).click();
   await pressButton(app, 'Add to favorites');
   await captureScreen(app, 'item-detail-named');
   await pressButton(app, 'Remove from favorites');

@@ -15,6 +15,7 @@ function buildShare(overrides = {}) {
     slug: 'AbCd1234',
     url: 'https://pitchkey.example/s/AbCd1234',
     text: 'Hi Dana, look\n\nhttps://pitchkey.example/s/AbCd1234',
+    contactId: null,
     recipientName: 'Dana',
     channel: 'app',
     isSent: true,
@@ -22,6 +23,7 @@ function buildShare(overrides = {}) {
     followedUpAt: null,
     convertedAt: null,
     events: [],
+    clicks: [],
     ...overrides,
   };
 }

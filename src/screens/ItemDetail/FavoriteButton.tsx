@@ -1,6 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {reportFailure} from '../../hooks/reportFailure';
 import {
@@ -18,12 +17,9 @@ export function FavoriteButton({itemId}: {itemId: string}): ReactElement {
     <IconButton
       icon={Star}
       label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
-      color={isFavorite ? 'favorite' : 'textMuted'}
+      color={isFavorite ? 'favorite' : 'onBrand'}
       filled={isFavorite}
-      style={styles.button}
       onPress={() => reportFailure(isFavorite ? removeFavorite(itemId) : addFavorite(itemId))}
     />
   );
 }
-
-const styles = StyleSheet.create({button: {marginTop: -16, marginBottom: -10, marginRight: -10}});

@@ -1,114 +1,95 @@
-import {skipToken} from '@reduxjs/toolkit/query/react';
 import {FormikProvider} from 'formik';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShareIcon from 'lucide-react-native/icons/share';
-import {useEffect, useState, type ReactElement} from 'react';
-import {object} from 'yup';
+import {useState, type ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
 import {StackScreen} from '../../components/connected/AppScreen';
 import {RemovedScreen} from '../../components/connected/RemovedScreen';
 import {IconButton} from '../../components/IconButton';
 import {ScrollBody} from '../../components/ScreenBody';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {SubmitButton} from '../../components/SubmitButton';
-import {useForm} from '../../hooks/useForm';
-import {usePermission} from '../../hooks/usePermission.ts';
-import {useSendShare} from '../../hooks/useSendShare';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {limits} from '../../services/generated/limits';
+import {usePermission} from '../../hooks/usePermission';
+import {useAppSelector} from '../../hooks/useStore';
 import {selectCategory, selectItem} from '../../services/library/library.slice';
-import {followUpEnded, selectFollowUpRecipient} from '../../services/shares/followUp.slice';
-import {useGetItemResultsQuery} from '../../services/suggestions/suggestions.api';
-import {createTextSchema} from '../../utils/validation';
 import {RecipientBanner} from '../Library/RecipientBanner';
 import {useLibraryRefresh} from '../Library/useLibraryRefresh';
+import {ReportItemButton} from '../Report/ReportSheet';
 import type {ScreenProps} from '../routes';
 import {QueuedShares} from '../Shares/QueuedShares';
+import {FavoriteButton} from './FavoriteButton';
 import {ItemCard} from './ItemCard';
 import {RecipientPageButton} from './PreviewButtons';
 import {RecipientCard} from './RecipientCard';
+import {SharedReminderCard} from './SharedReminderCard';
+import {useShareForm} from './useShareForm';
 import {VersionResultsCard} from './VersionResults';
-
-const validationSchema = object({recipientName: createTextSchema('The name', limits.nameLength)});
 
 export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail'>): ReactElement {
   const {itemId} = route.params;
-  const dispatch = useAppDispatch();
-  const followUp = useAppSelector(selectFollowUpRecipient);
   const canEditLibrary = usePermission('editLibrary');
   const item = useAppSelector(state => selectItem(state, itemId));
   const category = useAppSelector(state => item && selectCategory(state, item.categoryId));
-  const isPublished = item?.status === 'published';
   const [versionId, setVersionId] = useState<string>();
   const version = item?.versions.find(({id}) => id === versionId) ?? item?.versions[0];
-  const resultsQuery = useGetItemResultsQuery(isPublished ? itemId : skipToken, {
-    // Other members' shares invalidate nothing on this phone.
-    refetchOnMountOrArgChange: true,
-  });
-  // The item may have been edited since the results were fetched.
-  const results = (item?.versions ?? []).flatMap(({id, label}) => {
-    const result = resultsQuery.currentData?.versions.find(other => other.versionId === id);
-    return result ? {...result, label} : [];
-  });
-  const refresh = useLibraryRefresh();
-  const sendShare = useSendShare();
-  const form = useForm({
-    initialValues: {recipientName: followUp?.recipientName ?? ''},
-    validationSchema,
-    async onSubmit(values) {
-      if (!(await sendShare({...followUp, ...values, itemId, versionId: version?.id}))) {
-        return;
-      }
-      // The next message is probably for someone else.
-      form.resetForm({values: {recipientName: ''}});
-    },
-  });
-  const recipientName = form.values.recipientName.trim();
-  const editItem = (): void => navigation.navigate('ItemEditor', {itemId});
-
-  const hasNameChanged = followUp !== null && recipientName !== (followUp.recipientName ?? '');
-  useEffect(() => {
-    if (hasNameChanged) {
-      dispatch(followUpEnded());
-    }
-  }, [dispatch, hasNameChanged]);
+  const {form, choice, lastRecipient} = useShareForm(itemId, version?.id);
+  const refreshLibrary = useLibraryRefresh();
 
   if (!item) {
     return <RemovedScreen title="Item removed" />;
   }
+  const isPublished = item.status === 'published';
+  const isShareable = isPublished && !item.isTeamOnly;
+  const editItem = (): void => navigation.navigate('ItemEditor', {itemId});
+
   return (
     <StackScreen
       title={category?.name ?? 'Library'}
       actions={
-        canEditLibrary && (
-          <IconButton icon={Pencil} label="Edit item" color="onBrand" onPress={editItem} />
-        )
+        <>
+          {canEditLibrary && (
+            <IconButton icon={Pencil} label="Edit item" color="onBrand" onPress={editItem} />
+          )}
+          {isPublished && <FavoriteButton itemId={itemId} />}
+        </>
       }>
-      <ScrollBody onRefresh={refresh}>
+      <ScrollBody onRefresh={refreshLibrary}>
+        {isShareable && <RecipientBanner hasChosenItem />}
         <ItemCard
           item={item}
           version={version}
-          result={results.find(result => result.versionId === version?.id)}
-          recipientName={recipientName}
+          recipientName={choice.name}
           onSelectVersion={setVersionId}
           onEdit={editItem}
         />
-        {isPublished && (
+        {lastRecipient && <SharedReminderCard key={lastRecipient.shareId} {...lastRecipient} />}
+        {isShareable && (
           <FormikProvider value={form}>
-            <RecipientBanner hasChosenItem />
-            <RecipientCard itemId={itemId} />
-            <QueuedShares itemId={itemId} />
-            <RecipientPageButton itemId={itemId} />
+            <RecipientCard itemId={itemId} choice={choice} />
           </FormikProvider>
         )}
-        {results.length > 1 && results.some(result => result.shareCount > 0) && (
-          <VersionResultsCard results={results} />
+        <QueuedShares itemId={itemId} />
+        {isShareable && (
+          <>
+            <VersionResultsCard item={item} />
+            <RecipientPageButton
+              itemId={itemId}
+              versionId={version?.id}
+              recipientName={choice.name}
+            />
+          </>
         )}
+        {!canEditLibrary && <ReportItemButton itemId={itemId} />}
       </ScrollBody>
-      {isPublished && (
+      {isShareable && (
         <ScreenFooter followsKeyboard>
+          {/* The field and its own error may be scrolled out of view. */}
+          {form.touched.recipientName && form.errors.recipientName !== undefined && (
+            <Banner message="Check the name, then share again." />
+          )}
           <SubmitButton
             form={form}
-            label={recipientName ? `Share with ${recipientName}` : 'Share'}
+            label={choice.name ? `Share with ${choice.name}` : 'Share'}
             icon={ShareIcon}
           />
         </ScreenFooter>

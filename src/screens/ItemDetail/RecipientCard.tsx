@@ -5,55 +5,41 @@ import User from 'lucide-react-native/icons/user';
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
-import {Chip, ChipRow} from '../../components/Chip';
 import {FormTextField} from '../../components/TextField';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useNow} from '../../hooks/useNow';
-import {
-  useGetLastShareQuery,
-  useGetSuggestionsQuery,
-} from '../../services/suggestions/suggestions.api';
-import {normalizeSearchText} from '../../utils/search';
+import {useGetLastShareQuery} from '../../services/suggestions/suggestions.api';
 import {formatDay} from '../../utils/time';
+import {ContactChips} from '../Contact/ContactChips';
+import type {ContactChoice} from '../Contact/useContactChoice';
 
-const MAX_SUGGESTION_COUNT = 8;
+interface Props {
+  itemId: string;
+  choice: ContactChoice;
+}
 
-function LastShareNote({itemId, name}: {itemId: string; name: string}): ReactElement | null {
+function LastShareNote({itemId, choice: {contact}}: Props): ReactElement | null {
   const now = useNow();
-  const settledName = useDebouncedValue(name);
   const {currentData: lastShare} = useGetLastShareQuery(
-    name && name === settledName ? {id: itemId, recipientName: name} : skipToken,
+    contact ? {id: itemId, contactId: contact.id} : skipToken,
   );
-  if (!lastShare) {
+  if (!contact || !lastShare) {
     return null;
   }
   const day = formatDay(lastShare.createdAt, now);
   const dayPhrase = /Today|Yesterday/.test(day) ? day.toLowerCase() : `on ${day}`;
-  return (
-    <Banner
-      tone="info"
-      icon={Clock}
-      message={`You sent ${lastShare.recipientName} this ${dayPhrase}`}
-    />
-  );
+  return <Banner tone="info" icon={Clock} message={`You sent ${contact.name} this ${dayPhrase}`} />;
 }
 
-/** The `recipientName` field of the enclosing form, with the user's recent recipients. */
-export function RecipientCard({itemId}: {itemId: string}): ReactElement {
-  const [{value}, , {setValue}] = useField<string>('recipientName');
-  const name = value.trim();
-  const typedText = normalizeSearchText(name);
-  const suggestedNames = (useGetSuggestionsQuery().data?.recentRecipientNames ?? [])
-    .filter(
-      recentName => recentName !== name && normalizeSearchText(recentName).includes(typedText),
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
+/** The `recipientName` field of the enclosing form, with the contacts that it may mean. */
+export function RecipientCard({itemId, choice}: Props): ReactElement {
+  const [, {error}, {setValue}] = useField<string>('recipientName');
   return (
     <Card>
       <FormTextField
         name="recipientName"
         label="Who is it for?"
         optional
+        error={error}
         icon={User}
         placeholder="First name"
         autoCapitalize="words"
@@ -61,14 +47,8 @@ export function RecipientCard({itemId}: {itemId: string}): ReactElement {
         autoCorrect={false}
         enterKeyHint="done"
       />
-      {suggestedNames.length > 0 && (
-        <ChipRow>
-          {suggestedNames.map(recentName => (
-            <Chip key={recentName} label={recentName} onPress={() => setValue(recentName)} />
-          ))}
-        </ChipRow>
-      )}
-      <LastShareNote itemId={itemId} name={name} />
+      <ContactChips choice={choice} onSelectName={setValue} />
+      <LastShareNote itemId={itemId} choice={choice} />
     </Card>
   );
 }

@@ -4,26 +4,37 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import moment from 'moment';
 import {useState, type ComponentProps, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {reportFailure, type MutationRequest} from '../../hooks/reportFailure';
+import {showErrorToast} from '../../components/toast';
+import type {MutationRequest} from '../../hooks/reportFailure';
+import {useAppDispatch} from '../../hooks/useStore';
 import type {Share} from '../../services/generated/api';
+import {getErrorMessage} from '../../services/problem';
 import {
   useMarkConversionMutation,
   useMarkFollowUpMutation,
   useUnmarkConversionMutation,
   useUnmarkFollowUpMutation,
 } from '../../services/shares/shares.api';
+import {verifyShareEdit, type EditCheck} from '../../services/shares/verifyShareEdit';
 import {getTimeZone} from '../../utils/timeZone';
 
-type RequestButtonProps = ComponentProps<typeof Button> & {sendRequest: () => MutationRequest};
+interface MarkButtonProps extends ComponentProps<typeof Button> {
+  shareId: string;
+  sendRequest: () => MutationRequest;
+  isEdited: EditCheck;
+}
 
-function RequestButton({sendRequest, ...props}: RequestButtonProps): ReactElement {
+function MarkButton({shareId, sendRequest, isEdited, ...props}: MarkButtonProps): ReactElement {
+  const dispatch = useAppDispatch();
   const [isBusy, setIsBusy] = useState(false);
   async function handlePress(): Promise<void> {
     setIsBusy(true);
-    await reportFailure(sendRequest());
+    await dispatch(verifyShareEdit(shareId, sendRequest(), isEdited)).catch(error =>
+      showErrorToast(getErrorMessage(error)),
+    );
     setIsBusy(false);
   }
-  return <Button {...props} busy={isBusy} onPress={handlePress} />;
+  return <Button {...props} variant="surface" busy={isBusy} onPress={handlePress} />;
 }
 
 export function MarkButtons({share, now}: {share: Share; now: number}): ReactElement {
@@ -37,30 +48,42 @@ export function MarkButtons({share, now}: {share: Share; now: number}): ReactEle
   return (
     <>
       {followedUpAt ? (
-        <RequestButton
+        <MarkButton
+          shareId={id}
           label="Undo follow-up"
           icon={Undo2}
-          variant="surface"
+
           sendRequest={() => unmarkFollowUp(id)}
+          isEdited={edited => edited?.followedUpAt === null}
         />
       ) : (
-        <RequestButton label="Mark followed up" icon={Check} sendRequest={() => markFollowUp(id)} />
+        <MarkButton
+          shareId={id}
+          label="Mark followed up"
+          icon={Check}
+          sendRequest={() => markFollowUp(id)}
+          isEdited={edited => Boolean(edited?.followedUpAt)}
+        />
       )}
       {convertedAt === null && (
-        <RequestButton
+        <MarkButton
+          shareId={id}
           label="Mark converted"
           icon={Trophy}
-          variant="surface"
+
           tone="success"
           sendRequest={() => markConversion(id)}
+          isEdited={edited => Boolean(edited?.convertedAt)}
         />
       )}
       {canUndoConversion && (
-        <RequestButton
+        <MarkButton
+          shareId={id}
           label="Undo conversion"
           icon={Undo2}
-          variant="surface"
+
           sendRequest={() => unmarkConversion({id, timeZone: getTimeZone()})}
+          isEdited={edited => edited?.convertedAt === null}
         />
       )}
     </>

@@ -3,9 +3,11 @@ import type {ReactElement} from 'react';
 import {object} from 'yup';
 import {FormSheet} from '../../components/connected/FormSheet';
 import {FormTextField} from '../../components/TextField';
+import {useAppDispatch} from '../../hooks/useStore';
 import type {Share} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
 import {useUpdateShareMutation} from '../../services/shares/shares.api';
+import {verifyShareEdit} from '../../services/shares/verifyShareEdit';
 import {createTextSchema} from '../../utils/validation';
 
 const validationSchema = object({recipientName: createTextSchema('The name', limits.nameLength)});
@@ -18,6 +20,13 @@ interface Props {
 
 export function RenameSheet({share, visible, onClose}: Props): ReactElement {
   const [updateShare] = useUpdateShareMutation();
+  const dispatch = useAppDispatch();
+
+  function saveName(shareChange: {recipientName: string}): Promise<void> {
+    const name = shareChange.recipientName.trim() || null;
+    const request = updateShare({id: share.id, shareChange});
+    return dispatch(verifyShareEdit(share.id, request, edited => edited?.recipientName === name));
+  }
 
   return (
     <FormSheet
@@ -26,7 +35,7 @@ export function RenameSheet({share, visible, onClose}: Props): ReactElement {
       saveLabel="Save name"
       savedValues={{recipientName: share.recipientName ?? ''}}
       validationSchema={validationSchema}
-      onSave={shareChange => updateShare({id: share.id, shareChange}).unwrap()}
+      onSave={saveName}
       onClose={onClose}>
       <FormTextField
         name="recipientName"

@@ -57,3 +57,30 @@ test('a deleted share says so', async () => {
   await openShareDetail();
   expect(await screen.findByText('Share removed')).toBeOnTheScreen();
 });
+
+test('a mark whose reply was lost is not reported as a failure', async () => {
+  serveShare();
+  const convertedAt = new Date().toISOString();
+  server.setReply('PUT /shares/share-1/conversion', () => serveShare({convertedAt}), 502);
+  await openShareDetail();
+
+  await pressLabel('Mark converted');
+
+  await screen.findByLabelText('Undo conversion');
+  expect(screen.queryByText(/can't reach Pitchkey/)).not.toBeOnTheScreen();
+});
+
+test('a tap is the reason to follow up, and is in the timeline', async () => {
+  serveShare({clicks: [{kind: 'button', label: 'Order now', clickedAt: '2027-01-04T13:05:00Z'}]});
+  await openShareDetail();
+  await screen.findByText('Good time to follow up. Dana tapped “Order now”.');
+  expect(screen.getByText('Tapped Order now')).toBeOnTheScreen();
+});
+
+test('a PDF shows the pages that were read', async () => {
+  const events = [{id: 'event-1', openedAt: '2027-01-04T13:00:00Z', viewedPageCount: 9}];
+  serveShare({viewedPageCount: 9, pageCount: 12, events});
+  await openShareDetail();
+  await screen.findByText('Read 9 of 12 pages');
+  expect(screen.getByLabelText('Read')).toHaveAccessibilityValue({now: 75});
+});

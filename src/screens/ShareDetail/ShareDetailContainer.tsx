@@ -6,14 +6,19 @@ import {LoadFailure} from '../../components/connected/LoadFailure';
 import {RefreshErrorBanner} from '../../components/connected/RefreshErrorBanner';
 import {EmptyState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScreenBody';
+import {ScreenFooter} from '../../components/ScreenFooter';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useNow} from '../../hooks/useNow';
+import {useAppDispatch} from '../../hooks/useStore';
 import {hasProblemCode} from '../../services/problem';
 import {useDeleteOpenEventMutation, useGetShareQuery} from '../../services/shares/shares.api';
+import {verifyShareEdit} from '../../services/shares/verifyShareEdit';
 import {NotificationPrompt} from '../Home/NotificationPrompt';
 import type {ScreenProps} from '../routes';
 import {getRecipientLabel} from '../Shares/ShareRow';
+import {ContactLinkCard} from './ContactLinkCard';
+import {FollowUpButton} from './FollowUpButton';
 import {MarkButtons} from './MarkButtons';
 import {ShareMenuButton} from './ShareMenuButton';
 import {SummaryCard, SummarySkeleton} from './SummaryCard';
@@ -25,6 +30,7 @@ export function ShareDetailContainer({
   route,
 }: ScreenProps<'ShareDetail'>): ReactElement {
   const {shareId} = route.params;
+  const dispatch = useAppDispatch();
   const [runAction] = useConfirmedAction();
   const now = useNow();
   const {currentData, error, isFetching, refetch} = useGetShareQuery(shareId);
@@ -38,7 +44,14 @@ export function ShareDetailContainer({
       title: 'Did you open it yourself?',
       message: "This open and anything watched during it won't count anymore.",
       confirmLabel: 'That was me',
-      perform: () => deleteOpenEvent({id: shareId, eventId}).unwrap(),
+      perform: () =>
+        dispatch(
+          verifyShareEdit(
+            shareId,
+            deleteOpenEvent({id: shareId, eventId}),
+            edited => !edited?.events.some(({id}) => id === eventId),
+          ),
+        ),
     });
   }
 
@@ -53,6 +66,7 @@ export function ShareDetailContainer({
             now={now}
             onPressOpen={confirmOwnOpen}
           />
+          <ContactLinkCard share={share} />
           <MarkButtons share={share} now={now} />
           {share.status === 'sent' && <NotificationPrompt />}
         </>
@@ -84,6 +98,11 @@ export function ShareDetailContainer({
       title={share ? getRecipientLabel(share) : 'Share'}
       actions={share && <ShareMenuButton share={share} />}>
       <ScrollBody onRefresh={refetch}>{renderContent()}</ScrollBody>
+      {share && (
+        <ScreenFooter>
+          <FollowUpButton share={share} />
+        </ScreenFooter>
+      )}
     </StackScreen>
   );
 }

@@ -12,12 +12,26 @@ import {Text} from '../../components/Text';
 import type {ShareDetail} from '../../services/generated/api';
 import {radius, useColors} from '../../theme';
 import {describeItemType} from '../Library/itemTypes';
+import {formatPagesRead} from '../Shares/formatPagesRead';
 import {getItemTitle} from '../Shares/ShareRow';
 import {describeEngagement} from './describeEngagement';
 
 function EngagementRing({share}: {share: ShareDetail}): ReactElement {
   const colors = useColors();
-  const {item, maxWatchPct, openCount} = share;
+  const {item, maxWatchPct, openCount, viewedPageCount, pageCount} = share;
+  if (viewedPageCount > 0 && pageCount !== null) {
+    return (
+      <ProgressRing
+        percent={(100 * viewedPageCount) / pageCount}
+        color={colors.chartWatched}
+        value={viewedPageCount}
+        suffix={`/${pageCount}`}
+        caption="pages"
+        label="Read"
+        valueText={formatPagesRead(viewedPageCount, pageCount)}
+      />
+    );
+  }
   if (item?.type === 'video' || maxWatchPct > 0) {
     return (
       <ProgressRing

@@ -1,5 +1,7 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
+import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Play from 'lucide-react-native/icons/play';
 import Send from 'lucide-react-native/icons/send';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -23,6 +25,8 @@ const appearanceByKind: Record<TimelineEntry['kind'], IconAppearance> = {
   sent: {icon: Send, tone: 'neutral'},
   opened: {icon: Eye, tone: 'info'},
   watched: {icon: Play, tone: 'accent'},
+  read: {icon: BookOpen, tone: 'accent'},
+  clicked: {icon: MousePointerClick, tone: 'success'},
   followedUp: {icon: Check, tone: 'warning'},
   converted: {icon: Trophy, tone: 'success'},
 };

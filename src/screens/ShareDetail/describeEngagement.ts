@@ -1,4 +1,5 @@
 import type {ShareDetail} from '../../services/generated/api';
+import {formatPagesRead} from '../Shares/formatPagesRead';
 
 const MOSTLY_WATCHED_PCT = 70;
 
@@ -23,6 +24,13 @@ function hasWatchedOnReturn({events, openCount, maxWatchPct}: ShareDetail): bool
 export function describeEngagement(share: ShareDetail): string {
   const {recipientName, openCount, maxWatchPct} = share;
   const name = recipientName ?? 'They';
+  const [latestClick] = share.clicks;
+  if (latestClick) {
+    return `${name} tapped “${latestClick.label}”.`;
+  }
+  if (share.viewedPageCount > 0) {
+    return `${name} read ${formatPagesRead(share.viewedPageCount, share.pageCount)}.`;
+  }
   if (maxWatchPct === 0) {
     return openCount > 1 ? `${name} came back for another look.` : `${name} opened it.`;
   }

@@ -1,20 +1,30 @@
 import type {ShareDetail} from '../../services/generated/api';
 import {formatCount} from '../../utils/text';
+import {formatPagesRead} from '../Shares/formatPagesRead';
 
 export interface TimelineEntry {
-  kind: 'sent' | 'opened' | 'watched' | 'followedUp' | 'converted';
+  kind: 'sent' | 'opened' | 'watched' | 'read' | 'clicked' | 'followedUp' | 'converted';
   title: string;
   time: string;
   /** Set on a single open, which the user can remove. */
   eventId?: string;
 }
 
-function listOpenEntries({events, openCount, firstOpenedAt}: ShareDetail): TimelineEntry[] {
+function listOpenEntries({
+  events,
+  openCount,
+  firstOpenedAt,
+  pageCount,
+}: ShareDetail): TimelineEntry[] {
   const omittedCount = openCount - events.length;
   const entries: TimelineEntry[] = [];
-  events.forEach(({id, openedAt, watchPct}, index) => {
+  events.forEach(({id, openedAt, watchPct, viewedPageCount}, index) => {
     if (watchPct) {
       entries.push({kind: 'watched', title: `Watched ${watchPct}%`, time: openedAt});
+    }
+    if (viewedPageCount) {
+      const title = `Read ${formatPagesRead(viewedPageCount, pageCount)}`;
+      entries.push({kind: 'read', title, time: openedAt});
     }
     const isFirstOpen = index === events.length - 1 && omittedCount <= 0;
     entries.push({
@@ -42,6 +52,9 @@ export function listTimelineEntries(share: ShareDetail): TimelineEntry[] {
   }
   if (share.followedUpAt) {
     entries.push({kind: 'followedUp', title: 'You followed up', time: share.followedUpAt});
+  }
+  for (const {label, clickedAt} of share.clicks) {
+    entries.push({kind: 'clicked', title: `Tapped ${label}`, time: clickedAt});
   }
   entries.push(...listOpenEntries(share), {
     kind: 'sent',

@@ -8,9 +8,10 @@ import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import type {Share} from '../../services/generated/api';
 import {useColors, useIsTextLarge} from '../../theme';
+import {formatPagesRead} from './formatPagesRead';
 
-/** Fits "Watched 100%" at the default text size. */
-const STATUS_WIDTH = 116;
+/** Fits "Read 9 of 12 pages" at the default text size. */
+const STATUS_WIDTH = 156;
 
 function StatusBadge({
   share,
@@ -18,6 +19,10 @@ function StatusBadge({
 }: Pick<Props, 'share' | 'showsConversion'>): ReactElement {
   if (showsConversion && share.convertedAt) {
     return <Badge label="Converted" tone="success" />;
+  }
+  if (share.viewedPageCount > 0) {
+    const label = `Read ${formatPagesRead(share.viewedPageCount, share.pageCount)}`;
+    return <Badge label={label} tone="accent" />;
   }
   switch (share.status) {
     case 'watched':

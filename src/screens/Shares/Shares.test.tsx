@@ -152,3 +152,9 @@ test('a failed first page can be retried', async () => {
 
   expect(await screen.findByText('Person 0')).toBeOnTheScreen();
 });
+
+test("a PDF's row shows the pages that were read", async () => {
+  serveShares([{...buildShares(1)[0], status: 'opened', viewedPageCount: 9, pageCount: 12}]);
+  await openShares();
+  expect(screen.getByText('Read 9 of 12 pages')).toBeOnTheScreen();
+});

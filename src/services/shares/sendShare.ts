@@ -1,4 +1,3 @@
-import {v4 as generateUuid} from 'uuid';
 import type {Problem} from '../generated/api';
 import {hasProblemCode} from '../problem';
 import {selectIsOnline} from '../realtime/connectivity.slice';
@@ -44,10 +43,12 @@ export function sendShare(id: string, request: ShareRequest): AppThunk<Promise<S
   };
 }
 
-/** A new attempt with its own ID. It is queued if the server cannot be reached. */
-export function startShare(request: ShareRequest): AppThunk<Promise<ShareOutcome>> {
+/** Starts the new attempt `id`, and queues it if the server cannot be reached. */
+export function sendOrQueueShare(
+  id: string,
+  request: ShareRequest,
+): AppThunk<Promise<ShareOutcome>> {
   return async (dispatch, getState) => {
-    const id = generateUuid();
     if (selectIsOnline(getState())) {
       try {
         return await dispatch(sendShare(id, request));
