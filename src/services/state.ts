@@ -18,12 +18,14 @@ import {followUpSlice} from './shares/followUp.slice';
 import {shareQueueSlice} from './shares/shareQueue.slice';
 import {suggestionsSlice} from './suggestions/suggestions.slice';
 import {unsavedTextSlice} from './unsavedText/unsavedText.slice';
+import {conversionsSlice} from './uploads/conversions.slice';
 import {uploadsSlice} from './uploads/uploads.slice';
 
 /** The store's reducers before persistence wraps them, declared here so that services have types. */
 export const reducers = {
   api: baseApi.reducer,
   connectivity: connectivitySlice.reducer,
+  conversions: conversionsSlice.reducer,
   feed: feedSlice.reducer,
   followUp: followUpSlice.reducer,
   library: librarySlice.reducer,

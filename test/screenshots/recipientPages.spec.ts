@@ -8,7 +8,7 @@ import {
   shareDemoItem,
   uploadFile,
 } from '../e2e/support/media';
-import {captureScreen, captureWithText, failRequests} from './support/capture';
+import {captureScreen, failRequests} from './support/capture';
 
 async function capturePage(page, url: string, name: string) {
   await page.goto(url, {waitUntil: 'networkidle'});
@@ -63,9 +63,10 @@ test('recipient page: a playing video', async ({page}) => {
 });
 
 test('recipient page: a PDF that fails to load', async ({page}) => {
-  await failRequests(page, /document\.pdf/);
+  await failRequests(page, /\.webp/);
   await page.goto((await shareDemoItem('pdf')).url);
-  await captureWithText(page, /We couldn't show every page/, 'recipient-pdf-error');
+  await expect(page.locator('#page-1')).toHaveAttribute('data-status');
+  await captureScreen(page, 'recipient-pdf-error');
 });
 
 test('recipient page: an expired preview', async ({page}) => {

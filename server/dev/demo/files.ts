@@ -20,10 +20,27 @@ const priceGuide = composePdf([
       'Regular: 2 bags a month, $34',
       'Household: 4 bags a month, $62',
     ],
+    links: [{label: 'See how to order', target: 4}],
   },
   {
     heading: 'Always included',
     lines: ['Free delivery', 'Roasted the day before it ships', 'Skip or stop at any time'],
+  },
+  {
+    heading: 'The roasts',
+    lines: [
+      'Morning: light, with citrus',
+      'Everyday: medium, with cocoa',
+      'Evening: dark, and decaf',
+    ],
+  },
+  {
+    heading: 'How to order',
+    lines: ['Pick a plan and a roast', 'Your first bag ships in two days'],
+    links: [
+      {label: 'Order the starter plan', target: 'https://example.com/starter'},
+      {label: 'Ask us a question', target: 'mailto:hello@example.com'},
+    ],
   },
 ]);
 

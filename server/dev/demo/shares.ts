@@ -13,6 +13,7 @@ import {describeShareHistory, type DemoHabits, type DemoShare} from './shareHist
 interface Content {
   itemId: string;
   itemType: ItemType;
+  pageCount: number | null;
   versionId: string | null;
 }
 
@@ -45,7 +46,12 @@ function getHabits(email: string | null, memberIndex: number): DemoHabits {
 
 function listContents(database: Database, teamId: string): Promise<Content[]> {
   return database
-    .select({itemId: items.id, itemType: items.type, versionId: versions.id})
+    .select({
+      itemId: items.id,
+      itemType: items.type,
+      pageCount: items.pageCount,
+      versionId: versions.id,
+    })
     .from(items)
     .leftJoin(versions, eq(versions.itemId, items.id))
     .where(and(eq(items.teamId, teamId), eq(items.status, 'published')))
@@ -61,11 +67,18 @@ function selectContent(contents: Content[], itemType: ItemType, index: number): 
   return content;
 }
 
+/** A reader gets as far into a PDF as a viewer would into a video. */
+function describeReading(pageCount: number | null, watchPct = 0): object {
+  const viewedPageCount = Math.ceil(((pageCount ?? 0) * watchPct) / 100);
+  const viewedPageNumbers = Array.from({length: viewedPageCount}, (_, index) => index + 1);
+  return viewedPageCount > 0 ? {viewedPageNumbers, viewedPageCount, pageCount} : {};
+}
+
 function buildRows(
   owner: {userId: string; teamId: string},
   {recipientName, createdAt, opens, followedUpAt, convertedAt}: DemoShare,
   contactId: string | null | undefined,
-  {itemId, itemType, versionId}: Content,
+  {itemId, itemType, pageCount, versionId}: Content,
   index: number,
 ): ShareRows {
   const shareId = randomUUID();
@@ -74,6 +87,7 @@ function buildRows(
     openedAt,
     userAgentClass: 'human' as const,
     watchPct: itemType === 'video' ? watchPct : undefined,
+    ...describeReading(pageCount, watchPct),
   }));
   const activityTimes = [
     ['share', createdAt],
@@ -95,6 +109,7 @@ function buildRows(
       lastOpenedAt: opens.at(-1)?.openedAt,
       openCount: opens.length,
       maxWatchPct: Math.max(0, ...events.map(event => event.watchPct ?? 0)),
+      ...describeReading(pageCount, opens[0]?.watchPct),
       followedUpAt,
       convertedAt,
     },

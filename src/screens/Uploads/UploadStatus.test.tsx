@@ -77,3 +77,11 @@ test('dismissing an upload that could resume asks first', async () => {
   await pressLabel('Discard upload');
   await waitFor(() => expect(fileSystem.files.size).toBe(0));
 });
+
+test("the conversion's progress replaces the bare label", async () => {
+  await openDraft(PROCESSING_UPLOAD);
+
+  await server.emitEvent('upload:progress', {uploadId: PROCESSING_UPLOAD.id, progressPct: 40});
+
+  expect(await screen.findAllByText('Processing 40%')).not.toEqual([]);
+});

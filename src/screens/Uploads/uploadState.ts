@@ -5,6 +5,7 @@ import type {Item} from '../../services/generated/api';
 import {selectItem} from '../../services/library/library.slice';
 import {selectIsOnline} from '../../services/realtime/connectivity.slice';
 import type {RootState} from '../../services/state';
+import {selectConversionPercent} from '../../services/uploads/conversions.slice';
 import {selectRunningJob} from '../../services/uploads/uploadJobs';
 import {
   selectPictureJobs,
@@ -72,11 +73,20 @@ function selectGalleryState(state: RootState, jobs: UploadJob[]): UploadState | 
   return {label: tone === 'info' ? `Uploading ${position}` : label, tone, message};
 }
 
-function describeServerState({type, upload, status}: Item): UploadState | undefined {
+function selectServerState(
+  state: RootState,
+  {type, upload, status}: Item,
+): UploadState | undefined {
   switch (upload?.status) {
     case 'processing': {
       const message = "We're getting it ready for any phone. You can leave this screen.";
-      return {label: 'Processing', tone: 'info', message};
+      const percent = selectConversionPercent(state, upload.id);
+      return {
+        percent,
+        label: percent ? `Processing ${percent}%` : 'Processing',
+        tone: 'info',
+        message,
+      };
     }
     case 'failed': {
       const message = upload.errorMessage ?? "That file couldn't be used.";
@@ -110,7 +120,7 @@ function selectUploadState(
     return selectJobState(state, pictureJobs[0]);
   }
   const item = selectItem(state, itemId);
-  return selectGalleryState(state, pictureJobs) ?? (item && describeServerState(item));
+  return selectGalleryState(state, pictureJobs) ?? (item && selectServerState(state, item));
 }
 
 /** What a leader should know about the item's files or its thumbnail, if anything. */

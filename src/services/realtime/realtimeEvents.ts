@@ -1,5 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 import type {
+  ConversionProgress,
   LibraryChange,
   Post,
   PostDeletion,
@@ -13,6 +14,9 @@ import type {
 /** The socket connected. Events sent before that are lost, so listeners refetch. */
 export const realtimeConnected = createAction('realtime/connected');
 
+export const conversionProgressReceived = createAction<ConversionProgress>(
+  'realtime/conversionProgressReceived',
+);
 export const libraryChangeReceived = createAction<LibraryChange>('realtime/libraryChangeReceived');
 export const postReceived = createAction<Post>('realtime/postReceived');
 export const postDeletionReceived = createAction<PostDeletion>('realtime/postDeletionReceived');
@@ -33,4 +37,5 @@ export const actionsByEventName = {
   'share:clicked': shareClickReceived,
   'share:opened': shareProgressReceived,
   'team:updated': teamChangeReceived,
+  'upload:progress': conversionProgressReceived,
 };

@@ -36,13 +36,17 @@ export async function uploadFile(leader, metadata: Record<string, string>, conte
   expect(response.status).toBe(201);
 }
 
-export async function createVideoItem(leader, content: Buffer, overrides = {}) {
-  const item = await createItem(leader, {type: 'video', title: 'Customer story', ...overrides});
+export async function createFileItem(leader, type: string, content: Buffer, overrides = {}) {
+  const item = await createItem(leader, {type, title: 'Customer story', ...overrides});
   await uploadFile(leader, {uploadType: 'item', itemId: item.id}, content);
   await expect
     .poll(async () => (await callApi(leader, 'GET', '/library')).items, {timeout: 60_000})
     .toContainEqual(expect.objectContaining({id: item.id, status: 'published'}));
   return item;
+}
+
+export function createVideoItem(leader, content: Buffer, overrides = {}) {
+  return createFileItem(leader, 'video', content, overrides);
 }
 
 /** Returns the demo member's untracked page of the first demo item of `type`. */
