@@ -2,8 +2,15 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {calculatePercent} from '../../src/modules/stats/percent.ts';
 import {insertActivities} from '../support/activities.ts';
-import {createItem, createLeader, createMember, createShare} from '../support/factories.ts';
+import {
+  createItem,
+  createLeader,
+  createMember,
+  createShare,
+  PHONE_USER_AGENT,
+} from '../support/factories.ts';
 import {insertMembers} from '../support/teams.ts';
+import {anonymousClient} from '../support/testServer.ts';
 import {MIDDAY_TIME_ZONE} from '../support/timeZone.ts';
 
 async function getStats(leader, path, query = {}) {
@@ -50,6 +57,23 @@ test('search finds a member beyond the first page', async () => {
   await insertMembers(leader.team, 60);
   await createMember(leader, 'Zoë');
   expect(await listNames(leader, {search: 'zoe'})).toEqual(['Zoë']);
+});
+
+test('a share with several taps counts once in the tap rates', async () => {
+  const leader = await createLeader();
+  const item = await createItem(leader);
+  const [{slug}] = await Promise.all([1, 2, 3, 4].map(() => createShare(leader, item)));
+  for (const kind of ['interest', 'interest']) {
+    await anonymousClient
+      .post(`/s/${slug}/clicks`)
+      .set('User-Agent', PHONE_USER_AGENT)
+      .send({kind})
+      .expect(204);
+  }
+  expect(await getStats(leader, 'team')).toMatchObject({
+    members: [{clickedCount: 1, clickRatePct: 25}],
+    items: [{clickedCount: 1, clickRatePct: 25}],
+  });
 });
 
 test('a past week omits those who had not joined', async () => {

@@ -50,7 +50,9 @@ test('a web address in a post opens on a press', async () => {
 
 test('a member can neither post nor delete', async () => {
   await openLoadedFeed();
-  expect(screen.queryByLabelText(/Record a voice note|Delete post/)).not.toBeOnTheScreen();
+  await pressLabel('Post options');
+  await screen.findByText('Report post');
+  expect(screen.queryByText(/Share an update|Delete post/)).not.toBeOnTheScreen();
 });
 
 test('feed:post shows the new post first', async () => {
@@ -125,7 +127,8 @@ test.each([
 test('deleting a post asks first', async () => {
   server.setReply('GET /me', buildAccount('leader'));
   await openLoadedFeed();
-  await pressLabel('Delete post');
+  await pressLabel('Post options');
+  await pressText('Delete post');
   await screen.findByText('Delete this post?');
   expect(server.getRequests('DELETE /posts/post-1')).toEqual([]);
 });

@@ -65,6 +65,83 @@ test('a retry sends the same post ID', async () => {
   expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
+describe('after a lost reply', () => {
+  /** The server's posts, by ID. */
+  let postsById;
+  function servePosting(status) {
+    const storePost = ({body}) => (postsById[body.id] = buildPost({...body, authorId: 'user-1'}));
+    server.setReply('POST /posts', storePost, status);
+  }
+
+  beforeEach(async () => {
+    postsById = {};
+    servePosting(502);
+    await submitText('Call at 8');
+    await screen.findByText(/can't reach Pitchkey/);
+    servePosting(201);
+  });
+
+  async function restartApp() {
+    await waitFor(() => expect(getStoredText(platform)).toContain(Object.keys(postsById)[0]));
+    await screen.unmountAsync();
+    renderApp(platform);
+    await pressLabel('Feed');
+  }
+
+  async function postEditedText() {
+    await fillField('Your update', 'Call at 9');
+    await pressLabel('Post to the team');
+    await screen.findByText('Call at 9');
+  }
+
+  test('an edit and a retry leave one post', async () => {
+    await postEditedText();
+    expect(Object.values(postsById)).toMatchObject([{text: 'Call at 9'}]);
+  });
+
+  test('a restart, an edit and a retry leave one post', async () => {
+    await restartApp();
+    await pressText('Draft: Call at 8');
+    await postEditedText();
+    expect(Object.values(postsById)).toMatchObject([{text: 'Call at 9'}]);
+  });
+
+  test('a post that turns up in the feed is no longer a draft, and the next is separate', async () => {
+    server.setReply('GET /posts', () => buildPostPage(Object.values(postsById)));
+    await restartApp();
+    await pressText('Share an update');
+    await postEditedText();
+    expect(Object.values(postsById)).toMatchObject([{text: 'Call at 8'}, {text: 'Call at 9'}]);
+  });
+
+  test('discarding says that the team may have the post', async () => {
+    await pressLabel('Back');
+    expect(await screen.findByText(/may have reached your team/)).toBeOnTheScreen();
+  });
+});
+
+test('a post that is discarded while it is sent is reported once it arrives', async () => {
+  let sendReply;
+  const reply = new Promise(resolve => (sendReply = resolve));
+  server.setReply('POST /posts', () => reply, 201);
+  await submitText('Well done');
+  await pressLabel('Back');
+  await screen.findByText(/may have reached your team/);
+  await pressLabel('Discard');
+  sendReply(buildPost());
+  expect(await screen.findByText('Your post reached the team.')).toBeOnTheScreen();
+});
+
+test('an attached item is posted with the text', async () => {
+  server.setReply('POST /posts', ({body}) => buildPost(body), 201);
+  await pressText('Share an update');
+  await fillField('Your update', 'Send this');
+  await pressLabel('Attach an item');
+  await pressText('First hello');
+  await pressLabel('Post to the team');
+  expect(await screen.findByLabelText('Share First hello')).toBeOnTheScreen();
+});
+
 test('posting is disabled while recording', async () => {
   await recordUntil(5);
   await fillField('Your update', 'Well done');

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildAccount} from '../../../test/support/fixtures';
-import {buildPostPage, buildVoicePost} from '../../../test/support/posts';
+import {buildPost, buildPostPage, buildVoicePost} from '../../../test/support/posts';
 import {pressLabel, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 
@@ -114,6 +114,40 @@ test('a playback error is shown', async () => {
   await playNextNote();
   fireEvent(screen.getByTestId('audio-player'), 'error');
   expect(screen.getByText(/didn't play/)).toBeOnTheScreen();
+});
+
+test('a note that hangs gives up, and says so', async () => {
+  await playNextNote();
+  jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
+  fireEvent(screen.getByTestId('audio-player'), 'progress', 9);
+  act(() => jest.advanceTimersByTime(15_000));
+  jest.useRealTimers();
+  expect(screen.getByText(/didn't play/)).toBeOnTheScreen();
+});
+
+test('a note keeps playing when a refresh no longer holds its post', async () => {
+  await playNextNote(8);
+  server.setReply('GET /posts', buildPostPage([buildPost({id: 'newer', text: 'Newer'})]));
+  server.disconnectSockets();
+  await screen.findByText('Newer');
+  expect(getPlayerProps().isPaused).toBe(false);
+  expect(screen.getByText('0:08 / 0:20')).toBeOnTheScreen();
+});
+
+test('a note on Home keeps playing when a post arrives', async () => {
+  await pressLabel('Home');
+  await playNextNote(8);
+  const post = buildPost({id: 'newer', createdAt: '2100-01-01T00:00:00Z'});
+  server.setReply('GET /posts', buildPostPage([post, buildVoicePost('first')]));
+  await server.emitEvent('feed:post', post);
+  await screen.findByLabelText('Feed, 1 unread');
+  expect(getPlayerProps().isPaused).toBe(false);
+});
+
+test('a deleted note stops', async () => {
+  await playNextNote();
+  await server.emitEvent('feed:deleted', {postId: 'first'});
+  await waitFor(() => expect(queryPlayer()).not.toBeOnTheScreen());
 });
 
 test('leaving the tab stops playback', async () => {

@@ -13,11 +13,14 @@ import {activityMetrics} from './activityMetrics';
 export const COUNT_COLUMN_WIDTH = metrics.touchTarget;
 const MIN_WIDTH_FOR_AVATAR = 360;
 
-function describeMember({isActive, openRatePct}: MemberStats): string {
+function describeMember({isActive, openRatePct, clickRatePct}: MemberStats): string {
   if (!isActive) {
     return 'Left the team';
   }
-  return openRatePct === null ? 'No shares' : `${openRatePct}% opened`;
+  if (openRatePct === null) {
+    return 'No shares';
+  }
+  return `${openRatePct}% opened${clickRatePct ? `, ${clickRatePct}% tapped` : ''}`;
 }
 
 export const MemberStatsRow = memo(function MemberStatsRowView({
@@ -42,7 +45,11 @@ export const MemberStatsRow = memo(function MemberStatsRowView({
         subtitle={subtitle}
         leading={
           width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
-            <Avatar name={member.isActive ? member.displayName : null} size={36} />
+            <Avatar
+              name={member.isActive ? member.displayName : null}
+              photoPath={member.photoPath}
+              size={36}
+            />
           )
         }
         trailing={

@@ -2100,6 +2100,7 @@ export type MemberStats = {
   userId: string;
   /** "Former member" for a deleted account */
   displayName: string;
+  photoPath: string | null;
   /** False for someone who is no longer on the team */
   isActive: boolean;
   shareCount: number;
@@ -2109,6 +2110,10 @@ export type MemberStats = {
   openedCount: number;
   /** Null without shares */
   openRatePct: number | null;
+  /** How many of the week's shares had a button tapped */
+  clickedCount: number;
+  /** Null without shares */
+  clickRatePct: number | null;
 };
 export type ItemStats = {
   /** Null for the row that sums all deleted items */
@@ -2118,6 +2123,9 @@ export type ItemStats = {
   shareCount: number;
   openedCount: number;
   openRatePct: number;
+  /** How many shares had a button tapped */
+  clickedCount: number;
+  clickRatePct: number;
   /** How many shares had any of the video played */
   watchedCount: number;
   /** Null unless the item is a video */

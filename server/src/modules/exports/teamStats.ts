@@ -13,6 +13,8 @@ const memberHeaders = {
   openRatePct: 'open rate (%)',
   followUpCount: 'follow-ups',
   conversionCount: 'conversions',
+  clickedCount: 'tapped',
+  clickRatePct: 'tap rate (%)',
 };
 
 const itemHeaders = {
@@ -24,6 +26,8 @@ const itemHeaders = {
   watchedCount: 'watched',
   watchRatePct: 'watch rate (%)',
   averageWatchPct: 'average watched (%)',
+  clickedCount: 'tapped',
+  clickRatePct: 'tap rate (%)',
 };
 
 /** Small enough that reading and formatting a batch does not delay other requests. */

@@ -5,7 +5,12 @@ import {isSharedItem, shares} from '../../db/schema/shares.ts';
 import {countWhere} from './activityCounts.ts';
 import {calculatePercent} from './percent.ts';
 import type {ItemStats} from './schemas.ts';
-import {filterShares, openedCountColumn, type TeamPeriod} from './teamPeriod.ts';
+import {
+  clickedCountColumn,
+  filterShares,
+  openedCountColumn,
+  type TeamPeriod,
+} from './teamPeriod.ts';
 
 export async function listItemStats(database: Database, period: TeamPeriod): Promise<ItemStats[]> {
   const isWatched = sql`${shares.maxWatchPct} > 0`;
@@ -15,6 +20,7 @@ export async function listItemStats(database: Database, period: TeamPeriod): Pro
       itemId: items.id,
       shareCount: count().as('share_count'),
       openedCount: openedCountColumn,
+      clickedCount: clickedCountColumn,
       watchedCount: countWhere(isWatched).as('watched_count'),
       averageWatchPct: sql<
         number | null
@@ -39,6 +45,7 @@ export async function listItemStats(database: Database, period: TeamPeriod): Pro
       type: items.type,
       shareCount: counts.shareCount,
       openedCount: counts.openedCount,
+      clickedCount: counts.clickedCount,
       watchedCount: counts.watchedCount,
       averageWatchPct: counts.averageWatchPct,
       readCount: counts.readCount,
@@ -51,6 +58,7 @@ export async function listItemStats(database: Database, period: TeamPeriod): Pro
   return rows.map(row => ({
     ...row,
     openRatePct: calculatePercent(row.openedCount, row.shareCount),
+    clickRatePct: calculatePercent(row.clickedCount, row.shareCount),
     watchRatePct: row.type === 'video' ? calculatePercent(row.watchedCount, row.shareCount) : null,
     readRatePct: row.type === 'pdf' ? calculatePercent(row.readCount, row.shareCount) : null,
   }));

@@ -4,12 +4,19 @@ import {users} from '../../db/schema/accounts.ts';
 import {activities, shares} from '../../db/schema/shares.ts';
 import {memberships} from '../../db/schema/teams.ts';
 import {buildSearchKey} from '../../db/searchKey.ts';
+import {getPicturePath} from '../media/pictures.ts';
 import {filterByName} from '../teams/listMembers.ts';
 import {filterByStatus} from '../teams/members.ts';
 import {activityCountColumns, filterByPeriod} from './activityCounts.ts';
 import {calculatePercent} from './percent.ts';
 import type {MemberStats, MemberStatsPage, MemberStatsQuery} from './schemas.ts';
-import {filterShares, getTeamWeek, openedCountColumn, type TeamPeriod} from './teamPeriod.ts';
+import {
+  clickedCountColumn,
+  filterShares,
+  getTeamWeek,
+  openedCountColumn,
+  type TeamPeriod,
+} from './teamPeriod.ts';
 
 const PAGE_SIZE = 50;
 
@@ -44,7 +51,11 @@ export async function listMemberStats(
     .groupBy(activities.userId)
     .as('counts');
   const opens = database
-    .select({userId: shares.userId, openedCount: openedCountColumn})
+    .select({
+      userId: shares.userId,
+      openedCount: openedCountColumn,
+      clickedCount: clickedCountColumn,
+    })
     .from(shares)
     .where(filterShares(period))
     .groupBy(shares.userId)
@@ -55,11 +66,13 @@ export async function listMemberStats(
     .select({
       userId: users.id,
       displayName: displayNameColumn,
+      photoKey: users.photoKey,
       isActive: sql<boolean>`${activeMembers.userId} is not null`,
       shareCount: coalesceToZero(counts.shareCount),
       followUpCount: coalesceToZero(counts.followUpCount),
       conversionCount: coalesceToZero(counts.conversionCount),
       openedCount: coalesceToZero(opens.openedCount),
+      clickedCount: coalesceToZero(opens.clickedCount),
     })
     .from(activeMembers)
     .fullJoin(counts, eq(counts.userId, activeMembers.userId))
@@ -73,9 +86,11 @@ export async function listMemberStats(
     ])
     .limit(limit)
     .offset(offset);
-  return rows.map(row => ({
+  return rows.map(({photoKey, ...row}) => ({
     ...row,
+    photoPath: row.isActive ? getPicturePath(photoKey) : null,
     openRatePct: row.shareCount > 0 ? calculatePercent(row.openedCount, row.shareCount) : null,
+    clickRatePct: row.shareCount > 0 ? calculatePercent(row.clickedCount, row.shareCount) : null,
   }));
 }
 

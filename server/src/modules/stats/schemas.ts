@@ -83,10 +83,13 @@ const memberStatsSchema = z
   .object({
     userId: z.uuid(),
     displayName: z.string().describe('"Former member" for a deleted account'),
+    photoPath: z.string().nullable(),
     isActive: z.boolean().describe('False for someone who is no longer on the team'),
     ...activityCountsSchema.shape,
     openedCount: z.int().describe("How many of the week's shares were opened"),
     openRatePct: percentSchema.nullable().describe('Null without shares'),
+    clickedCount: z.int().describe("How many of the week's shares had a button tapped"),
+    clickRatePct: percentSchema.nullable().describe('Null without shares'),
   })
   .meta({id: 'MemberStats'});
 
@@ -102,6 +105,8 @@ const itemStatsSchema = z
     shareCount: z.int(),
     openedCount: z.int(),
     openRatePct: percentSchema,
+    clickedCount: z.int().describe('How many shares had a button tapped'),
+    clickRatePct: percentSchema,
     watchedCount: z.int().describe('How many shares had any of the video played'),
     watchRatePct: percentSchema.nullable().describe('Null unless the item is a video'),
     averageWatchPct: percentSchema.nullable().describe('The mean over the watched shares'),
