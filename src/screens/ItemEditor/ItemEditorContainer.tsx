@@ -19,6 +19,7 @@ import {GuideCard} from './GuideCard';
 import {InvalidFieldsBanner} from './InvalidFieldsBanner';
 import type {ItemFormValues} from './itemForm';
 import {LinkPreviewCard} from './LinkPreviewCard';
+import {PictureCard} from './PictureCard';
 import {RestoredTextBanner} from './RestoredTextBanner';
 import {useItemForm} from './useItemForm';
 import {VersionList} from './VersionList';
@@ -47,14 +48,15 @@ export function ItemEditorContainer({
   });
   const latestItem = useAppSelector(state => selectItem(state, itemId));
   const savedItem = openedItem && latestItem;
-  const {type, file} = form.values;
+  const {type, file, pictures} = form.values;
   const fileDefinition = itemTypes[type].file;
+  const lacksFiles = type === 'image' ? !pictures?.length : fileDefinition && !file;
 
   function getSaveLabel(): string {
     if (isDeleted) {
       return 'Save as a new item';
     }
-    return fileDefinition && !file && !openedItem ? 'Save as draft' : 'Save';
+    return lacksFiles && !openedItem ? 'Save as draft' : 'Save';
   }
 
   function closeAfterSave(values: ItemFormValues): void {
@@ -67,7 +69,7 @@ export function ItemEditorContainer({
       // The screen below shows the deleted item.
       navigation.popToTop();
       navigation.navigate('ItemDetail', {itemId});
-    } else if (!openedItem && (values.file || values.thumbnail)) {
+    } else if (!openedItem && (values.file || values.pictures || values.thumbnail)) {
       // Item Detail shows the upload's progress.
       navigation.replace('ItemDetail', {itemId});
     } else {
@@ -96,6 +98,7 @@ export function ItemEditorContainer({
           {fileDefinition && (
             <FileCard key={type} type={type} fileDefinition={fileDefinition} item={savedItem} />
           )}
+          {type === 'image' && <PictureCard item={savedItem} />}
           {type === 'guide' && <GuideCard />}
           <VersionList />
           <LinkPreviewCard item={savedItem} />

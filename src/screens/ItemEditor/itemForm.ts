@@ -3,6 +3,7 @@ import type {LocalFile} from '../../platform/files';
 import type {Item, ItemType, VersionInput} from '../../services/generated/api';
 import {limits} from '../../services/generated/limits';
 import type {ItemTextValues} from '../../services/unsavedText/unsavedText.slice';
+import type {PictureChoice} from '../../services/uploads/pictureJobs';
 import {createRequiredTextSchema, createTextSchema} from '../../utils/validation';
 
 /** A script's own title is often private, such as an objection. */
@@ -13,6 +14,8 @@ export interface ItemFormValues extends ItemTextValues {
   file: LocalFile | null;
   thumbnail: LocalFile | null;
   removesThumbnail: boolean;
+  /** An image's pictures in their new order, or null if they are unchanged. */
+  pictures: PictureChoice[] | null;
 }
 
 export const itemFormSchema = object({
@@ -35,7 +38,12 @@ export const itemFormSchema = object({
   ),
 });
 
-export const unchangedFiles = {file: null, thumbnail: null, removesThumbnail: false};
+export const unchangedFiles = {
+  file: null,
+  thumbnail: null,
+  removesThumbnail: false,
+  pictures: null,
+};
 
 /** A version whose default label differs from those of `otherVersions`. */
 export function createEmptyVersion(otherVersions: VersionInput[] = []): VersionInput {
@@ -102,6 +110,7 @@ export function removeSavedFiles(
     ...values,
     file: values.file === savedValues.file ? null : values.file,
     thumbnail: values.thumbnail === savedValues.thumbnail ? null : values.thumbnail,
+    pictures: values.pictures === savedValues.pictures ? null : values.pictures,
     removesThumbnail: values.removesThumbnail && !savedValues.removesThumbnail,
   };
 }
@@ -131,6 +140,7 @@ export function changeItemType(values: ItemFormValues, type: ItemType): ItemForm
     ...values,
     type,
     file: type === values.type ? values.file : null,
+    pictures: type === values.type ? values.pictures : null,
     recipientTitle: hasDefaultTitle ? defaultTitle : values.recipientTitle,
     versions: isScript && writtenVersions.length === 0 ? [createEmptyVersion()] : writtenVersions,
   };

@@ -5,7 +5,7 @@ import {usePlatform} from '../../hooks/useEnvironment';
 import type {FileKind, LocalFile} from '../../platform/files';
 import type {RootState} from '../../services/state';
 import {selectUploadJobs} from '../../services/uploads/uploads.slice';
-import {formatFileSize} from '../../utils/fileSize';
+import {getFileSizeError} from '../../utils/fileSize';
 
 type ItemFileKind = Exclude<FileKind, 'spreadsheet'>;
 
@@ -16,25 +16,17 @@ interface FileChoice {
   chooseFile: (kind: ItemFileKind) => Promise<void>;
 }
 
-function getSizeError({size}: LocalFile, maxBytes: number): string | undefined {
-  if (size === 0) {
-    return 'That file is empty.';
-  }
-  return size > maxBytes
-    ? `That file is ${formatFileSize(size)}. Choose one of up to ${formatFileSize(maxBytes)}.`
-    : undefined;
-}
+export const OPEN_FILE_ERROR =
+  "We couldn't open that file. Check that your phone has free space, and try again.";
 
-/** Binds the file picker to a field of the item form. */
-export function useFileChoice(fieldName: 'file' | 'thumbnail', maxBytes: number): FileChoice {
-  const {filePicker, fileSystem} = usePlatform();
+/**
+ * The URIs of the copies that the form has picked. A copy belongs to its upload job once the item is
+ * saved. Every other copy is deleted on exit.
+ */
+export function usePickedUris(): Set<string> {
+  const {fileSystem} = usePlatform();
   const store = useStore<RootState>();
-  const [{value: file}, , {setValue}] = useField<LocalFile | null>(fieldName);
-  const [error, setError] = useState<string>();
-  const [isChoosing, setIsChoosing] = useState(false);
   const [pickedUris] = useState(() => new Set<string>());
-
-  // A copy belongs to its upload job once the item is saved. Every other copy is deleted on exit.
   useEffect(
     () => () => {
       selectUploadJobs(store.getState()).forEach(job => pickedUris.delete(job.file.uri));
@@ -42,6 +34,16 @@ export function useFileChoice(fieldName: 'file' | 'thumbnail', maxBytes: number)
     },
     [fileSystem, pickedUris, store],
   );
+  return pickedUris;
+}
+
+/** Binds the file picker to a field of the item form. */
+export function useFileChoice(fieldName: 'file' | 'thumbnail', maxBytes: number): FileChoice {
+  const {filePicker} = usePlatform();
+  const pickedUris = usePickedUris();
+  const [{value: file}, , {setValue}] = useField<LocalFile | null>(fieldName);
+  const [error, setError] = useState<string>();
+  const [isChoosing, setIsChoosing] = useState(false);
 
   async function chooseFile(kind: ItemFileKind): Promise<void> {
     setIsChoosing(true);
@@ -49,12 +51,12 @@ export function useFileChoice(fieldName: 'file' | 'thumbnail', maxBytes: number)
       const pickedFile = await filePicker.pickFile(kind);
       if (pickedFile) {
         pickedUris.add(pickedFile.uri);
-        const sizeError = getSizeError(pickedFile, maxBytes);
+        const sizeError = getFileSizeError(pickedFile.size, maxBytes);
         setError(sizeError);
         await setValue(sizeError ? file : pickedFile);
       }
     } catch {
-      setError("We couldn't open that file. Check that your phone has free space, and try again.");
+      setError(OPEN_FILE_ERROR);
     } finally {
       setIsChoosing(false);
     }

@@ -8,6 +8,7 @@ import {refreshLibrary} from '../../services/library/librarySync';
 import {saveExistingItem, saveNewItem, type ItemFields} from '../../services/library/saveItem';
 import {getErrorMessage, hasProblemCode} from '../../services/problem';
 import type {UnsavedItem} from '../../services/unsavedText/unsavedText.slice';
+import {savePictures} from '../../services/uploads/pictureJobs';
 import {cancelItemUpload} from '../../services/uploads/uploadJobs';
 import {uploadQueued} from '../../services/uploads/uploads.slice';
 import type {ItemFormValues} from './itemForm';
@@ -93,7 +94,7 @@ export function useItemSaving(
       mayBeCreated.current = false;
       setNewItemId(generateUuid());
     },
-    async saveItem({file, thumbnail, removesThumbnail, url, guideBody, ...fields}) {
+    async saveItem({file, pictures, thumbnail, removesThumbnail, url, guideBody, ...fields}) {
       await (latestItem ? updateItem : createItem)({
         ...fields,
         url: fields.type === 'link' ? url : null,
@@ -109,6 +110,9 @@ export function useItemSaving(
       } else if (removesThumbnail) {
         await dispatch(cancelItemUpload(itemId, 'thumbnail'));
         await deleteThumbnail(itemId).unwrap();
+      }
+      if (pictures) {
+        await dispatch(savePictures(itemId, pictures));
       }
       if (file) {
         dispatch(uploadQueued({itemId, uploadType: 'item', file}));
