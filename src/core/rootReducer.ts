@@ -35,6 +35,7 @@ export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<Roo
       'pendingSignIn',
     ]),
     session: persistFields('session', reducers.session, ['account']),
+    suggestions: persistFields('suggestions', reducers.suggestions, ['stored', 'pendingContacts']),
     unsavedText: persistFields('unsavedText', reducers.unsavedText, ['postText', 'itemsByKey']),
     uploads: persistFields('uploads', reducers.uploads, ['jobs']),
   });

@@ -27,7 +27,7 @@ beforeAll(async () => {
 /** Requests `path` with each ID that could lead to the share, and joins the responses. */
 async function readResponses(user, path) {
   const responses = await Promise.all(
-    [share.id, item.id, users.sender.userId].map(id =>
+    [share.id, share.contactId, item.id, users.sender.userId].map(id =>
       user.client
         .get(path.replace(/:\w+/g, id))
         .query({timeZone: 'UTC', table: 'members', recipientName: RECIPIENT_NAME}),
@@ -36,7 +36,7 @@ async function readResponses(user, path) {
   return responses.map(response => response.text).join('\n');
 }
 
-test.each(['/suggestions', '/items/:id/last-share', '/shares'])(
+test.each(['/suggestions', '/items/:id/last-share', '/shares', '/contacts', '/contacts/:id', '/contacts/export'])(
   'GET %s shows the sender their own recipient',
   async path => {
     expect(await readResponses(users.sender, path)).toContain(RECIPIENT_NAME);

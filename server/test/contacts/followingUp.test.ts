@@ -114,6 +114,11 @@ describe('a reminder', () => {
     ]);
   });
 
+  test('of a person without shares is not sent to a client of release 1.0', async () => {
+    await createContact(leader, {reminderDate: getDateAfter(-2)});
+    expect((await leader.client.get('/suggestions')).body.followUps).toEqual([]);
+  });
+
   test('of a person without shares is answered by a first message, whose open counts', async () => {
     const {id} = await createContact(leader, {reminderDate: getDateAfter(0)});
     await createOpenedShare(leader, item, {contactId: id, isFollowUp: true});

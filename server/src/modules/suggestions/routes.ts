@@ -31,9 +31,11 @@ export const suggestionRoutes = [
         listRecentContacts(database, caller.user.id),
         listFollowUps(database, caller, query.timeZone ?? 'UTC'),
       ]);
+      // Clients of release 1.0 send no time zone, and reject a reply with a null `shareId`.
+      const listedFollowUps = followUps.filter(row => query.timeZone || row.shareId);
       const recentNames = new Set(recentContacts.map(contact => contact.name));
       const recentRecipientNames = [...recentNames].slice(0, MAX_RECENT_NAME_COUNT);
-      return {favoriteItemIds, recentItemIds, recentRecipientNames, recentContacts, followUps};
+      return {favoriteItemIds, recentItemIds, recentRecipientNames, recentContacts, followUps: listedFollowUps};
     },
   }),
   defineRoute({
