@@ -170,6 +170,7 @@ CREATE UNIQUE INDEX "posts_pinned_unique" ON "posts" USING btree ("team_id") WHE
 CREATE INDEX "activities_share_index" ON "activities" USING btree ("share_id","kind");--> statement-breakpoint
 CREATE INDEX "activities_conversion_index" ON "activities" USING btree ("user_id","team_id","at") WHERE "activities"."kind" = 'conversion';--> statement-breakpoint
 CREATE INDEX "shares_contact_index" ON "shares" USING btree ("contact_id","created_at") WHERE "shares"."contact_id" is not null;--> statement-breakpoint
+CREATE INDEX "shares_clicked_index" ON "shares" USING btree ("user_id","last_clicked_at") WHERE "shares"."last_clicked_at" is not null;--> statement-breakpoint
 CREATE INDEX "shares_follow_up_index" ON "shares" USING btree ("follow_up_id") WHERE "shares"."follow_up_id" is not null;--> statement-breakpoint
 CREATE INDEX "shares_conversion_index" ON "shares" USING btree ("conversion_id") WHERE "shares"."conversion_id" is not null;--> statement-breakpoint
 CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id","recipient_search_key","is_sent");--> statement-breakpoint

@@ -101,6 +101,18 @@ DELETE /shares/{id}/follow-up  member  200  404
 PUT /shares/{id}/conversion  member  200  404
 DELETE /shares/{id}/conversion  member  200  404
 PUT /shares/{id}/dismissal  member  204  404
+DELETE /shares/{id}/dismissal  member  204  404
+GET /contacts  member  200
+POST /contacts  member  201
+GET /contacts/export  member  200
+GET /contacts/{id}  member  200  404
+PATCH /contacts/{id}  member  200  404
+DELETE /contacts/{id}  member  204  404
+GET /contacts/{id}/timeline  member  200  404
+PUT /contacts/{id}/reminder  member  204  404
+POST /contacts/{id}/merge  member  200  404
+GET /reminders  member  200
+PUT /team/follow-up-script  leader  204  404
 POST /s/{slug}/clicks  public  204
 POST /s/{slug}/opens  public  204
 POST /s/{slug}/pages  public  204

@@ -36,12 +36,16 @@ async function readResponses(user, path) {
   return responses.map(response => response.text).join('\n');
 }
 
-test.each(['/suggestions', '/items/:id/last-share', '/shares', '/contacts', '/contacts/:id', '/contacts/export'])(
-  'GET %s shows the sender their own recipient',
-  async path => {
-    expect(await readResponses(users.sender, path)).toContain(RECIPIENT_NAME);
-  },
-);
+test.each([
+  '/suggestions',
+  '/items/:id/last-share',
+  '/shares',
+  '/contacts',
+  '/contacts/:id',
+  '/contacts/export',
+])('GET %s shows the sender their own recipient', async path => {
+  expect(await readResponses(users.sender, path)).toContain(RECIPIENT_NAME);
+});
 
 describe.each(['leader', 'teammate', 'outsider'])('the %s', role => {
   test.each(readRoutePaths)("gets no member's recipient or link from GET %s", async path => {

@@ -104,6 +104,18 @@ const requestBuilders = {
   }),
 
   'POST /shares': ({item}) => ({body: {id: randomUUID(), itemId: item.id, channel: 'app'}}),
+  'POST /contacts': () => ({body: {id: randomUUID(), name: 'Maria', label: 'from yoga'}}),
+  'PATCH /contacts/{id}': () => ({
+    body: {
+      name: 'Maria',
+      note: 'Call after payday',
+      reminderDate: '2099-01-01',
+      chat: {app: 'instagram', handle: 'maria'},
+    },
+  }),
+  'PUT /contacts/{id}/reminder': () => ({body: {reminderDate: '2099-01-01'}}),
+  'POST /contacts/{id}/merge': () => ({body: {sourceContactId: randomUUID()}}),
+  'PUT /team/follow-up-script': ({item}) => ({body: {itemId: item.id}}),
   'PATCH /shares/{id}': () => ({body: {recipientName: 'Sam'}}),
   'DELETE /shares/{id}/events/{eventId}': () => ({params: {eventId: randomUUID()}}),
   'DELETE /shares/{id}/conversion': () => ({query: {timeZone}}),
@@ -144,7 +156,12 @@ const requestBuilders = {
 };
 
 function getDefaultParams(pathTemplate, {item, share}) {
-  const idsByCollection = {categories: item.categoryId, items: item.id, shares: share.id};
+  const idsByCollection = {
+    categories: item.categoryId,
+    items: item.id,
+    shares: share.id,
+    contacts: share.contactId,
+  };
   return {id: idsByCollection[pathTemplate.split('/')[1]], itemId: item.id, slug: share.slug};
 }
 

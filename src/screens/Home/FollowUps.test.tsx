@@ -58,6 +58,6 @@ describe('after an offline restart', () => {
 
   test('the library has its favorites', async () => {
     await pressLabel('Open the library');
-    expect(await screen.findByText(/^Favorites/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Favorite: First hello')).toBeOnTheScreen();
   });
 });

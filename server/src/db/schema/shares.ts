@@ -96,6 +96,9 @@ export const shares = pgTable(
     index('shares_contact_index')
       .on(table.contactId, table.createdAt)
       .where(sql`${table.contactId} is not null`),
+    index('shares_clicked_index')
+      .on(table.userId, table.lastClickedAt)
+      .where(sql`${table.lastClickedAt} is not null`),
     index('shares_follow_up_index')
       .on(table.followUpId)
       .where(sql`${table.followUpId} is not null`),

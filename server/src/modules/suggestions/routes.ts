@@ -35,7 +35,13 @@ export const suggestionRoutes = [
       const listedFollowUps = followUps.filter(row => query.timeZone || row.shareId);
       const recentNames = new Set(recentContacts.map(contact => contact.name));
       const recentRecipientNames = [...recentNames].slice(0, MAX_RECENT_NAME_COUNT);
-      return {favoriteItemIds, recentItemIds, recentRecipientNames, recentContacts, followUps: listedFollowUps};
+      return {
+        favoriteItemIds,
+        recentItemIds,
+        recentRecipientNames,
+        recentContacts,
+        followUps: listedFollowUps,
+      };
     },
   }),
   defineRoute({
