@@ -2,6 +2,7 @@ import {DrizzleQueryError} from 'drizzle-orm';
 import pg from 'pg';
 
 export const sqlStates = {
+  notNullViolation: '23502',
   foreignKeyViolation: '23503',
   uniqueViolation: '23505',
   deadlockDetected: '40P01',

@@ -50,7 +50,7 @@ export async function deleteShare(
   shareId: string,
 ): Promise<void> {
   await database.transaction(async transaction => {
-    // `createShare` takes the same lock, so it runs wholly before or after.
+    // A follow-up's creation takes the same lock, so it runs wholly before or after.
     await lockAccount(transaction, userId);
     if ((await transaction.$count(shares, eq(shares.id, shareId))) > 0) {
       await eraseShare(transaction, await lockShare(transaction, userId, shareId));
