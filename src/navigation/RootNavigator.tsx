@@ -34,6 +34,7 @@ import {
   SubscribeToCreateContainer,
   SubscribeToJoinContainer,
 } from '../screens/Subscribe/SubscribeContainer';
+import {TeamPageContainer} from '../screens/TeamPage/TeamPageContainer';
 import {MembersContainer} from '../screens/TeamSettings/MembersContainer';
 import {TeamSettingsContainer} from '../screens/TeamSettings/TeamSettingsContainer';
 import {TransferTeamContainer} from '../screens/TeamSettings/TransferTeamContainer';
@@ -109,6 +110,7 @@ export function RootNavigator(): ReactElement {
                 <Stack.Screen name="ItemEditor" component={ItemEditorContainer} />
                 <Stack.Screen name="AddFiles" component={AddFilesContainer} />
                 <Stack.Screen name="Import" component={ImportContainer} />
+                <Stack.Screen name="TeamPage" component={TeamPageContainer} />
                 <Stack.Screen name="Reorder" component={ReorderContainer} />
                 <Stack.Screen name="PlaybookEditor" component={PlaybookEditorContainer} />
               </>

@@ -30,6 +30,7 @@ export type RootStackRoutes = {
   Profile: undefined;
   KeyboardSetup: undefined;
   TeamSettings: undefined;
+  TeamPage: undefined;
   Members: undefined;
   TransferTeam: undefined;
 

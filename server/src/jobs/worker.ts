@@ -4,6 +4,7 @@ import type {Dependencies} from '../dependencies.ts';
 import {runErasePersonalDataJob} from '../modules/accounts/deletion.ts';
 import {createConversionTaskLists, createMediaMaintenanceTasks} from '../modules/ingestion/jobs.ts';
 import {runDeleteAccountJob} from '../modules/operator/deleteAccountCommand.ts';
+import {runRemoveContentJob} from '../modules/operator/moderationCommand.ts';
 import {runDetachTeamHistoryJob} from '../modules/shares/detachTeamHistory.ts';
 import {runPushClickJob} from '../modules/shares/recordClick.ts';
 import {runDisconnectRoomJob} from '../realtime/disconnectRoomJob.ts';
@@ -30,6 +31,7 @@ function createTaskList(dependencies: Dependencies): TaskList {
     detachTeamHistory: payload => runDetachTeamHistoryJob(dependencies, payload),
     disconnectRoom: payload => runDisconnectRoomJob(dependencies, payload),
     pushClick: payload => runPushClickJob(dependencies, payload),
+    removeContent: payload => runRemoveContentJob(dependencies, payload),
     erasePersonalData: payload => runErasePersonalDataJob(dependencies, payload),
     unlockInterruptedJobs: () => unlockInterruptedJobs(dependencies.database),
   };

@@ -1,23 +1,19 @@
-import {Eta} from 'eta';
 import type {Response} from 'express';
-import {resolvePackagePath} from '../paths.ts';
 import {assetPath} from './assets.ts';
 import {iconElements, type iconPaths} from './icons.ts';
-import {createTranslator} from './translations.ts';
-
-/** `<%= %>` escapes its value, so users' text stays text. */
-const templates = new Eta({views: resolvePackagePath('web/templates'), cache: true});
-
-export function renderTemplate(templateName: string, data: object): string {
-  return templates.render(templateName, data);
-}
+import {renderTemplate} from './templates.ts';
+import {getTranslator} from './translations.ts';
 
 /** A browser reuses a `no-cache` page for Back and Forward alone, so those are not new opens. */
-export function sendPage(response: Response, templateName: string, data: object): void {
+export function sendHtml(response: Response, html: string): void {
   response.setHeader('Content-Type', 'text/html; charset=utf-8');
   response.setHeader('Cache-Control', 'private, no-cache');
   response.setHeader('X-Robots-Tag', 'noindex');
-  response.end(renderTemplate(templateName, {...data, assetPath, icons: iconElements}));
+  response.end(html);
+}
+
+export function sendPage(response: Response, templateName: string, data: object): void {
+  sendHtml(response, renderTemplate(templateName, {...data, assetPath, icons: iconElements}));
 }
 
 export interface Notice {
@@ -27,7 +23,7 @@ export interface Notice {
 }
 
 export function sendNoticePage(response: Response, notice: Notice, language = 'en'): void {
-  sendPage(response, 'notice', {...notice, language, t: createTranslator(language)});
+  sendPage(response, 'notice', {...notice, language, t: getTranslator(language)});
 }
 
 /** The first letters of the first and last word of `name`. A note in brackets is not a word. */

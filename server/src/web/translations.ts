@@ -1,7 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {createInstance, type Resource} from 'i18next';
-import {LRUCache} from 'lru-cache';
+import {languages} from '../languages.ts';
+import {memoize} from '../memoize.ts';
 import {resolvePackagePath} from '../paths.ts';
 
 /** `key` is `namespace:path`, or a path in the namespace `page`. The result is not HTML-escaped. */
@@ -26,20 +27,25 @@ await i18next.init({
   resources: readCatalogs(),
   fallbackLng: 'en',
   defaultNS: 'page',
-  interpolation: {escapeValue: false},
 });
 
-/** A page's i18next lookups take longer than the rest of its rendering. */
-const textCache = new LRUCache<string, string>({max: 20_000});
-
-export function createTranslator(language: string): Translate {
-  return (key, values) => {
-    const cacheKey = `${language} ${key} ${values ? JSON.stringify(values) : ''}`;
-    let text = textCache.get(cacheKey);
-    if (text === undefined) {
-      text = i18next.t(key, {...values, lng: language});
-      textCache.set(cacheKey, text);
+/**
+ * i18next selects each text once, with its plural form. Its own lookups and interpolation would
+ * take longer than the rest of a page's rendering.
+ */
+function buildTranslator(language: string): Translate {
+  /** Literal text at even indexes, and the names of `{{values}}` between them. */
+  const partsByKey = new Map<string, string[]>();
+  return (key, values = {}) => {
+    const count = values.count as number | undefined;
+    const cacheKey = count === undefined ? key : `${key} ${count}`;
+    let parts = partsByKey.get(cacheKey);
+    if (!parts) {
+      parts = i18next.t(key, {lng: language, count, skipInterpolation: true}).split(/{{(\w+)}}/);
+      partsByKey.set(cacheKey, parts);
     }
-    return text;
+    return parts.reduce((text, part, index) => text + (index % 2 ? values[part] : part));
   };
 }
+
+export const getTranslator = memoize(languages.length, buildTranslator);

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {createTranslator, readCatalogs} from '../../src/web/translations.ts';
+import {getTranslator, readCatalogs} from '../../src/web/translations.ts';
 
 /** Each key with the names of its values, such as `page.thanksWithName name`. */
 function listKeys(catalog, prefix = '') {
@@ -22,5 +22,5 @@ test.each(['es', 'pt', 'fr', 'de'])(
 );
 
 test.each(['{{name}}', '$t(privacy)', '$&'])('the name %s stays text', name => {
-  expect(createTranslator('es')('message', {name})).toBe(`Escribir a ${name}`);
+  expect(getTranslator('es')('message', {name})).toBe(`Escribir a ${name}`);
 });

@@ -14,6 +14,7 @@ import {OwnFieldsRow} from '../MemberFields/OwnFields';
 import {DeleteAccountRow, LeaveTeamRow, SignOutRow} from './ExitRows';
 import {IdentityCard} from './IdentityCard';
 import {OperatorContact} from './OperatorContact';
+import {PageDetailsGroup} from './PageDetailsGroup';
 import {SubscriptionGroup} from './SubscriptionGroup';
 import {TeamRow} from './TeamRow';
 
@@ -31,6 +32,7 @@ export function ProfileContainer(): ReactElement | null {
     <StackScreen title="Profile">
       <ScrollBody onRefresh={() => fetchAccount()}>
         <IdentityCard user={user} />
+        {team && isSubscribed(account) && <PageDetailsGroup user={user} />}
         {team && (
           <SettingsGroup>
             <TeamRow team={team} canManageMembers={permissions.includes('manageMembers')} />

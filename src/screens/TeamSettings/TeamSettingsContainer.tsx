@@ -1,5 +1,6 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Lock from 'lucide-react-native/icons/lock';
+import Palette from 'lucide-react-native/icons/palette';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
@@ -62,6 +63,13 @@ export function TeamSettingsContainer({
                     : formatCount(memberCount, 'person', 'people')
                 }
                 onPress={() => navigation.navigate('Members')}
+              />
+              <SettingsRow
+                icon={Palette}
+                tone="warning"
+                title="Your pages"
+                subtitle="Buttons, logo and color"
+                onPress={() => navigation.navigate('TeamPage')}
               />
               <DailyGoalsRow team={team} />
               <DefaultFollowUpRow team={team} />

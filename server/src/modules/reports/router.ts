@@ -7,7 +7,7 @@ import type {Language} from '../../languages.ts';
 import {limits} from '../../limits.ts';
 import {createPageErrorHandler} from '../../web/pageErrorHandler.ts';
 import {sendNoticePage, sendPage} from '../../web/pages.ts';
-import {createTranslator} from '../../web/translations.ts';
+import {getTranslator} from '../../web/translations.ts';
 import {findLinkPages} from '../tracking/pageContent.ts';
 import {slugParamsSchema} from '../tracking/pageRoutes.ts';
 import {refuseUnknownSlug} from '../tracking/rateLimits.ts';
@@ -17,7 +17,7 @@ import {reportLink} from './service.ts';
 const ERROR_KEYS: Record<number, string> = {400: 'report:invalid', 429: 'report:tooMany'};
 
 function sendForm(response: Response, language: Language, state: object = {}): void {
-  const translate = createTranslator(language);
+  const translate = getTranslator(language);
   sendPage(response, 'report', {
     ...state,
     language,
@@ -62,7 +62,7 @@ export function createReportRouter(dependencies: Dependencies): Router {
       sendForm(response.status(status), language, {...values, errorKey});
       return;
     }
-    const translate = createTranslator(language);
+    const translate = getTranslator(language);
     const texts = {title: translate('report:sentTitle'), message: translate('report:sentMessage')};
     sendNoticePage(response, {icon: 'check', ...texts}, language);
   });

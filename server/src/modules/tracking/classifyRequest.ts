@@ -1,5 +1,6 @@
 import type {IncomingHttpHeaders} from 'node:http';
 import {isbot, isbotMatch} from 'isbot';
+import {memoize} from '../../memoize.ts';
 
 /**
  * `human` counts as an open at once, and `bot` never does. `unconfirmed` may be a scanner or a
@@ -22,7 +23,7 @@ function isFlaggedForModelOnly(userAgent: string, flaggedText: string): boolean 
   return !!model?.includes(flaggedText) && !isbot(userAgent.replaceAll(flaggedText, ''));
 }
 
-export function classifyUserAgent(userAgent: string): RequestClass {
+function matchUserAgent(userAgent: string): RequestClass {
   if (!BROWSER_PREFIX.test(userAgent) || userAgent === SAMSUNG_MESSAGES) {
     return 'bot';
   }
@@ -32,6 +33,9 @@ export function classifyUserAgent(userAgent: string): RequestClass {
   }
   return isFlaggedForModelOnly(userAgent, flaggedText) ? 'unconfirmed' : 'bot';
 }
+
+/** Few distinct strings make up most requests, and isbot's pattern is long. */
+export const classifyUserAgent = memoize(500, matchUserAgent);
 
 export function isKnownBot(headers: IncomingHttpHeaders): boolean {
   return classifyUserAgent(headers['user-agent'] ?? '') === 'bot';

@@ -1,14 +1,16 @@
 import type {Response} from 'express';
 import type {Config} from '../../config.ts';
+import {memoize} from '../../memoize.ts';
 import {fillText} from '../../placeholders.ts';
 import {DEFAULT_TEAM_COLOR, teamColors} from '../../teamColors.ts';
-import {hasStaticFile} from '../../web/assets.ts';
-import {getInitials, renderTemplate, sendPage} from '../../web/pages.ts';
-import {createTranslator, type Translate} from '../../web/translations.ts';
+import {assetPath, hasStaticFile} from '../../web/assets.ts';
+import {iconElements} from '../../web/icons.ts';
+import {getInitials, sendHtml} from '../../web/pages.ts';
+import {renderTemplate} from '../../web/templates.ts';
+import {getTranslator, type Translate} from '../../web/translations.ts';
 import {getPicturePath} from '../media/pictures.ts';
-import {getMediaPath} from '../media/service.ts';
-import {signPath} from '../media/signedUrls.ts';
 import {getCardPath} from './cards/cardPath.ts';
+import {getKeySigner} from './keySigner.ts';
 import {markdown} from './markdown.ts';
 import {getPageActions} from './pageActions.ts';
 import type {PageContent} from './pageContent.ts';
@@ -33,6 +35,11 @@ export interface PageVisit {
   isInterested?: boolean;
 }
 
+const describeSender = memoize(10_000, name => ({
+  firstNameHtml: `<bdi>${markdown.utils.escapeHtml(name.split(/\s/, 1).join(''))}</bdi>`,
+  initials: getInitials(name),
+}));
+
 function getPreviewTags(
   {PUBLIC_URL}: Config,
   content: PageContent,
@@ -56,14 +63,15 @@ export function sendItemPage(
   const {item, senderName} = content;
   const language = content.language ?? 'en';
   const color = content.color ?? DEFAULT_TEAM_COLOR;
-  const translate = createTranslator(language);
+  const translate = getTranslator(language);
   const values = getPlaceholderValues(content, recipientName);
-  const signKey = (key: string | null): string | null =>
-    key && signPath(config.SECRET_KEY, getMediaPath(key)).signedPath;
-  const senderFirstName = senderName?.split(/\s/, 1)[0] ?? translate('someone');
+  const signKey = getKeySigner(config);
+  const sender = senderName ? describeSender(senderName) : undefined;
   const actions = getPageActions(content, values);
   const buttonsHtml = actions?.buttons.length ? renderTemplate('share/buttons', actions) : '';
-  sendPage(response, 'share/page', {
+  const data = {
+    assetPath,
+    icons: iconElements,
     language,
     t: translate,
     itemType: item.type,
@@ -75,8 +83,8 @@ export function sendItemPage(
     // Previews, tabs and histories keep this title, so it never holds the recipient's name.
     previewTitle: getPageTitle(item, getPlaceholderValues(content, null), translate),
     messageHtml: renderMessage(fillText(content.body ?? '', values)),
-    senderNameHtml: `<bdi>${markdown.utils.escapeHtml(senderFirstName)}</bdi>`,
-    senderInitials: getInitials(senderName ?? ''),
+    senderNameHtml: sender?.firstNameHtml ?? translate('someone'),
+    senderInitials: sender?.initials,
     noticeKey: `senderSees.${item.type === 'video' || item.type === 'pdf' ? item.type : 'default'}`,
     isSenderDeleted: content.senderDeletedAt !== null,
     photoPath: getPicturePath(content.photoKey),
@@ -89,5 +97,8 @@ export function sendItemPage(
     isInterested,
     open,
     previewTags: open && getPreviewTags(config, content, open.slug, translate),
-  });
+    contentHtml: '',
+  };
+  data.contentHtml = renderTemplate(`share/${item.type}`, data);
+  sendHtml(response, renderTemplate('share/page', data));
 }

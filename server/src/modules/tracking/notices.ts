@@ -1,7 +1,7 @@
 import type {Response} from 'express';
 import type {Language} from '../../languages.ts';
 import {sendNoticePage, type Notice} from '../../web/pages.ts';
-import {createTranslator} from '../../web/translations.ts';
+import {getTranslator} from '../../web/translations.ts';
 
 /** For pages whose language is unknown. */
 export const notices = {
@@ -22,7 +22,7 @@ export function sendUnavailablePage(
   reason: 'itemRemoved' | 'linkUnavailable',
   language?: Language | null,
 ): void {
-  const translate = createTranslator(language ?? 'en');
+  const translate = getTranslator(language ?? 'en');
   const texts = {title: translate(`${reason}.title`), message: translate(`${reason}.message`)};
   sendNoticePage(response, {icon: 'archive', ...texts}, language ?? 'en');
 }

@@ -4,11 +4,11 @@ import {
   listFieldKeys,
   type PlaceholderValues,
 } from '../../placeholders.ts';
-import {createTranslator, type Translate} from '../../web/translations.ts';
+import {getTranslator, type Translate} from '../../web/translations.ts';
 import {fillLinkUrl} from './fillLinkUrl.ts';
 import type {PageContent, PageItem} from './pageContent.ts';
 
-const translateToEnglish = createTranslator('en');
+const translateToEnglish = getTranslator('en');
 
 export function getPlaceholderValues(
   content: PageContent,

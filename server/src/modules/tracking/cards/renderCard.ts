@@ -3,7 +3,7 @@ import type {ItemType} from '../../../db/schema/library.ts';
 import {formatDuration} from '../../../format.ts';
 import {DEFAULT_TEAM_COLOR, teamColors} from '../../../teamColors.ts';
 import {iconPaths} from '../../../web/icons.ts';
-import {createTranslator} from '../../../web/translations.ts';
+import {getTranslator} from '../../../web/translations.ts';
 import type {PageContent} from '../pageContent.ts';
 import {getPageTitle} from '../pageText.ts';
 import {clampLines, drawText, getDrawableText, measureText, wrapText} from './textOutlines.ts';
@@ -109,7 +109,7 @@ export async function renderCard(
 ): Promise<Buffer> {
   const {type, durationSec} = content.item;
   const color = teamColors[content.color ?? DEFAULT_TEAM_COLOR].primary;
-  const translate = createTranslator(content.language ?? 'en');
+  const translate = getTranslator(content.language ?? 'en');
   const title = getDrawableText(getPageTitle(content.item, {}, translate));
   const action = translate(`cardAction.${type}`);
   return encodeCard([
@@ -125,7 +125,7 @@ export function renderRemovedCard(): Promise<Buffer> {
   const color = teamColors[DEFAULT_TEAM_COLOR].primary;
   return encodeCard([
     drawBackground(color),
-    drawTitle(createTranslator('en')('itemRemoved.title')),
+    drawTitle(getTranslator('en')('itemRemoved.title')),
     drawIconBadge(iconPaths.archive, 116, color),
   ]);
 }

@@ -5,7 +5,7 @@ import type {PlaceholderValues} from '../../../placeholders.ts';
 export type SelectedItem<Columns> = Pick<ItemRow, keyof Columns & keyof ItemRow>;
 
 export interface ViewContext {
-  /** Returns a signed URL for a media key. Each call computes an HMAC. */
+  /** Returns a signed URL for a media key. */
   signKey(key: string | null): string | null;
   values: PlaceholderValues;
 }
