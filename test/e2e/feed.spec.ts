@@ -42,7 +42,7 @@ async function postRecording(openApp, elapsedText) {
   await recordUntil(leaderApp, elapsedText);
   await pressButton(leaderApp, 'Stop recording');
   await pressButton(leaderApp, 'Post to the team');
-  await leaderApp.getByRole('button', {name: 'Delete post'}).waitFor();
+  await leaderApp.getByRole('button', {name: 'Post options'}).waitFor();
   const [post] = (await callApi(leader, 'GET', '/posts')).posts;
   return {post, memberApp: await openFeed(openApp, await createMember(leader))};
 }
@@ -82,6 +82,7 @@ test("a deleted post leaves a member's open feed", async ({openApp}) => {
   await expect(getPostText(memberApp, 'Wrong team')).toBeVisible();
 
   const leaderApp = await openFeed(openApp, leader);
+  await pressButton(leaderApp, 'Post options');
   await pressButton(leaderApp, 'Delete post');
   await pressButton(leaderApp, 'Delete');
   await expect(getVisibleText(memberApp, 'No posts yet')).toBeVisible();

@@ -47,7 +47,7 @@ test('feed without posts, with long names and without a microphone', async ({ope
 
   const text = `Register here: https://example.com/${'convention'.repeat(8)}\n\nSee you there!`;
   await callApi(leader, 'POST', '/posts', {id: randomUUID(), text});
-  await expect(app.getByRole('button', {name: 'Delete post'})).toBeVisible();
+  await expect(app.getByRole('button', {name: 'Post options'})).toBeVisible();
   await captureScreen(app, 'feed-long-names');
 
   await pressButton(app, 'Record a voice note');

@@ -5,6 +5,7 @@ import {insertMembership} from '../../src/modules/teams/members.ts';
 import {createTeam} from '../../src/modules/teams/service.ts';
 import {createSubscribedAccount} from '../accounts.ts';
 import {createDemoGalleries} from './galleries.ts';
+import {createDemoLeadership} from './leading.ts';
 import {createDemoLibrary} from './library.ts';
 import {demoLeader, demoMember, otherDemoMembers} from './people.ts';
 import {createDemoPosts} from './posts.ts';
@@ -22,6 +23,7 @@ async function createDemoTeam(dependencies: Dependencies): Promise<void> {
   await createDemoGalleries(dependencies, team.id);
   await createDemoPosts(dependencies, team.id, leader.userId);
   await createDemoShares(database, team.id);
+  await createDemoLeadership(dependencies, team.id, leader.userId);
 }
 
 /** Creates the demo team, unless the database has users. A lock serializes simultaneous starts. */

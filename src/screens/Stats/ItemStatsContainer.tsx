@@ -19,6 +19,7 @@ import {formatWeekRange} from './weeks';
 const SORT_OPTIONS: {value: ItemSortKey; label: string}[] = [
   {value: 'shareCount', label: 'Most shared'},
   {value: 'openRatePct', label: 'Open rate'},
+  {value: 'clickRatePct', label: 'Tap rate'},
   {value: 'watchRatePct', label: 'Watch rate'},
 ];
 

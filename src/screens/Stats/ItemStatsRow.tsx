@@ -54,6 +54,15 @@ export const ItemStatsRow = memo(function ItemStatsRowView({
           sampleSize={item.shareCount}
           color={colors.chartShares}
         />
+        {item.clickedCount > 0 && (
+          <Rate
+            label="tapped a button"
+            ratePct={item.clickRatePct}
+            count={item.clickedCount}
+            sampleSize={item.shareCount}
+            color={colors.chartFollowUps}
+          />
+        )}
         {item.watchRatePct !== null && (
           <Rate
             label="played it"

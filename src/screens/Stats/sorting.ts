@@ -5,7 +5,7 @@ export interface MemberSort {
   isDescending: boolean;
 }
 
-export type ItemSortKey = 'shareCount' | 'openRatePct' | 'watchRatePct';
+export type ItemSortKey = 'shareCount' | 'openRatePct' | 'clickRatePct' | 'watchRatePct';
 
 /** Another press on the sorted column reverses it. Names start at A, and counts at the highest. */
 export function toggleMemberSort(sort: MemberSort, key: MemberSort['key']): MemberSort {

@@ -42,8 +42,10 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, {exact: true}).filter({visible: true}).and(outsideInactiveTabs);
 }
 
+/** The Feed tab's name can end with a count, as in "Feed, 2 unread". */
 export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', {name, exact: true}).click();
+  const tabWithCount = page.getByRole('tab', {name: `${name}, `});
+  return page.getByRole('tab', {name, exact: true}).or(tabWithCount).click();
 }
 
 export async function openItem(page: Page, categoryName = 'Just curious', title = 'First hello') {
