@@ -12,6 +12,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {Category, Item} from '../../services/generated/api';
 import {selectCategories, selectItemsByCategory} from '../../services/library/library.slice';
 import {formatCount} from '../../utils/text';
+import {AdditionsBanner} from '../AddFiles/AdditionsBanner';
 import {StartHereRow} from '../Playbook/StartHereRow';
 import type {ScreenProps} from '../routes';
 import {categoryAppearances} from './categoryAppearances';
@@ -64,6 +65,7 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
             <>
               <RecipientBanner />
               <SearchField placeholder="Search the library" {...fieldProps} />
+              {!results && canEditLibrary && <AdditionsBanner />}
               {!results && <ItemShortcuts onOpenItem={openItem} />}
               {!results && <StartHereRow />}
             </>

@@ -1,8 +1,10 @@
 import {Mutex} from 'async-mutex';
 import {shallowEqual} from 'react-redux';
 import type {KeyboardCache} from '../../platform/keyboard';
+import {memoizeByObject} from '../../utils/memoizeByObject';
 import {appForegrounded} from '../actions';
 import type {AppEnvironment} from '../environment';
+import type {Item} from '../generated/api';
 import {selectCategories, selectItemsById, selectLibraryEtag} from '../library/library.slice';
 import {selectAccessState, selectAccount, selectToken} from '../session/session.slice';
 import type {RootState, StartListening} from '../state';
@@ -28,6 +30,20 @@ function selectKeyboardSource(state: RootState): KeyboardSource {
   };
 }
 
+/** An unchanged item gives the same object, which the bridge then does not serialize again. */
+const convertToCacheItem = memoizeByObject((item: Item): KeyboardCache['items'][number] => ({
+  id: item.id,
+  categoryId: item.categoryId,
+  type: item.type,
+  title: item.title,
+  durationSec: item.durationSec,
+  sortIndex: item.sortIndex,
+  versions: item.versions.map(({id, label, body}) => ({id, label, body})),
+  guideBody: item.guideBody,
+  pageCount: item.pageCount ?? null,
+  pictures: item.pictures.map(({id}) => ({id})),
+}));
+
 function buildCache(source: KeyboardSource, userId: string, etag: string): KeyboardCache {
   return {
     formatVersion: 2,
@@ -36,18 +52,7 @@ function buildCache(source: KeyboardSource, userId: string, etag: string): Keybo
     categories: source.categories.map(({id, name, icon}) => ({id, name, icon})),
     items: Object.values(source.itemsById)
       .filter(item => item.status === 'published' && !item.isTeamOnly)
-      .map(item => ({
-        id: item.id,
-        categoryId: item.categoryId,
-        type: item.type,
-        title: item.title,
-        durationSec: item.durationSec,
-        sortIndex: item.sortIndex,
-        versions: item.versions.map(({id, label, body}) => ({id, label, body})),
-        guideBody: item.guideBody,
-        pageCount: item.pageCount ?? null,
-        pictures: item.pictures.map(({id}) => ({id})),
-      })),
+      .map(convertToCacheItem),
   };
 }
 
