@@ -16,6 +16,7 @@ import {ImportContainer} from '../screens/Import/ImportContainer';
 import {ItemDetailContainer} from '../screens/ItemDetail/ItemDetailContainer';
 import {ItemEditorContainer} from '../screens/ItemEditor/ItemEditorContainer';
 import {ItemPreviewContainer} from '../screens/ItemPreview/ItemPreviewContainer';
+import {ItemRetentionContainer} from '../screens/ItemRetention/ItemRetentionContainer';
 import {JoinTeamContainer} from '../screens/JoinTeam/JoinTeamContainer';
 import {KeyboardSetupContainer} from '../screens/KeyboardSetup/KeyboardSetupContainer';
 import {PlaybookContainer} from '../screens/Playbook/PlaybookContainer';
@@ -121,6 +122,7 @@ export function RootNavigator(): ReactElement {
             {canViewTeamStats && (
               <>
                 <Stack.Screen name="ItemStats" component={ItemStatsContainer} />
+                <Stack.Screen name="ItemRetention" component={ItemRetentionContainer} />
                 <Stack.Screen name="MemberStats" component={MemberStatsContainer} />
                 <Stack.Screen name="CoachingGroup" component={CoachingGroupContainer} />
                 <Stack.Screen name="MemberDetail" component={MemberDetailContainer} />

@@ -50,6 +50,7 @@ export type RootStackRoutes = {
 
   MemberStats: {weekStart: string};
   ItemStats: {weekStart: string};
+  ItemRetention: {itemId: string; title: string; type: 'video' | 'pdf'; weekStart: string};
   CoachingGroup: {group: CoachingGroup};
   MemberDetail: {userId: string};
 

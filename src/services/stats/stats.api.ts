@@ -12,6 +12,7 @@ export const statsApi = sharesApi
       getWeekStats: {providesTags: ['Shares', 'Goals']},
       // The team's figures leave the phone with the screens that a former leader loses.
       getTeamStats: {keepUnusedDataFor: 0},
+      getItemRetention: {keepUnusedDataFor: 0},
     },
   })
   .injectEndpoints({
@@ -29,6 +30,7 @@ export const statsApi = sharesApi
   });
 
 export const {
+  useGetItemRetentionQuery,
   useGetTeamStatsQuery,
   useGetTodayStatsQuery,
   useGetWeekStatsQuery,
