@@ -68,6 +68,16 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['src/**'],
+      excludedFiles: ['src/hooks/useConfirmedAction.ts'],
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          {property: 'askForConfirmation', message: 'Use useConfirmedAction.'},
+        ],
+      },
+    },
     {files: testFiles, env: {jest: true, node: true}},
     {files: ['dev/preview/**', 'test/e2e/**', 'test/screenshots/**'], env: {browser: true}},
   ],

@@ -30,8 +30,8 @@ export interface MenuAction extends IconAppearance {
 }
 
 interface Dialogs {
-  /** Resolves to the user's decision after the sheet has closed. */
-  confirm(confirmation: Confirmation): Promise<boolean>;
+  /** Resolves to the user's decision after the sheet has closed. Use `useConfirmedAction`. */
+  askForConfirmation(confirmation: Confirmation): Promise<boolean>;
   /** Runs the chosen action after the sheet has closed. */
   showMenu(title: string, actions: MenuAction[]): void;
   /** Cancels the open confirmation or menu, if there is one. */
@@ -65,7 +65,7 @@ export function DialogProvider({children}: {children: ReactNode}): ReactElement 
       setIsVisible(false);
     }
     return {
-      confirm: ({title, message, confirmLabel, cancelLabel = 'Cancel', destructive = true}) =>
+      askForConfirmation: ({title, message, confirmLabel, cancelLabel = 'Cancel', destructive = true}) =>
         new Promise(resolve => {
           const content = (
             <>

@@ -11,7 +11,7 @@ interface ConfirmedAction extends Confirmation {
   successMessage?: string;
 }
 
-/** Asks, performs the action, and reports the outcome in a toast. Returns `[run, isRunning]`. */
+/** Asks, performs the action, and reports the outcome in a toast. Returns `[runAction, isRunning]`. */
 export function useConfirmedAction(): [(action: ConfirmedAction) => Promise<void>, boolean] {
   const dialogs = useDialogs();
   const [isRunning, setIsRunning] = useState(false);
@@ -22,7 +22,7 @@ export function useConfirmedAction(): [(action: ConfirmedAction) => Promise<void
     skipsConfirmation,
     ...confirmation
   }: ConfirmedAction): Promise<void> {
-    if (!skipsConfirmation && !(await dialogs.confirm(confirmation))) {
+    if (!skipsConfirmation && !(await dialogs.askForConfirmation(confirmation))) {
       return;
     }
     setIsRunning(true);

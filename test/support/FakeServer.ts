@@ -47,6 +47,12 @@ export class FakeServer {
     return this.requests.filter(request => request.route === route);
   }
 
+  /** Resolves to the latest request of `route`, once there is one. */
+  async waitForRequest(route: string) {
+    await waitFor(() => expect(this.getRequests(route)).not.toEqual([]));
+    return this.getRequests(route).at(-1);
+  }
+
   /** Sends `item:updated`, `feed:post`, `share:opened` or another event once the app is connected. */
   async emitEvent(name: string, payload: object) {
     await waitFor(() => expect(this.socketServer.sockets.sockets.size).toBeGreaterThan(0));

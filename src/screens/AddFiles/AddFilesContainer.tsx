@@ -51,7 +51,7 @@ function RefusedFileRow({file: {id, name, message}}: {file: RefusedFile}): React
 
 export function AddFilesContainer({route}: ScreenProps<'AddFiles'>): ReactElement {
   const dispatch = useAppDispatch();
-  const refresh = useLibraryRefresh();
+  const refreshLibrary = useLibraryRefresh();
   const {rows, finishedIds, addingCount, summary} = useAdditions();
   const [renamedItem, setRenamedItem] = useState({id: '', title: ''});
   const [isRenaming, setIsRenaming] = useState(false);
@@ -77,7 +77,7 @@ export function AddFilesContainer({route}: ScreenProps<'AddFiles'>): ReactElemen
     <StackScreen title="Add files">
       <ListBody
         data={rows}
-        onRefresh={refresh}
+        onRefresh={refreshLibrary}
         ListHeaderComponent={<SourceCard initialCategoryId={route.params.categoryId} />}
         renderItem={({item: row, index}) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1} heading={heading}>

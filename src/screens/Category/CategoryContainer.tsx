@@ -32,7 +32,7 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
   const items = useAppSelector(selectItemsByCategory).get(categoryId);
   const {results, fieldProps} = useItemSearch();
   const {openItem} = usePendingRecipient();
-  const refresh = useLibraryRefresh();
+  const refreshLibrary = useLibraryRefresh();
   const selection = useItemSelection(items ?? [], canEditLibrary);
   const addItem = (): void => navigation.navigate('ItemEditor', {categoryId});
 
@@ -95,7 +95,7 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
     <StackScreen {...(selection.isActive ? selectionHeader : categoryHeader)}>
       <ListBody
         data={rows}
-        onRefresh={refresh}
+        onRefresh={refreshLibrary}
         ListHeaderComponent={
           items.length > 0 || results ? (
             <>

@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 import {buildOpenedShare, buildTodayStats} from '../../../test/support/shareFixtures';
@@ -39,7 +39,7 @@ test('the rings roll over at local midnight', async () => {
   renderApp();
   await screen.findByText('One more share to go');
   // The socket's first connection refetches everything, so midnight passes after it.
-  await waitFor(() => expect(server.getRequests('GET /push-messages')).toHaveLength(1));
+  await server.waitForRequest('GET /push-messages');
 
   await act(async () => jest.advanceTimersByTime(60_000));
 

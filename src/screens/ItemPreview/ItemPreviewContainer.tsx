@@ -14,7 +14,7 @@ import {MediaViewer} from './MediaViewer';
 /** An item's video, PDF, pictures or guide. */
 export function ItemPreviewContainer({route}: ScreenProps<'ItemPreview'>): ReactElement {
   const item = useAppSelector(state => selectItem(state, route.params.itemId));
-  const refresh = useLibraryRefresh();
+  const refreshLibrary = useLibraryRefresh();
 
   if (!item) {
     return <RemovedScreen title="Item removed" />;
@@ -31,7 +31,7 @@ export function ItemPreviewContainer({route}: ScreenProps<'ItemPreview'>): React
       {item.guideBody === null ? (
         <MediaViewer item={item} />
       ) : (
-        <ScrollBody onRefresh={refresh}>
+        <ScrollBody onRefresh={refreshLibrary}>
           <Card>
             <Markdown source={item.guideBody} />
           </Card>

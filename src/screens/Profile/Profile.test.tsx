@@ -36,7 +36,7 @@ test('a new name is saved and shown', async () => {
 
 test('a name of 60 emoji is within the limit', async () => {
   await saveName('🌻'.repeat(60));
-  await waitFor(() => expect(server.getRequests('PATCH /me')).toHaveLength(1));
+  expect((await server.waitForRequest('PATCH /me')).body.displayName).toBe('🌻'.repeat(60));
 });
 
 test('a failed save keeps the typed name', async () => {

@@ -21,7 +21,7 @@ function serveShares(shares, pageSize = 30) {
 async function openShares() {
   renderApp();
   // The socket's first connection refetches everything, so the tests start after it.
-  await waitFor(() => expect(server.getRequests('GET /push-messages')).not.toEqual([]));
+  await server.waitForRequest('GET /push-messages');
   await pressLabel('Shares');
   await screen.findByText('Person 0');
 }

@@ -36,7 +36,7 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
       return (
         <OfferCard>
           {banner}
-          <Button label="Try again" onPress={step.retry} />
+          <Button label="Try again" onPress={step.retryStep} />
         </OfferCard>
       );
     case 'choosing':
@@ -62,7 +62,7 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
           title="You need a subscription"
           message="This account doesn't have one yet. If you or your team just got one, check again.">
           {banner}
-          <Button label="Check again" busy={isBusy} onPress={step.retry} />
+          <Button label="Check again" busy={isBusy} onPress={step.retryStep} />
         </EmptyState>
       );
     case 'unconfirmed':
@@ -73,7 +73,7 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
           title="Confirming your purchase"
           message="The store has your payment, so you won't pay again. We'll keep trying each time you open the app.">
           {banner}
-          <Button label={isBusy ? 'Confirming' : 'Try again'} busy={isBusy} onPress={step.retry} />
+          <Button label={isBusy ? 'Confirming' : 'Try again'} busy={isBusy} onPress={step.retryStep} />
           <OperatorContact />
         </EmptyState>
       );
@@ -85,7 +85,7 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
           title="You're subscribed"
           message="There's nothing more to pay. One last step takes you to your team.">
           {banner}
-          <Button label={notice ? 'Try again' : 'Continue'} busy={isBusy} onPress={step.retry} />
+          <Button label={notice ? 'Try again' : 'Continue'} busy={isBusy} onPress={step.retryStep} />
         </EmptyState>
       );
   }

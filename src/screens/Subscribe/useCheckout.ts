@@ -23,11 +23,11 @@ import {
 /** Only the `choosing` step can start a payment. */
 export type CheckoutStep =
   | {name: 'loading'}
-  | {name: 'loadFailed'; retry: () => void}
-  | {name: 'unavailable'; retry: () => void}
+  | {name: 'loadFailed'; retryStep: () => void}
+  | {name: 'unavailable'; retryStep: () => void}
   | {name: 'choosing'; plans: Plan[]; purchasePlan: (planId: string) => void; restore: () => void}
-  | {name: 'unconfirmed'; retry: () => void}
-  | {name: 'subscribed'; retry: () => void};
+  | {name: 'unconfirmed'; retryStep: () => void}
+  | {name: 'subscribed'; retryStep: () => void};
 
 export interface Notice {
   tone: 'danger' | 'warning';
@@ -126,15 +126,15 @@ export function useCheckout(enterTeam?: () => Promise<unknown>): Checkout {
 
   function getStep(): CheckoutStep {
     if (hasSubscription) {
-      return {name: 'subscribed', retry: () => runTask(checkAccess)};
+      return {name: 'subscribed', retryStep: () => runTask(checkAccess)};
     }
     if (unconfirmedPurchase) {
-      const retry = (): Promise<void> =>
+      const retryStep = (): Promise<void> =>
         runTask(() => dispatch(confirmPurchase(unconfirmedPurchase)));
-      return {name: 'unconfirmed', retry};
+      return {name: 'unconfirmed', retryStep};
     }
     if (offer === 'unavailable') {
-      return {name: 'unavailable', retry: () => runTask(checkAccess)};
+      return {name: 'unavailable', retryStep: () => runTask(checkAccess)};
     }
     if (offer && account) {
       return {
@@ -145,7 +145,7 @@ export function useCheckout(enterTeam?: () => Promise<unknown>): Checkout {
         restore: () => runTask(() => billing.restore().then(handleStoreResult)),
       };
     }
-    return notice ? {name: 'loadFailed', retry: () => runTask(loadOffer)} : {name: 'loading'};
+    return notice ? {name: 'loadFailed', retryStep: () => runTask(loadOffer)} : {name: 'loading'};
   }
 
   const refusalNotice = refusal ? ({tone: 'danger', message: refusal} as const) : undefined;

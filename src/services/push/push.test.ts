@@ -15,8 +15,8 @@ function startPlatform(token?) {
 
 test('the app sends its device token to the server', async () => {
   const platform = renderApp(startPlatform());
-  await waitFor(() => expect(server.getRequests('PUT /device-token')).toHaveLength(1));
-  expect(server.getRequests('PUT /device-token')[0].body).toEqual(await platform.push.register());
+  const {body} = await server.waitForRequest('PUT /device-token');
+  expect(body).toEqual(await platform.push.register());
 });
 
 test('an open still appears on Home if registration fails', async () => {
