@@ -65,7 +65,13 @@ export function DialogProvider({children}: {children: ReactNode}): ReactElement 
       setIsVisible(false);
     }
     return {
-      askForConfirmation: ({title, message, confirmLabel, cancelLabel = 'Cancel', destructive = true}) =>
+      askForConfirmation: ({
+        title,
+        message,
+        confirmLabel,
+        cancelLabel = 'Cancel',
+        destructive = true,
+      }) =>
         new Promise(resolve => {
           const content = (
             <>

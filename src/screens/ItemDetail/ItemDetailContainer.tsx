@@ -14,6 +14,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {selectCategory, selectItem} from '../../services/library/library.slice';
 import {RecipientBanner} from '../Library/RecipientBanner';
 import {useLibraryRefresh} from '../Library/useLibraryRefresh';
+import {TeamOnlyCard} from '../Playbook/TeamOnlyCard';
 import {ReportItemButton} from '../Report/ReportSheet';
 import type {ScreenProps} from '../routes';
 import {QueuedShares} from '../Shares/QueuedShares';
@@ -79,6 +80,7 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
             />
           </>
         )}
+        <TeamOnlyCard item={item} />
         {!canEditLibrary && <ReportItemButton itemId={itemId} />}
       </ScrollBody>
       {isShareable && (

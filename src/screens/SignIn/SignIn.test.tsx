@@ -65,7 +65,9 @@ describe('after a wrong code', () => {
 
   test('a code that is pasted after it replaces it', async () => {
     await fillField('Code', '012345987 654');
-    await waitFor(() => expect(server.getRequests('POST /auth/verify').at(-1).body.code).toBe('987654'));
+    await waitFor(() =>
+      expect(server.getRequests('POST /auth/verify').at(-1).body.code).toBe('987654'),
+    );
   });
 
   test('resending empties the field', async () => {

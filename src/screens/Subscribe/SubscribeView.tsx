@@ -73,7 +73,11 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
           title="Confirming your purchase"
           message="The store has your payment, so you won't pay again. We'll keep trying each time you open the app.">
           {banner}
-          <Button label={isBusy ? 'Confirming' : 'Try again'} busy={isBusy} onPress={step.retryStep} />
+          <Button
+            label={isBusy ? 'Confirming' : 'Try again'}
+            busy={isBusy}
+            onPress={step.retryStep}
+          />
           <OperatorContact />
         </EmptyState>
       );
@@ -85,7 +89,11 @@ function StepContent({actionLabel, checkout}: Omit<Props, 'title' | 'subtitle'>)
           title="You're subscribed"
           message="There's nothing more to pay. One last step takes you to your team.">
           {banner}
-          <Button label={notice ? 'Try again' : 'Continue'} busy={isBusy} onPress={step.retryStep} />
+          <Button
+            label={notice ? 'Try again' : 'Continue'}
+            busy={isBusy}
+            onPress={step.retryStep}
+          />
         </EmptyState>
       );
   }
