@@ -28,7 +28,8 @@ export const limits = {
   libraryTextBytes: 3 * MEGABYTE,
   sharesPerDay: 2_000,
   jsonBodyBytes: 256 * 1024,
-  importBytes: 5 * MEGABYTE,
+  /** Above the export of the largest library, with every title and link at its limit. */
+  importBytes: 35 * MEGABYTE,
   videoBytes: 500 * MEGABYTE,
   pdfBytes: 25 * MEGABYTE,
   inlinePdfPages: 1_000,

@@ -62,7 +62,7 @@ test('pasted cells import, and pasting them again adds nothing', async ({openApp
   const app = await openApp(await createLeader());
   const previewCells = async () => {
     await openImport(app);
-    await getField(app, 'Or paste cells').fill(
+    await getField(app, 'Or paste cells or notes').fill(
       'Category\tTitle\tMessage\nEvents\tInvitation\tHi 👋',
     );
     await pressButton(app, 'Preview');
@@ -73,6 +73,20 @@ test('pasted cells import, and pasting them again adds nothing', async ({openApp
 
   await previewCells();
   await expect(getVisibleText(app, 'Everything here is already in your library.')).toBeVisible();
+});
+
+test('the leader says which column is which in a sheet without a header', async ({openApp}) => {
+  const app = await openApp(await createLeader());
+  await openImport(app);
+  await chooseSpreadsheet(app, 'March,Too much,I hear you.\nApril,Later,Take your time.');
+  await app.getByRole('combobox', {name: 'Column 1'}).click();
+  await app.getByRole('option', {name: "Don't import"}).click();
+  await getField(app, 'Add them to').fill('Objections');
+  await pressButton(app, 'Show the preview');
+  await pressButton(app, 'Import 2 items');
+
+  await pressButton(app, /Objections/);
+  await expect(getVisibleText(app, 'Too much')).toBeVisible();
 });
 
 test('a file in a legacy encoding gets instructions for saving it', async ({openApp}) => {

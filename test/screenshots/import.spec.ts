@@ -35,13 +35,13 @@ test('import source', async ({openApp}) => {
   await captureScreen(app, 'import-unreadable');
 
   await app.context().setOffline(true);
-  await getField(app, 'Or paste cells').fill('category\ttitle\nPrice\tToo much');
+  await getField(app, 'Or paste cells or notes').fill('category\ttitle\tmessage');
   await captureScreen(app, 'import-offline');
   await app.context().setOffline(false);
 
   await pressButton(app, 'Preview');
-  await expect(getVisibleText(app, /find a "message" column/)).toBeVisible();
-  await captureScreen(app, 'import-paste-error', getVisibleText(app, /find a "message" column/));
+  await expect(getVisibleText(app, /no rows to import/)).toBeVisible();
+  await captureScreen(app, 'import-paste-error', getVisibleText(app, /no rows to import/));
 
   await stallRequests(app, /imports\/preview/);
   await chooseSpreadsheet(app, MIXED_ROWS);
@@ -72,6 +72,17 @@ test('import preview', async ({openApp}) => {
   await pressButton(app, 'Import 3 items');
   await expect(getVisibleText(app, /can't reach Pitchkey/)).toBeVisible();
   await captureScreen(app, 'import-preview-error');
+});
+
+test('import columns', async ({openApp}) => {
+  const leader = await createLeader();
+  await createItem(leader);
+  const app = await openApp(leader);
+  await openImport(app);
+  await chooseSpreadsheet(app, 'Situation,What I say\nToo much,"I hear you, [Name]. Shall we look at what is included?"\nLater,Take your time.');
+  await expect(getVisibleText(app, 'Which column is which?')).toBeVisible();
+  await captureScreen(app, 'import-columns');
+  await captureScreen(app, 'import-category', getVisibleText(app, 'Add them to'));
 });
 
 test('stats export', async ({openApp}) => {

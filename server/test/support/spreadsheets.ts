@@ -13,12 +13,12 @@ export function postFile(user, path: string, content: string | Uint8Array) {
   return user.client.post(path).type('application/octet-stream').send(Buffer.from(content));
 }
 
-export async function previewFile(leader, content) {
-  return (await postFile(leader, '/library/imports/preview', content).expect(200)).body;
+export async function previewFile(leader, content, query = {}) {
+  return (await postFile(leader, '/library/imports/preview', content).query(query).expect(200)).body;
 }
 
-export async function importFile(leader, content) {
-  return (await postFile(leader, '/library/imports', content).expect(200)).body;
+export async function importFile(leader, content, query = {}) {
+  return (await postFile(leader, '/library/imports', content).query(query).expect(200)).body;
 }
 
 /** The library's text in library order, without IDs. */

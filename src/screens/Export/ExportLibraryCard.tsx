@@ -11,7 +11,7 @@ export function ExportLibraryCard({isOnline}: {isOnline: boolean}): ReactElement
   return (
     <Card title="Export">
       <Text color="textMuted">
-        Save your scripts, guides and links as a CSV file. Videos and PDFs are listed without their
+        Save your scripts, guides and links as a CSV file. Videos, PDFs and photos are listed without their
         files.
       </Text>
       <Button

@@ -7,13 +7,14 @@ import {limits} from '../../services/generated/limits';
 const CSV = 'category,title,message\nPrice,Café,Hi';
 const PREVIEW_ROUTE = 'POST /library/imports/preview';
 
-function buildPreview(status = 'new') {
+function buildPreview(status = 'new', mapping = {}) {
   const versions = [{label: 'Version 1', body: 'Hi', isNew: status === 'new'}];
   return {
     items: [{status, category: 'Price', title: 'Café', type: 'script', versions}],
     newCategoryNames: [],
     validationErrors: [],
     skippedSheetNames: [],
+    mapping: {layout: 'table', columns: ['category', 'title', 'message'], sampleRows: [], ...mapping},
   };
 }
 
@@ -34,7 +35,7 @@ async function chooseFile(platform, content) {
 }
 
 async function previewCells() {
-  await fillField('Or paste cells', CSV);
+  await fillField('Or paste cells or notes', CSV);
   await pressLabel('Preview');
 }
 
@@ -53,7 +54,7 @@ test("the picker's copy is deleted once it is read", async () => {
 
 test('a file over the limit is refused without an upload', async () => {
   await chooseFile(await openImport(), Buffer.alloc(limits.importBytes + 1));
-  await screen.findByText(/over 5 MB/);
+  await screen.findByText(/over 35 MB/);
   expect(server.getRequests(PREVIEW_ROUTE)).toEqual([]);
 });
 
@@ -85,13 +86,13 @@ test('editing the pasted cells clears their error', async () => {
   server.setProblem(PREVIEW_ROUTE, 400, 'invalid_request', 'A column is missing.');
   await previewCells();
   await screen.findByText('A column is missing.');
-  await fillField('Or paste cells', `${CSV}!`);
+  await fillField('Or paste cells or notes', `${CSV}!`);
   expect(screen.queryByText('A column is missing.')).not.toBeOnTheScreen();
 });
 
 test('leaving with pasted cells asks first', async () => {
   await openImport();
-  await fillField('Or paste cells', CSV);
+  await fillField('Or paste cells or notes', CSV);
   await pressLabel('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -112,6 +113,22 @@ test('a failed import can be retried from the preview', async () => {
   server.setReply('POST /library/imports', {addedItemCount: 1, extendedItemCount: 0});
   await pressLabel('Import 1 item');
   expect(await screen.findByText('Imported 1 item.')).toBeOnTheScreen();
+});
+
+test('the import uses the columns and the category that the leader confirmed', async () => {
+  await openImport();
+  const mapping = {columns: ['title', 'message'], hasHeader: false, sampleRows: [['Café', 'Hi']]};
+  server.setReply(PREVIEW_ROUTE, ({query}) => buildPreview('new', {...mapping, needsConfirmation: !query.columns}));
+  await previewCells();
+  await fillField('Add them to', 'Price');
+
+  await pressLabel('Show the preview');
+  await pressLabel('Import 1 item');
+
+  await screen.findByText(/can't reach Pitchkey/);
+  expect(server.getRequests('POST /library/imports')).toMatchObject([
+    {query: {columns: 'title,message', hasHeader: 'false', categoryName: 'Price'}},
+  ]);
 });
 
 test('importing is disabled offline', async () => {

@@ -13,7 +13,9 @@ import {useImportContentMutation} from '../../services/spreadsheets/imports.api'
 import {formatCount} from '../../utils/text';
 import {ExportLibraryCard} from '../Export/ExportLibraryCard';
 import type {ScreenProps} from '../routes';
+import {MappingStep} from './MappingStep';
 import {PreviewList} from './PreviewList';
+import {StarterScriptsCard} from './QuickStartButtons';
 import {SourceCards} from './SourceCards';
 import {useImportDraft, type ImportDraft} from './useImportDraft';
 
@@ -22,19 +24,28 @@ export function ImportContainer({navigation}: ScreenProps<'Import'>): ReactEleme
   const isOnline = useAppSelector(selectIsOnline);
   const hasContent = useAppSelector(selectCategories).length > 0;
   const [pastedText, setPastedText] = useState('');
-  const {state, chooseFile, previewText, clearDraft} = useImportDraft();
+  const {state, chooseFile, previewText, applyOptions, clearDraft} = useImportDraft();
   const [importContent, importRequest] = useImportContentMutation();
   const isPreviewOpen = state.status === 'ready';
+  // Applying a mapping replaces the draft, which ends the step.
+  const [remappedDraft, setRemappedDraft] = useState<ImportDraft>();
+  const isRemapping = isPreviewOpen && state.draft === remappedDraft;
   const isImported = useRef(false);
   const allowRemoval = useDiscardGuard(!isPreviewOpen && pastedText.trim() !== '');
 
   // The preview is a step of this route, so the back button and the back gestures close only it.
-  usePreventRemove(isPreviewOpen, ({data}) =>
-    isImported.current ? navigation.dispatch(data.action) : closePreview(),
-  );
+  usePreventRemove(isPreviewOpen, ({data}) => {
+    if (isImported.current) {
+      navigation.dispatch(data.action);
+    } else if (isRemapping) {
+      setRemappedDraft(undefined);
+    } else {
+      closePreview();
+    }
+  });
 
-  async function confirmImport({content}: ImportDraft): Promise<void> {
-    const {data: result} = await importContent(content);
+  async function confirmImport({content, options}: ImportDraft): Promise<void> {
+    const {data: result} = await importContent({content, options});
     if (!result) {
       return;
     }
@@ -63,6 +74,19 @@ export function ImportContainer({navigation}: ScreenProps<'Import'>): ReactEleme
     }
   }
 
+  if (isPreviewOpen && (isRemapping || state.draft.preview.mapping.needsConfirmation)) {
+    return (
+      <StackScreen title="Columns">
+        <MappingStep
+          key={state.draft.preview.mapping.layout}
+          draft={state.draft}
+          isOnline={isOnline}
+          onApply={options => applyOptions(state.draft, options)}
+        />
+      </StackScreen>
+    );
+  }
+
   if (isPreviewOpen) {
     return (
       <StackScreen title="Preview">
@@ -72,6 +96,7 @@ export function ImportContainer({navigation}: ScreenProps<'Import'>): ReactEleme
           isImporting={importRequest.isLoading}
           errorMessage={importRequest.error ? getErrorMessage(importRequest.error) : undefined}
           onConfirm={() => confirmImport(state.draft)}
+          onRemap={() => setRemappedDraft(state.draft)}
           onBack={closePreview}
         />
       </StackScreen>
@@ -89,6 +114,7 @@ export function ImportContainer({navigation}: ScreenProps<'Import'>): ReactEleme
           onChooseFile={chooseFile}
           onPreviewText={() => previewText(pastedText)}
         />
+        {hasContent && <StarterScriptsCard />}
         {hasContent && <ExportLibraryCard isOnline={isOnline} />}
       </ScrollBody>
     </StackScreen>

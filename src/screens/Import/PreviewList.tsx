@@ -1,15 +1,17 @@
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card, CardSegment} from '../../components/Card';
+import {Card, CardSegment, DividedRows} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {ListBody} from '../../components/ScreenBody';
 import {Text} from '../../components/Text';
 import type {ImportItem, RowProblem} from '../../services/generated/api';
 import {formatCount} from '../../utils/text';
+import {describeMapping, needsCategory} from './mappingForm';
 import {ImportItemRow, ProblemRow} from './PreviewRows';
 import {
   describeContents,
@@ -33,6 +35,7 @@ interface Props {
   isImporting: boolean;
   errorMessage: string | undefined;
   onConfirm: () => void;
+  onRemap: () => void;
   onBack: () => void;
 }
 
@@ -42,6 +45,7 @@ export function PreviewList({
   isImporting,
   errorMessage,
   onConfirm,
+  onRemap,
   onBack,
 }: Props): ReactElement {
   const sections = useMemo(() => splitPreview(preview), [preview]);
@@ -52,17 +56,25 @@ export function PreviewList({
 
   const summary = (
     <Card style={styles.summary}>
+      <DividedRows>
       <ListRow
         title={name}
         subtitle={describeContents(preview)}
         leading={<IconTile icon={FileSpreadsheet} tone="success" />}
       />
+      <ListRow
+        title={needsCategory(preview.mapping) ? 'Columns and category' : 'Columns'}
+        subtitle={describeMapping(preview.mapping)}
+        leading={<IconTile icon={Columns3} tone="info" />}
+        onPress={isImporting ? undefined : onRemap}
+      />
+      </DividedRows>
       <SectionTabs sections={sections} selectedName={sectionName} onSelect={setSectionName} />
       <Text color="textMuted">{describeOutcome(sections)}</Text>
       {skippedSheetNames.length > 0 && (
         <Banner
           tone="warning"
-          message={`Sheets without category, title and message columns are skipped: ${skippedSheetNames.join(', ')}`}
+          message={`We skip the sheets whose columns we don't recognize: ${skippedSheetNames.join(', ')}`}
         />
       )}
       {errorMessage !== undefined && <Banner message={errorMessage} />}

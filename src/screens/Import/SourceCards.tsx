@@ -43,7 +43,7 @@ export function SourceCards({
         </Text>
         <ExampleTable />
         <Text variant="caption" color="textMuted">
-          Optional columns: version, type, url, recipient title and guide text.
+          Laid out another way? You can say which column is which.
         </Text>
         {fileError !== undefined && <Banner message={fileError} />}
         <Button
@@ -61,9 +61,9 @@ export function SourceCards({
       </Card>
       <Card>
         <TextField
-          label="Or paste cells"
+          label="Or paste cells or notes"
           placeholder="Paste here"
-          hint="Copy the cells together with their column names."
+          hint="Put a blank line between notes. Each becomes a script."
           multiline
           autoCapitalize="none"
           autoCorrect={false}

@@ -40,6 +40,6 @@ export function describeOutcome({additions, problems}: PreviewSections): string 
       : 'Everything here is already in your library.';
   }
   return problems.length > 0
-    ? `We'll skip ${formatCount(problems.length, 'row')}. You can fix the sheet and import it again: nothing is added twice.`
+    ? `We'll skip each item with a problem. You can fix ${formatCount(problems.length, 'row')} and import the sheet again: nothing is added twice.`
     : 'Your team sees these right away. Nothing in your library is replaced.';
 }

@@ -7,6 +7,7 @@ import {getErrorMessage} from '../../services/problem';
 import {
   usePreviewContentMutation,
   type ImportContent,
+  type ImportOptions,
 } from '../../services/spreadsheets/imports.api';
 import {formatFileSize} from '../../utils/fileSize';
 
@@ -15,6 +16,8 @@ export type ImportSource = 'file' | 'paste';
 export interface ImportDraft {
   name: string;
   content: ImportContent;
+  /** Those that `preview` was made with. */
+  options: ImportOptions;
   preview: ImportPreview;
 }
 
@@ -28,6 +31,8 @@ interface DraftControls {
   state: DraftState;
   chooseFile(): Promise<void>;
   previewText(text: string): Promise<void>;
+  /** Previews `draft` again. Rejects, and keeps the draft, if that fails. */
+  applyOptions(draft: ImportDraft, options: ImportOptions): Promise<void>;
   clearDraft(): void;
 }
 
@@ -44,8 +49,8 @@ export function useImportDraft(): DraftControls {
   ): Promise<void> {
     setState({status: 'loading', source});
     try {
-      const preview = await previewContent(content).unwrap();
-      setState({status: 'ready', draft: {name, content, preview}});
+      const preview = await previewContent({content, options: {}}).unwrap();
+      setState({status: 'ready', draft: {name, content, options: {}, preview}});
     } catch (error) {
       setState({status: 'failed', source, message: getErrorMessage(error)});
     }
@@ -86,7 +91,16 @@ export function useImportDraft(): DraftControls {
   return {
     state,
     chooseFile,
-    previewText: text => loadDraft('paste', 'Pasted cells', text),
+    previewText: text => loadDraft('paste', 'Pasted text', text),
+    async applyOptions(draft, options) {
+      const preview = await previewContent({content: draft.content, options}).unwrap();
+      // The leader may have gone back meanwhile.
+      setState(current =>
+        current.status === 'ready' && current.draft === draft
+          ? {status: 'ready', draft: {...draft, options, preview}}
+          : current,
+      );
+    },
     clearDraft: () => setState({status: 'empty'}),
   };
 }

@@ -12,7 +12,7 @@ export const exportRoutes = [
     access: 'subscribedMember',
     permission: 'editLibrary',
     result: csvFileSchema,
-    handle: ({dependencies, caller}) => exportLibrary(dependencies.database, caller.team.id),
+    handle: ({dependencies, caller}) => exportLibrary(dependencies.database, caller.team),
   }),
   defineRoute({
     operationId: 'exportTeamStats',

@@ -43,5 +43,5 @@ export function exceedsTextLimit(rows: Cell[][]): boolean {
   const characterCount = rows
     .flat()
     .reduce<number>((sum, cell) => sum + (typeof cell === 'string' ? cell.length : 0), 0);
-  return characterCount > 2 * limits.importBytes;
+  return characterCount > 3 * limits.libraryTextBytes;
 }

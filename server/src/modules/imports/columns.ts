@@ -1,5 +1,3 @@
-import {createUnreadableFileError} from './errors.ts';
-
 /** The header of each column, in the order of an export. */
 export const columnHeaders = {
   category: 'category',
@@ -10,6 +8,7 @@ export const columnHeaders = {
   url: 'url',
   recipientTitle: 'recipient title',
   guideText: 'guide text',
+  language: 'language',
   /** Separates items that have the same category and title. */
   duplicateNumber: 'duplicate number',
 } as const;
@@ -18,59 +17,52 @@ export type Column = keyof typeof columnHeaders;
 export type RowValues = Record<Column, string>;
 
 export const columns = Object.keys(columnHeaders) as Column[];
-const requiredColumns: Column[] = ['category', 'title', 'message'];
+export const emptyValues = Object.fromEntries(columns.map(column => [column, ''])) as RowValues;
 
-/** The header may follow a title or notes, but must be within this many rows of the top. */
-export const HEADER_SEARCH_ROW_COUNT = 50;
+/** Other names that sheets use, in the languages of the recipient's page. */
+const SYNONYMS: Partial<Record<Column, string>> = {
+  category:
+    'categoryname categories folder group section topic stage categoria carpeta tema pasta categorie dossier kategorie ordner',
+  title: 'name scriptname scripttitle subject titulo nombre nome titre nom titel',
+  message:
+    'messages script text body content reply response mensaje guion texto mensagem texte nachricht',
+  version: 'versionname versionlabel variant versao',
+  type: 'tipo typ',
+  url: 'link enlace lien',
+  guideText: 'guidebody',
+  language: 'idioma langue sprache',
+};
+
 const MAX_HEADER_LENGTH = 100;
 
-/** Drops case, spaces and punctuation, so that `Recipient_Title *` and `recipient title` are equal. */
+/** Drops case, accents, spaces and punctuation, so that `Título *` and `titulo` are equal. */
 export function normalizeKeyword(text: string): string {
   return text
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\s\p{P}\p{S}\p{Cf}]/gu, '');
+    .replace(/[\s\p{M}\p{P}\p{S}\p{Cf}]/gu, '');
 }
 
-const columnsByKeyword = new Map<string, Column>([
-  ...columns.map(column => [normalizeKeyword(columnHeaders[column]), column] as const),
-  ['categoryname', 'category'],
-  ['messages', 'message'],
-  ['versionname', 'version'],
-  ['versionlabel', 'version'],
-  ['link', 'url'],
-  ['guidebody', 'guideText'],
-]);
+const columnsByKeyword = new Map(
+  columns.flatMap(column =>
+    [normalizeKeyword(columnHeaders[column]), ...(SYNONYMS[column]?.split(' ') ?? [])].map(
+      keyword => [keyword, column] as const,
+    ),
+  ),
+);
 
-/** Returns the column that each cell names, if any. */
-export function mapHeaderCells(cells: unknown[]): (Column | undefined)[] {
-  return cells.map(cell => {
-    if (typeof cell !== 'string' || cell.length > MAX_HEADER_LENGTH) {
-      return undefined;
-    }
-    // "Version (optional)" and "Message 2" name their column too.
-    const keyword = normalizeKeyword(cell.replace(/\(.*\)/, ''));
-    return /^message\d+$/.test(keyword) ? 'message' : columnsByKeyword.get(keyword);
-  });
-}
-
-function listMissingColumns(cells: unknown[]): Column[] {
-  const namedColumns = mapHeaderCells(cells);
-  return requiredColumns.filter(column => !namedColumns.includes(column));
-}
-
-export function isHeaderRow(cells: unknown[]): boolean {
-  return listMissingColumns(cells).length === 0;
-}
-
-/** The error for a file without a header. It names the column if a row lacks only one. */
-export function createMissingHeaderError(candidateRows: unknown[][]): Error {
-  const [missingColumn] =
-    candidateRows.map(listMissingColumns).find(missing => missing.length === 1) ?? [];
-  return createUnreadableFileError(
-    missingColumn
-      ? `We couldn't find a "${missingColumn}" column. Name the columns category, title and message.`
-      : 'Start with a row that names the columns: category, title and message. Then paste the cells, or save the file as "CSV UTF-8" or .xlsx.',
-    `None of the first ${HEADER_SEARCH_ROW_COUNT} rows has all of ${requiredColumns.join(', ')}`,
-  );
+/** The column that `cell` names, and the keyword by which it does. */
+export function parseHeaderCell(cell: unknown): {column: Column; keyword: string} | undefined {
+  if (typeof cell !== 'string' || cell.length > MAX_HEADER_LENGTH) {
+    return undefined;
+  }
+  // "Version (optional)" names its column too.
+  const fullKeyword = normalizeKeyword(cell.replace(/\(.*\)/, ''));
+  const keyword = fullKeyword.replace(/\d+$/, '');
+  const column = columnsByKeyword.get(keyword);
+  if (keyword === fullKeyword) {
+    return column && {column, keyword};
+  }
+  // "Message 2" and "Version 2" each hold one of an item's messages.
+  return column === 'message' || column === 'version' ? {column: 'message', keyword} : undefined;
 }

@@ -1,11 +1,13 @@
 import {limits} from '../../limits.ts';
+import {normalizeUrlTemplate} from '../../linkUrl.ts';
 import {getNameKey} from '../library/nameKey.ts';
 import type {Item} from '../library/schemas.ts';
-import {convertCellToText} from './cells.ts';
+import type {FieldDefinition} from '../memberFields/templates.ts';
 import {columnHeaders, normalizeKeyword, type RowValues} from './columns.ts';
-import type {ImportRow} from './readImportFile.ts';
+import {getTextKey, type RowGroup} from './matching.ts';
 import type {ImportItem} from './schemas.ts';
-import {normalizeMessage, validateRow, type ItemFields} from './validateRow.ts';
+import type {ImportRow} from './sheet.ts';
+import {inferType, validateAddedVersion, validateRow, type VersionText} from './validateRow.ts';
 
 /** These describe the item, so one of its rows may fill them in for the others. */
 const ITEM_COLUMNS = ['type', 'url', 'recipientTitle', 'guideText'] as const;
@@ -14,32 +16,20 @@ const ITEM_COLUMNS = ['type', 'url', 'recipientTitle', 'guideText'] as const;
 const MAX_ROWS_PER_ITEM = 50;
 const TOO_MANY_VERSIONS = `An item can have at most ${limits.versionsPerItem} versions.`;
 
-type VersionText = {label: string; body: string};
-
 export interface PlannedItem extends ImportItem {
-  existingItem: Item | undefined;
+  existingItem: {id: string; versionCount: number} | undefined;
 }
 
 interface ItemPlan {
-  /** Undefined if every row has a problem. */
+  /** Undefined if any row has a problem: an item is imported whole or not at all. */
   item: PlannedItem | undefined;
   problems: Map<ImportRow, string>;
 }
 
-/** Compares stored with imported text, normalized alike and with no-break spaces as spaces. */
-function isSameText(first: string | null, second: string | null): boolean {
-  const normalizeText = (text: string | null): string =>
-    normalizeMessage(convertCellToText(text)).replaceAll('\u00A0', ' ');
-  return first === second || normalizeText(first) === normalizeText(second);
-}
-
 function mergeItemColumns(rows: ImportRow[]): Partial<RowValues> {
-  return Object.fromEntries(
-    ITEM_COLUMNS.map(column => [
-      column,
-      rows.find(row => row.values[column])?.values[column] ?? '',
-    ]),
-  );
+  const getValue = (column: keyof RowValues): string =>
+    rows.find(row => row.values[column])?.values[column] ?? '';
+  return Object.fromEntries(ITEM_COLUMNS.map(column => [column, getValue(column)]));
 }
 
 function findRowConflict(values: RowValues, itemValues: Partial<RowValues>): string | undefined {
@@ -53,92 +43,138 @@ function findRowConflict(values: RowValues, itemValues: Partial<RowValues>): str
   );
 }
 
-function findLibraryConflict(
-  fields: ItemFields,
-  existingItem: Item | undefined,
-): string | undefined {
+function findLibraryConflict(values: RowValues, item: Item, fieldKeys: string[]): string | undefined {
+  const hasSameUrl =
+    values.url === (item.url ?? '') || normalizeUrlTemplate(values.url, fieldKeys) === item.url;
   const isCompatible =
-    !existingItem ||
-    (existingItem.type === fields.type &&
-      existingItem.url === fields.url &&
-      isSameText(existingItem.guideBody, fields.guideBody));
+    item.type === inferType(values) &&
+    hasSameUrl &&
+    getTextKey(item.guideBody, fieldKeys) === getTextKey(values.guideText, fieldKeys);
   return isCompatible
     ? undefined
-    : `Your library has a different ${existingItem.type === 'pdf' ? 'PDF' : existingItem.type} with this title. Edit it there, or give this row its own title.`;
+    : `Your library has a different ${item.type === 'pdf' ? 'PDF' : item.type} with this title. Edit it there, or give this row its own title.`;
 }
 
-function generateLabel(versions: VersionText[]): string {
-  let versionNumber = versions.length + 1;
-  const labels = new Set(versions.map(version => version.label));
-  while (labels.has(`Version ${versionNumber}`)) {
-    versionNumber += 1;
-  }
-  return `Version ${versionNumber}`;
+function hasLabel(versions: {label: string}[], label: string): boolean {
+  return versions.some(version => getNameKey(version.label) === getNameKey(label));
 }
 
-/** Adds the version to `item.versions`, or returns why it cannot. An empty label is generated. */
-function addVersion(item: PlannedItem, {label, body}: VersionText): string | undefined {
-  const hasLabel = (version: VersionText): boolean =>
-    getNameKey(version.label) === getNameKey(label);
-  const isMatch = (version: VersionText): boolean =>
-    (!label || hasLabel(version)) && isSameText(version.body, body);
-  if (item.versions.some(isMatch)) {
-    return undefined;
-  }
-  const storedVersions = item.existingItem?.versions ?? [];
-  const storedVersion =
-    storedVersions.find(isMatch) ?? storedVersions.find(version => isSameText(version.body, body));
-  if (storedVersion) {
-    if (!item.versions.some(version => isSameText(version.body, body))) {
-      item.versions.push({label: storedVersion.label, body, isNew: false});
-    }
-    return undefined;
-  }
-  if (storedVersions.some(hasLabel)) {
+/** Returns why `version` cannot join the item's stored and added versions, if it cannot. */
+function findVersionProblem(
+  {label}: VersionText,
+  storedVersions: VersionText[],
+  addedVersions: VersionText[],
+): string | undefined {
+  if (label && hasLabel(storedVersions, label)) {
     return `The version "${label}" is in your library with other text. Edit it there, or give this version another name.`;
   }
-  const allVersions = [...storedVersions, ...item.versions.filter(version => version.isNew)];
-  if (allVersions.length >= limits.versionsPerItem) {
-    return TOO_MANY_VERSIONS;
+  if (label && hasLabel(addedVersions, label)) {
+    return `An earlier row of this item has a version named "${label}" too. Give each version its own name.`;
   }
-  item.versions.push({label: label || generateLabel(allVersions), body, isNew: true});
-  item.status = item.existingItem ? 'extended' : 'new';
-  return undefined;
+  const versionCount = storedVersions.length + addedVersions.length;
+  return versionCount >= limits.versionsPerItem ? TOO_MANY_VERSIONS : undefined;
 }
 
-/** Combines `rows`, which have one category and title, into an item. It never edits stored text. */
-export function planItem(rows: ImportRow[], existingItem: Item | undefined): ItemPlan {
-  const itemValues = mergeItemColumns(rows);
-  const plan: ItemPlan = {item: undefined, problems: new Map()};
+/** Names each unnamed version by its position, or by the next number that is free. */
+function generateLabels(versions: VersionText[]): void {
+  for (const [index, version] of versions.entries()) {
+    for (let number = index + 1; !version.label; number += 1) {
+      version.label = hasLabel(versions, `Version ${number}`) ? '' : `Version ${number}`;
+    }
+  }
+}
 
-  function addRow({location, values}: ImportRow): string | undefined {
-    const result = validateRow({...values, ...itemValues});
+/**
+ * Combines `rows` into an item. It never edits stored text. What the library holds already is not
+ * validated, because it may have been saved under earlier rules.
+ */
+export function planItem(
+  rows: RowGroup,
+  existingItem: Item | undefined,
+  fields: FieldDefinition[],
+): ItemPlan {
+  const fieldKeys = fields.map(field => field.key);
+  const itemValues = mergeItemColumns(rows);
+  const storedVersions = existingItem?.versions ?? [];
+  const listedVersions = new Set<VersionText>();
+  const addedVersions: VersionText[] = [];
+  let itemFields: Omit<ImportItem, 'sheetName' | 'rowNumber' | 'status' | 'category' | 'versions'> | undefined = existingItem;
+
+  function listVersionsWithBody(versions: VersionText[], body: string): VersionText[] {
+    const key = versions.length > 0 && getTextKey(body, fieldKeys);
+    return versions.filter(other => other.body === body || getTextKey(other.body, fieldKeys) === key);
+  }
+
+  function addVersion(version: VersionText): string | undefined {
+    const twins = listVersionsWithBody(addedVersions, version.body);
+    if (version.label ? hasLabel(twins, version.label) : twins.length > 0) {
+      return undefined;
+    }
+    const problem = findVersionProblem(version, storedVersions, addedVersions);
+    addedVersions.push(...(problem ? [] : [version]));
+    return problem;
+  }
+
+  function addToExistingItem({problem}: ImportRow, values: RowValues, item: Item): string | undefined {
+    const conflict = findLibraryConflict(values, item, fieldKeys);
+    if (conflict) {
+      return problem ?? conflict;
+    }
+    const twins = listVersionsWithBody(storedVersions, values.message);
+    const storedVersion = twins.find(({label}) => label === values.version) ?? twins[0];
+    if (storedVersion) {
+      listedVersions.add(storedVersion);
+    }
+    if (storedVersion || !values.message) {
+      return undefined;
+    }
+    const result = problem ? {problem} : validateAddedVersion(values, fields);
+    return 'problem' in result ? result.problem : result.version && addVersion(result.version);
+  }
+
+  function addToNewItem({problem}: ImportRow, values: RowValues): string | undefined {
+    const result = problem ? {problem} : validateRow(values, fields);
     if ('problem' in result) {
       return result.problem;
     }
-    const libraryConflict = findLibraryConflict(result.fields, existingItem);
-    if (libraryConflict) {
-      return libraryConflict;
-    }
-    plan.item ??= {
-      ...location,
-      ...result.fields,
-      status: existingItem ? 'existing' : 'new',
-      category: values.category,
-      versions: [],
-      existingItem,
-    };
-    return result.body && addVersion(plan.item, {label: values.version, body: result.body});
+    itemFields ??= result.fields;
+    return result.version && addVersion(result.version);
   }
 
-  for (const [index, row] of rows.entries()) {
+  const problems = new Map<ImportRow, string>();
+  // A damaged row spoils the item's merged values, so the other rows are not judged by them.
+  const damagedRows = existingItem ? [] : rows.filter(row => row.problem);
+  for (const [index, row] of (damagedRows.length > 0 ? damagedRows : rows).entries()) {
+    const values = {...row.values, ...itemValues};
+    const conflict = index < MAX_ROWS_PER_ITEM ? findRowConflict(row.values, itemValues) : TOO_MANY_VERSIONS;
     const problem =
-      index < MAX_ROWS_PER_ITEM
-        ? (findRowConflict(row.values, itemValues) ?? addRow(row))
-        : TOO_MANY_VERSIONS;
+      (conflict && (row.problem ?? conflict)) ??
+      (existingItem ? addToExistingItem(row, values, existingItem) : addToNewItem(row, values));
     if (problem) {
-      plan.problems.set(row, problem);
+      problems.set(row, problem);
     }
   }
-  return plan;
+  if (problems.size > 0 || !itemFields) {
+    return {item: undefined, problems};
+  }
+
+  generateLabels([...storedVersions, ...addedVersions]);
+  const {type, title, recipientTitle, url, guideBody} = itemFields;
+  const existingStatus = addedVersions.length > 0 ? 'extended' : 'existing';
+  const item: PlannedItem = {
+    ...rows[0].location,
+    status: existingItem ? existingStatus : 'new',
+    category: rows[0].values.category,
+    type,
+    title,
+    recipientTitle,
+    url,
+    guideBody,
+    versions: [
+      ...[...listedVersions].map(version => ({...version, isNew: false})),
+      ...addedVersions.map(version => ({...version, isNew: true})),
+    ],
+    existingItem: existingItem && {id: existingItem.id, versionCount: storedVersions.length},
+  };
+  return {item, problems};
 }

@@ -1,49 +1,67 @@
-import {Readable} from 'node:stream';
-import {setImmediate} from 'node:timers/promises';
-import {CsvError, parse} from 'csv-parse';
+import {CsvError, parse, type Options} from 'csv-parse/sync';
 import {formatCount} from '../../format.ts';
-import {createMissingHeaderError, HEADER_SEARCH_ROW_COUNT, isHeaderRow} from './columns.ts';
+import {findHeaderIndex, HEADER_SEARCH_ROW_COUNT} from './columnMapping.ts';
 import {
   createImportTooLargeError,
   createUnreadableFileError,
   createUnsupportedFormatError,
 } from './errors.ts';
-import type {Sheet} from './sheet.ts';
 
 const DELIMITERS = ['\t', ';', ','];
 /** The column count of an Excel sheet. */
 const MAX_COLUMN_COUNT = 16_384;
 const MAX_RECORD_COUNT = 30_000;
-/** Small, because csv-parse builds an `Error` for each row whose width differs from the first's. */
-const CHUNK_BYTES = 2_048;
-/** Ends a table that was copied from a chat. The opening fence is skipped like a title. */
-const CLOSING_CODE_FENCE = /\n```\s*$/;
+/** They enclose a table that was copied from a chat. */
+const CODE_FENCES = /^```\w*(?=\n)|\n```\s*$/g;
+
+const parserOptions: Options = {
+  record_delimiter: '\n',
+  relax_column_count: true,
+  // Pasted cells and typed files leave quotation marks unescaped.
+  relax_quotes: true,
+};
 
 interface RawRecord {
   record: string[];
   raw: string;
 }
 
-function decodeText(bytes: Buffer): string {
+function decodeUtf8(bytes: Buffer): string | undefined {
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
   } catch {
-    throw createUnsupportedFormatError('The body is neither UTF-8 text nor an XLSX workbook');
+    return undefined;
   }
 }
 
-/** The delimiter is the one that splits a line into the required column names. */
-function findDelimiter(text: string): string {
-  const candidates = text
-    .split('\n', HEADER_SEARCH_ROW_COUNT)
-    .flatMap(line =>
-      DELIMITERS.map(delimiter => ({delimiter, cells: line.split(delimiter, MAX_COLUMN_COUNT)})),
-    );
-  const header = candidates.find(({cells}) => isHeaderRow(cells));
-  if (!header) {
-    throw createMissingHeaderError(candidates.map(({cells}) => cells));
+export function decodeText(bytes: Buffer): string {
+  const text = decodeUtf8(bytes);
+  // ASCII in UTF-16 is valid UTF-8, with a NUL in its first two bytes.
+  if (text === undefined || text.slice(0, 2).includes('\0')) {
+    throw createUnsupportedFormatError('The body is neither UTF-8 text nor an XLSX workbook');
   }
-  return header.delimiter;
+  return text.replace(/\r\n?/g, '\n').replace(CODE_FENCES, '');
+}
+
+/** The share of the first rows that `delimiter` splits as a table's would, and not as prose. */
+function getDelimitedShare(lines: string[], delimiter: string): number {
+  const options = {...parserOptions, delimiter, skip_records_with_error: true};
+  const rows = parse(lines.join('\n'), options).filter(cells => cells.join('').trim());
+  const isDelimited = ([, secondCell]: string[]): boolean =>
+    secondCell !== undefined && (delimiter === '\t' || /^(?! |\d{3}\b|\))/.test(secondCell));
+  const hasSecondColumn = rows.some(cells => cells[1]);
+  return hasSecondColumn ? rows.filter(isDelimited).length / rows.length : 0;
+}
+
+/** The delimiter that splits a line into column names, or else most rows. Undefined for notes. */
+export function findDelimiter(text: string): string | undefined {
+  const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT);
+  const hasHeader = (delimiter: string): boolean =>
+    findHeaderIndex(lines.map(line => line.split(delimiter, MAX_COLUMN_COUNT))) >= 0;
+  return (
+    DELIMITERS.find(hasHeader) ??
+    DELIMITERS.find(delimiter => getDelimitedShare(lines, delimiter) > 0.5)
+  );
 }
 
 function createUnclosedQuoteError(rowNumber: number): Error {
@@ -74,14 +92,6 @@ function removeTrailingEmptyRows(text: string, delimiter: string): string {
   return lineEndIndex < 0 ? text : text.slice(0, lineEndIndex);
 }
 
-/** Lets other requests run between the chunks. */
-async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    yield bytes.subarray(offset, offset + CHUNK_BYTES);
-    await setImmediate();
-  }
-}
-
 function assertRecordIsValid(rawRecord: RawRecord, rowNumber: number): void {
   if (rowNumber > MAX_RECORD_COUNT) {
     throw createImportTooLargeError(
@@ -91,7 +101,7 @@ function assertRecordIsValid(rawRecord: RawRecord, rowNumber: number): void {
   }
   if (rawRecord.record.length > MAX_COLUMN_COUNT) {
     throw createImportTooLargeError(
-      `Row ${rowNumber} has more than 16,384 cells. Copy only the filled cells to a new sheet.`,
+      `Row ${rowNumber} has more than ${formatCount(MAX_COLUMN_COUNT)} cells. Copy only the filled cells to a new sheet.`,
       `Record ${rowNumber} has ${rawRecord.record.length} fields; the limit is ${MAX_COLUMN_COUNT}`,
     );
   }
@@ -100,31 +110,25 @@ function assertRecordIsValid(rawRecord: RawRecord, rowNumber: number): void {
   }
 }
 
-async function parseRows(text: string, delimiter: string): Promise<string[][]> {
-  const parser = parse({
-    delimiter,
-    record_delimiter: '\n',
-    ltrim: true,
-    raw: true,
-    relax_column_count: true,
-    // Pasted cells and typed files leave quotation marks unescaped.
-    relax_quotes: true,
-  });
+/** Parses CSV, TSV or pasted cells. */
+export function parseDelimitedText(text: string, delimiter: string): string[][] {
   const rows: string[][] = [];
   try {
-    for await (const rawRecord of Readable.from(splitIntoChunks(Buffer.from(text))).pipe(parser)) {
-      assertRecordIsValid(rawRecord, rows.length + 1);
-      rows.push(rawRecord.record);
-    }
+    parse(removeTrailingEmptyRows(text, delimiter), {
+      ...parserOptions,
+      delimiter,
+      ltrim: true,
+      raw: true,
+      // The library's types do not know that `raw` wraps each record.
+      on_record(record) {
+        const rawRecord = record as unknown as RawRecord;
+        assertRecordIsValid(rawRecord, rows.length + 1);
+        rows.push(rawRecord.record);
+        return null;
+      },
+    });
     return rows;
   } catch (error) {
-    throw error instanceof CsvError ? createUnclosedQuoteError(Number(error.records) + 1) : error;
+    throw error instanceof CsvError ? createUnclosedQuoteError(rows.length + 1) : error;
   }
-}
-
-/** Reads CSV, TSV or pasted cells. */
-export async function readDelimitedText(bytes: Buffer): Promise<Sheet> {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n').replace(CLOSING_CODE_FENCE, '');
-  const delimiter = findDelimiter(text);
-  return {name: null, rows: await parseRows(removeTrailingEmptyRows(text, delimiter), delimiter)};
 }

@@ -1,115 +1,143 @@
 import {isDeepStrictEqual} from 'node:util';
 import {formatCount, formatMegabytes} from '../../format.ts';
 import {limits} from '../../limits.ts';
-import {convertCellToText, exceedsTextLimit, findCellProblem, isBlankCell} from './cells.ts';
-import {
-  columnHeaders,
-  columns,
-  createMissingHeaderError,
-  HEADER_SEARCH_ROW_COUNT,
-  isHeaderRow,
-  mapHeaderCells,
-  type Column,
-  type RowValues,
-} from './columns.ts';
+import {convertCellToText, exceedsTextLimit, isBlankCell} from './cells.ts';
+import {detectMapping, hasContentColumn, type ColumnMapping} from './columnMapping.ts';
 import {createImportTooLargeError, createUnreadableFileError} from './errors.ts';
-import {readDelimitedText} from './readDelimitedText.ts';
+import {readNotes} from './notes.ts';
+import {decodeText, findDelimiter, parseDelimitedText} from './readDelimitedText.ts';
+import {readTable} from './readTable.ts';
 import {isZipArchive, readWorkbook} from './readWorkbook.ts';
-import type {RowLocation} from './schemas.ts';
-import type {Cell, Sheet} from './sheet.ts';
+import type {ImportMapping, ImportQuery} from './schemas.ts';
+import type {Cell, ImportRow, Sheet} from './sheet.ts';
 
 const MAX_ROW_COUNT = limits.itemsPerTeam * limits.versionsPerItem;
+const DEFAULT_CATEGORY_NAME = 'Imported';
+const SAMPLE_ROW_COUNT = 4;
+const SAMPLE_CELL_LENGTH = 120;
 
-export interface ImportRow {
-  location: RowLocation;
-  values: RowValues;
-  /** Set if `values` is not what the user typed. */
-  problem?: string;
-}
-
-interface ImportFile {
+export interface ImportFile {
+  /** Empty while `mapping.needsConfirmation`. */
   rows: ImportRow[];
-  /** Sheets that have content but no header. */
+  mapping: ImportMapping;
+  /** Sheets that have content, but columns that neither a header nor the mapping explains. */
   skippedSheetNames: string[];
 }
 
-function listTopRows(sheet: Sheet): Cell[][] {
-  return sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+interface Table extends ColumnMapping {
+  sheet: Sheet;
 }
 
-function mapColumnIndexes(header: Cell[]): Map<Column, number> {
-  const indexes = new Map<Column, number>();
-  for (const [index, column] of mapHeaderCells(header).entries()) {
-    if (column && indexes.has(column)) {
-      throw createUnreadableFileError(
-        `There is more than one "${columnHeaders[column]}" column. Keep one, and give each version a row of its own.`,
-        `The header names ${column} more than once`,
-      );
-    } else if (column) {
-      indexes.set(column, index);
-    }
+function isFilledRow(cells: Cell[]): boolean {
+  return !cells.every(isBlankCell);
+}
+
+function getHeader({sheet, firstRowIndex}: Table): Cell[] | undefined {
+  return sheet.rows[firstRowIndex];
+}
+
+function listSampleRows({sheet, firstRowIndex, roles}: Table): string[][] {
+  const getSample = (cell: Cell | undefined): string =>
+    convertCellToText(cell).slice(0, SAMPLE_CELL_LENGTH).toWellFormed();
+  return sheet.rows
+    .slice(firstRowIndex)
+    .filter(isFilledRow)
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(cells => roles.map((_, index) => getSample(cells[index])));
+}
+
+/** The leader's choices apply to the main table, and to every sheet with the same first row. */
+function applyQuery(table: Table, mainTable: Table, {columns, hasHeader}: ImportQuery): Table {
+  if (!isDeepStrictEqual(getHeader(table), getHeader(mainTable))) {
+    return table;
   }
-  return indexes;
+  const roles = columns ? table.roles.map((_, index) => columns[index] ?? 'ignore') : table.roles;
+  const isCertain = columns ? hasContentColumn(roles) : table.isCertain;
+  return {...table, roles, isCertain, hasHeader: hasHeader ?? table.hasHeader};
 }
 
-function readSheetRows(sheet: Sheet, sheetName: string | null): ImportRow[] {
-  const headerIndex = sheet.rows.findIndex(isHeaderRow);
-  const header = sheet.rows[headerIndex] ?? [];
-  const columnIndexes = mapColumnIndexes(header);
-  const dataRows = sheet.rows
-    .map((cells, index) => ({cells, rowNumber: index + 1}))
-    .slice(headerIndex + 1)
-    .filter(({cells}) => !cells.every(isBlankCell) && !isDeepStrictEqual(cells, header));
-  // Some programs end every data row, but not the header, with a delimiter.
-  const minWidth = dataRows.reduce((width, {cells}) => Math.min(width, cells.length), Infinity);
-
-  return dataRows.map(({cells, rowNumber}) => {
-    const getCell = (column: Column): Cell | undefined => cells[columnIndexes.get(column) ?? -1];
-    const hasSplitCell =
-      cells.length > Math.max(header.length, minWidth) ||
-      !cells.slice(header.length).every(isBlankCell);
-    return {
-      location: {sheetName, rowNumber},
-      values: Object.fromEntries(
-        columns.map(column => [column, convertCellToText(getCell(column))]),
-      ) as RowValues,
-      problem: hasSplitCell
-        ? 'This row has more cells than the header. Put quotation marks around text that contains a comma or semicolon.'
-        : columns.map(column => findCellProblem(getCell(column), column)).find(Boolean),
-    };
-  });
-}
-
-function assertRowCount(rowCount: number): void {
-  if (rowCount === 0) {
-    throw createUnreadableFileError(
-      'There are no rows under the column names. Add one row for each message.',
-      'rowCount is 0',
-    );
+function readSheets(sheets: Sheet[], query: ImportQuery): ImportFile {
+  const detectedTables = sheets
+    .filter(sheet => sheet.rows.some(isFilledRow))
+    .map(sheet => ({sheet, ...detectMapping(sheet.rows)}));
+  const detectedMainTable =
+    detectedTables.find(table => table.isCertain) ??
+    detectedTables.find(table => table.roles.length > 1) ??
+    detectedTables[0];
+  if (!detectedMainTable) {
+    throw createNoRowsError();
   }
-  if (rowCount > MAX_ROW_COUNT) {
-    throw createImportTooLargeError(
-      `An import can have at most ${formatCount(MAX_ROW_COUNT)} rows.`,
-      `rowCount is ${rowCount}; the limit is ${MAX_ROW_COUNT}`,
-    );
-  }
+  const mainTable = applyQuery(detectedMainTable, detectedMainTable, query);
+  const allTables = detectedTables.map(table => applyQuery(table, detectedMainTable, query));
+  const tables = mainTable.isCertain ? allTables.filter(table => table.isCertain) : [];
+  assertTextFits(tables);
+
+  // Several sheets without a category column are a category each, unless the leader picks one.
+  const hasSeveralTables = tables.length > 1;
+  const getDefaultCategory = ({roles, sheet}: Table): string =>
+    query.categoryName ||
+    (roles.includes('category') ? '' : (hasSeveralTables && sheet.name) || DEFAULT_CATEGORY_NAME);
+  const skippedTables = allTables.filter(({sheet}) => sheet !== mainTable.sheet);
+  return {
+    rows: tables.flatMap(table => {
+      const sheet = {...table.sheet, name: hasSeveralTables ? table.sheet.name : null};
+      return readTable(sheet, table, getDefaultCategory(table));
+    }),
+    mapping: {
+      layout: 'table',
+      needsConfirmation: !mainTable.isCertain,
+      hasHeader: mainTable.hasHeader,
+      columns: mainTable.roles,
+      categoryName: query.categoryName || (!hasSeveralTables && getDefaultCategory(mainTable)) || null,
+      sampleRows: listSampleRows(mainTable),
+    },
+    skippedSheetNames: skippedTables.flatMap(table => (table.isCertain ? [] : (table.sheet.name ?? []))),
+  };
 }
 
-/** Reads the data rows of a CSV, TSV or XLSX file, from every sheet that has a header. */
-export async function readImportFile(bytes: Buffer): Promise<ImportFile> {
-  const sheets = isZipArchive(bytes) ? await readWorkbook(bytes) : [await readDelimitedText(bytes)];
-  if (exceedsTextLimit(sheets.flatMap(sheet => sheet.rows))) {
+function readText(text: string, query: ImportQuery): ImportFile {
+  const delimiter = findDelimiter(text);
+  const layout = query.layout ?? (delimiter || query.columns ? 'table' : 'notes');
+  if (layout === 'table') {
+    return readSheets([{name: null, rows: parseDelimitedText(text, delimiter ?? ',')}], query);
+  }
+  const categoryName = query.categoryName || DEFAULT_CATEGORY_NAME;
+  return {
+    rows: readNotes(text.split('\n'), categoryName),
+    mapping: {layout, needsConfirmation: false, hasHeader: false, columns: [], categoryName, sampleRows: []},
+    skippedSheetNames: [],
+  };
+}
+
+function createNoRowsError(): Error {
+  return createUnreadableFileError(
+    'There are no rows to import. Add one row for each message.',
+    'rowCount is 0',
+  );
+}
+
+function assertTextFits(tables: Table[]): void {
+  if (exceedsTextLimit(tables.flatMap(({sheet}) => (sheet.name === null ? [] : sheet.rows)))) {
     throw createImportTooLargeError(
       `This workbook holds more text than fits in a library, which is ${formatMegabytes(limits.libraryTextBytes)}.`,
-      'The total length of the cells exceeds twice limits.importBytes',
+      'The total length of the cells exceeds three times limits.libraryTextBytes',
     );
   }
-  const tables = sheets.filter(sheet => listTopRows(sheet).some(isHeaderRow));
-  if (tables.length === 0) {
-    throw createMissingHeaderError(sheets.flatMap(listTopRows));
+}
+
+/** Reads CSV, TSV, XLSX or notes. It blocks for seconds, so only the import process calls it. */
+export async function readImportFile(bytes: Buffer, query: ImportQuery = {}): Promise<ImportFile> {
+  const file = isZipArchive(bytes)
+    ? readSheets(await readWorkbook(bytes), query)
+    : readText(decodeText(bytes), query);
+  if (file.rows.length === 0 && !file.mapping.needsConfirmation) {
+    throw createNoRowsError();
   }
-  const rows = tables.flatMap(sheet => readSheetRows(sheet, tables.length > 1 ? sheet.name : null));
-  assertRowCount(rows.length);
-  const skippedSheets = sheets.filter(sheet => !tables.includes(sheet) && sheet.rows.length > 0);
-  return {rows, skippedSheetNames: skippedSheets.flatMap(sheet => sheet.name ?? [])};
+  if (file.rows.length > MAX_ROW_COUNT) {
+    throw createImportTooLargeError(
+      `An import can have at most ${formatCount(MAX_ROW_COUNT)} rows.`,
+      `rowCount is ${file.rows.length}; the limit is ${MAX_ROW_COUNT}`,
+    );
+  }
+  return file;
 }

@@ -1,8 +1,9 @@
 import express from 'express';
 import {defineRoute} from '../../http/route.ts';
 import {limits} from '../../limits.ts';
-import {importBodySchema, importPreviewSchema, importResultSchema} from './schemas.ts';
-import {addStarterLibrary, importFile, previewImport} from './service.ts';
+import {importBodySchema, importPreviewSchema, importQuerySchema, importResultSchema, starterQuerySchema} from './schemas.ts';
+import {importFile, previewImport} from './service.ts';
+import {addStarterLibrary} from './starterLibrary.ts';
 
 /** The bytes decide the format, because phones report unreliable content types for CSV files. */
 const bodyParser = {
@@ -18,23 +19,27 @@ export const importRoutes = [
     path: '/library/imports/preview',
     access: 'subscribedMember',
     permission: 'editLibrary',
+    query: importQuerySchema,
     body: importBodySchema,
     bodyParser,
     result: importPreviewSchema,
-    handle: ({dependencies, caller, body}) =>
-      previewImport(dependencies.database, caller.team.id, body),
+    async handle({dependencies, caller, body, query, response}) {
+      response.type('json').end(await previewImport(dependencies.database, caller, body, query));
+      return undefined;
+    },
   }),
   defineRoute({
     operationId: 'importFile',
-    summary: "Add a spreadsheet's valid rows. Repeating the request adds nothing",
+    summary: "Add a spreadsheet's valid items. Repeating the request adds nothing",
     method: 'post',
     path: '/library/imports',
     access: 'subscribedMember',
     permission: 'editLibrary',
+    query: importQuerySchema,
     body: importBodySchema,
     bodyParser,
     result: importResultSchema,
-    handle: ({dependencies, caller, body}) => importFile(dependencies, caller.membership, body),
+    handle: ({dependencies, caller, body, query}) => importFile(dependencies, caller, body, query),
   }),
   defineRoute({
     operationId: 'addStarterLibrary',
@@ -43,7 +48,8 @@ export const importRoutes = [
     path: '/library/starter',
     access: 'subscribedMember',
     permission: 'editLibrary',
+    query: starterQuerySchema,
     result: importResultSchema,
-    handle: ({dependencies, caller}) => addStarterLibrary(dependencies, caller.membership),
+    handle: ({dependencies, caller, query}) => addStarterLibrary(dependencies, caller, query.language),
   }),
 ];

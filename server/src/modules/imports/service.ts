@@ -1,92 +1,74 @@
-import {eq, sql} from 'drizzle-orm';
+import {isDeepStrictEqual} from 'node:util';
+import {eq} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
+import {getOnlyRow} from '../../db/rows.ts';
 import {teams} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {formatCount} from '../../format.ts';
-import {limits} from '../../limits.ts';
-import {assertLibraryCapacity} from '../library/capacity.ts';
-import {editLibrary, type LibraryEditor} from '../library/editLibrary.ts';
-import {createLibraryFullError} from '../library/errors.ts';
-import {listCategories, listItems} from '../library/queries.ts';
-import {planImport, type ImportPlan} from './planImport.ts';
-import {readImportFile, type ImportRow} from './readImportFile.ts';
-import type {ImportPreview, ImportResult} from './schemas.ts';
-import {starterCategoryIcons, starterRows} from './starterLibrary.ts';
-import {writePlan, type CategoryIcons} from './writePlan.ts';
+import type {MemberCaller} from '../../http/caller.ts';
+import {assertAdditionFits} from '../library/capacity.ts';
+import {editLibrary} from '../library/editLibrary.ts';
+import {formatLibraryEtag, listCategories, listItems} from '../library/queries.ts';
+import {getSerializedLibrary} from '../library/serializedLibrary.ts';
+import {listMemberFields} from '../memberFields/queries.ts';
+import {runImportTask} from './importProcess.ts';
+import type {ImportInput} from './importTasks.ts';
+import type {ImportQuery, ImportResult} from './schemas.ts';
+import {writePlan} from './writePlan.ts';
 
-/** Refuses an oversized plan at once. `assertLibraryCapacity` would only after all of its writes. */
-function assertItemCount({items}: ImportPlan): void {
-  if (items.length > limits.itemsPerTeam) {
-    throw createLibraryFullError(
-      `This file has ${formatCount(items.length)} items. A library can have at most ${formatCount(limits.itemsPerTeam)}.`,
-      `The file's itemCount is ${items.length}; the limit is ${limits.itemsPerTeam}`,
-    );
-  }
+type LibrarySnapshot = Pick<ImportInput, 'libraryJson' | 'fields'> & {etag: string};
+
+async function readSnapshot(database: Database, {team}: MemberCaller): Promise<LibrarySnapshot> {
+  const {etag, json} = await getSerializedLibrary(database, team, 'all');
+  return {etag, libraryJson: json, fields: await listMemberFields(database, team.id)};
 }
 
-/** The caller holds a lock on the team's row, so the library cannot change meanwhile. */
-async function writeRows(
+/** Inside `editLibrary`, which has incremented the revision: the library if it changed otherwise. */
+async function readChangedSnapshot(
   transaction: Database,
   teamId: string,
-  rows: ImportRow[],
-  icons?: CategoryIcons,
-): Promise<ImportPlan> {
+  snapshot: LibrarySnapshot,
+): Promise<Omit<LibrarySnapshot, 'etag'> | undefined> {
+  const team = getOnlyRow(await transaction.select().from(teams).where(eq(teams.id, teamId)));
+  const fields = await listMemberFields(transaction, teamId);
+  const etag = formatLibraryEtag(teamId, team.libraryRevision - 1, 'all');
+  if (etag === snapshot.etag && isDeepStrictEqual(fields, snapshot.fields)) {
+    return undefined;
+  }
   const categories = await listCategories(transaction, teamId);
   const items = await listItems(transaction, teamId);
-  const plan = planImport(rows, categories, items);
-  assertItemCount(plan);
-  await writePlan(transaction, {teamId, categories, items}, plan, icons);
-  await assertLibraryCapacity(transaction, teamId);
-  return plan;
+  return {fields, libraryJson: Buffer.from(JSON.stringify({categories, items}))};
 }
 
-/** Runs the import and rolls it back, so that a preview fails whenever the import would. */
+/** Returns an `ImportPreview` as JSON. It takes no lock, and fails whenever the import would. */
 export async function previewImport(
   database: Database,
-  teamId: string,
+  caller: MemberCaller,
   bytes: Buffer,
-): Promise<ImportPreview> {
-  const {rows, skippedSheetNames} = await readImportFile(bytes);
-  return database.transaction(async transaction => {
-    await transaction.select({id: teams.id}).from(teams).where(eq(teams.id, teamId)).for('share');
-    await transaction.execute(sql`savepoint preview`);
-    const plan = await writeRows(transaction, teamId, rows);
-    await transaction.execute(sql`rollback to savepoint preview`);
-    return {...plan, skippedSheetNames};
-  });
+  query: ImportQuery,
+): Promise<Buffer> {
+  const input = {bytes, query, ...(await readSnapshot(database, caller))};
+  const {json, addition} = await runImportTask(caller.team.id, 'buildPreview', input);
+  await assertAdditionFits(database, caller.team.id, addition);
+  return json;
 }
 
-async function importRows(
-  dependencies: Dependencies,
-  editor: LibraryEditor,
-  rows: ImportRow[],
-  icons?: CategoryIcons,
-): Promise<ImportResult> {
-  const {teamId} = editor;
-  const {plan} = await editLibrary(dependencies, editor, async transaction => {
-    const writtenPlan = await writeRows(transaction, teamId, rows, icons);
-    const requiresRefetch = writtenPlan.items.some(item => item.status !== 'existing');
-    return {plan: writtenPlan, requiresRefetch};
-  });
-  return {
-    addedCategoryCount: plan.newCategoryNames.length,
-    addedItemCount: plan.items.filter(item => item.status === 'new').length,
-    extendedItemCount: plan.items.filter(item => item.status === 'extended').length,
-  };
-}
-
-/** Adds what the library lacks in one transaction, and skips the rows that have a problem. */
+/** Adds what the library lacks in one transaction, and skips the items that have a problem. */
 export async function importFile(
   dependencies: Dependencies,
-  editor: LibraryEditor,
+  caller: MemberCaller,
   bytes: Buffer,
+  query: ImportQuery,
 ): Promise<ImportResult> {
-  return importRows(dependencies, editor, (await readImportFile(bytes)).rows);
-}
-
-export function addStarterLibrary(
-  dependencies: Dependencies,
-  editor: LibraryEditor,
-): Promise<ImportResult> {
-  return importRows(dependencies, editor, starterRows, starterCategoryIcons);
+  const teamId = caller.team.id;
+  const snapshot = await readSnapshot(dependencies.database, caller);
+  // The team's lock is held for the writes only, unless the library changes before it is taken.
+  const plan = await runImportTask(teamId, 'buildPlan', {bytes, query, ...snapshot});
+  const {result} = await editLibrary(dependencies, caller.membership, async transaction => {
+    const changedSnapshot = await readChangedSnapshot(transaction, teamId, snapshot);
+    const currentPlan = changedSnapshot
+      ? await runImportTask(teamId, 'buildPlan', {bytes, query, ...changedSnapshot})
+      : plan;
+    return writePlan(transaction, caller.membership, currentPlan);
+  });
+  return result;
 }

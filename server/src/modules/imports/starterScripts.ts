@@ -1,6 +1,6 @@
 import type {Category} from '../library/schemas.ts';
 
-interface StarterCategory extends Pick<Category, 'name' | 'icon'> {
+export interface StarterCategory extends Pick<Category, 'name' | 'icon'> {
   /** Each script's messages by version name, by script title. */
   scripts: Record<string, Record<string, string>>;
 }

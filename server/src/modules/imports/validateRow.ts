@@ -1,37 +1,41 @@
 import {itemTypes} from '../../itemTypes.ts';
-import {normalizePlaceholders} from '../../placeholders.ts';
-import {normalizeItemPlaceholders} from '../library/itemPlaceholders.ts';
-import {getEditableColumns} from '../library/items.ts';
+import {languages, type Language} from '../../languages.ts';
+import {DEFAULT_RECIPIENT_TITLE, listPlaceholderProblems, normalizeItemPlaceholders} from '../library/itemPlaceholders.ts';
 import {
   categoryInputSchema,
   itemTypeSchema,
   newItemSchema,
   type ItemInput,
 } from '../library/schemas.ts';
-import {normalizeKeyword, type RowValues} from './columns.ts';
+import type {FieldDefinition} from '../memberFields/templates.ts';
+import {emptyValues, normalizeKeyword, type RowValues} from './columns.ts';
 import type {ImportItem} from './schemas.ts';
 
-/** A script's title is often private, such as "It costs too much". */
-const DEFAULT_SCRIPT_RECIPIENT_TITLE = 'A message for you';
 /** `newItemSchema` requires a category ID, and the category may not exist yet. */
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
-export type ItemFields = Pick<
-  ImportItem,
-  'type' | 'title' | 'recipientTitle' | 'url' | 'guideBody'
->;
+/** By code, English name and own name: `es`, `spanish` and `espanol`. */
+const languagesByKeyword = new Map(
+  languages.flatMap(language => {
+    const names = ['en', language].map(locale => new Intl.DisplayNames(locale, {type: 'language'}).of(language));
+    return [language, ...names].map(name => [normalizeKeyword(name ?? ''), language] as const);
+  }),
+);
+
+export interface VersionText {
+  /** Empty if the row does not name its version. */
+  label: string;
+  body: string;
+  language?: Language;
+}
 
 interface ValidRow {
-  fields: ItemFields;
+  fields: Pick<ImportItem, 'type' | 'title' | 'recipientTitle' | 'url' | 'guideBody'>;
   /** Undefined for a guide or link without a message. */
-  body: string | undefined;
+  version: VersionText | undefined;
 }
 
-export function normalizeMessage(message: string): string {
-  return normalizePlaceholders(message);
-}
-
-function inferType({type, guideText, url}: RowValues): string {
+export function inferType({type, guideText, url}: RowValues): string {
   if (type) {
     return normalizeKeyword(type);
   }
@@ -63,42 +67,52 @@ function findTypeProblem(type: string, values: RowValues): string | undefined {
 
 function getRecipientTitle({type, title, recipientTitle}: ItemInput): string | null {
   if (!recipientTitle) {
-    return type === 'script' ? DEFAULT_SCRIPT_RECIPIENT_TITLE : null;
+    return type === 'script' ? DEFAULT_RECIPIENT_TITLE : null;
   }
   return recipientTitle === title ? null : recipientTitle;
 }
 
 /** Applies the item editor's rules to one row. Returns the row's content, or the problem with it. */
-export function validateRow(values: RowValues): ValidRow | {problem: string} {
+export function validateRow(values: RowValues, fields: FieldDefinition[]): ValidRow | {problem: string} {
   const type = inferType(values);
   const category = categoryInputSchema.safeParse({name: values.category});
   const problem = category.error?.issues[0]?.message ?? findTypeProblem(type, values);
   if (problem) {
     return {problem};
   }
-  const item = newItemSchema.safeParse({
+  const language = languagesByKeyword.get(normalizeKeyword(values.language));
+  if (values.language && !language) {
+    return {problem: `The language must be one of ${languages.join(', ')}.`};
+  }
+  const parsedItem = newItemSchema.safeParse({
     categoryId: NIL_UUID,
     type,
     title: values.title,
     recipientTitle: values.recipientTitle,
     url: values.url,
     guideBody: values.guideText,
-    versions: values.message
-      ? [{label: values.version || 'Version', body: normalizeMessage(values.message)}]
-      : [],
+    versions: values.message ? [{label: values.version || 'Version', body: values.message}] : [],
   });
-  if (!item.success) {
-    return {problem: item.error.issues.map(issue => issue.message).join(' ')};
+  if (!parsedItem.success) {
+    return {problem: parsedItem.error.issues.map(issue => issue.message).join(' ')};
   }
-  const {title, url, guideBody} = getEditableColumns(normalizeItemPlaceholders(item.data, []));
+  const recipientTitle = getRecipientTitle(parsedItem.data);
+  const item = normalizeItemPlaceholders({...parsedItem.data, recipientTitle}, fields);
+  const [placeholderProblem] = listPlaceholderProblems(item, fields);
+  if (placeholderProblem) {
+    return {problem: placeholderProblem.message};
+  }
+  const {title, url = null, guideBody = null, versions} = item;
   return {
-    fields: {
-      type: item.data.type,
-      title,
-      url,
-      guideBody,
-      recipientTitle: getRecipientTitle(item.data),
-    },
-    body: item.data.versions[0]?.body,
+    fields: {type: item.type, title, recipientTitle: item.recipientTitle, url, guideBody},
+    version: versions[0] && {label: values.version, body: versions[0].body, language},
   };
+}
+
+/** Validates only the version of a row whose item is in the library. */
+export function validateAddedVersion(
+  {message, version, language}: RowValues,
+  fields: FieldDefinition[],
+): Pick<ValidRow, 'version'> | {problem: string} {
+  return validateRow({...emptyValues, category: 'Any', title: 'Any', message, version, language}, fields);
 }

@@ -1,46 +1,46 @@
 import {randomUUID} from 'node:crypto';
+import {eq, max} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
+import {items} from '../../db/schema/library.ts';
 import {appendLibraryRows} from '../library/appendRows.ts';
+import {assertAdditionFits, measureAddition} from '../library/capacity.ts';
 import {DEFAULT_CATEGORY_ICON} from '../library/categories.ts';
-import type {Category, Item} from '../library/schemas.ts';
+import type {LibraryEditor} from '../library/editLibrary.ts';
+import {listCategories} from '../library/queries.ts';
+import type {Category} from '../library/schemas.ts';
 import type {ImportPlan} from './planImport.ts';
+import type {ImportResult} from './schemas.ts';
 
-interface ImportTarget {
-  teamId: string;
-  categories: Category[];
-  items: Item[];
+async function getNextItemIndex(transaction: Database, teamId: string): Promise<number> {
+  const [row] = await transaction
+    .select({sortIndex: max(items.sortIndex)})
+    .from(items)
+    .where(eq(items.teamId, teamId));
+  return (row?.sortIndex ?? -1) + 1;
 }
 
-export type CategoryIcons = ReadonlyMap<string, Category['icon']>;
-
-function getNextSortIndex(rows: {sortIndex: number}[]): number {
-  return Math.max(-1, ...rows.map(row => row.sortIndex)) + 1;
-}
-
-/** Appends the plan's new categories, items and versions after the existing ones. */
+/** Appends the plan's new categories, items and versions after the existing ones, in `editLibrary`. */
 export async function writePlan(
   transaction: Database,
-  target: ImportTarget,
+  {teamId, userId}: LibraryEditor,
   plan: ImportPlan,
-  icons?: CategoryIcons,
-): Promise<void> {
-  const {teamId} = target;
-  const firstCategoryIndex = getNextSortIndex(target.categories);
+  iconsByCategory?: ReadonlyMap<string, Category['icon']>,
+): Promise<{result: ImportResult; requiresRefetch: boolean}> {
+  const categories = await listCategories(transaction, teamId);
+  const firstCategoryIndex = (categories.at(-1)?.sortIndex ?? -1) + 1;
   const categoryRows = plan.newCategoryNames.map((name, index) => {
-    const icon = icons?.get(name) ?? DEFAULT_CATEGORY_ICON;
+    const icon = iconsByCategory?.get(name) ?? DEFAULT_CATEGORY_ICON;
     return {id: randomUUID(), teamId, name, icon, sortIndex: firstCategoryIndex + index};
   });
-  const categoryIds = new Map(
-    [...target.categories, ...categoryRows].map(row => [row.name, row.id]),
-  );
+  const categoryIds = new Map([...categories, ...categoryRows].map(row => [row.name, row.id]));
 
-  const firstItemIndex = getNextSortIndex(target.items);
+  const firstItemIndex = await getNextItemIndex(transaction, teamId);
   const changedItems = plan.items
     .filter(item => item.status !== 'existing')
-    .map(item => ({...item, id: item.existingItem?.id ?? randomUUID()}));
+    .map(item => ({id: item.existingItem?.id ?? randomUUID(), item}));
   const itemRows = changedItems
-    .filter(item => item.status === 'new')
-    .map(({id, category, type, title, recipientTitle, url, guideBody}, index) => ({
+    .filter(({item}) => item.status === 'new')
+    .map(({id, item: {category, type, title, recipientTitle, url, guideBody}}, index) => ({
       id,
       teamId,
       categoryId: categoryIds.get(category) as string,
@@ -52,17 +52,24 @@ export async function writePlan(
       guideBody,
       sortIndex: firstItemIndex + index,
     }));
-  const versionRows = changedItems.flatMap(item =>
+  const versionRows = changedItems.flatMap(({id, item}) =>
     item.versions
       .filter(version => version.isNew)
-      .map(({label, body}, index) => {
-        const sortIndex = (item.existingItem?.versions.length ?? 0) + index;
-        return {itemId: item.id, label, body, sortIndex};
+      .map(({label, body, language}, index) => {
+        const sortIndex = (item.existingItem?.versionCount ?? 0) + index;
+        return {itemId: id, label, body, language, sortIndex};
       }),
   );
+  const extendedItemIds = changedItems.flatMap(({item}) => item.existingItem?.id ?? []);
 
-  const extendedItemIds = changedItems
-    .filter(item => item.status === 'extended')
-    .map(item => item.id);
-  await appendLibraryRows(transaction, {categoryRows, itemRows, versionRows, extendedItemIds});
+  await assertAdditionFits(transaction, teamId, measureAddition(categoryRows.length, itemRows, versionRows));
+  await appendLibraryRows(transaction, {categoryRows, itemRows, versionRows, extendedItemIds, editedById: userId});
+  return {
+    result: {
+      addedCategoryCount: categoryRows.length,
+      addedItemCount: itemRows.length,
+      extendedItemCount: extendedItemIds.length,
+    },
+    requiresRefetch: changedItems.length > 0,
+  };
 }

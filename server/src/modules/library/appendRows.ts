@@ -3,8 +3,8 @@ import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
 import type {Database} from '../../db/client.ts';
 import {categories, items, versions} from '../../db/schema/library.ts';
 
-/** PostgreSQL allows 65,535 parameters in a statement. */
-const BATCH_SIZE = 500;
+/** Small enough that building a statement does not delay other requests. */
+const BATCH_SIZE = 250;
 
 interface LibraryAddition {
   categoryRows: (typeof categories.$inferInsert)[];
@@ -12,6 +12,7 @@ interface LibraryAddition {
   versionRows: (typeof versions.$inferInsert)[];
   /** The existing items that `versionRows` add to. */
   extendedItemIds: string[];
+  editedById: string | undefined;
 }
 
 async function insertInBatches<Table extends PgTable>(
@@ -27,7 +28,7 @@ async function insertInBatches<Table extends PgTable>(
 /** Inserts many rows at once, inside `editLibrary`. */
 export async function appendLibraryRows(
   transaction: Database,
-  {categoryRows, itemRows, versionRows, extendedItemIds}: LibraryAddition,
+  {categoryRows, itemRows, versionRows, extendedItemIds, editedById}: LibraryAddition,
 ): Promise<void> {
   await insertInBatches(transaction, categories, categoryRows);
   await insertInBatches(transaction, items, itemRows);
@@ -35,6 +36,6 @@ export async function appendLibraryRows(
   // A new revision makes an open editor report a conflict, instead of deleting the added versions.
   await transaction
     .update(items)
-    .set({revision: sql`${items.revision} + 1`, updatedAt: new Date()})
+    .set({revision: sql`${items.revision} + 1`, editedById, updatedAt: new Date()})
     .where(inArray(items.id, extendedItemIds));
 }
