@@ -165,6 +165,7 @@ CREATE INDEX "replaced_goals_team_index" ON "replaced_goals" USING btree ("team_
 ALTER TABLE "items" ADD CONSTRAINT "items_edited_by_id_users_id_fk" FOREIGN KEY ("edited_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "items_editor_index" ON "items" USING btree ("edited_by_id");--> statement-breakpoint
 CREATE INDEX "posts_item_index" ON "posts" USING btree ("item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_pinned_unique" ON "posts" USING btree ("team_id") WHERE "posts"."is_pinned";--> statement-breakpoint
 CREATE INDEX "activities_share_index" ON "activities" USING btree ("share_id","kind");--> statement-breakpoint

@@ -79,7 +79,10 @@ test('import columns', async ({openApp}) => {
   await createItem(leader);
   const app = await openApp(leader);
   await openImport(app);
-  await chooseSpreadsheet(app, 'Situation,What I say\nToo much,"I hear you, [Name]. Shall we look at what is included?"\nLater,Take your time.');
+  await chooseSpreadsheet(
+    app,
+    'Situation,What I say\nToo much,"I hear you, [Name]. Shall we look at what is included?"\nLater,Take your time.',
+  );
   await expect(getVisibleText(app, 'Which column is which?')).toBeVisible();
   await captureScreen(app, 'import-columns');
   await captureScreen(app, 'import-category', getVisibleText(app, 'Add them to'));

@@ -71,9 +71,12 @@ const demoCategories: (CategoryInput & {items: DemoItem[]})[] = [
       {
         type: 'link',
         title: 'Starter plan',
-        url: 'https://example.com/starter',
+        url: '{shop_link}/starter',
         versions: [
-          {label: 'Standard', body: 'Hi {first_name}, this is the plan most people start with.'},
+          {
+            label: 'Standard',
+            body: 'Hi {first_name}, this is the plan most people start with. My code is {referral_code}.',
+          },
         ],
       },
       {

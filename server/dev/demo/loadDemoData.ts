@@ -7,6 +7,7 @@ import {createSubscribedAccount} from '../accounts.ts';
 import {createDemoGalleries} from './galleries.ts';
 import {createDemoLeadership} from './leading.ts';
 import {createDemoLibrary} from './library.ts';
+import {createDemoMemberFields} from './memberFields.ts';
 import {demoLeader, demoMember, otherDemoMembers} from './people.ts';
 import {createDemoPosts} from './posts.ts';
 import {createDemoShares} from './shares.ts';
@@ -19,6 +20,7 @@ async function createDemoTeam(dependencies: Dependencies): Promise<void> {
     const {userId} = await createSubscribedAccount(dependencies, person);
     await insertMembership(database, {teamId: team.id, userId, role: 'member'});
   }
+  await createDemoMemberFields(database, team.id);
   await createDemoLibrary(dependencies, team.id);
   await createDemoGalleries(dependencies, team.id);
   await createDemoPosts(dependencies, team.id, leader.userId);

@@ -8,8 +8,12 @@ import {memberships} from '../../src/db/schema/teams.ts';
 const EMAIL_WITHOUT_VALUES = 'ines@example.com';
 
 export async function createDemoMemberFields(database: Database, teamId: string): Promise<void> {
-  await database.insert(memberFields).values({teamId, name: 'Shop link', kind: 'link', key: 'shop_link'});
-  await database.insert(memberFields).values({teamId, name: 'Referral code', kind: 'text', key: 'referral_code'});
+  await database
+    .insert(memberFields)
+    .values({teamId, name: 'Shop link', kind: 'link', key: 'shop_link'});
+  await database
+    .insert(memberFields)
+    .values({teamId, name: 'Referral code', kind: 'text', key: 'referral_code'});
   const people = await database
     .select({userId: users.id, email: users.email, displayName: users.displayName})
     .from(memberships)

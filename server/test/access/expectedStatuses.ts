@@ -41,6 +41,10 @@ PATCH /membership  member  204
 DELETE /membership  leaveTeam  204
 PATCH /team  leader  200
 DELETE /team  owner  204
+POST /team/member-fields  leader  201
+PATCH /team/member-fields/{id}  leader  200  404
+DELETE /team/member-fields/{id}  leader  204  404
+PUT /me/member-fields/{id}  member  200  404
 POST /team/join-code  leader  200
 GET /team/members  anyLeader  200
 DELETE /team/members/{userId}  leader  204  404

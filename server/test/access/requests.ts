@@ -4,6 +4,7 @@ import {getMediaPath} from '../../src/modules/media/service.ts';
 import {createCategory, createMember, generateEmail} from '../support/factories.ts';
 import {createGallery} from '../support/pictures.ts';
 import {createImage} from '../support/mediaFiles.ts';
+import {createField} from '../support/memberFields.ts';
 import {removeMember} from '../support/teams.ts';
 import {anonymousClient, server} from '../support/testServer.ts';
 import {getUploadId, PATCH_HEADERS, startUpload, TUS_HEADERS} from '../support/tusClient.ts';
@@ -59,6 +60,17 @@ const requestBuilders = {
     body: {role: 'leader'},
   }),
   'PUT /team/leader': async ({leader}) => ({body: {userId: (await createMember(leader)).userId}}),
+
+  'POST /team/member-fields': () => ({body: {name: 'Shop link', kind: 'link'}}),
+  'PATCH /team/member-fields/{id}': async ({leader}) => ({
+    params: await createField(leader),
+    body: {name: 'Store'},
+  }),
+  'DELETE /team/member-fields/{id}': async ({leader}) => ({params: await createField(leader)}),
+  'PUT /me/member-fields/{id}': async ({leader}) => ({
+    params: await createField(leader),
+    body: {value: 'example.com/maya'},
+  }),
 
   'PUT /library/category-order': ({item}) => ({body: {ids: [item.categoryId]}}),
   'POST /library/imports/preview': () => ({body: csvFile}),

@@ -23,7 +23,9 @@ async function expectNothingToAdd(user, file) {
 }
 
 const createText = (...parts) =>
-  fc.array(fc.constantFrom(...parts), {minLength: 1, maxLength: 6}).map(text => `${text.join('')}.`);
+  fc
+    .array(fc.constantFrom(...parts), {minLength: 1, maxLength: 6})
+    .map(text => `${text.join('')}.`);
 const line = createText('a', 'É', ' ', ',', ';', '"', "'", '=', '-', '👍', '\t');
 const text = createText('Hi', ' ', ',', '"', '\n', '=', '@', '{first_name}', '[Company]', '```');
 const language = fc.constantFrom(undefined, 'es', 'de');

@@ -17,16 +17,39 @@ beforeEach(async () => {
 async function previewItems(content, query = {}) {
   const {items, validationErrors} = await previewFile(leader, content, query);
   expect(validationErrors).toEqual([]);
-  return items.map(({category, title, versions}) => [category, title, ...versions.map(({body}) => body)]);
+  return items.map(({category, title, versions}) => [
+    category,
+    title,
+    ...versions.map(({body}) => body),
+  ]);
 }
 
 test.each([
   ['Folder,Name,Script\nPrice,Hello,Hi', [['Price', 'Hello', 'Hi']]],
   ['Categoría;Título;Mensaje\nPrice;Hello;Hi, you', [['Price', 'Hello', 'Hi, you']]],
   ['Title,Message\nHello,Hi', [['Imported', 'Hello', 'Hi']]],
-  ['Category,Message\nA,Hi\nA,"Hi\nyou"', [['A', 'Hi', 'Hi'], ['A', 'Hi', 'Hi\nyou']]],
-  ['Category,Title,Message 1,Message 2\nA,B,One,Two\nA,C,,Three', [['A', 'B', 'One', 'Two'], ['A', 'C', 'Three']]],
-  ['Category,Title,Message\nA,B,One\n,C,Two\nD,,\n,E,Three', [['A', 'B', 'One'], ['A', 'C', 'Two'], ['D', 'E', 'Three']]],
+  [
+    'Category,Message\nA,Hi\nA,"Hi\nyou"',
+    [
+      ['A', 'Hi', 'Hi'],
+      ['A', 'Hi', 'Hi\nyou'],
+    ],
+  ],
+  [
+    'Category,Title,Message 1,Message 2\nA,B,One,Two\nA,C,,Three',
+    [
+      ['A', 'B', 'One', 'Two'],
+      ['A', 'C', 'Three'],
+    ],
+  ],
+  [
+    'Category,Title,Message\nA,B,One\n,C,Two\nD,,\n,E,Three',
+    [
+      ['A', 'B', 'One'],
+      ['A', 'C', 'Two'],
+      ['D', 'E', 'Three'],
+    ],
+  ],
   ['Category,Title,Version,Message\nA,B,Warm,One\n,,Short,Two', [['A', 'B', 'One', 'Two']]],
   ['Category,Name,Title,Message\nA,Maya,"First\nhello",Hi', [['A', 'First hello', 'Hi']]],
 ])('%j is read without a question', async (content, expectedItems) => {
@@ -39,13 +62,26 @@ test('rows without a category go to the one that the leader picks', async () => 
 });
 
 test('a merged category cell applies to its rows', async () => {
-  const rows = [['Category', 'Title', 'Message'], [{value: 'A', rowSpan: 2}, 'B', 'One'], [null, 'C', 'Two']];
-  expect(await previewItems(await buildWorkbook({Scripts: rows}))).toEqual([['A', 'B', 'One'], ['A', 'C', 'Two']]);
+  const rows = [
+    ['Category', 'Title', 'Message'],
+    [{value: 'A', rowSpan: 2}, 'B', 'One'],
+    [null, 'C', 'Two'],
+  ];
+  expect(await previewItems(await buildWorkbook({Scripts: rows}))).toEqual([
+    ['A', 'B', 'One'],
+    ['A', 'C', 'Two'],
+  ]);
 });
 
 test('several sheets without a category column are a category each', async () => {
-  const rows = [['Title', 'Message'], ['B', 'Hi']];
-  expect(await previewItems(await buildWorkbook({Price: rows, Time: rows}))).toEqual([['Price', 'B', 'Hi'], ['Time', 'B', 'Hi']]);
+  const rows = [
+    ['Title', 'Message'],
+    ['B', 'Hi'],
+  ];
+  expect(await previewItems(await buildWorkbook({Price: rows, Time: rows}))).toEqual([
+    ['Price', 'B', 'Hi'],
+    ['Time', 'B', 'Hi'],
+  ]);
 });
 
 describe('unknown columns', () => {
@@ -57,12 +93,15 @@ describe('unknown columns', () => {
     ['unknown names', `Bucket,Situation,What I say\n${ROWS}`, true],
     ['an unknown message column', `Category,Title,What I say\n${ROWS}`, true],
     ['rival names', `Category,Script,Message\n${ROWS}`, true],
-  ])('with %s, the preview shows the first rows and a suggestion', async (_name, content, hasHeader) => {
-    const {items, mapping} = await previewFile(leader, content);
-    expect(items).toEqual([]);
-    expect(mapping).toMatchObject({needsConfirmation: true, hasHeader, columns});
-    expect(mapping.sampleRows).toContainEqual(['Price', 'Too much', 'I hear you, [Name].']);
-  });
+  ])(
+    'with %s, the preview shows the first rows and a suggestion',
+    async (_name, content, hasHeader) => {
+      const {items, mapping} = await previewFile(leader, content);
+      expect(items).toEqual([]);
+      expect(mapping).toMatchObject({needsConfirmation: true, hasHeader, columns});
+      expect(mapping.sampleRows).toContainEqual(['Price', 'Too much', 'I hear you, [Name].']);
+    },
+  );
 
   test('are not imported on a suggestion', async () => {
     expect((await postFile(leader, '/library/imports', ROWS)).body.code).toBe('import_unreadable');
@@ -70,7 +109,9 @@ describe('unknown columns', () => {
 
   test('are read as the leader says', async () => {
     const query = {columns: 'title,ignore,message', hasHeader: true, categoryName: 'Mine'};
-    expect(await previewItems(ROWS, query)).toEqual([['Mine', 'Time', 'Take all the time you need.']]);
+    expect(await previewItems(ROWS, query)).toEqual([
+      ['Mine', 'Time', 'Take all the time you need.'],
+    ]);
   });
 
   test('name their versions if several are messages', async () => {
@@ -81,7 +122,8 @@ describe('unknown columns', () => {
 });
 
 describe('notes', () => {
-  const NOTES = 'Too much:\nI hear you, [Name].\n\n\nHi [Name],\nhow are you?\n\nHi [Name],\nhow are you?\nIt costs $1,200.\n\nThanks, really!';
+  const NOTES =
+    'Too much:\nI hear you, [Name].\n\n\nHi [Name],\nhow are you?\n\nHi [Name],\nhow are you?\nIt costs $1,200.\n\nThanks, really!';
 
   test('become one script each, titled from the first line', async () => {
     expect(await previewItems(NOTES)).toEqual([
@@ -94,7 +136,10 @@ describe('notes', () => {
 
   test('are added once', async () => {
     await importFile(leader, NOTES);
-    expect(await importFile(leader, NOTES)).toMatchObject({addedItemCount: 0, extendedItemCount: 0});
+    expect(await importFile(leader, NOTES)).toMatchObject({
+      addedItemCount: 0,
+      extendedItemCount: 0,
+    });
   });
 
   test('with a long first line get a shortened title', async () => {

@@ -128,7 +128,9 @@ describe('an item with a problem', () => {
   ])('case %#: is skipped with all of its rows', async (file, rowNumber, expectedText) => {
     const {items, validationErrors} = await previewFile(leader, file);
     expect(items).toEqual([]);
-    expect(validationErrors).toMatchObject([{rowNumber, message: expect.stringContaining(expectedText)}]);
+    expect(validationErrors).toMatchObject([
+      {rowNumber, message: expect.stringContaining(expectedText)},
+    ]);
     expect(validationErrors[0].message).toContain('other rows are skipped too');
   });
 });

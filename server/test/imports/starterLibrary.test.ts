@@ -14,7 +14,10 @@ async function addStarterLibrary(query = {}) {
 }
 
 test.each(['en', 'es'])('in %s it has five categories of three scripts', async language => {
-  expect(await addStarterLibrary({language})).toMatchObject({addedCategoryCount: 5, addedItemCount: 15});
+  expect(await addStarterLibrary({language})).toMatchObject({
+    addedCategoryCount: 5,
+    addedItemCount: 15,
+  });
 });
 
 test('it gives each category its own icon', async () => {

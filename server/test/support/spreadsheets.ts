@@ -14,7 +14,8 @@ export function postFile(user, path: string, content: string | Uint8Array) {
 }
 
 export async function previewFile(leader, content, query = {}) {
-  return (await postFile(leader, '/library/imports/preview', content).query(query).expect(200)).body;
+  return (await postFile(leader, '/library/imports/preview', content).query(query).expect(200))
+    .body;
 }
 
 export async function importFile(leader, content, query = {}) {

@@ -11,8 +11,8 @@ export function ExportLibraryCard({isOnline}: {isOnline: boolean}): ReactElement
   return (
     <Card title="Export">
       <Text color="textMuted">
-        Save your scripts, guides and links as a CSV file. Videos, PDFs and photos are listed without their
-        files.
+        Save your scripts, guides and links as a CSV file. Videos, PDFs and photos are listed
+        without their files.
       </Text>
       <Button
         label="Export library"

@@ -26,7 +26,12 @@ export function ColumnCard({index, cells, hasHeader, role, onChange}: Props): Re
   const styles = useStyles();
   return (
     <Card>
-      <Select label={`Column ${index + 1}`} options={roleOptions} value={role} onChange={onChange} />
+      <Select
+        label={`Column ${index + 1}`}
+        options={roleOptions}
+        value={role}
+        onChange={onChange}
+      />
       <View style={styles.cells}>
         {cells.map((cell, rowIndex) => {
           const isHeader = hasHeader && rowIndex === 0;
@@ -48,7 +53,12 @@ export function ColumnCard({index, cells, hasHeader, role, onChange}: Props): Re
 }
 
 const useStyles = createStyles(colors => ({
-  cells: {overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radius.tile},
+  cells: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.tile,
+  },
   cell: {paddingVertical: 6, paddingHorizontal: 12},
   header: {backgroundColor: colors.tones.info.fill},
   laterCell: {borderTopWidth: 1, borderColor: colors.border},

@@ -14,7 +14,12 @@ function buildPreview(status = 'new', mapping = {}) {
     newCategoryNames: [],
     validationErrors: [],
     skippedSheetNames: [],
-    mapping: {layout: 'table', columns: ['category', 'title', 'message'], sampleRows: [], ...mapping},
+    mapping: {
+      layout: 'table',
+      columns: ['category', 'title', 'message'],
+      sampleRows: [],
+      ...mapping,
+    },
   };
 }
 
@@ -118,7 +123,9 @@ test('a failed import can be retried from the preview', async () => {
 test('the import uses the columns and the category that the leader confirmed', async () => {
   await openImport();
   const mapping = {columns: ['title', 'message'], hasHeader: false, sampleRows: [['Café', 'Hi']]};
-  server.setReply(PREVIEW_ROUTE, ({query}) => buildPreview('new', {...mapping, needsConfirmation: !query.columns}));
+  server.setReply(PREVIEW_ROUTE, ({query}) =>
+    buildPreview('new', {...mapping, needsConfirmation: !query.columns}),
+  );
   await previewCells();
   await fillField('Add them to', 'Price');
 

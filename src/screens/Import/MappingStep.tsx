@@ -60,7 +60,11 @@ export function MappingStep({draft, isOnline, onApply}: Props): ReactElement {
               : 'Blank lines separate your notes. Each becomes a script, titled from its first line.'}
           </Text>
           {!/\.xlsx$/i.test(draft.name) && (
-            <ChipTabs options={LAYOUTS} value={values.layout} onChange={layout => setFieldValue('layout', layout)} />
+            <ChipTabs
+              options={LAYOUTS}
+              value={values.layout}
+              onChange={layout => setFieldValue('layout', layout)}
+            />
           )}
           {columns.length > 0 && (
             <SwitchRow
@@ -84,7 +88,12 @@ export function MappingStep({draft, isOnline, onApply}: Props): ReactElement {
         ))}
         {needsCategory(values) && (
           <Card>
-            <FormTextField name="categoryName" label="Add them to" placeholder="Category name" hint="One of your categories, or a new one." />
+            <FormTextField
+              name="categoryName"
+              label="Add them to"
+              placeholder="Category name"
+              hint="One of your categories, or a new one."
+            />
             <ChipRow>
               {categories.map(({id, name}) => (
                 <Chip key={id} label={name} onPress={() => setFieldValue('categoryName', name)} />

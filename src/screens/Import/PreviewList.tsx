@@ -57,17 +57,17 @@ export function PreviewList({
   const summary = (
     <Card style={styles.summary}>
       <DividedRows>
-      <ListRow
-        title={name}
-        subtitle={describeContents(preview)}
-        leading={<IconTile icon={FileSpreadsheet} tone="success" />}
-      />
-      <ListRow
-        title={needsCategory(preview.mapping) ? 'Columns and category' : 'Columns'}
-        subtitle={describeMapping(preview.mapping)}
-        leading={<IconTile icon={Columns3} tone="info" />}
-        onPress={isImporting ? undefined : onRemap}
-      />
+        <ListRow
+          title={name}
+          subtitle={describeContents(preview)}
+          leading={<IconTile icon={FileSpreadsheet} tone="success" />}
+        />
+        <ListRow
+          title={needsCategory(preview.mapping) ? 'Columns and category' : 'Columns'}
+          subtitle={describeMapping(preview.mapping)}
+          leading={<IconTile icon={Columns3} tone="info" />}
+          onPress={isImporting ? undefined : onRemap}
+        />
       </DividedRows>
       <SectionTabs sections={sections} selectedName={sectionName} onSelect={setSectionName} />
       <Text color="textMuted">{describeOutcome(sections)}</Text>

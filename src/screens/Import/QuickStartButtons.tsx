@@ -15,7 +15,11 @@ import {useAddStarterLibraryMutation} from '../../services/spreadsheets/imports.
 type StarterLanguage = 'en' | 'es';
 
 /** Returns a function that gives the props of the button for one language's starter scripts. */
-function useStarterButtons(): (language: StarterLanguage) => {busy: boolean; disabled: boolean; onPress: () => void} {
+function useStarterButtons(): (language: StarterLanguage) => {
+  busy: boolean;
+  disabled: boolean;
+  onPress: () => void;
+} {
   const dispatch = useAppDispatch();
   const [addStarterLibrary] = useAddStarterLibraryMutation();
   const [pendingLanguage, setPendingLanguage] = useState<StarterLanguage>();
@@ -47,7 +51,12 @@ export function QuickStartButtons(): ReactElement {
   return (
     <>
       <Button label="Use starter scripts" icon={Sparkles} {...getButtonProps('en')} />
-      <Button label="Use them in Spanish" variant="tinted" icon={Languages} {...getButtonProps('es')} />
+      <Button
+        label="Use them in Spanish"
+        variant="tinted"
+        icon={Languages}
+        {...getButtonProps('es')}
+      />
       <Button
         label="Import a sheet"
         variant="tinted"

@@ -29,7 +29,10 @@ export function assignRole(columns: ColumnRole[], index: number, role: ColumnRol
   });
 }
 
-export function needsCategory({layout, columns}: Pick<MappingValues, 'layout' | 'columns'>): boolean {
+export function needsCategory({
+  layout,
+  columns,
+}: Pick<MappingValues, 'layout' | 'columns'>): boolean {
   return layout === 'notes' || !columns.includes('category');
 }
 

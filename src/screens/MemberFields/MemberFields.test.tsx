@@ -4,7 +4,13 @@ import {fillField, pressLabel, pressText, renderApp} from '../../../test/support
 import {server} from '../../../test/support/server';
 
 const VALUE_ROUTE = 'PUT /me/member-fields/field-1';
-const field = {id: 'field-1', name: 'Shop link', kind: 'link', placeholder: '{shop_link}', value: null};
+const field = {
+  id: 'field-1',
+  name: 'Shop link',
+  kind: 'link',
+  placeholder: '{shop_link}',
+  value: null,
+};
 
 beforeEach(async () => {
   server.setReply('GET /me', buildAccount('member', {memberFields: [field]}));

@@ -434,21 +434,39 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/library/imports/preview`,
         method: "POST",
-        body: queryArg,
+        body: queryArg.body,
+        params: {
+          layout: queryArg.layout,
+          columns: queryArg.columns,
+          hasHeader: queryArg.hasHeader,
+          categoryName: queryArg.categoryName,
+        },
       }),
     }),
     importFile: build.mutation<ImportFileApiResponse, ImportFileApiArg>({
       query: (queryArg) => ({
         url: `/library/imports`,
         method: "POST",
-        body: queryArg,
+        body: queryArg.body,
+        params: {
+          layout: queryArg.layout,
+          columns: queryArg.columns,
+          hasHeader: queryArg.hasHeader,
+          categoryName: queryArg.categoryName,
+        },
       }),
     }),
     addStarterLibrary: build.mutation<
       AddStarterLibraryApiResponse,
       AddStarterLibraryApiArg
     >({
-      query: () => ({ url: `/library/starter`, method: "POST" }),
+      query: (queryArg) => ({
+        url: `/library/starter`,
+        method: "POST",
+        params: {
+          language: queryArg,
+        },
+      }),
     }),
     createMediaUrl: build.query<
       CreateMediaUrlApiResponse,
@@ -1078,12 +1096,31 @@ export type GetHealthApiResponse = /** status 200 Success */ {
 };
 export type GetHealthApiArg = void;
 export type PreviewImportApiResponse = /** status 200 Success */ ImportPreview;
-export type PreviewImportApiArg = Blob;
+export type PreviewImportApiArg = {
+  /** Notes are scripts that blank lines separate */
+  layout?: ImportLayout;
+  /** Each column's role, separated by commas, as in `title,ignore,message` */
+  columns?: string;
+  hasHeader?: "true" | "false";
+  /** For the rows without a category. An existing or a new one */
+  categoryName?: string;
+  body: Blob;
+};
 export type ImportFileApiResponse = /** status 200 Success */ ImportResult;
-export type ImportFileApiArg = Blob;
+export type ImportFileApiArg = {
+  /** Notes are scripts that blank lines separate */
+  layout?: ImportLayout;
+  /** Each column's role, separated by commas, as in `title,ignore,message` */
+  columns?: string;
+  hasHeader?: "true" | "false";
+  /** For the rows without a category. An existing or a new one */
+  categoryName?: string;
+  body: Blob;
+};
 export type AddStarterLibraryApiResponse =
   /** status 200 Success */ ImportResult;
-export type AddStarterLibraryApiArg = void;
+export type AddStarterLibraryApiArg =
+  /** Defaults to the team's, or else English */ ("en" | "es") | undefined;
 export type CreateMediaUrlApiResponse = /** status 200 Success */ MediaUrl;
 export type CreateMediaUrlApiArg = MediaUrlRequest;
 export type CreateMemberFieldApiResponse =
@@ -1861,6 +1898,7 @@ export type ImportItem = {
   versions: {
     label: string;
     body: string;
+    language?: Language;
     isNew: boolean;
   }[];
 };
@@ -1870,12 +1908,37 @@ export type RowProblem = {
   rowNumber: number;
   message: string;
 };
+export type ImportLayout = "table" | "notes";
+export type ColumnRole =
+  | "category"
+  | "title"
+  | "message"
+  | "version"
+  | "type"
+  | "url"
+  | "recipientTitle"
+  | "guideText"
+  | "language"
+  | "duplicateNumber"
+  | "ignore";
+export type ImportMapping = {
+  layout: ImportLayout;
+  /** `columns` is a suggestion. Nothing is read until the query has it */
+  needsConfirmation: boolean;
+  hasHeader: boolean;
+  columns: ColumnRole[];
+  /** Of the rows without a category */
+  categoryName: string | null;
+  /** The first rows, the header included */
+  sampleRows: string[][];
+};
 export type ImportPreview = {
   items: ImportItem[];
   newCategoryNames: string[];
-  /** An import skips these rows */
+  /** An import skips the items of these rows */
   validationErrors: RowProblem[];
-  /** Sheets with content but no header */
+  mapping: ImportMapping;
+  /** Sheets with content but unknown columns */
   skippedSheetNames: string[];
 };
 export type ImportResult = {

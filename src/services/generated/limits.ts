@@ -25,7 +25,7 @@ export const limits = {
   "libraryTextBytes": 3145728,
   "sharesPerDay": 2000,
   "jsonBodyBytes": 262144,
-  "importBytes": 5242880,
+  "importBytes": 36700160,
   "videoBytes": 524288000,
   "pdfBytes": 26214400,
   "inlinePdfPages": 1000,

@@ -1,4 +1,9 @@
-import {generatedApi, type ImportPreview, type ImportResult, type PreviewImportApiArg} from '../generated/api';
+import {
+  generatedApi,
+  type ImportPreview,
+  type ImportResult,
+  type PreviewImportApiArg,
+} from '../generated/api';
 
 /** A file's bytes, or pasted cells. */
 export type ImportContent = ArrayBuffer | string;
@@ -17,10 +22,20 @@ const uploadOptions = {method: 'POST', headers: {'Content-Type': 'application/oc
 const importsApi = generatedApi.injectEndpoints({
   endpoints: build => ({
     previewContent: build.mutation<ImportPreview, ImportRequest>({
-      query: ({content: body, options: params}) => ({...uploadOptions, url: '/library/imports/preview', body, params}),
+      query: ({content: body, options: params}) => ({
+        ...uploadOptions,
+        url: '/library/imports/preview',
+        body,
+        params,
+      }),
     }),
     importContent: build.mutation<ImportResult, ImportRequest>({
-      query: ({content: body, options: params}) => ({...uploadOptions, url: '/library/imports', body, params}),
+      query: ({content: body, options: params}) => ({
+        ...uploadOptions,
+        url: '/library/imports',
+        body,
+        params,
+      }),
     }),
   }),
 });

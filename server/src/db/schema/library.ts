@@ -102,6 +102,7 @@ export const items = pgTable(
   table => [
     index('items_team_index').on(table.teamId),
     index('items_category_index').on(table.categoryId),
+    index('items_editor_index').on(table.editedById),
     index('items_follow_up_index').on(table.followUpItemId),
   ],
 );

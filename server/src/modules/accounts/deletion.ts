@@ -10,6 +10,7 @@ import {deleteUserSessions} from '../auth/sessions.ts';
 import {deleteSignInCode} from '../auth/signInCodes.ts';
 import {deleteAuthorPosts, publishPostDeletions} from '../feed/deletePosts.ts';
 import {enqueueDirectoryDeletion} from '../media/jobQueue.ts';
+import {clearLastEditor} from '../library/lastEditor.ts';
 import {deleteUserFieldValues} from '../memberFields/values.ts';
 import {anonymizeUserShares} from '../shares/anonymizeShares.ts';
 import {releaseUserSubscriptions} from '../subscriptions/service.ts';
@@ -24,6 +25,7 @@ const SECOND_ERASURE_DELAY_SEC = 10 * 60;
 async function erasePersonalData(transaction: Database, userId: string): Promise<void> {
   await deleteUserSessions(transaction, userId);
   await deleteUserMemberships(transaction, userId);
+  await clearLastEditor(transaction, userId);
   await deleteUserFieldValues(transaction, userId);
   await anonymizeUserShares(transaction, userId);
   await releaseUserSubscriptions(transaction, userId);

@@ -114,5 +114,10 @@ export function detectMapping(rows: Cell[][]): ColumnMapping {
     hasContentColumn(roles) &&
     !hasRivalNames &&
     (roles.includes('title') || listUnusedColumns(dataRows, roles).length === 0);
-  return {firstRowIndex, hasHeader, isCertain, roles: isCertain ? roles : suggestRoles(dataRows, roles)};
+  return {
+    firstRowIndex,
+    hasHeader,
+    isCertain,
+    roles: isCertain ? roles : suggestRoles(dataRows, roles),
+  };
 }

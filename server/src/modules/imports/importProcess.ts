@@ -56,7 +56,9 @@ function releaseProcess(child: ChildProcess): void {
   idleTimersByProcess.set(child, idleTimer.unref());
 }
 
-async function sendTask(task: object): Promise<{result?: unknown; problem?: Problem; error?: Error}> {
+async function sendTask(
+  task: object,
+): Promise<{result?: unknown; problem?: Problem; error?: Error}> {
   const child = acquireProcess();
   const timeout = setTimeout(() => child.kill('SIGKILL'), TASK_TIMEOUT_MS);
   const listeners = new AbortController();
@@ -67,7 +69,10 @@ async function sendTask(task: object): Promise<{result?: unknown; problem?: Prob
       once(child, 'exit', {signal: listeners.signal}).then(([exitCode, signal]) => {
         const detail = `The import process ended with ${signal ?? `exit code ${exitCode}`}`;
         throw signal === 'SIGABRT' || signal === 'SIGKILL'
-          ? createImportTooLargeError('This file is too large to read. Split it into smaller files.', detail)
+          ? createImportTooLargeError(
+              'This file is too large to read. Split it into smaller files.',
+              detail,
+            )
           : new Error(detail);
       }),
     ]);

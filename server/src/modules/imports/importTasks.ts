@@ -38,7 +38,10 @@ async function buildPreview(input: ImportInput): Promise<{json: Buffer; addition
 async function buildPlan(input: ImportInput): Promise<ImportPlan> {
   const {rows, mapping} = await readImportFile(input.bytes, input.query);
   if (mapping.needsConfirmation) {
-    throw createUnreadableFileError(UNKNOWN_COLUMNS_MESSAGE, 'query.columns names no message column');
+    throw createUnreadableFileError(
+      UNKNOWN_COLUMNS_MESSAGE,
+      'query.columns names no message column',
+    );
   }
   const plan = planImport(rows, JSON.parse(input.libraryJson.toString()), input.fields);
   const items = plan.items.filter(item => item.status !== 'existing');

@@ -52,7 +52,11 @@ function listContentKeys(type: string, texts: (string | null)[], fieldKeys: stri
  * Pairs the groups with the items that share their category and title. Content decides before the
  * duplicate number does, because items can swap places after an export.
  */
-function matchNamesakes(groups: RowGroup[], items: Item[], fieldKeys: string[]): [RowGroup, Item][] {
+function matchNamesakes(
+  groups: RowGroup[],
+  items: Item[],
+  fieldKeys: string[],
+): [RowGroup, Item][] {
   const itemsByContent = groupBy(
     items.flatMap(item => {
       const texts = [item.url, item.guideBody, ...item.versions.map(version => version.body)];
@@ -95,7 +99,8 @@ export function matchRows(
   entries: LibraryEntry[],
   fieldKeys: string[],
 ): {rows: RowGroup; existingItem: Item | undefined}[] {
-  const getRowTitleKey = ({values}: ImportRow): string => getTitleKey(values.category, values.title);
+  const getRowTitleKey = ({values}: ImportRow): string =>
+    getTitleKey(values.category, values.title);
   const getItemKey = (row: ImportRow): string =>
     row.isStandalone
       ? JSON.stringify(row.location)

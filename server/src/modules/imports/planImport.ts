@@ -42,10 +42,12 @@ export function planImport(
   fields: FieldDefinition[],
 ): ImportPlan {
   const fieldKeys = fields.map(field => field.key);
-  const itemPlans = matchRows(rows, listLibraryEntries(categories, items), fieldKeys).map(match => ({
-    rows: match.rows,
-    ...planItem(match.rows, match.existingItem, fields),
-  }));
+  const itemPlans = matchRows(rows, listLibraryEntries(categories, items), fieldKeys).map(
+    match => ({
+      rows: match.rows,
+      ...planItem(match.rows, match.existingItem, fields),
+    }),
+  );
   const plannedItems = itemPlans.flatMap(({item}) => item ?? []);
   assertItemCount(plannedItems.length);
 

@@ -43,7 +43,11 @@ function findRowConflict(values: RowValues, itemValues: Partial<RowValues>): str
   );
 }
 
-function findLibraryConflict(values: RowValues, item: Item, fieldKeys: string[]): string | undefined {
+function findLibraryConflict(
+  values: RowValues,
+  item: Item,
+  fieldKeys: string[],
+): string | undefined {
   const hasSameUrl =
     values.url === (item.url ?? '') || normalizeUrlTemplate(values.url, fieldKeys) === item.url;
   const isCompatible =
@@ -98,11 +102,15 @@ export function planItem(
   const storedVersions = existingItem?.versions ?? [];
   const listedVersions = new Set<VersionText>();
   const addedVersions: VersionText[] = [];
-  let itemFields: Omit<ImportItem, 'sheetName' | 'rowNumber' | 'status' | 'category' | 'versions'> | undefined = existingItem;
+  let itemFields:
+    Omit<ImportItem, 'sheetName' | 'rowNumber' | 'status' | 'category' | 'versions'> | undefined =
+    existingItem;
 
   function listVersionsWithBody(versions: VersionText[], body: string): VersionText[] {
     const key = versions.length > 0 && getTextKey(body, fieldKeys);
-    return versions.filter(other => other.body === body || getTextKey(other.body, fieldKeys) === key);
+    return versions.filter(
+      other => other.body === body || getTextKey(other.body, fieldKeys) === key,
+    );
   }
 
   function addVersion(version: VersionText): string | undefined {
@@ -115,7 +123,11 @@ export function planItem(
     return problem;
   }
 
-  function addToExistingItem({problem}: ImportRow, values: RowValues, item: Item): string | undefined {
+  function addToExistingItem(
+    {problem}: ImportRow,
+    values: RowValues,
+    item: Item,
+  ): string | undefined {
     const conflict = findLibraryConflict(values, item, fieldKeys);
     if (conflict) {
       return problem ?? conflict;
@@ -146,7 +158,8 @@ export function planItem(
   const damagedRows = existingItem ? [] : rows.filter(row => row.problem);
   for (const [index, row] of (damagedRows.length > 0 ? damagedRows : rows).entries()) {
     const values = {...row.values, ...itemValues};
-    const conflict = index < MAX_ROWS_PER_ITEM ? findRowConflict(row.values, itemValues) : TOO_MANY_VERSIONS;
+    const conflict =
+      index < MAX_ROWS_PER_ITEM ? findRowConflict(row.values, itemValues) : TOO_MANY_VERSIONS;
     const problem =
       (conflict && (row.problem ?? conflict)) ??
       (existingItem ? addToExistingItem(row, values, existingItem) : addToNewItem(row, values));

@@ -88,10 +88,13 @@ function readSheets(sheets: Sheet[], query: ImportQuery): ImportFile {
       needsConfirmation: !mainTable.isCertain,
       hasHeader: mainTable.hasHeader,
       columns: mainTable.roles,
-      categoryName: query.categoryName || (!hasSeveralTables && getDefaultCategory(mainTable)) || null,
+      categoryName:
+        query.categoryName || (!hasSeveralTables && getDefaultCategory(mainTable)) || null,
       sampleRows: listSampleRows(mainTable),
     },
-    skippedSheetNames: skippedTables.flatMap(table => (table.isCertain ? [] : (table.sheet.name ?? []))),
+    skippedSheetNames: skippedTables.flatMap(table =>
+      table.isCertain ? [] : (table.sheet.name ?? []),
+    ),
   };
 }
 
@@ -104,7 +107,14 @@ function readText(text: string, query: ImportQuery): ImportFile {
   const categoryName = query.categoryName || DEFAULT_CATEGORY_NAME;
   return {
     rows: readNotes(text.split('\n'), categoryName),
-    mapping: {layout, needsConfirmation: false, hasHeader: false, columns: [], categoryName, sampleRows: []},
+    mapping: {
+      layout,
+      needsConfirmation: false,
+      hasHeader: false,
+      columns: [],
+      categoryName,
+      sampleRows: [],
+    },
     skippedSheetNames: [],
   };
 }

@@ -80,13 +80,22 @@ export function readTable(
       return [];
     }
     const hasTitles = roles.includes('title');
-    const title = hasTitles ? values.title : deriveTitle(messages[0]?.text ?? values.url + values.guideText);
+    const title = hasTitles
+      ? values.title
+      : deriveTitle(messages[0]?.text ?? values.url + values.guideText);
     const location = {sheetName: sheet.name, rowNumber};
-    return (messages.length > 0 ? messages : [{label: '', text: ''}]).map(({label, text}, index) => ({
-      location,
-      values: {...values, title, message: text, version: label || (index === 0 ? values.version : '')},
-      isStandalone: !hasTitles,
-      problem,
-    }));
+    return (messages.length > 0 ? messages : [{label: '', text: ''}]).map(
+      ({label, text}, index) => ({
+        location,
+        values: {
+          ...values,
+          title,
+          message: text,
+          version: label || (index === 0 ? values.version : ''),
+        },
+        isStandalone: !hasTitles,
+        problem,
+      }),
+    );
   });
 }

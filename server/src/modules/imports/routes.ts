@@ -1,7 +1,13 @@
 import express from 'express';
 import {defineRoute} from '../../http/route.ts';
 import {limits} from '../../limits.ts';
-import {importBodySchema, importPreviewSchema, importQuerySchema, importResultSchema, starterQuerySchema} from './schemas.ts';
+import {
+  importBodySchema,
+  importPreviewSchema,
+  importQuerySchema,
+  importResultSchema,
+  starterQuerySchema,
+} from './schemas.ts';
 import {importFile, previewImport} from './service.ts';
 import {addStarterLibrary} from './starterLibrary.ts';
 
@@ -50,6 +56,7 @@ export const importRoutes = [
     permission: 'editLibrary',
     query: starterQuerySchema,
     result: importResultSchema,
-    handle: ({dependencies, caller, query}) => addStarterLibrary(dependencies, caller, query.language),
+    handle: ({dependencies, caller, query}) =>
+      addStarterLibrary(dependencies, caller, query.language),
   }),
 ];

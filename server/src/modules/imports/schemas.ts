@@ -24,10 +24,17 @@ export const importQuerySchema = z.object({
   columns: z
     .string()
     .transform(text => text.split(','))
-    .pipe(z.array(columnRoleSchema).refine(hasNoRepeatedRole, 'Only messages can be in several columns.'))
+    .pipe(
+      z
+        .array(columnRoleSchema)
+        .refine(hasNoRepeatedRole, 'Only messages can be in several columns.'),
+    )
     .optional()
     .describe("Each column's role, separated by commas, as in `title,ignore,message`"),
-  hasHeader: z.enum(['true', 'false']).transform(text => text === 'true').optional(),
+  hasHeader: z
+    .enum(['true', 'false'])
+    .transform(text => text === 'true')
+    .optional(),
   categoryName: createTextSchema('The category name', limits.categoryNameLength)
     .optional()
     .describe('For the rows without a category. An existing or a new one'),
@@ -40,7 +47,9 @@ export const starterQuerySchema = z.object({
 const importMappingSchema = z
   .object({
     layout: layoutSchema,
-    needsConfirmation: z.boolean().describe('`columns` is a suggestion. Nothing is read until the query has it'),
+    needsConfirmation: z
+      .boolean()
+      .describe('`columns` is a suggestion. Nothing is read until the query has it'),
     hasHeader: z.boolean(),
     columns: z.array(columnRoleSchema),
     categoryName: z.string().nullable().describe('Of the rows without a category'),
@@ -65,7 +74,14 @@ const importItemSchema = z
     recipientTitle: z.string().nullable(),
     url: z.string().nullable(),
     guideBody: z.string().nullable(),
-    versions: z.array(z.object({label: z.string(), body: z.string(), language: languageSchema.optional(), isNew: z.boolean()})),
+    versions: z.array(
+      z.object({
+        label: z.string(),
+        body: z.string(),
+        language: languageSchema.optional(),
+        isNew: z.boolean(),
+      }),
+    ),
   })
   .meta({id: 'ImportItem'});
 

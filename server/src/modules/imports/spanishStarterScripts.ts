@@ -14,7 +14,8 @@ export const spanishStarterCategories: StarterCategory[] = [
       'Le gustó una publicación': {
         Cálido:
           '¡Hola, {first_name}! Gracias por el cariño en mi publicación. Si quieres saber más, te cuento con gusto. Y si solo me estabas animando, también te lo agradezco.',
-        Directo: 'Hola, {first_name}. Gracias por reaccionar a mi publicación. ¿Quieres que te envíe los detalles?',
+        Directo:
+          'Hola, {first_name}. Gracias por reaccionar a mi publicación. ¿Quieres que te envíe los detalles?',
       },
       'Nos presentó alguien': {
         Cercano:
@@ -69,10 +70,12 @@ export const spanishStarterCategories: StarterCategory[] = [
       'Déjame pensarlo': {
         Tranquilo:
           'Por supuesto, {first_name}, tómate tu tiempo. ¿Quieres que te escriba la próxima semana o prefieres escribirme tú?',
-        Curioso: 'Claro, {first_name}. ¿Hay algo que todavía no tengas claro? Quizá pueda ahorrarte la búsqueda.',
+        Curioso:
+          'Claro, {first_name}. ¿Hay algo que todavía no tengas claro? Quizá pueda ahorrarte la búsqueda.',
       },
       'Retomar el contacto': {
-        Amable: 'Hola, {first_name}. Te escribo por lo que te envié. ¿Te surgió alguna pregunta? Sin ninguna prisa.',
+        Amable:
+          'Hola, {first_name}. Te escribo por lo que te envié. ¿Te surgió alguna pregunta? Sin ninguna prisa.',
         Breve: 'Hola, {first_name}. ¿Pudiste pensar en lo que hablamos?',
       },
       'Un último mensaje': {

@@ -12,7 +12,10 @@ import {spanishStarterCategories} from './spanishStarterScripts.ts';
 import {starterCategories, type StarterCategory} from './starterScripts.ts';
 import {writePlan} from './writePlan.ts';
 
-const starterLibraries: Record<StarterLanguage, {categories: StarterCategory[]; followUpTitle: string}> = {
+const starterLibraries: Record<
+  StarterLanguage,
+  {categories: StarterCategory[]; followUpTitle: string}
+> = {
   en: {categories: starterCategories, followUpTitle: 'Checking in'},
   es: {categories: spanishStarterCategories, followUpTitle: 'Retomar el contacto'},
 };

@@ -1,6 +1,10 @@
 import {itemTypes} from '../../itemTypes.ts';
 import {languages, type Language} from '../../languages.ts';
-import {DEFAULT_RECIPIENT_TITLE, listPlaceholderProblems, normalizeItemPlaceholders} from '../library/itemPlaceholders.ts';
+import {
+  DEFAULT_RECIPIENT_TITLE,
+  listPlaceholderProblems,
+  normalizeItemPlaceholders,
+} from '../library/itemPlaceholders.ts';
 import {
   categoryInputSchema,
   itemTypeSchema,
@@ -17,7 +21,9 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 /** By code, English name and own name: `es`, `spanish` and `espanol`. */
 const languagesByKeyword = new Map(
   languages.flatMap(language => {
-    const names = ['en', language].map(locale => new Intl.DisplayNames(locale, {type: 'language'}).of(language));
+    const names = ['en', language].map(locale =>
+      new Intl.DisplayNames(locale, {type: 'language'}).of(language),
+    );
     return [language, ...names].map(name => [normalizeKeyword(name ?? ''), language] as const);
   }),
 );
@@ -73,7 +79,10 @@ function getRecipientTitle({type, title, recipientTitle}: ItemInput): string | n
 }
 
 /** Applies the item editor's rules to one row. Returns the row's content, or the problem with it. */
-export function validateRow(values: RowValues, fields: FieldDefinition[]): ValidRow | {problem: string} {
+export function validateRow(
+  values: RowValues,
+  fields: FieldDefinition[],
+): ValidRow | {problem: string} {
   const type = inferType(values);
   const category = categoryInputSchema.safeParse({name: values.category});
   const problem = category.error?.issues[0]?.message ?? findTypeProblem(type, values);
@@ -114,5 +123,8 @@ export function validateAddedVersion(
   {message, version, language}: RowValues,
   fields: FieldDefinition[],
 ): Pick<ValidRow, 'version'> | {problem: string} {
-  return validateRow({...emptyValues, category: 'Any', title: 'Any', message, version, language}, fields);
+  return validateRow(
+    {...emptyValues, category: 'Any', title: 'Any', message, version, language},
+    fields,
+  );
 }

@@ -62,8 +62,18 @@ export async function writePlan(
   );
   const extendedItemIds = changedItems.flatMap(({item}) => item.existingItem?.id ?? []);
 
-  await assertAdditionFits(transaction, teamId, measureAddition(categoryRows.length, itemRows, versionRows));
-  await appendLibraryRows(transaction, {categoryRows, itemRows, versionRows, extendedItemIds, editedById: userId});
+  await assertAdditionFits(
+    transaction,
+    teamId,
+    measureAddition(categoryRows.length, itemRows, versionRows),
+  );
+  await appendLibraryRows(transaction, {
+    categoryRows,
+    itemRows,
+    versionRows,
+    extendedItemIds,
+    editedById: userId,
+  });
   return {
     result: {
       addedCategoryCount: categoryRows.length,
