@@ -70,7 +70,7 @@ export function ItemStatsContainer({route}: ScreenProps<'ItemStats'>): ReactElem
         ListEmptyComponent={renderPlaceholder()}
         renderItem={({item, index}) => (
           <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            <ItemStatsRow item={item} />
+            <ItemStatsRow item={item} weekStart={weekStart} />
           </CardSegment>
         )}
       />

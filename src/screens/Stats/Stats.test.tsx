@@ -35,7 +35,17 @@ function buildMember(displayName, shareCount = 0, followUpCount = 0) {
 function buildItemStats(title, shareCount, openedCount) {
   const openRatePct = Math.round((openedCount / shareCount) * 100);
   const watchFields = {watchedCount: 0, watchRatePct: null, averageWatchPct: null};
-  return {itemId: title, title, type: 'pdf', shareCount, openedCount, openRatePct, ...watchFields};
+  const readFields = {readCount: 3, readRatePct: 30, averageViewedPageCount: 9, pageCount: 12};
+  return {
+    ...readFields,
+    itemId: title,
+    title,
+    type: 'pdf',
+    shareCount,
+    openedCount,
+    openRatePct,
+    ...watchFields,
+  };
 }
 
 async function openStats(overrides = {}) {
@@ -196,4 +206,34 @@ test('items sort by open rate', async () => {
   await pressLabel('See all items');
   await pressText('Open rate');
   expect(getTexts(/^Guide/)).toEqual(['Guide B', 'Guide A']);
+});
+
+describe("an item's chart", () => {
+  async function openChart(type, reply) {
+    server.setReply('GET /stats/team/items/Story', reply);
+    await openTeamStats({items: [{...buildItemStats('Story', 10, 8), type}]});
+    await pressText('Story');
+  }
+
+  test("a PDF's row says how much of it was read", async () => {
+    await openTeamStats({items: [buildItemStats('Price guide', 10, 8)]});
+    expect(await screen.findByText('They read 9 of 12 pages on average')).toBeOnTheScreen();
+  });
+
+  test('a PDF has a bar for each page', async () => {
+    await openChart('pdf', {viewerCount: 8, viewerCounts: [8, 7, 2]});
+    expect(await screen.findByLabelText('Page 2: 7 of 8')).toBeOnTheScreen();
+  });
+
+  test('a video names the tenth that loses the most viewers', async () => {
+    await openChart('video', {viewerCount: 9, viewerCounts: [8, 8, 3, 3, 3, 3, 2, 2, 2, 2]});
+    expect(
+      await screen.findByText('The biggest drop is between 20% and 30%: 5 of 9.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('without viewers it says when the chart appears', async () => {
+    await openChart('pdf', {viewerCount: 0, viewerCounts: [0, 0]});
+    expect(await screen.findByText('Nobody has read it yet')).toBeOnTheScreen();
+  });
 });

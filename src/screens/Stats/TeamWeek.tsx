@@ -58,7 +58,7 @@ export function TeamWeek({stats, onInvite, onOpenMembers, onOpenItems}: Props): 
           title="Most shared"
           link={{label: 'See all', 'aria-label': 'See all items', onPress: onOpenItems}}>
           {items.slice(0, PREVIEW_ROW_COUNT).map(item => (
-            <ItemStatsRow key={item.itemId ?? 'removed'} item={item} />
+            <ItemStatsRow key={item.itemId ?? 'removed'} item={item} weekStart={stats.weekStart} />
           ))}
         </RowsCard>
       )}
