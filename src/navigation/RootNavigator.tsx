@@ -19,6 +19,7 @@ import {ItemPreviewContainer} from '../screens/ItemPreview/ItemPreviewContainer'
 import {ItemRetentionContainer} from '../screens/ItemRetention/ItemRetentionContainer';
 import {JoinTeamContainer} from '../screens/JoinTeam/JoinTeamContainer';
 import {KeyboardSetupContainer} from '../screens/KeyboardSetup/KeyboardSetupContainer';
+import {MemberFieldsContainer} from '../screens/MemberFields/MemberFieldsContainer';
 import {PlaybookContainer} from '../screens/Playbook/PlaybookContainer';
 import {PlaybookEditorContainer} from '../screens/Playbook/PlaybookEditorContainer';
 import {ProfileContainer} from '../screens/Profile/ProfileContainer';
@@ -138,6 +139,7 @@ export function RootNavigator(): ReactElement {
             <>
               <Stack.Screen name="TeamSettings" component={TeamSettingsContainer} />
               <Stack.Screen name="Members" component={MembersContainer} />
+              <Stack.Screen name="MemberFields" component={MemberFieldsContainer} />
               {canManageOwnership && (
                 <Stack.Screen name="TransferTeam" component={TransferTeamContainer} />
               )}

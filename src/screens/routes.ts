@@ -33,6 +33,7 @@ export type RootStackRoutes = {
   TeamPage: undefined;
   Members: undefined;
   TransferTeam: undefined;
+  MemberFields: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 

@@ -13,6 +13,7 @@ import type {Category, Item} from '../../services/generated/api';
 import {selectCategories, selectItemsByCategory} from '../../services/library/library.slice';
 import {formatCount} from '../../utils/text';
 import {AdditionsBanner} from '../AddFiles/AdditionsBanner';
+import {PlaceholderProblemsCard} from '../ItemEditor/PlaceholderProblemsCard';
 import {StartHereRow} from '../Playbook/StartHereRow';
 import type {ScreenProps} from '../routes';
 import {categoryAppearances} from './categoryAppearances';
@@ -66,6 +67,7 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
               <RecipientBanner />
               <SearchField placeholder="Search the library" {...fieldProps} />
               {!results && canEditLibrary && <AdditionsBanner />}
+              {!results && canEditLibrary && <PlaceholderProblemsCard />}
               {!results && <ItemShortcuts onOpenItem={openItem} />}
               {!results && <StartHereRow />}
             </>

@@ -19,6 +19,7 @@ import {formatCount} from '../../utils/text';
 import type {ScreenProps} from '../routes';
 import {DefaultFollowUpRow} from './DefaultFollowUpRow';
 import {InviteCard} from './InviteCard';
+import {MemberFieldsRow, TeamLanguageRow} from './PersonalizingRows';
 import {DailyGoalsRow, TeamNameRow} from './TeamDetailRows';
 
 export function TeamSettingsContainer({
@@ -74,6 +75,10 @@ export function TeamSettingsContainer({
               <DailyGoalsRow team={team} />
               <DefaultFollowUpRow team={team} />
               <TeamNameRow team={team} />
+            </SettingsGroup>
+            <SettingsGroup>
+              <MemberFieldsRow />
+              <TeamLanguageRow team={team} />
             </SettingsGroup>
           </>
         ) : (
