@@ -111,15 +111,19 @@ export async function getCoachingSummary(
     .select({userId: activities.userId})
     .from(activities)
     .where(filterActivities(scope, 'share', getTeamWeek(team.id, {timeZone}, now).start));
+  const hasSharedThisWeek = and(filterByStatus(team.id, 'active'), inArray(memberships.userId, sendersThisWeek));
+  // Each of these three reads an index entry or more for every member, so they run side by side.
+  const [sharedThisWeekCount, slowingDownCount, notStartedCount] = await Promise.all([
+    database.$count(memberships, hasSharedThisWeek),
+    countGroup('slowing_down'),
+    countGroup('not_started'),
+  ]);
   return {
     memberCount: await countMembers(database, team.id, 'active'),
-    sharedThisWeekCount: await database.$count(
-      memberships,
-      and(filterByStatus(team.id, 'active'), inArray(memberships.userId, sendersThisWeek)),
-    ),
+    sharedThisWeekCount,
     countsByGroup: {
-      slowing_down: await countGroup('slowing_down'),
-      not_started: await countGroup('not_started'),
+      slowing_down: slowingDownCount,
+      not_started: notStartedCount,
       new: await countGroup('new'),
       first_conversion: await countGroup('first_conversion'),
     },
