@@ -31,7 +31,12 @@ export function createRootReducer(keyValueStorage: KeyValueStorage): Reducer<Roo
 
   return combineReducers({
     ...reducers,
-    feed: persistFields('feed', reducers.feed, ['recentPosts']),
+    feed: persistFields('feed', reducers.feed, [
+      'recentPosts',
+      'pinnedPost',
+      'seenUntil',
+      'unconfirmedPostId',
+    ]),
     library: persistFields('library', reducers.library, ['etag', 'categories', 'items'], {
       storage: createLibraryStorage(storage),
       serialize: false,

@@ -17,12 +17,12 @@ export function CoachingGroupContainer({
   const {group} = route.params;
   const now = useNow();
   const list = usePagedList(useListGroupPagesInfiniteQuery({group}), selectMembers);
-  const {title, icon, tone, advice, emptyMessage} = coachingGroups[group];
+  const {title, icon, advice, emptyMessage} = coachingGroups[group];
   return (
     <StackScreen title={title}>
       <PagedMemberList
         list={list}
-        header={list.rows?.length !== 0 && <Banner tone={tone} icon={icon} message={advice} />}
+        header={list.rows?.length !== 0 && <Banner tone="info" icon={icon} message={advice} />}
         emptyState={
           <EmptyState icon={icon} tone="neutral" title="Nobody right now" message={emptyMessage} />
         }

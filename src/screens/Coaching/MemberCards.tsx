@@ -4,7 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import UserRound from 'lucide-react-native/icons/user-round';
 import moment from 'moment';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {BarChart, type Bar} from '../../components/BarChart';
@@ -18,6 +18,8 @@ import {formatTimeAgo} from '../../utils/time';
 import {formatFieldNames} from '../MemberFields/fieldKinds';
 import {describeJoinDate, getMemberName, RoleBadge} from '../TeamSettings/MemberRow';
 import {coachingGroups, describeLastShare} from './coachingGroups';
+
+const MIN_WIDTH_FOR_ONE_LINE = 370;
 
 interface Props {
   detail: MemberDetail;
@@ -69,7 +71,8 @@ function formatRate(ratePct: number | null): string {
 }
 
 export function ResultsCard({detail}: Pick<Props, 'detail'>): ReactElement {
-  const isTextLarge = useIsTextLarge();
+  const {width, fontScale} = useWindowDimensions();
+  const fitsOneLine = width / fontScale >= MIN_WIDTH_FOR_ONE_LINE;
   const figures = {
     Opened: formatRate(detail.openRatePct),
     Tapped: formatRate(detail.clickRatePct),
@@ -84,7 +87,7 @@ export function ResultsCard({detail}: Pick<Props, 'detail'>): ReactElement {
           accessible
           role="group"
           aria-label={`${label} in these four weeks: ${value}`}
-          style={isTextLarge ? styles.wideFigure : styles.figure}>
+          style={[styles.figure, !fitsOneLine && styles.wideFigure]}>
           <Text variant="title" centered>
             {value}
           </Text>
@@ -145,5 +148,5 @@ const styles = StyleSheet.create({
   badges: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6},
   figures: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', columnGap: 8},
   figure: {flexGrow: 1},
-  wideFigure: {width: '100%'},
+  wideFigure: {minWidth: '45%'},
 });

@@ -8,35 +8,42 @@ import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {usePlatform} from '../../hooks/useEnvironment';
 
-const DISMISSAL_KEY = 'notificationPrompt.dismissed';
-
-const textsBySubject = {
-  opens: {title: 'Know when they open it', reason: "Get notified and follow up while it's fresh."},
-  posts: {title: 'Never miss a team call', reason: 'Get notified when your leader posts.'},
+const promptsBySubject = {
+  opens: {
+    dismissalKey: 'notificationPrompt.dismissed',
+    title: 'Know when they open it',
+    reason: "Get notified and follow up while it's fresh.",
+  },
+  posts: {
+    dismissalKey: 'notificationPrompt.posts.dismissed',
+    title: 'Never miss a team call',
+    reason: 'Get notified when your leader posts.',
+  },
 };
 
 interface Props {
-  subject?: keyof typeof textsBySubject;
+  subject?: keyof typeof promptsBySubject;
   dismissible?: boolean;
 }
 
 /** Explains notifications before the system asks. It renders nothing once they are allowed. */
 export function NotificationPrompt({subject = 'opens', dismissible}: Props): ReactElement | null {
   const {keyValueStorage, notifications} = usePlatform();
+  const {dismissalKey, title, reason} = promptsBySubject[subject];
   const [isVisible, setIsVisible] = useState(false);
   const [wasRefused, setWasRefused] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
       async function updateVisibility(): Promise<void> {
-        const isDismissed = dismissible && (await keyValueStorage.getItem(DISMISSAL_KEY)) !== null;
+        const isDismissed = dismissible && (await keyValueStorage.getItem(dismissalKey)) !== null;
         setIsVisible(!isDismissed && !(await notifications.hasPermission()));
       }
       updateVisibility();
       // The user may return from the system's settings.
       const subscription = AppState.addEventListener('change', updateVisibility);
       return () => subscription.remove();
-    }, [dismissible, keyValueStorage, notifications]),
+    }, [dismissalKey, dismissible, keyValueStorage, notifications]),
   );
 
   async function requestPermission(): Promise<void> {
@@ -47,7 +54,7 @@ export function NotificationPrompt({subject = 'opens', dismissible}: Props): Rea
 
   async function dismissPrompt(): Promise<void> {
     setIsVisible(false);
-    await keyValueStorage.setItem(DISMISSAL_KEY, 'true');
+    await keyValueStorage.setItem(dismissalKey, 'true');
   }
 
   if (!isVisible) {
@@ -58,11 +65,11 @@ export function NotificationPrompt({subject = 'opens', dismissible}: Props): Rea
       <View style={styles.row}>
         <IconTile icon={BellRing} tone="info" />
         <View style={styles.texts}>
-          <Text variant="label">{textsBySubject[subject].title}</Text>
+          <Text variant="label">{title}</Text>
           <Text variant="caption" color="textMuted">
             {wasRefused
               ? "Notifications are off. Allow them for Pitchkey in your phone's settings."
-              : textsBySubject[subject].reason}
+              : reason}
           </Text>
         </View>
       </View>

@@ -111,7 +111,10 @@ export async function getCoachingSummary(
     .select({userId: activities.userId})
     .from(activities)
     .where(filterActivities(scope, 'share', getTeamWeek(team.id, {timeZone}, now).start));
-  const hasSharedThisWeek = and(filterByStatus(team.id, 'active'), inArray(memberships.userId, sendersThisWeek));
+  const hasSharedThisWeek = and(
+    filterByStatus(team.id, 'active'),
+    inArray(memberships.userId, sendersThisWeek),
+  );
   // Each of these three reads an index entry or more for every member, so they run side by side.
   const [sharedThisWeekCount, slowingDownCount, notStartedCount] = await Promise.all([
     database.$count(memberships, hasSharedThisWeek),

@@ -12,7 +12,7 @@ import {
   createLeaderRequiredError,
   createMemberNotFoundError,
 } from './errors.ts';
-import {discardLeaderUploads, saveRole} from './leadership.ts';
+import {discardLeaderUploads, disconnectLeaders, saveRole} from './leadership.ts';
 import {lockTeam, runWithPermission} from './lockTeam.ts';
 import {runTeamTransaction} from './runTeamTransaction.ts';
 
@@ -94,13 +94,16 @@ export async function deleteMembership(
 
 export async function leaveTeam(
   dependencies: Dependencies,
-  {team, user}: MemberCaller,
+  {membership, team, user}: MemberCaller,
 ): Promise<void> {
   await runTeamTransaction(dependencies.database, team.id, transaction =>
     deleteMembership(transaction, team.id, user.id),
   );
   dependencies.publisher.disconnectRoom(getAccountRoom(user.id));
   publishMembersChange(dependencies, team.id);
+  if (membership.role === 'leader') {
+    disconnectLeaders(dependencies.publisher, team.id);
+  }
 }
 
 function createOwnerOnlyRemovalError(userId: string): ApiError {
@@ -119,23 +122,32 @@ export async function removeMember(
   userId: string,
 ): Promise<void> {
   const teamId = caller.team.id;
-  await runWithPermission(dependencies.database, caller, 'manageMembers', async transaction => {
-    const membership = await getActiveMembership(transaction, teamId, userId);
-    if (membership.role === 'leader') {
-      const team = await lockTeam(transaction, teamId);
-      if (!team || !isTeamOwner(team, caller.user.id)) {
-        throw createOwnerOnlyRemovalError(userId);
+  const {role} = await runWithPermission(
+    dependencies.database,
+    caller,
+    'manageMembers',
+    async transaction => {
+      const membership = await getActiveMembership(transaction, teamId, userId);
+      if (membership.role === 'leader') {
+        const team = await lockTeam(transaction, teamId);
+        if (!team || !isTeamOwner(team, caller.user.id)) {
+          throw createOwnerOnlyRemovalError(userId);
+        }
+        if (isTeamOwner(team, userId)) {
+          throw createLeaderRequiredError(userId);
+        }
+        await saveRole(transaction, membership, 'member');
       }
-      if (isTeamOwner(team, userId)) {
-        throw createLeaderRequiredError(userId);
-      }
-      await saveRole(transaction, membership, 'member');
-    }
-    await transaction
-      .update(memberships)
-      .set({status: 'removed'})
-      .where(eq(memberships.id, membership.id));
-  });
+      await transaction
+        .update(memberships)
+        .set({status: 'removed'})
+        .where(eq(memberships.id, membership.id));
+      return membership;
+    },
+  );
+  if (role === 'leader') {
+    disconnectLeaders(dependencies.publisher, teamId);
+  }
   dependencies.publisher.disconnectRoom(getAccountRoom(userId));
   publishMembersChange(dependencies, caller.team.id);
 }
