@@ -176,5 +176,4 @@ CREATE INDEX "shares_follow_up_index" ON "shares" USING btree ("follow_up_id") W
 CREATE INDEX "shares_conversion_index" ON "shares" USING btree ("conversion_id") WHERE "shares"."conversion_id" is not null;--> statement-breakpoint
 CREATE INDEX "shares_user_index" ON "shares" USING btree ("user_id","created_at","id","recipient_search_key","is_sent");--> statement-breakpoint
 CREATE INDEX "shares_needs_follow_up_index" ON "shares" USING btree ("user_id","created_at","id") WHERE "shares"."first_opened_at" is not null and "shares"."followed_up_at" is null and "shares"."conversion_id" is null;--> statement-breakpoint
-CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at","last_clicked_at") WHERE "shares"."is_sent";--> statement-breakpoint
-ALTER TABLE "uploads" DROP COLUMN "heartbeat_at";
+CREATE INDEX "shares_version_index" ON "shares" USING btree ("version_id","first_opened_at","converted_at","last_clicked_at") WHERE "shares"."is_sent";

@@ -1,5 +1,15 @@
-import {index, integer, pgEnum, pgTable, real, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
-import {createdAtColumn, idColumn} from '../columns.ts';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  real,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
 import {users} from './accounts.ts';
 import {items} from './library.ts';
 import {teams} from './teams.ts';
@@ -43,6 +53,8 @@ export const uploads = pgTable(
     /** Of a picture's largest size. */
     width: integer(),
     height: integer(),
+    /** Only the previous release writes this. Drop it in the next one. */
+    heartbeatAt: timestamp(timestampOptions),
     createdAt: createdAtColumn,
   },
   table => [
