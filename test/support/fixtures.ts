@@ -8,7 +8,13 @@ const OWNER_PERMISSIONS = [
 
 export function buildAccount(role = 'member', overrides = {}) {
   return {
-    user: {id: 'user-1', email: 'maya@example.com', displayName: 'Maya Rivera'},
+    user: {
+      id: 'user-1',
+      email: 'maya@example.com',
+      displayName: 'Maya Rivera',
+      photoPath: null,
+      contactMethod: null,
+    },
     team: {
       id: 'team-1',
       name: 'Team Summit',

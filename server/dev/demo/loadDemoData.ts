@@ -8,6 +8,7 @@ import {createDemoGalleries} from './galleries.ts';
 import {createDemoLeadership} from './leading.ts';
 import {createDemoLibrary} from './library.ts';
 import {createDemoMemberFields} from './memberFields.ts';
+import {createDemoPages} from './pages.ts';
 import {demoLeader, demoMember, otherDemoMembers} from './people.ts';
 import {createDemoPosts} from './posts.ts';
 import {createDemoShares} from './shares.ts';
@@ -26,6 +27,7 @@ async function createDemoTeam(dependencies: Dependencies): Promise<void> {
   await createDemoPosts(dependencies, team.id, leader.userId);
   await createDemoShares(database, team.id);
   await createDemoLeadership(dependencies, team.id, leader.userId);
+  await createDemoPages(dependencies, team.id);
 }
 
 /** Creates the demo team, unless the database has users. A lock serializes simultaneous starts. */

@@ -24,7 +24,7 @@ function readWithPartials(filePath: string): string {
 function compileTemplate(name: string): (data: object) => string {
   const filepath = path.join(directory, `${name}.eta`);
   const template = eta.compile(readWithPartials(filepath));
-  return data => eta.render(template, data, {filepath});
+  return data => template.call(eta, data, {filepath});
 }
 
 const renderersByName = new Map<string, (data: object) => string>();

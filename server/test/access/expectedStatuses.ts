@@ -126,6 +126,7 @@ GET /suggestions  member  200
 PUT /favorites/{itemId}  member  204  404
 DELETE /favorites/{itemId}  member  204
 
+POST /reports  member  204  404
 GET /posts  member  200
 POST /posts  leader  201
 PATCH /posts/{id}  leader  200  404

@@ -146,6 +146,7 @@ const requestBuilders = {
   'POST /s/{slug}/pages': () => ({body: {pageNumbers: [1], pageCount: 1, openId: randomUUID()}}),
   'POST /s/{slug}/progress': () => ({body: {watchedSec: 1}}),
 
+  'POST /reports': ({item}) => ({body: {kind: 'item', id: item.id, reason: 'spam'}}),
   'POST /posts': () => ({body: {id: randomUUID(), text: 'Good morning'}}),
   'PATCH /posts/{id}': async scenario => ({
     params: await createPost(scenario),

@@ -1,7 +1,5 @@
-import {useField} from 'formik';
 import type {ReactElement} from 'react';
 import {object, type StringSchema} from 'yup';
-import {Chip, ChipRow} from '../../components/Chip';
 import {FormSheet} from '../../components/connected/FormSheet';
 import {FormTextField} from '../../components/TextField';
 import {useAppSelector} from '../../hooks/useStore';
@@ -10,6 +8,7 @@ import {limits} from '../../services/generated/limits';
 import {findPlaceholderProblem} from '../../services/generated/placeholders';
 import {getFieldKey, selectMemberFields} from '../../services/memberFields/memberFields';
 import {createRequiredTextSchema, createTextSchema} from '../../utils/validation';
+import {TemplateField} from '../MemberFields/TemplateField';
 import {languageNames} from '../TeamSettings/languages';
 
 function checkPlaceholders(schema: StringSchema, fields: MemberField[]): StringSchema {
@@ -18,39 +17,6 @@ function checkPlaceholders(schema: StringSchema, fields: MemberField[]): StringS
     const message = findPlaceholderProblem(text, fieldKeys);
     return !message || createError({message: () => message});
   });
-}
-
-function LinkField({fields}: {fields: MemberField[]}): ReactElement {
-  const [{value: url}, , {setValue}] = useField<string>('url');
-  return (
-    <>
-      <FormTextField
-        name="url"
-        label="Link"
-        placeholder="example.com/shop"
-        hint={
-          fields.length > 0
-            ? "Add a member field to lead to each member's own link. Without their value, the button is left out."
-            : "To lead to each member's own link, first add a member field in Team settings."
-        }
-        inputMode="url"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-      {fields.length > 0 && (
-        <ChipRow>
-          {fields.map(({id, name, kind, placeholder}) => (
-            <Chip
-              key={id}
-              label={name}
-              onPress={() => setValue(kind === 'link' ? placeholder : url + placeholder)}
-            />
-          ))}
-        </ChipRow>
-      )}
-    </>
-  );
 }
 
 interface Props {
@@ -91,7 +57,21 @@ export function ButtonFormSheet({button, languages, ...sheetProps}: Props): Reac
           optional
         />
       ))}
-      <LinkField fields={fields} />
+      <TemplateField
+        name="url"
+        label="Link"
+        forUrl
+        placeholder="example.com/shop"
+        hint={
+          fields.length > 0
+            ? "A member field leads to each member's own link. Without their value, the button is left out."
+            : "To lead to each member's own link, first add a member field in Team settings."
+        }
+        inputMode="url"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
     </FormSheet>
   );
 }

@@ -18,7 +18,7 @@ export async function generateMedia(source: string, fileName = 'video.mp4') {
   }
 }
 
-/** Uploads `content` in the request that creates the upload. */
+/** Uploads `content` in the request that creates the upload, and returns the upload's ID. */
 export async function uploadFile(leader, metadata: Record<string, string>, content: Buffer) {
   const response = await fetch(`${serverUrl}/media`, {
     method: 'POST',
@@ -34,6 +34,7 @@ export async function uploadFile(leader, metadata: Record<string, string>, conte
     body: content,
   });
   expect(response.status).toBe(201);
+  return response.headers.get('Location').split('/').at(-1);
 }
 
 export async function createFileItem(leader, type: string, content: Buffer, overrides = {}) {

@@ -1,6 +1,7 @@
 // The server's only hand-written statements. Each commits a whole batch in one round trip, which
 // Drizzle's query builder cannot express. The subqueries around the parameters hide the arrays'
 // lengths, so that PostgreSQL keeps one plan for every batch.
+import {randomBytes} from 'node:crypto';
 import type pg from 'pg';
 import {v7 as generateTimeOrderedId} from 'uuid';
 import type {userAgentClass} from '../../db/schema/shares.ts';
@@ -35,6 +36,8 @@ export interface WrittenReport extends ProgressColumns {
   userId: string;
   hasIncreased: boolean;
 }
+
+const UUID_BYTE_COUNT = 16;
 
 const ISO_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
@@ -90,7 +93,11 @@ export async function writeOpens(
   opens: Open[],
   lockOption: LockOption,
 ): Promise<(WrittenOpen | undefined)[]> {
-  const openIds = opens.map(() => generateTimeOrderedId());
+  // One call for the whole batch, because the call costs more than its bytes.
+  const random = randomBytes(UUID_BYTE_COUNT * opens.length);
+  const openIds = opens.map((_open, index) =>
+    generateTimeOrderedId({random: random.subarray(UUID_BYTE_COUNT * index)}),
+  );
   const {rows} = await pool.query<WrittenOpen>({
     name: `write_opens ${lockOption}`,
     text: buildOpensStatement(lockOption),
