@@ -5,7 +5,7 @@
   padding: 4px 4px 8px 12px;
 }
 .pdf-title {
-  flex: 1 1 9rem;
+  flex: 1 1 7rem;
   min-width: 0;
   margin: 4px 8px 0 0;
 }
@@ -56,6 +56,9 @@
   overflow: hidden;
   white-space: pre;
   clip-path: inset(50%);
+}
+.pdf-page[data-status] img {
+  visibility: hidden;
 }
 .pdf-page[data-status]::before {
   content: attr(data-status);
