@@ -172,6 +172,10 @@ svg {
   margin-top: 16px;
 }
 
+/* Keeps a focused link clear of the action bar. */
+html {
+  scroll-padding-bottom: 9rem;
+}
 .action-bar {
   position: -webkit-sticky;
   position: sticky;

@@ -27,12 +27,18 @@ export function ProfileContainer(): ReactElement | null {
   }
   const {user, team, permissions, subscription} = account;
   const isOwner = permissions.includes('manageOwnership');
+  // Sent links outlive a membership and a subscription, so what they show can always be removed.
+  const hasPageDetails = !!(
+    user.photoPath ||
+    user.contactMethod ||
+    (team && isSubscribed(account))
+  );
 
   return (
     <StackScreen title="Profile">
       <ScrollBody onRefresh={() => fetchAccount()}>
         <IdentityCard user={user} />
-        {team && isSubscribed(account) && <PageDetailsGroup user={user} />}
+        {hasPageDetails && <PageDetailsGroup user={user} />}
         {team && (
           <SettingsGroup>
             <TeamRow team={team} canManageMembers={permissions.includes('manageMembers')} />

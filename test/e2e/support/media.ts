@@ -64,5 +64,6 @@ export async function shareDemoItem(type: string) {
 }
 
 async function findDemoItem(member, type: string) {
-  return (await callApi(member, 'GET', '/library')).items.find(item => item.type === type);
+  const {items} = await callApi(member, 'GET', '/library');
+  return items.find(item => item.type === type && !item.isTeamOnly);
 }

@@ -15,14 +15,17 @@ export async function listConsoleWarnings(page: Page) {
 export function findControlFaults(page: Page) {
   return page
     .locator(
-      'button, input:not([aria-hidden] *), textarea, [role=button], [role=switch], [role=link], [role=tab], [role=radio], [role=slider]',
+      'button, input:not([aria-hidden] *), textarea, [role=button], [role=switch]:not(input), [role=link], [role=tab], [role=radio], [role=slider]',
     )
     .filter({visible: true})
     .evaluateAll(
       (controls, minSize) =>
         controls.flatMap(control => {
-          const name = control.getAttribute('aria-label') || control.textContent;
-          const {offsetWidth: width, offsetHeight: height} = control;
+          const name =
+            control.getAttribute('aria-label') || (control.labels?.[0] ?? control).textContent;
+          // A tap on a label that wraps a radio button selects it.
+          const {offsetWidth: width, offsetHeight: height} =
+            control.type === 'radio' ? control.labels[0] : control;
           if (!name) {
             return `No name: ${control.outerHTML.slice(0, 200)}`;
           }

@@ -1,6 +1,7 @@
 import type {Request} from 'express';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {getClientNetwork} from '../../http/clientNetwork.ts';
 import type {RateLimit} from '../../http/rateLimiter.ts';
 import {notices} from './notices.ts';
 
@@ -17,7 +18,7 @@ export async function refuseUnknownSlug(
   {rateLimiter}: Dependencies,
   request: Request,
 ): Promise<never> {
-  await rateLimiter.consume(unknownSlugsPerIpAddress, request.ip ?? '');
+  await rateLimiter.consume(unknownSlugsPerIpAddress, getClientNetwork(request));
   throw new ApiError({
     status: 404,
     code: 'link_not_found',

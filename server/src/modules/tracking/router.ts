@@ -5,6 +5,7 @@ import express, {
   type Router,
 } from 'express';
 import type {Dependencies} from '../../dependencies.ts';
+import {getClientNetwork} from '../../http/clientNetwork.ts';
 import {parseInput} from '../../http/validation.ts';
 import {createPageErrorHandler} from '../../web/pageErrorHandler.ts';
 import {sendNoticePage} from '../../web/pages.ts';
@@ -42,7 +43,7 @@ export function createTrackingHandlers(
     const userAgentClass = isHuman ? 'human' : 'bot';
     const share = slug && (await recordOpen(dependencies, {slug, userAgentClass}));
     if (!share) {
-      await dependencies.rateLimiter.consume(unknownSlugsPerIpAddress, request.ip ?? '');
+      await dependencies.rateLimiter.consume(unknownSlugsPerIpAddress, getClientNetwork(request));
       sendNoticePage(response.status(404), notices.linkNotFound);
       return;
     }

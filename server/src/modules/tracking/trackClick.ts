@@ -4,10 +4,10 @@ import {z} from 'zod';
 import {clickKind} from '../../db/schema/clicks.ts';
 import {shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {ApiError} from '../../http/ApiError.ts';
 import {idSchema} from '../../http/validation.ts';
 import {confirmOpen} from '../shares/confirmOpen.ts';
 import {recordClick} from '../shares/recordClick.ts';
+import {createButtonNotFoundError} from '../teamPages/buttons.ts';
 import {isKnownBot} from './classifyRequest.ts';
 import {listPageButtons} from './pageActions.ts';
 import {findLinkPages, hasItem, type LinkPage} from './pageContent.ts';
@@ -37,12 +37,7 @@ function getClickLabel(page: LinkPage, {kind, buttonId}: ClickReport): string {
     : [];
   const button = buttons.find(({id}) => id === buttonId);
   if (!button) {
-    throw new ApiError({
-      status: 404,
-      code: 'button_not_found',
-      title: 'That button is no longer on this page.',
-      detail: `The page has no button with id ${buttonId}`,
-    });
+    throw createButtonNotFoundError(String(buttonId));
   }
   return button.label;
 }
