@@ -18,7 +18,7 @@ test('choosing a person', async ({openApp}) => {
 
   await getField(app, 'Who is it for?').fill('Maria '.repeat(11));
   await pressButton(app, /^Share with/);
-  await captureWithText(app, 'Check the name, then share again.', 'sending-name-too-long');
+  await captureWithText(app, /60 characters/, 'sending-name-too-long');
 });
 
 test('a follow-up, a closed sheet and a reminder', async ({openApp, page: recipientPage}) => {
@@ -44,4 +44,24 @@ test('a follow-up, a closed sheet and a reminder', async ({openApp, page: recipi
   await pressButton(app, 'Send now');
   await readShareSheet(app);
   await captureScreen(app, 'sending-reminder', getVisibleText(app, 'Remind me about Alice'));
+});
+
+test('pages read, and version results', async ({openApp}) => {
+  const app = await openApp(await getDemoUser('member'), {reducedMotion: 'reduce'});
+  await app.route(/\/shares(\?|\/[\w-]+$)/, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const reading = {status: 'opened', maxWatchPct: 0, viewedPageCount: 9, pageCount: 12};
+    Object.assign(json.shares?.[0] ?? json, reading);
+    await route.fulfill({response, json});
+  });
+  await openTab(app, 'Shares');
+  await captureWithText(app, 'Read 9 of 12 pages', 'sending-read-row');
+  await app.getByRole('button', {name: /Read 9 of 12 pages/}).first().click();
+  await captureWithText(app, 'Timeline', 'sending-read-detail');
+  await pressButton(app, 'Back');
+
+  await openItem(app, 'Asking about price', 'It costs too much');
+  await pressButton(app, /Results across your team/);
+  await captureScreen(app, 'sending-results', getVisibleText(app, 'Results across your team'));
 });

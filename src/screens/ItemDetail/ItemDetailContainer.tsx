@@ -87,7 +87,7 @@ export function ItemDetailContainer({navigation, route}: ScreenProps<'ItemDetail
         <ScreenFooter followsKeyboard>
           {/* The field and its own error may be scrolled out of view. */}
           {form.touched.recipientName && form.errors.recipientName !== undefined && (
-            <Banner message="Check the name, then share again." />
+            <Banner message={form.errors.recipientName} />
           )}
           <SubmitButton
             form={form}

@@ -10,8 +10,8 @@ import type {Share} from '../../services/generated/api';
 import {useColors, useIsTextLarge} from '../../theme';
 import {formatPagesRead} from './formatPagesRead';
 
-/** Fits "Read 9 of 12 pages" at the default text size. */
-const STATUS_WIDTH = 156;
+/** Fits "Watched 100%" at the default text size. */
+const STATUS_WIDTH = 116;
 
 function StatusBadge({
   share,
@@ -57,6 +57,9 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
   const {tones} = useColors();
   const isTextLarge = useIsTextLarge();
   const {fontScale} = useWindowDimensions();
+  const badge = <StatusBadge share={share} showsConversion={showsConversion} />;
+  // The pages that were read would leave no room for the name beside them.
+  const isBadgeWide = share.viewedPageCount > 0 && !(showsConversion && share.convertedAt);
   return (
     <ListRow
       title={getRecipientLabel(share)}
@@ -68,6 +71,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
         )
       }
       subtitle={subtitle}
+      status={isBadgeWide && badge}
       leading={<Avatar name={share.recipientName} />}
       trailing={
         <View
@@ -76,7 +80,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
               ? styles.statusLine
               : [styles.statusColumn, {maxWidth: STATUS_WIDTH * fontScale}]
           }>
-          <StatusBadge share={share} showsConversion={showsConversion} />
+          {!isBadgeWide && badge}
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {note}
           </Text>
