@@ -35,7 +35,7 @@ interface Dialogs {
   /** Runs the chosen action after the sheet has closed. */
   showMenu(title: string, actions: MenuAction[]): void;
   /** Cancels the open confirmation or menu, if there is one. */
-  dismiss(): void;
+  dismissDialog(): void;
 }
 
 const DialogContext = createContext<Dialogs | undefined>(undefined);
@@ -99,7 +99,7 @@ export function DialogProvider({children}: {children: ReactNode}): ReactElement 
         ));
         openSheet(title, <View>{rows}</View>);
       },
-      dismiss: () => setIsVisible(false),
+      dismissDialog: () => setIsVisible(false),
     };
   }, []);
 

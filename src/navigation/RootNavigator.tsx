@@ -62,7 +62,7 @@ export function RootNavigator(): ReactElement {
   const dialogs = useDialogs();
   useInviteLinks();
   // A dialog must not outlast the screen that opened it.
-  useEffect(() => dialogs.dismiss(), [accessState, canManageMembers, dialogs]);
+  useEffect(() => dialogs.dismissDialog(), [accessState, canManageMembers, dialogs]);
 
   if (accessState === 'restoring') {
     return <LaunchView />;

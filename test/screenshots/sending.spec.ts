@@ -57,7 +57,10 @@ test('pages read, and version results', async ({openApp}) => {
   });
   await openTab(app, 'Shares');
   await captureWithText(app, 'Read 9 of 12 pages', 'sending-read-row');
-  await app.getByRole('button', {name: /Read 9 of 12 pages/}).first().click();
+  await app
+    .getByRole('button', {name: /Read 9 of 12 pages/})
+    .first()
+    .click();
   await captureWithText(app, 'Timeline', 'sending-read-detail');
   await pressButton(app, 'Back');
 

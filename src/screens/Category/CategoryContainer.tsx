@@ -19,7 +19,7 @@ import {ItemRow} from '../Library/ItemRow';
 import {RecipientBanner} from '../Library/RecipientBanner';
 import {useItemSearch} from '../Library/useItemSearch';
 import {useLibraryRefresh} from '../Library/useLibraryRefresh';
-import {usePendingRecipient} from '../Library/usePendingRecipient';
+import {useOpenItem} from '../Library/useOpenItem';
 import type {ScreenProps} from '../routes';
 import {CategoryActions} from './CategoryActions';
 import {SelectionActions} from './SelectionActions';
@@ -31,7 +31,7 @@ export function CategoryContainer({navigation, route}: ScreenProps<'Category'>):
   const category = useAppSelector(state => selectCategory(state, categoryId));
   const items = useAppSelector(selectItemsByCategory).get(categoryId);
   const {results, fieldProps} = useItemSearch();
-  const {openItem} = usePendingRecipient();
+  const openItem = useOpenItem();
   const refreshLibrary = useLibraryRefresh();
   const selection = useItemSelection(items ?? [], canEditLibrary);
   const addItem = (): void => navigation.navigate('ItemEditor', {categoryId});

@@ -57,7 +57,7 @@ export function PostComposerContainer({
       await sendPost({text: text.trim(), itemId: item?.id ?? null, recordingUri});
       // The leader may have left this screen while the request was in flight.
       if (navigation.isFocused()) {
-        dialogs.dismiss();
+        dialogs.dismissDialog();
         allowRemoval();
         navigation.goBack();
       } else {

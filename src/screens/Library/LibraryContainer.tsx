@@ -25,15 +25,15 @@ import {LibraryPlaceholder} from './LibraryPlaceholder';
 import {RecipientBanner} from './RecipientBanner';
 import {useItemSearch} from './useItemSearch';
 import {useLibraryRefresh} from './useLibraryRefresh';
-import {usePendingRecipient} from './usePendingRecipient';
+import {useOpenItem} from './useOpenItem';
 
 export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactElement {
   const canEditLibrary = usePermission('editLibrary');
   const categories = useAppSelector(selectCategories);
   const itemsByCategory = useAppSelector(selectItemsByCategory);
   const {results, fieldProps} = useItemSearch();
-  const {openItem} = usePendingRecipient();
-  const refresh = useLibraryRefresh();
+  const openItem = useOpenItem();
+  const refreshLibrary = useLibraryRefresh();
   const [isAddingCategory, setIsAddingCategory] = useState(false);
   const addCategory = (): void => setIsAddingCategory(true);
   // Results and categories share one list, so that the search field stays mounted and focused.
@@ -60,7 +60,7 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
       }>
       <ListBody
         data={rows}
-        onRefresh={refresh}
+        onRefresh={refreshLibrary}
         ListHeaderComponent={
           categories.length > 0 || results ? (
             <>
@@ -77,7 +77,7 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
           results ? (
             <NoSearchResults />
           ) : (
-            <LibraryPlaceholder onRetry={refresh} onAddCategory={addCategory} />
+            <LibraryPlaceholder onRetry={refreshLibrary} onAddCategory={addCategory} />
           )
         }
         renderItem={({item: row, index}) => (

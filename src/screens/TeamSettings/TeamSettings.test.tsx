@@ -175,7 +175,7 @@ test('a removed member can be allowed to rejoin', async () => {
   await pressText(/^Removed/);
   await pressLabel('Allow Noor to rejoin');
   await pressLabel('Allow to rejoin');
-  await waitFor(() => expect(server.getRequests('DELETE /team/removals/Noor')).toHaveLength(1));
+  expect(await server.waitForRequest('DELETE /team/removals/Noor')).toBeDefined();
 });
 
 test('a member without a subscription cannot be chosen as leader', async () => {
