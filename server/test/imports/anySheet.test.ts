@@ -25,6 +25,7 @@ async function previewItems(content, query = {}) {
 }
 
 test.each([
+  ['Message 2,Message 1,Title\nTwo,One,B', [['Imported', 'B', 'One', 'Two']]],
   ['Folder,Name,Script\nPrice,Hello,Hi', [['Price', 'Hello', 'Hi']]],
   ['Categoría;Título;Mensaje\nPrice;Hello;Hi, you', [['Price', 'Hello', 'Hi, you']]],
   ['Title,Message\nHello,Hi', [['Imported', 'Hello', 'Hi']]],

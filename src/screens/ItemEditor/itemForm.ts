@@ -70,12 +70,17 @@ export function createNewItemValues(categoryId: string): ItemFormValues {
   };
 }
 
+/** An earlier import could store a line break in a title, which its one-line field would hide. */
+function joinLines(text: string): string {
+  return text.replace(/[\r\n]+/g, ' ');
+}
+
 export function convertToFormValues(item: Item): ItemFormValues {
   return {
     categoryId: item.categoryId,
     type: item.type,
-    title: item.title,
-    recipientTitle: item.recipientTitle ?? '',
+    title: joinLines(item.title),
+    recipientTitle: joinLines(item.recipientTitle ?? ''),
     url: item.url ?? '',
     guideBody: item.guideBody ?? '',
     followUpItemId: item.followUpItemId,

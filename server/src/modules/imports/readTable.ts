@@ -31,6 +31,11 @@ function findRowProblem(cells: Cell[], roles: ColumnRole[]): string | undefined 
 /** Of several message columns, one named "Friendly" or "Short" names its version. */
 function listMessageColumns(header: Cell[], roles: ColumnRole[]): {index: number; label: string}[] {
   const indexes = roles.flatMap((role, index) => (role === 'message' ? index : []));
+  // "Message 1" is the first version, wherever its column is.
+  const getNumber = (index: number): number => Number(/\d+/.exec(String(header[index]))?.[0] ?? 1);
+  if (indexes.every(index => parseHeaderCell(header[index]))) {
+    indexes.sort((first, second) => getNumber(first) - getNumber(second));
+  }
   return indexes.map(index => {
     const isLabel = indexes.length > 1 && !parseHeaderCell(header[index]);
     return {index, label: isLabel ? convertCellToText(header[index]).replace(/\s+/g, ' ') : ''};
