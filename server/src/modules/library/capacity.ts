@@ -1,23 +1,38 @@
-import {sql} from 'drizzle-orm';
+import {count, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {getOnlyRow} from '../../db/rows.ts';
+import {categories, items, versions} from '../../db/schema/library.ts';
 import {formatCount, formatMegabytes} from '../../format.ts';
 import {limits} from '../../limits.ts';
 import {createLibraryFullError} from './errors.ts';
 
 export type LibraryUsage = {categoryCount: number; itemCount: number; textBytes: number};
 
+function sumBytes(text: SQLWrapper): SQL<number> {
+  return sql`coalesce(sum(octet_length(${text}::text)), 0)`.mapWith(Number);
+}
+
 async function getLibraryUsage(transaction: Database, teamId: string): Promise<LibraryUsage> {
-  const {rows} = await transaction.execute<LibraryUsage>(sql`
-    select
-      (select count(*) from categories where team_id = ${teamId})::int as "categoryCount",
-      count(*)::int as "itemCount",
-      (coalesce(sum(octet_length(guide_body)), 0) + coalesce(sum(octet_length(buttons::text)), 0) + (
-        select coalesce(sum(octet_length(body)), 0)
-        from versions join items on items.id = versions.item_id where team_id = ${teamId}
-      ))::int as "textBytes"
-    from items where team_id = ${teamId}`);
-  return getOnlyRow(rows);
+  const isTeamItem = eq(items.teamId, teamId);
+  const {itemCount, guideBytes, buttonBytes} = getOnlyRow(
+    await transaction
+      .select({
+        itemCount: count(),
+        guideBytes: sumBytes(items.guideBody),
+        buttonBytes: sumBytes(items.buttons),
+      })
+      .from(items)
+      .where(isTeamItem),
+  );
+  const {bodyBytes} = getOnlyRow(
+    await transaction
+      .select({bodyBytes: sumBytes(versions.body)})
+      .from(versions)
+      .innerJoin(items, eq(items.id, versions.itemId))
+      .where(isTeamItem),
+  );
+  const categoryCount = await transaction.$count(categories, eq(categories.teamId, teamId));
+  return {categoryCount, itemCount, textBytes: guideBytes + buttonBytes + bodyBytes};
 }
 
 function assertUsageFits({categoryCount, itemCount, textBytes}: LibraryUsage): void {

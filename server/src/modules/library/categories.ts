@@ -53,10 +53,11 @@ export async function positionItems(
   categoryId: string,
   itemIds: string[],
 ): Promise<ItemPosition[]> {
-  await database.execute(sql`
-    update items set category_id = ${categoryId}, sort_index = ordered.ordinality - 1
-    from unnest(${sql.param(itemIds)}::uuid[]) with ordinality as ordered(id, ordinality)
-    where items.id = ordered.id`);
+  await database
+    .update(items)
+    .set({categoryId, sortIndex: sql`ordered.ordinality - 1`})
+    .from(sql`unnest(${sql.param(itemIds)}::uuid[]) with ordinality as ordered(id, ordinality)`)
+    .where(eq(items.id, sql`ordered.id`));
   return itemIds.map((id, sortIndex) => ({id, categoryId, sortIndex}));
 }
 
