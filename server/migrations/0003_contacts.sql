@@ -8,12 +8,23 @@ LANGUAGE sql STABLE AS $$
   SELECT overlay(overlay(md5(current_setting('pitchkey.contact_salt') || user_id::text || name_key)
     PLACING '4' FROM 13) PLACING '8' FROM 17)::uuid
 $$;--> statement-breakpoint
+-- The empty table's indexes and foreign key are dropped, because building them afterwards is faster.
+CREATE TEMPORARY TABLE deferred_definitions ON COMMIT DROP AS
+SELECT format('DROP INDEX %s', indexrelid::regclass) AS drop_sql,
+  pg_get_indexdef(indexrelid) AS create_sql
+FROM pg_index WHERE indrelid = 'contacts'::regclass AND NOT indisprimary
+UNION ALL
+SELECT format('ALTER TABLE contacts DROP CONSTRAINT %I', conname),
+  format('ALTER TABLE contacts ADD CONSTRAINT %I %s', conname, pg_get_constraintdef(oid))
+FROM pg_constraint WHERE conrelid = 'contacts'::regclass AND contype = 'f';--> statement-breakpoint
+DO $$ BEGIN EXECUTE (SELECT string_agg(drop_sql, ';') FROM deferred_definitions); END $$;--> statement-breakpoint
 INSERT INTO contacts (id, user_id, name, last_shared_at, created_at)
 SELECT pg_temp.build_contact_id(user_id, recipient_search_key COLLATE "C"), user_id,
   (array_agg(recipient_name ORDER BY created_at DESC))[1], max(created_at), min(created_at)
 FROM shares
 WHERE recipient_name IS NOT NULL
 GROUP BY user_id, recipient_search_key COLLATE "C";--> statement-breakpoint
+DO $$ BEGIN EXECUTE (SELECT string_agg(create_sql, ';') FROM deferred_definitions); END $$;--> statement-breakpoint
 -- This rewrites the table and builds each index once, which is several times faster than an UPDATE.
 ALTER TABLE shares
   ALTER COLUMN contact_id TYPE uuid USING pg_temp.build_contact_id(user_id, recipient_search_key);--> statement-breakpoint
