@@ -14,14 +14,14 @@ function listDetails(): Record<string, Partial<ContactValues>> {
   return {
     Maria: {
       label: 'from yoga',
-      note: 'Call after payday. Wants the starter kit.',
+      note: 'Call after payday\nWants the starter kit.',
       chatApp: 'whatsapp',
       chatHandle: '+1 202 555 0143',
       reminderDate: getDateAfter(0),
     },
     'second Maria': {label: "Tom's sister"},
     Sam: {chatApp: 'instagram', chatHandle: '@sam.example', note: 'Training for a half marathon.'},
-    Luis: {label: 'first order placed', reminderDate: getDateAfter(12)},
+    Luis: {label: 'neighbor', reminderDate: getDateAfter(12)},
     Carmen: {label: 'school run', note: 'Back from vacation soon.', reminderDate: getDateAfter(3)},
   };
 }

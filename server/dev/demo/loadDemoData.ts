@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import {users} from '../../src/db/schema/accounts.ts';
 import type {Dependencies} from '../../src/dependencies.ts';
+import {setFollowUpItemId} from '../../src/modules/teams/followUpScript.ts';
 import {insertMembership} from '../../src/modules/teams/members.ts';
 import {createTeam} from '../../src/modules/teams/service.ts';
 import {createSubscribedAccount} from '../accounts.ts';
@@ -22,7 +23,9 @@ async function createDemoTeam(dependencies: Dependencies): Promise<void> {
     await insertMembership(database, {teamId: team.id, userId, role: 'member'});
   }
   await createDemoMemberFields(database, team.id);
-  await createDemoLibrary(dependencies, team.id);
+  const items = await createDemoLibrary(dependencies, team.id);
+  const followUpScript = items.find(item => item.title === 'Checking in');
+  await setFollowUpItemId(database, team.id, followUpScript?.id ?? null);
   await createDemoGalleries(dependencies, team.id);
   await createDemoPosts(dependencies, team.id, leader.userId);
   await createDemoShares(database, team.id);

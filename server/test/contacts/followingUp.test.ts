@@ -41,6 +41,11 @@ test('following up one Maria leaves the other', async () => {
   expect(await listFollowUps(leader)).toMatchObject([{contactId: second.contactId}]);
 });
 
+test('a first message to a person without a reminder is no follow-up', async () => {
+  await createShare(leader, item, {contactId: (await createContact(leader)).id, isFollowUp: true});
+  expect((await getCounts()).followUps).toBe(0);
+});
+
 describe('a person with two opened shares', () => {
   const PENDING = {followUps: 0, flags: 2, rows: 1};
   let first;

@@ -53,6 +53,18 @@ test.each([
   expect(await listFollowUps()).toMatchObject([{reason}]);
 });
 
+test("a reason covers the watching and reading of a person's shares", async () => {
+  const video = await createOpenedShare('Sam', {maxWatchPct: 84});
+  await createOpenedShare(video, {viewedPageCount: 9, pageCount: 12});
+  expect(await listFollowUps()).toMatchObject([{reason: 'Watched 84%, read 9 of 12 pages'}]);
+});
+
+test('the percent read ranks like the percent watched', async () => {
+  await createOpenedShare('Dana', {viewedPageCount: 9, pageCount: 12});
+  await createOpenedShare('Sam', {maxWatchPct: 50});
+  expect(await listNames()).toEqual(['Dana', 'Sam']);
+});
+
 test('watch percent ranks first, then the open count', async () => {
   await createOpenedShare('Sam', {openCount: 4});
   await createOpenedShare('Dana', {maxWatchPct: 84});

@@ -4,7 +4,7 @@ import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import type {Contact} from '../../services/generated/api';
 import {useIsTextLarge} from '../../theme';
-import {describeContact, formatReminderDate} from './describeContact';
+import {describeContact, formatReminderDate, lowerCaseRelativeDay} from './describeContact';
 
 interface Props {
   contact: Contact;
@@ -22,7 +22,10 @@ export function ContactRow({contact, now, onPress}: Props): ReactElement {
       leading={!isTextLarge && <Avatar name={name} />}
       trailing={
         reminderDate ? (
-          <Badge label={`Due ${formatReminderDate(reminderDate, now)}`} tone="warning" />
+          <Badge
+            label={`Due ${lowerCaseRelativeDay(formatReminderDate(reminderDate, now))}`}
+            tone="warning"
+          />
         ) : undefined
       }
       onPress={onPress}

@@ -28,7 +28,9 @@ export function ProfileCard({contact, onEdit}: Props): ReactElement {
         <View style={styles.person}>
           {!isTextLarge && <Avatar name={name} size={56} />}
           <View style={styles.texts}>
-            <Text variant="header">{name}</Text>
+            <Text variant="header" maxFontSizeMultiplier={metrics.barFontScale}>
+              {name}
+            </Text>
             <Text variant="caption" color="textMuted">
               {label ? `${label} · ${shareText}` : shareText}
             </Text>

@@ -10,6 +10,11 @@ export const chatAppNames: Record<ChatApp, string> = {
   email: 'Email',
 };
 
+/** For a day inside a sentence. The names of weekdays and months keep their capital. */
+export function lowerCaseRelativeDay(day: string): string {
+  return day.replace(/^(Yesterday|Today|Tomorrow)$/, text => text.toLowerCase());
+}
+
 /** What tells the contact from another with its name: the label, or else when it was last sent to. */
 export function describeDistinction(contact: ContactSummary, now: number): string {
   const time = contact.lastSharedAt ?? contact.createdAt;
@@ -20,8 +25,7 @@ export function describeDistinction(contact: ContactSummary, now: number): strin
 /** "from yoga · Last sent Friday". */
 export function describeContact(contact: ContactSummary, now: number): string {
   const day = formatDay(contact.lastSharedAt ?? contact.createdAt, now);
-  const dayText = day.replace(/^(Today|Yesterday)$/, text => text.toLowerCase());
-  const activity = `${contact.lastSharedAt ? 'Last sent' : 'Added'} ${dayText}`;
+  const activity = `${contact.lastSharedAt ? 'Last sent' : 'Added'} ${lowerCaseRelativeDay(day)}`;
   return contact.label ? `${contact.label} · ${activity}` : activity;
 }
 

@@ -91,7 +91,7 @@ export function FollowUpRow({row, now}: {row: FollowUpListRow; now: number}): Re
             .filter(Boolean)
             .join(' · ')}
           subtitleTone={tonesByKind[kind]}
-          leading={!isTextLarge && <Avatar name={recipientName} tone={tonesByKind[kind]} />}
+          leading={!isTextLarge && <Avatar name={recipientName} />}
           trailing={null}
           onPress={openPerson}
         />

@@ -4,7 +4,7 @@ import {ProgressRing, RingCard, RingPlaceholder} from '../../components/Progress
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import type {TodayStats} from '../../services/generated/api';
-import {useColors} from '../../theme';
+import {useColors, useIsTextLarge} from '../../theme';
 import {describeGoalProgress, describeStreak, getGoalPercent} from './goals';
 
 interface GoalRingProps {
@@ -30,6 +30,7 @@ function GoalRing({caption, count, goal, color}: GoalRingProps): ReactElement {
 
 export function GoalsCard({stats}: {stats: TodayStats}): ReactElement {
   const colors = useColors();
+  const separator = useIsTextLarge() ? '\n' : ' · ';
   return (
     <RingCard
       rings={
@@ -50,7 +51,7 @@ export function GoalsCard({stats}: {stats: TodayStats}): ReactElement {
       }>
       <Text variant="caption" color="textMuted" centered>
         <Text variant="label">{describeGoalProgress(stats)}</Text>
-        {stats.streakDays > 0 && ` · ${describeStreak(stats.streakDays)}`}
+        {stats.streakDays > 0 && `${separator}${describeStreak(stats.streakDays)}`}
       </Text>
     </RingCard>
   );

@@ -21,14 +21,14 @@ export async function lockFollowedShare(
   return undefined;
 }
 
-/** False for a second message about the same share, unless the person has a new reason for one. */
+/** False for a person's first message, or a second about the same share, unless the person has a new reason for one. */
 async function isFollowUpDue(
   transaction: Database,
   followedShare: ShareRow,
   message: FollowUpMessage,
 ): Promise<boolean> {
   const {followedUpAt, contactId} = followedShare;
-  if (followedUpAt === null) {
+  if (followedUpAt === null && followedShare.id !== message.id) {
     return true;
   }
   const isPendingShare = and(
