@@ -142,3 +142,36 @@ export function drawRoasts(): Drawing[] {
     ]),
   ];
 }
+
+export function drawStoryCover(): Drawing {
+  return createDrawing(1280, 720, [
+    `<linearGradient id="sky" x2="0" y2="1"><stop stop-color="#FFD9A0"/><stop offset="1" stop-color="#F08F6E"/></linearGradient>
+    <rect width="1280" height="720" fill="url(#sky)"/>
+    <circle cx="700" cy="170" r="84" fill="#FFF6E8"/>
+    <path d="M0 420l250-250 190 200 120-90 250 220 210-290 260 230v280H0z" fill="#B5707A"/>
+    <path d="M0 500q260-130 560-10t720-50v280H0z" fill="#7A4468"/>
+    <rect y="580" width="1280" height="140" fill="#D9AE7E"/>`,
+    placeShape(250, 650, 0.82, drawBag(ROASTS.medium)),
+    placeShape(980, 660, 1, drawMug('#FFF9EF')),
+    drawBeans(8, 460, 630, 320, 60),
+  ]);
+}
+
+export function drawPriceCover(): Drawing {
+  const plans = [
+    {roast: ROASTS.light, price: '$18'},
+    {roast: ROASTS.medium, price: '$34'},
+    {roast: ROASTS.dark, price: '$62'},
+  ];
+  return createDrawing(1280, 720, [
+    '<rect width="1280" height="720" fill="#FBE9C6"/><rect y="440" width="1280" height="280" fill="#FFF9EF"/>',
+    ...plans.map(({roast, price}, index) =>
+      placeShape(
+        300 + index * 340,
+        490,
+        0.8,
+        drawBag(roast) + drawCenteredText(price, 160, 120, '#2B1D14'),
+      ),
+    ),
+  ]);
+}

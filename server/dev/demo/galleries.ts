@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import path from 'node:path';
-import {eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import sharp from 'sharp';
 import {items, type StoredPicture} from '../../src/db/schema/library.ts';
 import type {Dependencies} from '../../src/dependencies.ts';
@@ -9,7 +9,13 @@ import {createItem} from '../../src/modules/library/items.ts';
 import {getPictureKey, pictureSizes} from '../../src/modules/library/pictureKeys.ts';
 import {listCategories} from '../../src/modules/library/queries.ts';
 import {getOutputKey} from '../../src/modules/media/keys.ts';
-import {drawRoasts, drawStarterKit, type Drawing} from './drawings.ts';
+import {
+  drawPriceCover,
+  drawRoasts,
+  drawStarterKit,
+  drawStoryCover,
+  type Drawing,
+} from './drawings.ts';
 
 const demoGalleries = [
   {
@@ -25,6 +31,8 @@ const demoGalleries = [
     drawPictures: drawRoasts,
   },
 ];
+
+const coversByTitle = {'Customer story': drawStoryCover, 'Price guide': drawPriceCover};
 
 /** Writes the files that an upload would give, without starting a converter for each picture. */
 async function storeDrawing(
@@ -47,11 +55,23 @@ async function storeDrawing(
   return {id, width, height};
 }
 
+async function attachCovers(dependencies: Dependencies, teamId: string): Promise<void> {
+  for (const [title, drawCover] of Object.entries(coversByTitle)) {
+    const {id} = await storeDrawing(dependencies, teamId, drawCover());
+    await dependencies.database
+      .update(items)
+      .set({thumbnailKey: getPictureKey(teamId, id, 'large')})
+      .where(and(eq(items.teamId, teamId), eq(items.title, title)));
+  }
+}
+
+/** Adds the galleries, and gives the video and the PDF a cover. */
 export async function createDemoGalleries(
   dependencies: Dependencies,
   teamId: string,
 ): Promise<void> {
   const {database} = dependencies;
+  await attachCovers(dependencies, teamId);
   const categories = await listCategories(database, teamId);
   for (const {categoryName, title, caption, drawPictures} of demoGalleries) {
     const categoryId = categories.find(({name}) => name === categoryName)?.id ?? '';

@@ -118,6 +118,6 @@ export const AddedItemRow = memo(function AddedItemRowView({
 });
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', marginRight: -8},
+  actions: {flexDirection: 'row', marginHorizontal: -8},
   details: {gap: 8, paddingBottom: 12},
 });

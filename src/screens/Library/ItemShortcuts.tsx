@@ -114,6 +114,13 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.tile,
     backgroundColor: colors.surfaceMuted,
   },
-  caption: {flexDirection: 'row', alignItems: 'center', gap: 4, padding: 6, paddingTop: 8},
+  caption: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    padding: 6,
+    paddingTop: 8,
+  },
   title: {flex: 1},
 }));

@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {getStoredText} from '../../../test/support/createFakePlatform';
 import {buildAccount, buildItem} from '../../../test/support/fixtures';
 import {pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
@@ -57,7 +58,7 @@ test('a cancellation that comes too late says that the file was published', asyn
 
 test('an upload that was stopped offline does not continue when the connection returns', async () => {
   const platform = await startUpload(new Promise(() => {}));
-  await screen.findByText(/^Uploading/);
+  await waitFor(() => expect(getStoredText(platform)).toMatch(/uploadId\W+prices/));
   await act(() => platform.networkStatus.setOnline(false));
   backend.interceptUpload = () => 502;
   await stopUploading();
