@@ -126,6 +126,7 @@ test("a tap on a post's notification opens the feed", async () => {
   servePosts();
   const {notifications} = renderWithPush();
   await screen.findByLabelText('Feed');
-  act(() => notifications.pressNotification({postId: 'post-2'}));
+  const [reportPress] = notifications.onPress.mock.lastCall;
+  act(() => reportPress({postId: 'post-2'}));
   expect(await screen.findByText('Great week!')).toBeOnTheScreen();
 });
