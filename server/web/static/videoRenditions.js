@@ -40,7 +40,7 @@ export async function chooseRendition(video, onBeforeSwitch) {
     }
     const {currentTime} = video;
     onBeforeSwitch();
-    // Safari allows this without another tap, because the element stays the same.
+    // If a browser demands another tap, the video waits at its position with its controls shown.
     video.src = smallUrl;
     video.addEventListener('loadedmetadata', () => (video.currentTime = currentTime), {once: true});
     video.play().catch(() => undefined);

@@ -28,8 +28,17 @@ export const renditions = {
     shortEdge: 360,
     videoKbps: 750,
     audioKbps: 64,
+    // The leader waits for this one.
+    speedOptions: '-preset superfast -sws_flags bilinear -aac_coder fast',
   },
-  large: {fileName: 'video.mp4', longEdge: 1280, shortEdge: 720, videoKbps: 2400, audioKbps: 128},
+  large: {
+    fileName: 'video.mp4',
+    longEdge: 1280,
+    shortEdge: 720,
+    videoKbps: 2400,
+    audioKbps: 128,
+    speedOptions: '-preset veryfast',
+  },
 } as const;
 
 type Rendition = (typeof renditions)[keyof typeof renditions];
@@ -61,8 +70,9 @@ function buildEncoderOptions(source: VideoProbe, rendition: Rendition): string[]
     ...(source.audio ? [`-map 0:${source.audio.index}`] : []),
     `-vf ${buildVideoFilters(source.video, rendition)} -fpsmax 30 -max_muxing_queue_size 4096`,
     // A keyframe every two seconds lets the player change renditions with little to download.
-    `-c:v libx264 -preset veryfast -crf 23 -g 60 -maxrate ${videoKbps}k -bufsize ${videoKbps}k`,
+    `-c:v libx264 -crf 23 -g 60 -maxrate ${videoKbps}k -bufsize ${videoKbps}k`,
     `-c:a aac -b:a ${audioKbps}k -ac 2 -ar 48000`,
+    rendition.speedOptions,
   ].flatMap(options => options.split(' '));
 }
 
