@@ -1,3 +1,4 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import type {Database} from '../../db/client.ts';
 import {listItemStats} from '../stats/itemStats.ts';
 import {listMemberStats} from '../stats/memberStats.ts';
@@ -30,17 +31,22 @@ const itemHeaders = {
   clickRatePct: 'tap rate (%)',
 };
 
-/** Small enough that reading and formatting a batch does not delay other requests. */
+/** Small enough that neither reading a batch nor formatting a slice delays other requests. */
 const ROWS_PER_BATCH = 1_000;
+const ROWS_PER_SLICE = 200;
 
 /** Reads from one snapshot, so that a member whose counts change meanwhile is listed once. */
 function formatMemberTable(database: Database, period: TeamPeriod): Promise<string> {
   return database.transaction(
     async transaction => {
-      let content = '';
+      let content = formatCsv([], memberHeaders);
       for (let offset = 0; ; offset += ROWS_PER_BATCH) {
         const rows = await listMemberStats(transaction, period, {offset, limit: ROWS_PER_BATCH});
-        content += formatCsv(rows, memberHeaders, {isContinuation: offset > 0});
+        for (let index = 0; index < rows.length; index += ROWS_PER_SLICE) {
+          const slice = rows.slice(index, index + ROWS_PER_SLICE);
+          content += formatCsv(slice, memberHeaders, {isContinuation: true});
+          await yieldToEventLoop();
+        }
         if (rows.length < ROWS_PER_BATCH) {
           return content;
         }
