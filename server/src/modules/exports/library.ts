@@ -1,10 +1,8 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Database} from '../../db/client.ts';
-import type {TeamRow} from '../../db/schema/teams.ts';
 import {columnHeaders, type RowValues} from '../imports/columns.ts';
 import {listLibraryEntries, type LibraryEntry} from '../imports/matching.ts';
-import type {Library} from '../library/schemas.ts';
-import {getSerializedLibrary} from '../library/serializedLibrary.ts';
+import {getLibrary} from '../library/queries.ts';
 import {formatCsv} from './formatCsv.ts';
 import type {CsvFile} from './schemas.ts';
 
@@ -31,10 +29,8 @@ function listItemRows({category, item, duplicateNumber}: LibraryEntry): RowValue
   }));
 }
 
-export async function exportLibrary(database: Database, team: TeamRow): Promise<CsvFile> {
-  const {json} = await getSerializedLibrary(database, team, 'all');
-  const {categories, items}: Library = JSON.parse(json.toString());
-  await setImmediate();
+export async function exportLibrary(database: Database, teamId: string): Promise<CsvFile> {
+  const {categories, items} = await getLibrary(database, teamId, 'all');
   const entries = listLibraryEntries(categories, items);
   const headers: Partial<RowValues> = {...columnHeaders};
   if (entries.every(entry => entry.duplicateNumber === '')) {

@@ -12,7 +12,7 @@ export const exportRoutes = [
     access: 'subscribedMember',
     permission: 'editLibrary',
     result: csvFileSchema,
-    handle: ({dependencies, caller}) => exportLibrary(dependencies.database, caller.team),
+    handle: ({dependencies, caller}) => exportLibrary(dependencies.database, caller.team.id),
   }),
   defineRoute({
     operationId: 'exportTeamStats',

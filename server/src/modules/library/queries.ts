@@ -1,4 +1,4 @@
-import {and, asc, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {and, asc, eq, getTableColumns, inArray, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Database} from '../../db/client.ts';
 import {categories, items} from '../../db/schema/library.ts';
@@ -11,6 +11,9 @@ import {getMediaPath} from '../media/service.ts';
 import {createItemNotFoundError} from './errors.ts';
 import {getPictureKey} from './pictureKeys.ts';
 import {itemSchema, type Category, type Item, type Library} from './schemas.ts';
+
+/** Small enough that parsing a batch does not delay other requests. */
+const ITEMS_PER_BATCH = 250;
 
 const compiledItemSchema = z.compile(itemSchema);
 
@@ -78,6 +81,20 @@ export async function getItem(database: Database, teamId: string, itemId: string
   return item;
 }
 
+async function listItemsInBatches(transaction: Database, teamId: string): Promise<Item[]> {
+  const rows = await transaction
+    .select({id: items.id})
+    .from(items)
+    .where(eq(items.teamId, teamId))
+    .orderBy(asc(items.sortIndex));
+  const allItems: Item[] = [];
+  for (let index = 0; index < rows.length; index += ITEMS_PER_BATCH) {
+    const ids = rows.slice(index, index + ITEMS_PER_BATCH).map(row => row.id);
+    allItems.push(...(await listItems(transaction, teamId, inArray(items.id, ids))));
+  }
+  return allItems;
+}
+
 /** Reads from one snapshot, so that the ETag matches the content. */
 export function getLibrary(
   database: Database,
@@ -93,7 +110,7 @@ export function getLibrary(
       return {
         etag: formatLibraryEtag(teamId, team.libraryRevision, scope),
         categories: await listCategories(transaction, teamId),
-        items: (await listItems(transaction, teamId)).filter(item => isItemInScope(item, scope)),
+        items: (await listItemsInBatches(transaction, teamId)).filter(item => isItemInScope(item, scope)),
       };
     },
     {isolationLevel: 'repeatable read', accessMode: 'read only'},
