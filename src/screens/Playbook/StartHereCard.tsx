@@ -9,7 +9,7 @@ import {usePlaybook} from './usePlaybook';
 
 /** A new member's checklist, for Home. Everyone else sees `children`, which ask for single steps. */
 export function StartHereCard({children}: {children: ReactNode}): ReactElement | null {
-  const {playbook, error} = usePlaybook();
+  const {playbook, hasFailed} = usePlaybook();
   const [saveProgress] = useSavePlaybookProgressMutation();
   const [runAction, isHiding] = useConfirmedAction();
 
@@ -24,7 +24,7 @@ export function StartHereCard({children}: {children: ReactNode}): ReactElement |
   }
 
   if (!playbook?.isShownOnHome) {
-    return playbook || error ? <>{children}</> : null;
+    return playbook || hasFailed ? <>{children}</> : null;
   }
   return (
     <ChecklistCard

@@ -10,6 +10,8 @@ interface PlaybookState {
   playbook: Playbook | undefined;
   /** Undefined while a request runs. */
   error: unknown;
+  /** Stays true while a failed request is repeated. */
+  hasFailed: boolean;
   refetch(): PromiseLike<unknown>;
 }
 
@@ -30,5 +32,5 @@ export function usePlaybook(): PlaybookState {
     }
   }, [fulfilledTimeStamp, isKeyboardUnreported, saveProgress]);
 
-  return {playbook, error: isFetching ? undefined : error, refetch};
+  return {playbook, error: isFetching ? undefined : error, hasFailed: error !== undefined, refetch};
 }

@@ -110,7 +110,9 @@ export function getLibrary(
       return {
         etag: formatLibraryEtag(teamId, team.libraryRevision, scope),
         categories: await listCategories(transaction, teamId),
-        items: (await listItemsInBatches(transaction, teamId)).filter(item => isItemInScope(item, scope)),
+        items: (await listItemsInBatches(transaction, teamId)).filter(item =>
+          isItemInScope(item, scope),
+        ),
       };
     },
     {isolationLevel: 'repeatable read', accessMode: 'read only'},
