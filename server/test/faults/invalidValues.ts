@@ -11,6 +11,11 @@ export const DEEPLY_NESTED_JSON = '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING
 export const INVALID_URL_VALUES = ['a%00b', '%ED%A0%80', '%FF', '%E0%A4%A'];
 
 function resolveSchema(schema) {
+  if (schema.anyOf) {
+    // A nullable reference: the referenced schema, then null.
+    const referencedSchema = resolveSchema(schema.anyOf[0]);
+    return {...referencedSchema, type: [referencedSchema.type, 'null']};
+  }
   return schema.$ref ? openApiDocument.components.schemas[schema.$ref.split('/').at(-1)] : schema;
 }
 

@@ -72,7 +72,7 @@ describe('batched writes to shares', () => {
       submitOpen({slug: 'AAAAAAAA'}),
       submitOpen(share),
     ]);
-    expect(results.map(result => result?.recipientName)).toEqual(['Sam', undefined, 'Dana']);
+    expect(results.map(result => result?.page.recipientName)).toEqual(['Sam', undefined, 'Dana']);
   });
 
   test("only the human's open of a mixed batch is counted", async () => {

@@ -96,25 +96,16 @@ function planPages(item: FileItem, file: PublishedFile): CompletionStep | undefi
   };
 }
 
-/** Only a change that the library shows makes every member's phone update it. */
 async function applyStep(
   dependencies: Dependencies,
   item: FileItem,
   step: CompletionStep,
   media: ItemMedia,
 ): Promise<void> {
-  async function updateItem(transaction: Database): Promise<void> {
+  await editLibrary(dependencies, {teamId: item.teamId}, async transaction => {
     if (await updateFileMedia(transaction, item, media)) {
       await step.onApplied?.(transaction, media);
     }
-  }
-
-  const {mediaKey = item.mediaKey, pageCount = item.pageCount} = media;
-  if (mediaKey === item.mediaKey && pageCount === item.pageCount) {
-    return dependencies.database.transaction(updateItem);
-  }
-  await editLibrary(dependencies, {teamId: item.teamId}, async transaction => {
-    await updateItem(transaction);
     return {items: await listItems(transaction, item.teamId, eq(items.id, item.id))};
   });
 }

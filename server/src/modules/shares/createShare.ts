@@ -12,10 +12,9 @@ import {
   filterDeletedId,
   filterLastDayShares,
   insertShare,
-  type InsertedShare,
   type ShareValues,
 } from './insertShare.ts';
-import {presentShare} from './presentShare.ts';
+import {presentShare, type SelectedShare} from './presentShare.ts';
 import {findShare} from './queries.ts';
 import {findLatestShare, resolveRecipient} from './recipients.ts';
 import type {NewShare, Share} from './schemas.ts';
@@ -47,7 +46,7 @@ async function insertUnlockedShare(
   database: Database,
   values: BaseValues,
   input: NewShare,
-): Promise<InsertedShare | undefined> {
+): Promise<SelectedShare | undefined> {
   if (input.followUpShareId || input.isFollowUp) {
     return undefined;
   }
@@ -63,7 +62,7 @@ async function insertLockedShare(
   transaction: Database,
   values: BaseValues,
   input: NewShare,
-): Promise<InsertedShare> {
+): Promise<SelectedShare> {
   const {id, userId, isSent} = values;
   // The lock makes simultaneous shares of one user count each other.
   await lockAccount(transaction, userId);
@@ -110,7 +109,7 @@ async function createNewShare(
   const share =
     (await insertUnlockedShare(database, values, input)) ??
     (await database.transaction(transaction => insertLockedShare(transaction, values, input)));
-  return presentShare(config, caller, Object.assign(share, content));
+  return presentShare(config, caller, share, content);
 }
 
 /** Creates the share once: a repeated `input.id` returns the existing share, despite any refusal. */

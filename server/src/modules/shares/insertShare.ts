@@ -9,7 +9,6 @@ import {activities, deletedShares, shares, type ShareRow} from '../../db/schema/
 import {buildRecipientUpsert} from '../contacts/service.ts';
 import type {SelectedShare} from './presentShare.ts';
 import {shareColumns} from './queries.ts';
-import type {ShareContent} from './shareContent.ts';
 
 const SLUG_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
@@ -29,9 +28,7 @@ export type ShareValues = Pick<
   | 'isSent'
 >;
 
-export type InsertedShare = Omit<SelectedShare, keyof ShareContent>;
-
-type InsertQuery = {execute(values: Record<string, unknown>): Promise<InsertedShare[]>};
+type InsertQuery = {execute(values: Record<string, unknown>): Promise<SelectedShare[]>};
 
 export function filterLastDayShares(userId: string | Placeholder): SQL | undefined {
   return and(eq(shares.userId, userId), gt(shares.createdAt, sql`now() - interval '1 day'`));
@@ -95,7 +92,7 @@ export async function insertShare(
   database: Database,
   values: ShareValues,
   maxDailyCount: number,
-): Promise<InsertedShare | undefined> {
+): Promise<SelectedShare | undefined> {
   const query =
     getInsertQueries(database)[values.isSent ? 'sent' : 'reserved'][
       values.contactId ? 'named' : 'unnamed'

@@ -6,8 +6,7 @@ import {buildSearchKey} from '../../db/searchKey.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {parseCursor, splitPage} from '../../http/cursor.ts';
-import {presentShare, type SelectedShare} from './presentShare.ts';
-import {selectShares, shareFilters} from './queries.ts';
+import {presentShares, selectShares, shareFilters, type StoredShare} from './queries.ts';
 import type {ShareListQuery, SharePage} from './schemas.ts';
 
 const PAGE_SIZE = 30;
@@ -28,7 +27,7 @@ function filterPage(filter: ShareFilter): SQL | undefined {
   );
 }
 
-type PageQuery = {execute(values: Record<string, unknown>): Promise<SelectedShare[]>};
+type PageQuery = {execute(values: Record<string, unknown>): Promise<StoredShare[]>};
 
 function definePageQuery(filter: ShareFilter): (database: Database) => PageQuery {
   return definePreparedQuery(database =>
@@ -62,10 +61,11 @@ function buildSearchQuery(database: Database, filter: ShareFilter, search: strin
 }
 
 export async function listShares(
-  {config, database}: Dependencies,
+  dependencies: Dependencies,
   caller: MemberCaller,
   {filter, search, cursor}: ShareListQuery,
 ): Promise<SharePage> {
+  const {database} = dependencies;
   const [createdAt, id] = cursor ? parseCursor(cursor) : FIRST_PAGE_CURSOR;
   const query = search
     ? buildSearchQuery(database, filter, search)
@@ -74,5 +74,5 @@ export async function listShares(
     await query.execute({userId: caller.user.id, createdAt, id}),
     PAGE_SIZE,
   );
-  return {shares: page.map(row => presentShare(config, caller, row)), nextCursor};
+  return {shares: await presentShares(dependencies, caller, page), nextCursor};
 }

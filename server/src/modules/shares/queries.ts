@@ -1,16 +1,17 @@
-import {and, desc, eq, isNotNull, isNull, type SQL} from 'drizzle-orm';
+import {and, desc, eq, inArray, isNotNull, isNull, type SQL} from 'drizzle-orm';
+import type {SelectResultFields} from 'drizzle-orm/query-builders/select.types';
 import type {Database} from '../../db/client.ts';
 import {selectIsoTimestamp} from '../../db/columns.ts';
-import {items, versions} from '../../db/schema/library.ts';
-import {isSharedItem, openEvents, shares} from '../../db/schema/shares.ts';
+import {openEvents, shares} from '../../db/schema/shares.ts';
+import {teams, type TeamRow} from '../../db/schema/teams.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {listClicks} from './clicks.ts';
 import {createShareNotFoundError} from './errors.ts';
+import {listContents} from './itemContents.ts';
 import {presentShare} from './presentShare.ts';
 import {progressColumns} from './progress.ts';
 import type {Share, ShareDetail, ShareListQuery} from './schemas.ts';
-import {isSharedVersion, shareBody} from './shareBody.ts';
 
 const MAX_EVENT_COUNT = 50;
 
@@ -35,35 +36,68 @@ export const shareColumns = {
   convertedAt: selectIsoTimestamp(shares.convertedAt),
 };
 
-export const sharedItemColumns = {
-  id: items.id,
-  teamId: items.teamId,
-  title: items.title,
-  recipientTitle: items.recipientTitle,
-  type: items.type,
-  durationSec: items.durationSec,
-  pageCount: items.pageCount,
+const storedShareColumns = {
+  ...shareColumns,
+  itemId: shares.itemId,
+  versionId: shares.versionId,
+  teamId: shares.teamId,
 };
 
-/** Starts a query whose rows `presentShare` accepts. */
+export type StoredShare = SelectResultFields<typeof storedShareColumns>;
+
+/** Starts a query whose rows `presentShares` accepts. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row type
 export function selectShares(database: Database) {
-  return database
-    .select({...shareColumns, item: sharedItemColumns, versionId: versions.id, body: shareBody})
-    .from(shares)
-    .leftJoin(items, isSharedItem)
-    .leftJoin(versions, isSharedVersion);
+  return database.select(storedShareColumns).from(shares);
+}
+
+/** The teams that `rows` were sent from and that still exist. Nearly always, that is the caller's. */
+async function listShareTeams(
+  database: Database,
+  caller: MemberCaller,
+  rows: StoredShare[],
+): Promise<TeamRow[]> {
+  const formerTeamIds = rows.flatMap(({teamId}) =>
+    teamId && teamId !== caller.team.id ? teamId : [],
+  );
+  const formerTeams =
+    formerTeamIds.length > 0
+      ? await database.select().from(teams).where(inArray(teams.id, formerTeamIds))
+      : [];
+  return [caller.team, ...formerTeams];
+}
+
+/** Adds each share's item, and the current body of its version or else of the item's first. */
+export async function presentShares(
+  {config, database}: Dependencies,
+  caller: MemberCaller,
+  rows: StoredShare[],
+): Promise<Share[]> {
+  const shareTeams = await listShareTeams(database, caller, rows);
+  return Promise.all(
+    rows.map(async row => {
+      const team = shareTeams.find(({id}) => id === row.teamId);
+      const contents = team ? await listContents(database, team, row.itemId) : [];
+      const ownVersion = contents.find(({versionId}) => versionId === row.versionId);
+      const {item = null, body = null} = ownVersion ?? contents[0] ?? {};
+      return presentShare(config, caller, row, {
+        item,
+        body,
+        versionId: ownVersion?.versionId ?? null,
+      });
+    }),
+  );
 }
 
 export async function findShare(
-  {config, database}: Dependencies,
+  dependencies: Dependencies,
   caller: MemberCaller,
   shareId: string,
 ): Promise<Share | undefined> {
-  const [row] = await selectShares(database).where(
+  const rows = await selectShares(dependencies.database).where(
     and(eq(shares.userId, caller.user.id), eq(shares.id, shareId)),
   );
-  return row && presentShare(config, caller, row);
+  return (await presentShares(dependencies, caller, rows))[0];
 }
 
 export function filterHumanOpens(shareId: string): SQL | undefined {

@@ -4,8 +4,7 @@ import {pushMessages} from '../../db/schema/notifications.ts';
 import {shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {MemberCaller} from '../../http/caller.ts';
-import {presentShare} from './presentShare.ts';
-import {selectShares, shareFilters} from './queries.ts';
+import {presentShares, selectShares, shareFilters} from './queries.ts';
 import type {Share, ShareSummary} from './schemas.ts';
 
 const RECENT_OPEN_COUNT = 3;
@@ -16,10 +15,8 @@ const MAX_NEEDS_FOLLOW_UP_COUNT = 100;
  * `lastOpenedAt` has no index, because every open changes it. Two bounded index scans give the
  * candidates instead: the newest opened shares, and the shares of any age that pushed last.
  */
-async function listRecentOpens(
-  {config, database}: Dependencies,
-  caller: MemberCaller,
-): Promise<Share[]> {
+async function listRecentOpens(dependencies: Dependencies, caller: MemberCaller): Promise<Share[]> {
+  const {database} = dependencies;
   const newestOpenedIds = database
     .select({id: shares.id})
     .from(shares)
@@ -43,7 +40,7 @@ async function listRecentOpens(
   const rows = await selectShares(database)
     .where(inArray(shares.id, recentIds))
     .orderBy(desc(shares.lastOpenedAt));
-  return rows.map(row => presentShare(config, caller, row));
+  return presentShares(dependencies, caller, rows);
 }
 
 async function countPendingFollowUps(database: Database, userId: string): Promise<number> {

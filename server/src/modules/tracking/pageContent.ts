@@ -1,4 +1,4 @@
-import {and, eq, not, sql, type SQL} from 'drizzle-orm';
+import {and, asc, eq, sql} from 'drizzle-orm';
 import type {SelectResultFields} from 'drizzle-orm/query-builders/select.types';
 import type {Chat} from '../../chatLinks.ts';
 import type {Database} from '../../db/client.ts';
@@ -7,12 +7,12 @@ import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {items, versions} from '../../db/schema/library.ts';
 import {memberFieldValues} from '../../db/schema/memberFields.ts';
-import {isSharedItem, shares} from '../../db/schema/shares.ts';
+import {shares} from '../../db/schema/shares.ts';
 import {teamPages, type StoredButton} from '../../db/schema/teamPages.ts';
 import {isActiveMembership, memberships, teams} from '../../db/schema/teams.ts';
 import type {Language} from '../../languages.ts';
 import type {TeamColorName} from '../../teamColors.ts';
-import {isSharedVersion, shareBody, shareLanguage} from '../shares/shareBody.ts';
+import {cacheByRevision} from '../library/cacheByRevision.ts';
 import {viewColumns} from './views/index.ts';
 
 const itemColumns = {
@@ -55,13 +55,11 @@ export function hasItem<Page extends LinkPage>(page: Page): page is Page & PageC
   return page.item !== null;
 }
 
-const language: SQL<Language | null> = sql`coalesce(${shareLanguage}, ${teams.language})`;
-const buttons: SQL<StoredButton[] | null> = sql`coalesce(${items.buttons}, ${teamPages.buttons})`;
-
-const contentColumns = {
-  item: itemColumns,
-  language,
-  buttons,
+const senderColumns = {
+  teamId: teams.id,
+  libraryRevision: teams.libraryRevision,
+  language: teams.language,
+  buttons: teamPages.buttons,
   teamName: teams.name,
   color: teamPages.color,
   logoKey: teamPages.logoKey,
@@ -79,23 +77,74 @@ const isSenderValues = and(
   eq(memberFieldValues.teamId, teams.id),
 );
 
-const getLinkPagesQuery = definePreparedQuery(database =>
+const getVersionsQuery = definePreparedQuery(database =>
   database
     .select({
-      ...contentColumns,
+      item: itemColumns,
+      buttons: items.buttons,
+      isTeamOnly: items.isTeamOnly,
+      versionId: versions.id,
+      body: versions.body,
+      language: versions.language,
+    })
+    .from(items)
+    .leftJoin(versions, eq(versions.itemId, items.id))
+    .where(
+      and(eq(items.id, sql.placeholder('itemId')), eq(items.teamId, sql.placeholder('teamId'))),
+    )
+    .orderBy(asc(versions.sortIndex))
+    .prepare('list_page_versions'),
+);
+
+const listVersions = cacheByRevision((database, values) =>
+  getVersionsQuery(database).execute(values),
+);
+
+type SenderRow = Omit<PageContent, 'item' | 'body'> & {
+  teamId: string | null;
+  libraryRevision: number | null;
+  itemId: string;
+  versionId: string | null;
+};
+
+/** Adds the item with the version that `row` names, or with its first if that was deleted. */
+async function addItem<Row extends SenderRow>(
+  database: Database,
+  row: Row,
+  includesTeamOnly: boolean,
+): Promise<Row & Pick<LinkPage, 'item' | 'body'>> {
+  const {teamId: id, libraryRevision} = row;
+  const itemVersions =
+    id && libraryRevision !== null
+      ? await listVersions(database, {id, libraryRevision}, row.itemId)
+      : [];
+  const version =
+    itemVersions.find(({versionId}) => versionId === row.versionId) ?? itemVersions[0];
+  const isShown = version && (includesTeamOnly || !version.isTeamOnly);
+  return Object.assign(row, {
+    item: isShown ? version.item : null,
+    body: isShown ? version.body : null,
+    language: version?.language ?? row.language,
+    buttons: version?.buttons ?? row.buttons,
+  });
+}
+
+const getLinksQuery = definePreparedQuery(database =>
+  database
+    .select({
+      ...senderColumns,
       slug: shares.slug,
       recipientName: shares.recipientName,
-      body: shareBody,
+      itemId: shares.itemId,
+      versionId: shares.versionId,
     })
     .from(shares)
     .innerJoin(users, eq(users.id, shares.userId))
     .leftJoin(teams, eq(teams.id, shares.teamId))
     .leftJoin(teamPages, eq(teamPages.teamId, shares.teamId))
     .leftJoin(memberFieldValues, isSenderValues)
-    .leftJoin(items, and(isSharedItem, not(items.isTeamOnly)))
-    .leftJoin(versions, isSharedVersion)
     .where(filterByTextArray(shares.slug, 'slugs'))
-    .prepare('find_link_pages'),
+    .prepare('find_links'),
 );
 
 /** Returns the page of each known slug. */
@@ -103,8 +152,9 @@ export async function findLinkPages(
   database: Database,
   slugs: string[],
 ): Promise<Map<string, LinkPage>> {
-  const rows = await getLinkPagesQuery(database).execute({slugs});
-  return new Map(rows.map(row => [row.slug, row]));
+  const rows = await getLinksQuery(database).execute({slugs});
+  const pages = await Promise.all(rows.map(row => addItem(database, row, false)));
+  return new Map(pages.map(page => [page.slug, page]));
 }
 
 /**
@@ -117,22 +167,22 @@ export async function findPageContent(
   {senderId, versionId}: {senderId?: string; versionId?: string} = {},
 ): Promise<(PageContent & {senderId: string | null}) | undefined> {
   const isSender = senderId ? eq(memberships.userId, senderId) : sql`false`;
-  const isVersion = versionId ? eq(versions.id, versionId) : sql`false`;
   const [row] = await database
-    .select({...contentColumns, senderId: users.id, body: shareBody})
+    .select({...senderColumns, senderId: users.id})
     .from(items)
     .innerJoin(teams, eq(teams.id, items.teamId))
     .leftJoin(teamPages, eq(teamPages.teamId, teams.id))
     .leftJoin(memberships, and(eq(memberships.teamId, teams.id), isSender, isActiveMembership))
     .leftJoin(users, eq(users.id, memberships.userId))
     .leftJoin(memberFieldValues, isSenderValues)
-    .leftJoin(versions, and(eq(versions.itemId, items.id), isVersion))
-    .where(
-      and(
-        eq(items.id, itemId),
-        eq(items.status, 'published'),
-        senderId ? undefined : not(items.isTeamOnly),
-      ),
-    );
-  return row;
+    .where(and(eq(items.id, itemId), eq(items.status, 'published')));
+  if (!row) {
+    return undefined;
+  }
+  const page = await addItem(
+    database,
+    {...row, itemId, versionId: versionId ?? null},
+    senderId !== undefined,
+  );
+  return page.item ? {...page, item: page.item} : undefined;
 }

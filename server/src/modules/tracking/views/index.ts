@@ -5,7 +5,6 @@ import {buildPdfView, pdfColumns} from './pdf.ts';
 import {buildTextView, textColumns} from './text.ts';
 import {buildVideoView, videoColumns} from './video.ts';
 
-/** Every open of a link selects all of these, so a large column slows the pages of its type. */
 export const viewColumns = {...textColumns, ...videoColumns, ...pdfColumns, ...imageColumns};
 
 export type ViewItem = SelectedItem<typeof viewColumns>;
