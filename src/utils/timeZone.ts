@@ -13,13 +13,13 @@ export function getTimeZone(): string {
   return isNamed ? timeZone : `GMT${moment().format('Z')}`;
 }
 
-/** "Los Angeles time" for `America/Los_Angeles`. A zone without a place keeps its name. */
+/** "Los Angeles time" for `America/Los_Angeles`. A zone without a city keeps its name. */
 export function describeTimeZone(timeZone: string): string {
   if (timeZone.startsWith('Etc/')) {
     // These names have the opposite sign of their offset.
     return `GMT${moment().format('Z')}`;
   }
-  const [, ...placeNames] = timeZone.split('/');
-  const place = placeNames.at(-1);
-  return place ? `${place.replaceAll('_', ' ')} time` : timeZone;
+  const [, ...nameSegments] = timeZone.split('/');
+  const cityName = nameSegments.at(-1);
+  return cityName ? `${cityName.replaceAll('_', ' ')} time` : timeZone;
 }

@@ -123,7 +123,7 @@ test('a draft cannot be shared', async () => {
 
   await pressText('First hello');
 
-  await screen.findByText(/Only you can see this/);
+  await screen.findByText(/Only leaders can see this/);
   expect(screen.queryByLabelText('Share')).not.toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import type {Playbook} from '../../services/generated/api';
 import {isKeyboardReady, useGetKeyboardStatusQuery} from '../../services/keyboard/keyboard.api';
 import {
@@ -10,7 +10,7 @@ interface PlaybookState {
   playbook: Playbook | undefined;
   /** Undefined while a request runs. */
   error: unknown;
-  /** Stays true while a failed request is repeated. */
+  /** Stays true once a request has failed, so that a retry does not close what Home shows instead. */
   hasFailed: boolean;
   refetch(): PromiseLike<unknown>;
 }
@@ -20,6 +20,10 @@ export function usePlaybook(): PlaybookState {
   const {data: playbook, error, isFetching, fulfilledTimeStamp, refetch} = useGetPlaybookQuery();
   const {data: keyboardStatus} = useGetKeyboardStatusQuery();
   const [saveProgress] = useSavePlaybookProgressMutation();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (error && !hasFailed) {
+    setHasFailed(true);
+  }
   const isKeyboardUnreported =
     keyboardStatus !== undefined &&
     isKeyboardReady(keyboardStatus) &&
@@ -32,5 +36,5 @@ export function usePlaybook(): PlaybookState {
     }
   }, [fulfilledTimeStamp, isKeyboardUnreported, saveProgress]);
 
-  return {playbook, error: isFetching ? undefined : error, hasFailed: error !== undefined, refetch};
+  return {playbook, error: isFetching ? undefined : error, hasFailed, refetch};
 }

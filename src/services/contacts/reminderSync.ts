@@ -86,7 +86,10 @@ const mayChangeReminders = isAnyOf(
 
 export function registerReminderListeners(startListening: StartListening): void {
   startListening({
-    predicate: (action, state) => mayChangeReminders(action) && selectActiveTeamId(state) !== null,
+    // The socket can connect before the account has loaded.
+    predicate: (action, state, previousState) =>
+      selectActiveTeamId(state) !== null &&
+      (mayChangeReminders(action) || selectActiveTeamId(previousState) === null),
     // After a failure, the next connection or background fetch tries again.
     effect: (_action, {extra}) => syncReminders(extra).catch(() => undefined),
   });

@@ -26,6 +26,7 @@ const BRACKETED_TEXT = /\[\p{L}[^[\]\n]{1,60}\](?!\()/gu;
 /** A placeholder that stands for the start of an address, and the path, query and fragment after it. */
 const LINK_PLACEHOLDER_URL = /^\{([^{}]+)\}(\/[^?#]*)?(?:[?&]([^#]*))?(#.*)?$/;
 const URL_PARTS = /^([^?#]*)(?:\?([^#]*))?(#.*)?$/;
+const MAY_HOLD_URL = /[/?]\S|www\./i;
 const URL_IN_TEXT =
   /(?:https?:\/\/|\bwww\.|\b[a-z\d-]{1,63}\.[a-z]{2,24}\/|\{\w{1,50}\}(?=\/|\?\w))[^\s<>()]*[^\s<>().,;:!?*"'”]/gi;
 const MARKDOWN_LINK = /\[([^[\]\n]{0,500})\]\(([^\s()]{1,2000})\)/g;
@@ -223,7 +224,13 @@ function fillPlaceholders(
   if (!hasBrace(text)) {
     return text;
   }
-  const gappedText = (/[/?]\S|www\./i.test(text) ? fillUrlsInText(text, values) : text).replace(
+  // Most messages hold only the recipient's name, and a page of shares fills thirty of them.
+  const recipientName = getPlaceholderValue(values, RECIPIENT_NAME_KEY);
+  const parts = text.split('{first_name}');
+  if (recipientName && !parts.some(hasBrace) && !MAY_HOLD_URL.test(text)) {
+    return parts.join(formatValue(recipientName, RECIPIENT_NAME_KEY));
+  }
+  const gappedText = (MAY_HOLD_URL.test(text) ? fillUrlsInText(text, values) : text).replace(
     PLACEHOLDER,
     placeholder => (getPlaceholderValue(values, parseKey(placeholder)) ? placeholder : GAP),
   );

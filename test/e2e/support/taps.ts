@@ -29,12 +29,13 @@ export function preventDoubleTaps(context) {
 /** Taps the center of `locator`, and 250 ms later whatever is at that position. */
 export async function doubleTap(locator) {
   const page = locator.page();
+  // A trial click dispatches events too, which would cover the spot.
+  await page.evaluate(() => (window.allowsDoubleTap = true));
   await locator.click({trial: true});
   const box = await locator.boundingBox();
   const position = {x: box.x + box.width / 2, y: box.y + box.height / 2};
   const session = await page.context().newCDPSession(page);
   const startTime = Date.now();
-  await page.evaluate(() => (window.allowsDoubleTap = true));
   // The events carry their times, so that a slow machine cannot stretch the interval.
   for (const delayMs of [0, 250]) {
     await page.waitForTimeout(delayMs);
