@@ -4,8 +4,13 @@ import {readFile} from 'node:fs/promises';
 import {findChromium} from './findChromium';
 
 const screenshotNamesByImage = {
-  screens: ['home.light', 'library.light', 'item-detail.light', 'shares-list.light'],
-  'more-screens': ['share-detail.light', 'stats.light', 'feed.dark', 'recipient-video.light'],
+  screens: ['people-home.light', 'category-media.light', 'sending-contacts.light', 'contact.light'],
+  'more-screens': [
+    'home-leader-team.light',
+    'feed-pinned.dark',
+    'recipient-video.light',
+    'recipient-thanks.light',
+  ],
 };
 
 async function buildImageTag(screenshotName: string): Promise<string> {

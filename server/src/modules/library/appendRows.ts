@@ -1,10 +1,7 @@
 import {inArray, sql} from 'drizzle-orm';
-import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
 import type {Database} from '../../db/client.ts';
+import {insertManyRows} from '../../db/insertManyRows.ts';
 import {categories, items, versions} from '../../db/schema/library.ts';
-
-/** Small enough that building a statement does not delay other requests. */
-const BATCH_SIZE = 250;
 
 interface LibraryAddition {
   categoryRows: (typeof categories.$inferInsert)[];
@@ -15,24 +12,14 @@ interface LibraryAddition {
   editedById: string | undefined;
 }
 
-async function insertInBatches<Table extends PgTable>(
-  transaction: Database,
-  table: Table,
-  rows: PgInsertValue<Table>[],
-): Promise<void> {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
-    await transaction.insert(table).values(rows.slice(startIndex, startIndex + BATCH_SIZE));
-  }
-}
-
 /** Inserts many rows at once, inside `editLibrary`. */
 export async function appendLibraryRows(
   transaction: Database,
   {categoryRows, itemRows, versionRows, extendedItemIds, editedById}: LibraryAddition,
 ): Promise<void> {
-  await insertInBatches(transaction, categories, categoryRows);
-  await insertInBatches(transaction, items, itemRows);
-  await insertInBatches(transaction, versions, versionRows);
+  await insertManyRows(transaction, categories, categoryRows);
+  await insertManyRows(transaction, items, itemRows);
+  await insertManyRows(transaction, versions, versionRows);
   // A new revision makes an open editor report a conflict, instead of deleting the added versions.
   await transaction
     .update(items)
