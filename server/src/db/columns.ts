@@ -25,6 +25,7 @@ export function selectIsoTimestamp<Column extends PgColumn>(
  * Matches `column` with the array in the placeholder `name`. The subquery hides the array's length,
  * so that PostgreSQL keeps one plan for every batch.
  */
-export function filterByTextArray(column: PgColumn, name: string): SQL {
-  return sql`${column} = any((select ${sql.placeholder(name)}::text[])::text[])`;
+export function filterByArray(column: PgColumn, name: string): SQL {
+  const arrayType = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${sql.placeholder(name)}::${arrayType})::${arrayType})`;
 }

@@ -1,7 +1,7 @@
 import {and, eq, sql} from 'drizzle-orm';
 import {hashToken} from '../crypto.ts';
 import type {Database} from '../db/client.ts';
-import {filterByTextArray} from '../db/columns.ts';
+import {filterByArray} from '../db/columns.ts';
 import {createBatcher} from '../db/createBatcher.ts';
 import {sessions, users} from '../db/schema/accounts.ts';
 import {memberFieldValues} from '../db/schema/memberFields.ts';
@@ -57,7 +57,7 @@ const getBatcher = memoizeByOwner((database: Database) => {
       memberFieldValues,
       and(eq(memberFieldValues.userId, users.id), eq(memberFieldValues.teamId, teams.id)),
     )
-    .where(and(filterByTextArray(sessions.tokenHash, 'tokenHashes'), isSessionValid))
+    .where(and(filterByArray(sessions.tokenHash, 'tokenHashes'), isSessionValid))
     .prepare('find_callers');
 
   return createBatcher(async (hashes: string[]) => {

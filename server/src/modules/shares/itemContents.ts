@@ -1,9 +1,8 @@
-import {and, asc, eq, sql} from 'drizzle-orm';
+import {and, asc, eq} from 'drizzle-orm';
+import {filterByArray} from '../../db/columns.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {items, versions} from '../../db/schema/library.ts';
 import {cacheByRevision} from '../library/cacheByRevision.ts';
-
-const {placeholder} = sql;
 
 const sharedItemColumns = {
   id: items.id,
@@ -27,18 +26,12 @@ const getContentQuery = definePreparedQuery(database =>
     })
     .from(items)
     .leftJoin(versions, eq(versions.itemId, items.id))
-    .where(
-      and(
-        eq(items.id, placeholder('itemId')),
-        eq(items.teamId, placeholder('teamId')),
-        eq(items.status, 'published'),
-      ),
-    )
+    .where(and(filterByArray(items.id, 'itemIds'), eq(items.status, 'published')))
     .orderBy(asc(versions.sortIndex))
     .prepare('list_share_contents'),
 );
 
 /** A published item, with one row for each version. */
-export const listContents = cacheByRevision((database, values) =>
-  getContentQuery(database).execute(values),
+export const listContents = cacheByRevision((database, itemIds) =>
+  getContentQuery(database).execute({itemIds}),
 );

@@ -2,7 +2,7 @@ import {and, asc, eq, sql} from 'drizzle-orm';
 import type {SelectResultFields} from 'drizzle-orm/query-builders/select.types';
 import type {Chat} from '../../chatLinks.ts';
 import type {Database} from '../../db/client.ts';
-import {filterByTextArray} from '../../db/columns.ts';
+import {filterByArray} from '../../db/columns.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {items, versions} from '../../db/schema/library.ts';
@@ -22,6 +22,7 @@ const itemColumns = {
   title: items.title,
   recipientTitle: items.recipientTitle,
   ...viewColumns,
+  teamId: items.teamId,
 };
 
 export type PageItem = SelectResultFields<typeof itemColumns>;
@@ -89,15 +90,13 @@ const getVersionsQuery = definePreparedQuery(database =>
     })
     .from(items)
     .leftJoin(versions, eq(versions.itemId, items.id))
-    .where(
-      and(eq(items.id, sql.placeholder('itemId')), eq(items.teamId, sql.placeholder('teamId'))),
-    )
+    .where(filterByArray(items.id, 'itemIds'))
     .orderBy(asc(versions.sortIndex))
     .prepare('list_page_versions'),
 );
 
-const listVersions = cacheByRevision((database, values) =>
-  getVersionsQuery(database).execute(values),
+const listVersions = cacheByRevision((database, itemIds) =>
+  getVersionsQuery(database).execute({itemIds}),
 );
 
 type SenderRow = Omit<PageContent, 'item' | 'body'> & {
@@ -143,7 +142,7 @@ const getLinksQuery = definePreparedQuery(database =>
     .leftJoin(teams, eq(teams.id, shares.teamId))
     .leftJoin(teamPages, eq(teamPages.teamId, shares.teamId))
     .leftJoin(memberFieldValues, isSenderValues)
-    .where(filterByTextArray(shares.slug, 'slugs'))
+    .where(filterByArray(shares.slug, 'slugs'))
     .prepare('find_links'),
 );
 
