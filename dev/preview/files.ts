@@ -63,7 +63,7 @@ async function openFileDialog(acceptedTypes: string, multiple: boolean): Promise
     input.oncancel = resolve;
     input.click();
   });
-  return [...(input.files ?? [])];
+  return Array.from(input.files ?? []);
 }
 
 export const filePicker: FilePicker = {
