@@ -10,15 +10,23 @@ export function useTodayStats(now: number): {
   error: unknown;
   isFetching: boolean;
 } {
-  const {data, error, isFetching, refetch} = useGetTodayStatsQuery(getTimeZone());
+  const {
+    data,
+    error,
+    isFetching,
+    refetch,
+    startedTimeStamp = 0,
+  } = useGetTodayStatsQuery(getTimeZone());
   const isOutdated = data !== undefined && data.date < moment(now).format('YYYY-MM-DD');
 
-  // Repeats as `now` advances, because the server's midnight may come a little later.
+  // Repeats as `now` advances, because the server's midnight may come a little later. It waits for
+  // a running request, which may have started before midnight and would make `refetch` do nothing.
+  const needsRefetch = isOutdated && !isFetching && startedTimeStamp < now;
   useEffect(() => {
-    if (isOutdated) {
+    if (needsRefetch) {
       refetch();
     }
-  }, [isOutdated, now, refetch]);
+  }, [needsRefetch, refetch]);
 
   return {stats: isOutdated && error ? undefined : data, error, isFetching};
 }

@@ -86,10 +86,12 @@ const mayChangeReminders = isAnyOf(
 
 export function registerReminderListeners(startListening: StartListening): void {
   startListening({
-    // The socket can connect before the account has loaded.
-    predicate: (action, state, previousState) =>
-      selectActiveTeamId(state) !== null &&
-      (mayChangeReminders(action) || selectActiveTeamId(previousState) === null),
+    predicate(action, state, previousState) {
+      // After a sign-in, the socket can connect before the account has loaded.
+      const isTeamNew =
+        endpoints.getAccount.matchFulfilled(action) && selectActiveTeamId(previousState) === null;
+      return (mayChangeReminders(action) || isTeamNew) && selectActiveTeamId(state) !== null;
+    },
     // After a failure, the next connection or background fetch tries again.
     effect: (_action, {extra}) => syncReminders(extra).catch(() => undefined),
   });
