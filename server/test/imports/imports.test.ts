@@ -120,6 +120,13 @@ describe('an item with a problem', () => {
     expect(await listLibraryContent(leader)).toMatchObject([{type: 'link', versions: [{}, {}]}]);
   });
 
+  test('keeps the recipient title of its corrected row', async () => {
+    const buildFile = message => buildCsv(`A,B,${message},,,,Your plan`, 'A,B,Hello');
+    await importFile(leader, buildFile('Hi {frist_name}'));
+    await importFile(leader, buildFile('Hi {first_name}'));
+    expect(await listLibraryContent(leader)).toMatchObject([{recipientTitle: 'Your plan'}]);
+  });
+
   test.each([
     [buildOrderCsv(SPLIT_ROW), 2, 'more cells'],
     ['message,title,category\nHello,B,A\nHi, you,B,A', 3, 'more cells'],

@@ -11,7 +11,7 @@ import type {ImportInput, ImportTasks} from './importTasks.ts';
 
 const MAX_PROCESS_COUNT = 2;
 const MAX_HEAP_MEGABYTES = 512;
-const TASK_TIMEOUT_MS = 60_000;
+export const TASK_TIMEOUT_MS = 60_000;
 /** A process waits this long for the import that follows a preview, because starting one is slow. */
 const IDLE_TIMEOUT_MS = 120_000;
 const MAX_WAITING_TASKS_PER_TEAM = 4;
