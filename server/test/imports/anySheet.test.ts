@@ -91,6 +91,7 @@ describe('unknown columns', () => {
 
   test.each([
     ['no header', ROWS, false],
+    ['a space after each comma', ROWS.replace(/,(?! )/g, ', '), false],
     ['unknown names', `Bucket,Situation,What I say\n${ROWS}`, true],
     ['an unknown message column', `Category,Title,What I say\n${ROWS}`, true],
     ['rival names', `Category,Script,Message\n${ROWS}`, true],
@@ -133,6 +134,13 @@ describe('notes', () => {
       ['Imported', 'Hi, how are you?', 'Hi {first_name},\nhow are you?\nIt costs $1,200.'],
       ['Imported', 'Thanks, really!', 'Thanks, really!'],
     ]);
+  });
+
+  test.each([
+    ['Hi [Name], look\n\nThanks, really!\n\nBye, then', 3],
+    ['Hi [Name], look\nThanks, really!', 1],
+  ])('such as %j are not taken for a table', async (content, expectedCount) => {
+    expect(await previewItems(content)).toHaveLength(expectedCount);
   });
 
   test('are added once', async () => {

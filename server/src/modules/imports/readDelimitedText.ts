@@ -11,6 +11,8 @@ const DELIMITERS = ['\t', ';', ','];
 /** The column count of an Excel sheet. */
 const MAX_COLUMN_COUNT = 16_384;
 const MAX_RECORD_COUNT = 30_000;
+/** Two lines with a comma each are more often a note than a table. */
+const MIN_UNIFORM_CELL_COUNT = 6;
 /** They enclose a table that was copied from a chat. */
 const CODE_FENCES = /^```\w*(?=\n)|\n```\s*$/g;
 
@@ -43,14 +45,27 @@ export function decodeText(bytes: Buffer): string {
   return text.replace(/\r\n?/g, '\n').replace(CODE_FENCES, '');
 }
 
-/** The share of the first rows that `delimiter` splits as a table's would, and not as prose. */
-function getDelimitedShare(lines: string[], delimiter: string): number {
+/** Typed tables have a space after each delimiter, as prose does, but the same cells in every row. */
+function hasUniformRows(rows: string[][]): boolean {
+  const columnCount = rows[0]?.length ?? 0;
+  const isComplete = (cells: string[]): boolean =>
+    cells.length === columnCount && cells.every(cell => cell.trim());
+  const isLargeEnough = rows.length * columnCount >= MIN_UNIFORM_CELL_COUNT;
+  return rows.length > 1 && columnCount > 1 && isLargeEnough && rows.every(isComplete);
+}
+
+/** Whether `delimiter` splits the first rows as a table's would, and not as prose. */
+function isTable(lines: string[], delimiter: string): boolean {
+  const text = lines.join('\n').trimEnd();
   const options = {...parserOptions, delimiter, skip_records_with_error: true};
-  const rows = parse(lines.join('\n'), options).filter(cells => cells.join('').trim());
+  if (hasUniformRows(parse(text, {...options, ltrim: true}))) {
+    return true;
+  }
+  const rows = parse(text, options).filter(cells => cells.join('').trim());
   const isDelimited = ([, secondCell]: string[]): boolean =>
     secondCell !== undefined && (delimiter === '\t' || /^(?! |\d{3}\b|\))/.test(secondCell));
   const hasSecondColumn = rows.some(cells => cells[1]);
-  return hasSecondColumn ? rows.filter(isDelimited).length / rows.length : 0;
+  return hasSecondColumn && rows.filter(isDelimited).length > rows.length / 2;
 }
 
 /** The delimiter that splits a line into column names, or else most rows. Undefined for notes. */
@@ -60,7 +75,7 @@ export function findDelimiter(text: string): string | undefined {
     findHeaderIndex(lines.map(line => line.split(delimiter, MAX_COLUMN_COUNT))) >= 0;
   return (
     DELIMITERS.find(hasHeader) ??
-    DELIMITERS.find(delimiter => getDelimitedShare(lines, delimiter) > 0.5)
+    DELIMITERS.find(delimiter => isTable(lines, delimiter))
   );
 }
 
