@@ -3,8 +3,10 @@ import Share from 'react-native-share';
 import type {ShareSheet} from '../Platform';
 
 /**
- * Android reports the same cancellation whether or not the user sent the text, and only when they
- * return to the app. So the share counts as soon as the chooser covers the app.
+ * On Android, react-native-share reports a cancellation whether or not the user chose an app, and
+ * only when they return: its chooser callback addresses a receiver that no manifest declares
+ * (https://github.com/react-native-share/react-native-share/issues/1059). React Native's `Share`
+ * has no callback. So the share counts as soon as the chooser covers the app.
  */
 function openAndroidChooser(text: string): Promise<'completed'> {
   return new Promise((resolve, reject) => {
