@@ -26,5 +26,17 @@ await writeFile(
   `export const limits = ${JSON.stringify(document['x-limits'], null, 2)} as const;\n`,
 );
 
+// Endpoints that the generator cannot write, such as infinite queries, are checked against these.
+const pathTypes = ['get', 'post', 'put', 'patch', 'delete'].map(method => {
+  const templates = Object.keys(document.paths)
+    .filter(path => method in document.paths[path])
+    .map(path => `\n    | \`${path.replace(/\{\w+\}/g, '${string}')}\``);
+  return `  ${method.toUpperCase()}:${templates.join('')};\n`;
+});
+await writeFile(
+  `${OUTPUT_DIRECTORY}/paths.ts`,
+  `export interface PathsByMethod {\n${pathTypes.join('')}}\n`,
+);
+
 // The app's previews run the code that composes what is sent.
 await copyFile('server/src/placeholders.ts', `${OUTPUT_DIRECTORY}/placeholders.ts`);

@@ -2,17 +2,23 @@ import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
 import axios, {isAxiosError} from 'axios';
 import {accessChanged, sessionEnded} from './actions';
 import type {AppEnvironment} from './environment';
+import type {PathsByMethod} from './generated/paths';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const ACCESS_PROBLEM_CODES = ['subscription_required', 'not_a_member', 'not_the_leader'];
 
-interface RequestArguments {
-  url: string;
-  method?: string;
+type Method = keyof PathsByMethod;
+
+/** A method and a path that the server's OpenAPI document has. The default method is GET. */
+type Route =
+  | {method?: undefined; url: PathsByMethod['GET']}
+  | {[Name in Method]: {method: Name; url: PathsByMethod[Name]}}[Method];
+
+type RequestArguments = Route & {
   body?: unknown;
   params?: Record<string, unknown>;
   headers?: Record<string, string | undefined>;
-}
+};
 
 export const networkError = {
   status: 0,

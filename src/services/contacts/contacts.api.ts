@@ -19,7 +19,7 @@ function storeContact(request: Promise<{data: ContactDetail}>): AppThunk<void> {
 }
 
 // A contact's name is on its shares and in the follow-up list, so every change refetches those.
-export const contactsApi = generatedApi
+const contactsApi = generatedApi
   .enhanceEndpoints({
     addTagTypes: ['Account', 'Shares', 'Suggestions'],
     endpoints: {

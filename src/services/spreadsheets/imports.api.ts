@@ -16,7 +16,10 @@ interface ImportRequest {
   options: ImportOptions;
 }
 
-const uploadOptions = {method: 'POST', headers: {'Content-Type': 'application/octet-stream'}};
+const uploadOptions = {
+  method: 'POST',
+  headers: {'Content-Type': 'application/octet-stream'},
+} as const;
 
 // The generated endpoints take a Blob, which React Native cannot create from bytes.
 const importsApi = generatedApi.injectEndpoints({

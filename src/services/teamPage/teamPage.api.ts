@@ -1,7 +1,10 @@
 import type {TeamPage} from '../generated/api';
 import {accountApi} from '../session/account.api';
 
-const uploadOptions = {method: 'PUT', headers: {'Content-Type': 'application/octet-stream'}};
+const uploadOptions = {
+  method: 'PUT',
+  headers: {'Content-Type': 'application/octet-stream'},
+} as const;
 
 const changesPage = {invalidatesTags: ['TeamPage' as const]};
 const changesAccount = {invalidatesTags: ['Account' as const]};

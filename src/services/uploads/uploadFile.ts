@@ -1,12 +1,14 @@
 import {Upload, type DetailedError} from 'tus-js-client';
 import {networkError} from '../baseApi';
 import type {Problem} from '../generated/api';
+import type {PathsByMethod} from '../generated/paths';
 import {hasProblemCode, isProblem} from '../problem';
 import {selectToken} from '../session/session.slice';
 import type {AppThunk} from '../state';
 import {mediaApi} from './media.api';
 
 export const CHUNK_BYTES = 4 * 1024 * 1024;
+const UPLOADS_PATH: PathsByMethod['POST'] = '/media';
 const RETRY_DELAYS_MS = [0, 1_000, 3_000, 5_000];
 /** XMLHttpRequest waits forever on a connection that has gone silent. */
 const IDLE_TIMEOUT_MS = 60_000;
@@ -71,8 +73,8 @@ export function uploadFile(request: UploadRequest): AppThunk<Promise<string>> {
         // Only `fileReader` receives this, although the library's types expect a Blob.
         {uri} as unknown as Blob,
         {
-          endpoint: `${apiBaseUrl}/media`,
-          uploadUrl: uploadId ? `${apiBaseUrl}/media/${uploadId}` : null,
+          endpoint: `${apiBaseUrl}${UPLOADS_PATH}`,
+          uploadUrl: uploadId ? `${apiBaseUrl}${UPLOADS_PATH}/${uploadId}` : null,
           headers: {Authorization: `Bearer ${selectToken(getState())}`},
           metadata: {uploadType, filename, ...(itemId && {itemId})},
           chunkSize: CHUNK_BYTES,

@@ -73,10 +73,7 @@ export function findDelimiter(text: string): string | undefined {
   const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT);
   const hasHeader = (delimiter: string): boolean =>
     findHeaderIndex(lines.map(line => line.split(delimiter, MAX_COLUMN_COUNT))) >= 0;
-  return (
-    DELIMITERS.find(hasHeader) ??
-    DELIMITERS.find(delimiter => isTable(lines, delimiter))
-  );
+  return DELIMITERS.find(hasHeader) ?? DELIMITERS.find(delimiter => isTable(lines, delimiter));
 }
 
 function createUnclosedQuoteError(rowNumber: number): Error {
