@@ -1,9 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {getStoredText} from '../../../test/support/createFakePlatform';
+import {createFakePlatform, getStoredText} from '../../../test/support/createFakePlatform';
 import {buildAccount, buildItem, buildLibrary} from '../../../test/support/fixtures';
 import {openCategory, openEditor} from '../../../test/support/itemEditor';
 import {fillField, pressLabel, pressText} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
+// A new item's unsaved text in the format of release 1.0.0. Never edit it.
+import version1Rows from '../../../test/vectors/unsavedTextRowsVersion1.json';
 
 function listSentIds(route) {
   return [...new Set(server.getRequests(route).map(({body}) => body.id))];
@@ -154,4 +156,18 @@ test('unsaved text is erased when the user is no longer on the team', async () =
   await changeAccount({team: null, membership: null, permissions: []});
 
   await waitFor(() => expect(getStoredText(platform)).not.toContain('My title'));
+});
+
+test('a new item that release 1.0.0 left unsaved is saved with its text', async () => {
+  const platform = createFakePlatform();
+  Object.entries(version1Rows).forEach(([key, row]) => platform.keyValueStorage.rows.set(key, row));
+  await openCategory(platform);
+  await pressLabel('New item');
+
+  await pressLabel('Save');
+
+  expect((await server.waitForRequest('POST /items')).body).toMatchObject({
+    title: 'My title',
+    versions: [{label: 'Version 1', body: 'Hello'}],
+  });
 });
