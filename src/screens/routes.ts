@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {CoachingGroup, Invite, InvitePreview} from '../services/generated/api';
 import type {ShareFilter} from '../services/shares/shares.api';
+import type {FileItemType} from './Library/itemTypes';
 
 export type LibraryStackRoutes = {
   Library: undefined;
@@ -51,7 +52,7 @@ export type RootStackRoutes = {
 
   MemberStats: {weekStart: string};
   ItemStats: {weekStart: string};
-  ItemRetention: {itemId: string; title: string; type: 'video' | 'pdf'; weekStart: string};
+  ItemRetention: {itemId: string; title: string; type: FileItemType; weekStart: string};
   CoachingGroup: {group: CoachingGroup};
   MemberDetail: {userId: string};
 

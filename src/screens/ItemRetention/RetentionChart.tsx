@@ -6,13 +6,14 @@ import {Text} from '../../components/Text';
 import type {ItemRetention} from '../../services/generated/api';
 import {createStyles} from '../../theme';
 import {formatNumber} from '../../utils/text';
-import {describeLargestDrop, retentionTexts, type RetentionType} from './describeRetention';
+import type {FileItemType} from '../Library/itemTypes';
+import {describeLargestDrop, retentionTexts} from './describeRetention';
 
 const COLUMN_WIDTH = {min: 24, max: 64};
 
 interface Props {
   retention: ItemRetention;
-  type: RetentionType;
+  type: FileItemType;
 }
 
 /** One bar for each tenth of a video or page of a PDF. A long PDF scrolls sideways. */

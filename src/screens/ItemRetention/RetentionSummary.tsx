@@ -6,13 +6,14 @@ import {Text} from '../../components/Text';
 import type {ItemRetention} from '../../services/generated/api';
 import {formatNumber} from '../../utils/text';
 import {itemTypes} from '../Library/itemTypes';
-import {retentionTexts, type RetentionType} from './describeRetention';
+import type {FileItemType} from '../Library/itemTypes';
+import {retentionTexts} from './describeRetention';
 
 interface Props {
   title: string;
   weekRange: string;
   retention: ItemRetention;
-  type: RetentionType;
+  type: FileItemType;
 }
 
 function Figure({count, label}: {count: number; label: string}): ReactElement {

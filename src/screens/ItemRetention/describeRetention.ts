@@ -1,7 +1,6 @@
 import type {ItemRetention} from '../../services/generated/api';
 import {formatNumber} from '../../utils/text';
-
-export type RetentionType = 'video' | 'pdf';
+import type {FileItemType} from '../Library/itemTypes';
 
 interface RetentionTexts {
   screenTitle: string;
@@ -19,7 +18,7 @@ interface RetentionTexts {
   getDropLocation(index: number): string;
 }
 
-export const retentionTexts: Record<RetentionType, RetentionTexts> = {
+export const retentionTexts: Record<FileItemType, RetentionTexts> = {
   video: {
     screenTitle: 'Watching',
     chartTitle: 'How much people watched',
@@ -50,7 +49,7 @@ export const retentionTexts: Record<RetentionType, RetentionTexts> = {
 /** Names the step that loses the most viewers. Undefined if no step loses any. */
 export function describeLargestDrop(
   {viewerCount, viewerCounts}: ItemRetention,
-  type: RetentionType,
+  type: FileItemType,
 ): string | undefined {
   const drops = viewerCounts.map(
     (count, index) => (viewerCounts[index - 1] ?? viewerCount) - count,

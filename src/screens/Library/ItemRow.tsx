@@ -71,7 +71,7 @@ export const ItemRow = memo(function ItemRowView({
   const fileState = useUploadState(item.id, 'item');
   const thumbnailState = useUploadState(item.id, 'thumbnail');
   const uploadState = fileState ?? thumbnailState;
-  const hasLargePicture = ['video', 'image'].includes(item.type) && !isTextLarge;
+  const hasLargePicture = itemTypes[item.type].hasLargePicture && !isTextLarge;
   // A large picture carries the duration itself.
   const typeText = hasLargePicture ? itemTypes[item.type].label : describeItemType(item);
   const address = item.url?.replace(/^https?:\/\/(www\.)?|\/$/g, '');

@@ -10,36 +10,49 @@ import {limits} from '../../services/generated/limits';
 import {formatCount} from '../../utils/text';
 import {formatDuration} from '../../utils/time';
 
+/** The types that have a single file, which a recipient watches or reads. */
+export type FileItemType = 'video' | 'pdf';
+
 export interface ItemFileDefinition {
   /** As in "Choose a video". */
   noun: string;
-  uploadKind: 'video' | 'pdf';
+  uploadKind: FileItemType;
   maxBytes: number;
 }
 
 interface ItemTypeDefinition extends IconAppearance {
   label: string;
+  /** Whether its row in a list shows a large picture instead of a small one. */
+  hasLargePicture: boolean;
   /** The item's single file. Null without one, and for an image, which has `pictures`. */
   file: ItemFileDefinition | null;
 }
 
 export const itemTypes: Record<ItemType, ItemTypeDefinition> = {
-  script: {label: 'Script', icon: MessageSquareText, tone: 'info', file: null},
+  script: {
+    label: 'Script',
+    hasLargePicture: false,
+    icon: MessageSquareText,
+    tone: 'info',
+    file: null,
+  },
   video: {
     label: 'Video',
+    hasLargePicture: true,
     icon: Play,
     tone: 'accent',
     file: {noun: 'video', uploadKind: 'video', maxBytes: limits.videoBytes},
   },
-  guide: {label: 'Guide', icon: BookOpen, tone: 'success', file: null},
+  guide: {label: 'Guide', hasLargePicture: false, icon: BookOpen, tone: 'success', file: null},
   pdf: {
     label: 'PDF',
+    hasLargePicture: false,
     icon: FileText,
     tone: 'danger',
     file: {noun: 'PDF', uploadKind: 'pdf', maxBytes: limits.pdfBytes},
   },
-  link: {label: 'Link', icon: Link, tone: 'warning', file: null},
-  image: {label: 'Photos', icon: Images, tone: 'success', file: null},
+  link: {label: 'Link', hasLargePicture: false, icon: Link, tone: 'warning', file: null},
+  image: {label: 'Photos', hasLargePicture: true, icon: Images, tone: 'success', file: null},
 };
 
 type DescribedItem = Pick<Item, 'type' | 'durationSec' | 'pageCount'>;

@@ -47,9 +47,10 @@ export const ItemStatsRow = memo(function ItemStatsRowView({
   const colors = useColors();
   const {icon, tone} = item.type ? itemTypes[item.type] : REMOVED_APPEARANCE;
   const navigation = useNavigation();
-  const {itemId, title, type} = item;
+  const {itemId, title} = item;
+  const type = item.type && itemTypes[item.type].file?.uploadKind;
   const openChart =
-    itemId && (type === 'video' || type === 'pdf')
+    itemId && type
       ? () => navigation.navigate('ItemRetention', {itemId, title, type, weekStart})
       : undefined;
   const Container = openChart ? Touchable : View;
