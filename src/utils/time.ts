@@ -19,6 +19,11 @@ export function formatDay(time: string, now: number): string {
   });
 }
 
+/** For a day or a time inside a sentence. The names of weekdays and months keep their capital. */
+export function lowerCaseRelativeTime(text: string): string {
+  return /^(Just now|Yesterday|Today|Tomorrow)$/.test(text) ? text.toLowerCase() : text;
+}
+
 export function formatClockTime(time: string): string {
   return moment(time).format('LT');
 }

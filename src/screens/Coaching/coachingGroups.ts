@@ -4,7 +4,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type {IconAppearance} from '../../components/IconTile';
 import type {CoachingGroup} from '../../services/generated/api';
-import {formatDay} from '../../utils/time';
+import {formatDay, lowerCaseRelativeTime} from '../../utils/time';
 
 interface GroupDefinition extends IconAppearance {
   title: string;
@@ -49,11 +49,8 @@ export const coachingGroups: Record<CoachingGroup, GroupDefinition> = {
   },
 };
 
-/** "today", "yesterday", "Monday" or "Jan 4", for the middle of a sentence. */
-export function formatDayInSentence(time: string, now: number): string {
-  return formatDay(time, now).replace(/^(Today|Yesterday)$/, day => day.toLowerCase());
-}
-
 export function describeLastShare(lastSharedAt: string | null, now: number): string {
-  return lastSharedAt ? `Last shared ${formatDayInSentence(lastSharedAt, now)}` : 'No shares yet';
+  return lastSharedAt
+    ? `Last shared ${lowerCaseRelativeTime(formatDay(lastSharedAt, now))}`
+    : 'No shares yet';
 }

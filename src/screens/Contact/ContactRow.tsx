@@ -4,7 +4,8 @@ import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import type {Contact} from '../../services/generated/api';
 import {useIsTextLarge} from '../../theme';
-import {describeContact, formatReminderDate, lowerCaseRelativeDay} from './describeContact';
+import {lowerCaseRelativeTime} from '../../utils/time';
+import {describeContact, formatReminderDate} from './describeContact';
 
 interface Props {
   contact: Contact;
@@ -23,7 +24,7 @@ export function ContactRow({contact, now, onPress}: Props): ReactElement {
       trailing={
         reminderDate ? (
           <Badge
-            label={`Due ${lowerCaseRelativeDay(formatReminderDate(reminderDate, now))}`}
+            label={`Due ${lowerCaseRelativeTime(formatReminderDate(reminderDate, now))}`}
             tone="warning"
           />
         ) : undefined

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type {ChatApp, ContactSummary} from '../../services/generated/api';
-import {formatClockTime, formatDay} from '../../utils/time';
+import {formatClockTime, formatDay, lowerCaseRelativeTime} from '../../utils/time';
 
 export const chatAppNames: Record<ChatApp, string> = {
   whatsapp: 'WhatsApp',
@@ -9,11 +9,6 @@ export const chatAppNames: Record<ChatApp, string> = {
   messenger: 'Messenger',
   email: 'Email',
 };
-
-/** For a day inside a sentence. The names of weekdays and months keep their capital. */
-export function lowerCaseRelativeDay(day: string): string {
-  return day.replace(/^(Yesterday|Today|Tomorrow)$/, text => text.toLowerCase());
-}
 
 /** What tells the contact from another with its name: the label, or else when it was last sent to. */
 export function describeDistinction(contact: ContactSummary, now: number): string {
@@ -25,7 +20,7 @@ export function describeDistinction(contact: ContactSummary, now: number): strin
 /** "from yoga · Last sent Friday". */
 export function describeContact(contact: ContactSummary, now: number): string {
   const day = formatDay(contact.lastSharedAt ?? contact.createdAt, now);
-  const activity = `${contact.lastSharedAt ? 'Last sent' : 'Added'} ${lowerCaseRelativeDay(day)}`;
+  const activity = `${contact.lastSharedAt ? 'Last sent' : 'Added'} ${lowerCaseRelativeTime(day)}`;
   return contact.label ? `${contact.label} · ${activity}` : activity;
 }
 

@@ -6,13 +6,13 @@ import {Card} from '../../components/Card';
 import {RowsCard} from '../../components/RowsCard';
 import {SettingsRow} from '../../components/SettingsRow';
 import type {Share} from '../../services/generated/api';
-import {formatTimeAgo} from '../../utils/time';
+import {formatTimeAgo, lowerCaseRelativeTime} from '../../utils/time';
 import {getItemTitle, ShareRow} from '../Shares/ShareRow';
 
 /** "Opened 5 min ago", "Opened yesterday", "Opened Friday". */
 function describeOpen(share: Share, now: number): string {
   const timeAgo = formatTimeAgo(share.lastOpenedAt ?? share.createdAt, now);
-  return `Opened ${timeAgo.replace(/^(Just now|Yesterday)$/, text => text.toLowerCase())}`;
+  return `Opened ${lowerCaseRelativeTime(timeAgo)}`;
 }
 
 interface Props {

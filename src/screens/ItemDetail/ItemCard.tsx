@@ -7,7 +7,7 @@ import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
 import type {Item, Version} from '../../services/generated/api';
 import {useIsTextLarge} from '../../theme';
-import {formatDay} from '../../utils/time';
+import {formatDay, lowerCaseRelativeTime} from '../../utils/time';
 import {hasPoster, ItemPoster} from '../ItemPreview/ItemPoster';
 import {describeItemType, itemTypes} from '../Library/itemTypes';
 import {usePlaceholderValues} from '../MemberFields/usePlaceholderValues';
@@ -32,9 +32,7 @@ export function ItemCard({
 }: Props): ReactElement {
   const isTextLarge = useIsTextLarge();
   const values = usePlaceholderValues(recipientName);
-  const updatedDay = formatDay(item.updatedAt, useNow()).replace(/Today|Yesterday/, day =>
-    day.toLowerCase(),
-  );
+  const updatedDay = lowerCaseRelativeTime(formatDay(item.updatedAt, useNow()));
   return (
     <Card>
       <ItemPoster item={item} />

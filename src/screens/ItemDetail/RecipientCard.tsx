@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {FormTextField} from '../../components/TextField';
 import {useNow} from '../../hooks/useNow';
 import {useGetLastShareQuery} from '../../services/suggestions/suggestions.api';
-import {formatDay} from '../../utils/time';
+import {formatDay, lowerCaseRelativeTime} from '../../utils/time';
 import {ContactChips} from '../Contact/ContactChips';
 import type {ContactChoice} from '../Contact/useContactChoice';
 
@@ -26,7 +26,8 @@ function LastShareNote({itemId, choice: {contact}}: Props): ReactElement | null 
     return null;
   }
   const day = formatDay(lastShare.createdAt, now);
-  const dayPhrase = /Today|Yesterday/.test(day) ? day.toLowerCase() : `on ${day}`;
+  const relativeDay = lowerCaseRelativeTime(day);
+  const dayPhrase = relativeDay === day ? `on ${day}` : relativeDay;
   return <Banner tone="info" icon={Clock} message={`You sent ${contact.name} this ${dayPhrase}`} />;
 }
 

@@ -1,35 +1,19 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Check from 'lucide-react-native/icons/check';
-import Eye from 'lucide-react-native/icons/eye';
-import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
-import Play from 'lucide-react-native/icons/play';
-import Send from 'lucide-react-native/icons/send';
-import Trophy from 'lucide-react-native/icons/trophy';
 import moment from 'moment';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Timeline from 'react-native-timeline-flatlist';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {IconTile, type IconAppearance} from '../../components/IconTile';
+import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {metrics, useColors, useIsTextLarge} from '../../theme';
 import {formatClockTime, formatDay, formatTimeAgo} from '../../utils/time';
+import {timelineAppearances} from './timelineAppearances';
 import type {TimelineEntry} from './timelineEntries';
 
 const COLLAPSED_ENTRY_COUNT = 6;
 const ICON_SIZE = 32;
-
-const appearanceByKind: Record<TimelineEntry['kind'], IconAppearance> = {
-  sent: {icon: Send, tone: 'neutral'},
-  opened: {icon: Eye, tone: 'info'},
-  watched: {icon: Play, tone: 'accent'},
-  read: {icon: BookOpen, tone: 'accent'},
-  clicked: {icon: MousePointerClick, tone: 'success'},
-  followedUp: {icon: Check, tone: 'warning'},
-  converted: {icon: Trophy, tone: 'success'},
-};
 
 /** "5 min ago" within the hour, "8:02 AM" earlier today, otherwise "Friday, 8:02 AM". */
 function formatEntryTime(time: string, now: number): string {
@@ -68,7 +52,7 @@ function renderEntry(row: RowData): ReactElement {
 function renderCircle({kind}: RowData): ReactElement {
   return (
     <View style={styles.circle}>
-      <IconTile {...appearanceByKind[kind]} size={ICON_SIZE} round />
+      <IconTile {...timelineAppearances[kind]} size={ICON_SIZE} round />
     </View>
   );
 }

@@ -1,9 +1,12 @@
-import type {ShareDetail} from '../../services/generated/api';
+import type {
+  ShareDetail,
+  TimelineEntry as ContactTimelineEntry,
+} from '../../services/generated/api';
 import {formatCount} from '../../utils/text';
 import {formatPagesRead} from '../Shares/formatPagesRead';
 
 export interface TimelineEntry {
-  kind: 'sent' | 'opened' | 'watched' | 'read' | 'clicked' | 'followedUp' | 'converted';
+  kind: ContactTimelineEntry['kind'];
   title: string;
   time: string;
   /** Set on a single open, which the user can remove. */
@@ -51,7 +54,7 @@ export function listTimelineEntries(share: ShareDetail): TimelineEntry[] {
     entries.push({kind: 'converted', title: 'Converted', time: share.convertedAt});
   }
   if (share.followedUpAt) {
-    entries.push({kind: 'followedUp', title: 'You followed up', time: share.followedUpAt});
+    entries.push({kind: 'followed_up', title: 'You followed up', time: share.followedUpAt});
   }
   for (const {label, clickedAt} of share.clicks) {
     entries.push({kind: 'clicked', title: `Tapped ${label}`, time: clickedAt});
