@@ -46,7 +46,9 @@ export function findPreselectedContact<Contact extends MatchableContact>(
   now: number,
 ): Contact | undefined {
   const latestTime = Math.max(...contacts.map(getLastShareTime));
-  const latest = contacts.find(contact => getLastShareTime(contact) === latestTime);
+  const latestContact = contacts.find(contact => getLastShareTime(contact) === latestTime);
   const isRecent = now - latestTime < PRESELECTION_WINDOW_MS;
-  return latest && isRecent && isSameName(latest.name, typedName) ? latest : undefined;
+  return latestContact && isRecent && isSameName(latestContact.name, typedName)
+    ? latestContact
+    : undefined;
 }

@@ -64,7 +64,7 @@ const orderButton: StoredButton = {
   url: '{shop_link}',
 };
 
-const demoTaps = [
+const demoClicks = [
   {kind: 'button', buttonId: orderButton.id, label: orderButton.label},
   {kind: 'interest', label: "I'm interested"},
   {kind: 'message', label: 'Message'},
@@ -97,8 +97,8 @@ async function storeDrawing(
   return key;
 }
 
-/** Taps the user's latest open, and every third of the older ones that were dealt with. */
-async function insertTaps(database: Database, userId: string): Promise<void> {
+/** Adds a click to the user's latest open, and every third of the older ones that were dealt with. */
+async function insertClicks(database: Database, userId: string): Promise<void> {
   const openedShares = await database
     .select()
     .from(shares)
@@ -108,18 +108,18 @@ async function insertTaps(database: Database, userId: string): Promise<void> {
   const settledShares = olderShares.filter(
     ({lastOpenedAt, followedUpAt}) => lastOpenedAt && followedUpAt && followedUpAt > lastOpenedAt,
   );
-  const tappedShares = [latestShare, ...settledShares.filter((_share, index) => index % 3 === 0)];
-  for (const [index, share] of tappedShares.entries()) {
-    const tap = demoTaps[index % demoTaps.length];
-    if (share?.lastOpenedAt && tap) {
+  const clickedShares = [latestShare, ...settledShares.filter((_share, index) => index % 3 === 0)];
+  for (const [index, share] of clickedShares.entries()) {
+    const click = demoClicks[index % demoClicks.length];
+    if (share?.lastOpenedAt && click) {
       const clickedAt = new Date(share.lastOpenedAt.getTime() + 20_000);
-      await database.insert(clicks).values({...tap, shareId: share.id, clickedAt});
+      await database.insert(clicks).values({...click, shareId: share.id, clickedAt});
       await database.update(shares).set({lastClickedAt: clickedAt}).where(eq(shares.id, share.id));
     }
   }
 }
 
-/** Gives the team a color, a logo and a button, and most members a photo, a chat and some taps. */
+/** Gives the team a color, a logo and a button, and most members a photo, a chat and some clicks. */
 export async function createDemoPages(dependencies: Dependencies, teamId: string): Promise<void> {
   const {database} = dependencies;
   const logoKey = await storeDrawing(dependencies, teamId, 'logo.png', LOGO);
@@ -133,6 +133,6 @@ export async function createDemoPages(dependencies: Dependencies, teamId: string
       .update(users)
       .set({photoKey, contactMethod: {app: 'email', handle: email}})
       .where(eq(users.id, user.id));
-    await insertTaps(database, user.id);
+    await insertClicks(database, user.id);
   }
 }

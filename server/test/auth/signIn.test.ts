@@ -16,7 +16,7 @@ import {
 
 // Documentation addresses. They appear only in headers.
 const OWNER_ADDRESS = '203.0.113.7';
-const STRANGER_ADDRESS = '203.0.113.8';
+const OTHER_ADDRESS = '203.0.113.8';
 
 function postFromAddress(path, address = OWNER_ADDRESS) {
   return anonymousClient.post(path).set('X-Forwarded-For', address);
@@ -39,7 +39,7 @@ async function submitWrongCodes(email, code, attemptCount, address) {
 }
 
 /** Makes five wrong attempts at each of four codes. */
-async function guessFromNetwork(email, address) {
+async function exhaustWrongCodeLimit(email, address) {
   for (let index = 0; index < 4; index++) {
     await submitWrongCodes(email, await requestCode(email, address), 5, address);
   }
@@ -174,7 +174,7 @@ describe('sign-in limits', () => {
 
   test('20 wrong attempts in a day block a fresh code too', async () => {
     const email = generateEmail();
-    await guessFromNetwork(email, OWNER_ADDRESS);
+    await exhaustWrongCodeLimit(email, OWNER_ADDRESS);
     expect((await verifyCode(email, await requestCode(email))).status).toBe(429);
   });
 
@@ -186,15 +186,15 @@ describe('sign-in limits', () => {
 
   test('a stranger who used up their limits does not keep the owner out', async () => {
     const email = generateEmail();
-    await guessFromNetwork(email, STRANGER_ADDRESS);
-    await requestCode(email, STRANGER_ADDRESS);
+    await exhaustWrongCodeLimit(email, OTHER_ADDRESS);
+    await requestCode(email, OTHER_ADDRESS);
     expect((await verifyCode(email, await requestCode(email))).status).toBe(200);
   });
 
   test("a stranger's wrong attempts leave the owner's code working", async () => {
     const email = generateEmail();
     const code = await requestCode(email);
-    await submitWrongCodes(email, code, 60, STRANGER_ADDRESS);
+    await submitWrongCodes(email, code, 60, OTHER_ADDRESS);
     expect((await verifyCode(email, code)).status).toBe(200);
   });
 
@@ -242,22 +242,22 @@ describe('a retry after a lost reply', () => {
 });
 
 describe('an unused session', () => {
-  function ageSessions({userId}, dayCount) {
+  function backdateSessions({userId}, dayCount) {
     const lastUsedAt = sql`${sessions.lastUsedAt} - make_interval(days => ${dayCount})`;
     return database.update(sessions).set({lastUsedAt}).where(eq(sessions.userId, userId));
   }
 
   test('stops working after a year', async () => {
     const user = await createUser();
-    await ageSessions(user, 367);
+    await backdateSessions(user, 367);
     expect((await user.client.get('/me')).status).toBe(401);
   });
 
   test('lasts another year from its next use', async () => {
     const user = await createUser();
-    await ageSessions(user, 300);
+    await backdateSessions(user, 300);
     await user.client.get('/me');
-    await ageSessions(user, 300);
+    await backdateSessions(user, 300);
     expect((await user.client.get('/me')).status).toBe(200);
   });
 });

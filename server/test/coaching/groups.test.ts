@@ -46,14 +46,14 @@ function getTime(ageDays) {
 
 async function storeMember(leader, otherTeam, description) {
   const member = await createMember(leader);
-  const toEntries = (ages, kind) => ages.map(days => ({at: getTime(days), kind}));
+  const buildEntries = (ages, kind) => ages.map(days => ({at: getTime(days), kind}));
   await insertActivities(member, [
-    ...toEntries(description.shareAges, 'share'),
-    ...toEntries(description.conversionAges, 'conversion'),
+    ...buildEntries(description.shareAges, 'share'),
+    ...buildEntries(description.conversionAges, 'conversion'),
   ]);
   await insertActivities({...member, team: otherTeam}, [
-    ...toEntries(description.otherTeamAges, 'share'),
-    ...toEntries(description.otherTeamAges, 'conversion'),
+    ...buildEntries(description.otherTeamAges, 'share'),
+    ...buildEntries(description.otherTeamAges, 'conversion'),
   ]);
   await database
     .update(memberships)

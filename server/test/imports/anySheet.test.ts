@@ -94,7 +94,7 @@ describe('unknown columns', () => {
     ['a space after each comma', ROWS.replace(/,(?! )/g, ', '), false],
     ['unknown names', `Bucket,Situation,What I say\n${ROWS}`, true],
     ['an unknown message column', `Category,Title,What I say\n${ROWS}`, true],
-    ['rival names', `Category,Script,Message\n${ROWS}`, true],
+    ['ambiguous names', `Category,Script,Message\n${ROWS}`, true],
   ])(
     'with %s, the preview shows the first rows and a suggestion',
     async (_name, content, hasHeader) => {

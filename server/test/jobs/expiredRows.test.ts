@@ -14,26 +14,26 @@ test.each([
 ])('a push message of %i days ago leaves %i rows', async (dayCount, expectedCount) => {
   const leader = await createLeader();
   await openLink(await createShare(leader, await createItem(leader)));
-  const isOwn = eq(pushMessages.userId, leader.userId);
+  const userFilter = eq(pushMessages.userId, leader.userId);
   await database
     .update(pushMessages)
     .set({createdAt: getDaysAgo(dayCount)})
-    .where(isOwn);
+    .where(userFilter);
   await deleteExpiredRows(dependencies);
-  expect(await database.$count(pushMessages, isOwn)).toBe(expectedCount);
+  expect(await database.$count(pushMessages, userFilter)).toBe(expectedCount);
 });
 
 test.each([
   [300, 1],
   [367, 0],
 ])('a session last used %i days ago leaves %i rows', async (dayCount, expectedCount) => {
-  const isOwn = eq(sessions.userId, (await createUser()).userId);
+  const userFilter = eq(sessions.userId, (await createUser()).userId);
   await database
     .update(sessions)
     .set({lastUsedAt: getDaysAgo(dayCount)})
-    .where(isOwn);
+    .where(userFilter);
   await deleteExpiredRows(dependencies);
-  expect(await database.$count(sessions, isOwn)).toBe(expectedCount);
+  expect(await database.$count(sessions, userFilter)).toBe(expectedCount);
 });
 
 test.each([

@@ -80,10 +80,10 @@ test('a deleted item leaves the checklist', async () => {
 });
 
 test('a refused list changes nothing', async () => {
-  const tooMany = await Promise.all(
+  const excessItems = await Promise.all(
     Array.from({length: limits.playbookItems + 1}, () => createItem(leader)),
   );
-  await setItems(tooMany).expect(400);
+  await setItems(excessItems).expect(400);
   await setItems([item, item]).expect(400);
   await setItems([await createItem(leader, {type: 'video'})]).expect(404);
   expect((await getPlaybook()).steps[0].itemId).toBe(item.id);

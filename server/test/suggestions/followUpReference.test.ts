@@ -23,8 +23,8 @@ import {database} from '../support/testServer.ts';
 const TIME_STEP = 1e-4;
 const NEVER = -Infinity;
 
-const latest = (rows, key) => Math.max(NEVER, ...rows.map(row => row[key]));
-const sum = (rows, key) => rows.reduce((total, row) => total + row[key], 0);
+const getMaximum = (rows, key) => Math.max(NEVER, ...rows.map(row => row[key]));
+const getSum = (rows, key) => rows.reduce((total, row) => total + row[key], 0);
 const isFlagged = share => share.openCount > 0 && !share.isFollowedUp && !share.isClearedBySale;
 
 /** The person's first reason, and its sort key: a smaller key comes first. */
@@ -33,7 +33,7 @@ function findExpectedRow(person, now) {
     share => share.clickedAt > Math.max(now - 30, person.answeredAt, person.dismissedAt),
   );
   if (clicked.length > 0) {
-    return {kind: 'clicked', key: [0, -latest(clicked, 'clickedAt')]};
+    return {kind: 'clicked', key: [0, -getMaximum(clicked, 'clickedAt')]};
   }
   if (person.reminder && person.reminder.day <= Math.floor(now)) {
     return {kind: 'reminder', key: [1, -person.reminder.day, -person.reminder.setAt]};
@@ -42,14 +42,14 @@ function findExpectedRow(person, now) {
     share => isFlagged(share) && share.openedAt > Math.max(now - 14, person.dismissedAt),
   );
   if (opened.length > 0) {
-    const engagement = [latest(opened, 'watchPct'), sum(opened, 'openCount')];
+    const engagement = [getMaximum(opened, 'watchPct'), getSum(opened, 'openCount')];
     return {
       kind: 'opened',
-      key: [2, ...engagement.map(value => -value), -latest(opened, 'openedAt')],
+      key: [2, ...engagement.map(value => -value), -getMaximum(opened, 'openedAt')],
     };
   }
   const newest = person.shares.at(-1);
-  const changedAt = Math.max(latest(person.shares, 'openedAt'), person.changedAt);
+  const changedAt = Math.max(getMaximum(person.shares, 'openedAt'), person.changedAt);
   const wasSuggested = person.shares.some(
     share => share.openCount === 0 && (share.isFollowedUp || share.isDismissed),
   );

@@ -46,19 +46,19 @@ export function setReminder(user, contactId, reminderDate) {
 
 /** Moves the user's whole history `dayCount` days into the past. */
 export async function advanceDays({userId}, dayCount) {
-  const shift = (...columns) =>
+  const subtractDays = (...columns) =>
     sql.raw(columns.map(name => `${name} = ${name} - interval '${dayCount} days'`).join());
   await database.execute(sql`
     with moved_shares as (
-      update shares set ${shift('created_at', 'first_opened_at', 'last_opened_at', 'last_clicked_at', 'followed_up_at', 'converted_at', 'dismissed_at', 'pushed_at')}
+      update shares set ${subtractDays('created_at', 'first_opened_at', 'last_opened_at', 'last_clicked_at', 'followed_up_at', 'converted_at', 'dismissed_at', 'pushed_at')}
       where user_id = ${userId} returning id
     ), moved_clicks as (
-      update clicks set ${shift('clicked_at')} where share_id in (select id from moved_shares)
+      update clicks set ${subtractDays('clicked_at')} where share_id in (select id from moved_shares)
     ), moved_activities as (
-      update activities set ${shift('at')} where user_id = ${userId}
+      update activities set ${subtractDays('at')} where user_id = ${userId}
     ), moved_pushes as (
-      update push_messages set ${shift('created_at')} where user_id = ${userId}
+      update push_messages set ${subtractDays('created_at')} where user_id = ${userId}
     )
-    update contacts set ${shift('last_shared_at', 'reminder_date', 'reminder_set_at')}
+    update contacts set ${subtractDays('last_shared_at', 'reminder_date', 'reminder_set_at')}
     where user_id = ${userId}`);
 }

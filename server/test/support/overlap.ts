@@ -14,13 +14,13 @@ export async function runOverlapping(team, firstRequest, secondRequest) {
     await vi.waitUntil(async () => (await countBlockedQueries()) > 0, 20_000);
 
     // The second request waits either in the process's queue or for the team's row.
-    const queueing = vi.spyOn(teamTransactions, 'runTeamTransaction');
+    const transactionSpy = vi.spyOn(teamTransactions, 'runTeamTransaction');
     responses.push(Promise.resolve(secondRequest));
     await vi.waitUntil(
-      async () => queueing.mock.calls.length > 0 || (await countBlockedQueries()) > 1,
+      async () => transactionSpy.mock.calls.length > 0 || (await countBlockedQueries()) > 1,
       20_000,
     );
-    queueing.mockRestore();
+    transactionSpy.mockRestore();
   });
   return (await Promise.all(responses)).map(response => response.status);
 }

@@ -85,7 +85,7 @@ describe("a tap within an hour of the open's push", () => {
     await postClick(share, {kind: 'message'});
   });
 
-  function endHour() {
+  function expirePushInterval() {
     const pushedAt = sql`${shares.pushedAt} - interval '1 hour'`;
     return database.update(shares).set({pushedAt}).where(eq(shares.id, share.id));
   }
@@ -104,13 +104,13 @@ describe("a tap within an hour of the open's push", () => {
   });
 
   test('pushes when the hour ends', async () => {
-    await endHour();
+    await expirePushInterval();
     await runPushClickJob(dependencies, {shareId: share.id});
     expect(await listPushTitles()).toEqual(['Dana tapped Message']);
   });
 
   test('keeps its turn when another open comes first', async () => {
-    await endHour();
+    await expirePushInterval();
     await openLink(share);
     await runPushClickJob(dependencies, {shareId: share.id});
     expect(await listPushTitles()).toEqual(['Dana tapped Message']);

@@ -26,7 +26,7 @@ interface Props {
 
 export function TeamWeek({stats, onInvite, onOpenMembers, onOpenItems}: Props): ReactElement {
   const {days, today, totals, members, items} = stats;
-  const isAlone = stats.activeMemberCount === 1;
+  const isOnlyMember = stats.activeMemberCount === 1;
   return (
     <>
       {hasActivity(totals) ? (
@@ -36,11 +36,11 @@ export function TeamWeek({stats, onInvite, onOpenMembers, onOpenItems}: Props): 
           icon={Users}
           title={describeEmptyWeek(stats)}
           message={
-            isAlone
+            isOnlyMember
               ? 'Invite your team and point them to something worth sharing. Their results show up here.'
               : "Your team's shares, follow-ups and conversions show up here, day by day."
           }>
-          {isAlone && <Button label="Invite members" onPress={onInvite} />}
+          {isOnlyMember && <Button label="Invite members" onPress={onInvite} />}
         </EmptyState>
       )}
       {members.length > 0 && (

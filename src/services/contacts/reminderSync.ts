@@ -33,13 +33,16 @@ async function scheduleReminders(
   const wasScheduled = (reminder: Reminder): boolean =>
     previousDates[reminder.contactId] === reminder.reminderDate;
   const now = Date.now();
-  const due = reminders.filter(reminder => getReminderTime(reminder) <= now);
-  const upcoming = reminders.slice(due.length, due.length + MAX_SCHEDULED_COUNT);
+  const dueReminders = reminders.filter(reminder => getReminderTime(reminder) <= now);
+  const upcomingReminders = reminders.slice(
+    dueReminders.length,
+    dueReminders.length + MAX_SCHEDULED_COUNT,
+  );
   // One that was set in the keyboard may be due before the app runs. It is shown late.
-  const missed = due.filter(
+  const missedReminders = dueReminders.filter(
     reminder => !wasScheduled(reminder) && moment(reminder.reminderDate).isSame(now, 'day'),
   );
-  const current = [...due.filter(wasScheduled), ...missed, ...upcoming];
+  const current = [...dueReminders.filter(wasScheduled), ...missedReminders, ...upcomingReminders];
 
   const unchangedIds = current.filter(wasScheduled).map(reminder => reminder.contactId);
   for (const contactId of Object.keys(previousDates)) {
@@ -50,7 +53,7 @@ async function scheduleReminders(
   const dates = Object.fromEntries(current.map(row => [row.contactId, row.reminderDate]));
   await keyValueStorage.setItem(SCHEDULED_DATES_KEY, JSON.stringify(dates));
   // Scheduling again replaces a notification, which applies a new name or time zone.
-  for (const reminder of [...missed, ...upcoming]) {
+  for (const reminder of [...missedReminders, ...upcomingReminders]) {
     await notifications.scheduleReminder({
       contactId: reminder.contactId,
       title: `Follow up with ${reminder.name}`,

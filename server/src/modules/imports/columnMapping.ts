@@ -7,7 +7,7 @@ import type {Cell} from './sheet.ts';
 /** The header may follow a title or notes, but must be within this many rows of the top. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
 /** Columns after these are ignored, unless the header names them. */
-export const MAX_SHOWN_COLUMN_COUNT = 30;
+const MAX_SHOWN_COLUMN_COUNT = 30;
 const MAX_COLUMN_NAME_LENGTH = 30;
 
 export interface ColumnMapping {
@@ -35,24 +35,28 @@ export function findHeaderIndex(rows: Cell[][]): number {
   return index >= 0 ? index : namedColumns.findIndex(names => names.size > 1);
 }
 
-/** Of several cells that name one column, the standard name wins, or else the first. */
-function mapHeader(header: Cell[]): {roles: ColumnRole[]; hasRivalNames: boolean} {
+/** Of several cells that name one column, the standard name is used, or else the first. */
+function mapHeader(header: Cell[]): {roles: ColumnRole[]; hasAmbiguousNames: boolean} {
   const roles = header.map((): ColumnRole => 'ignore');
   const names = header.flatMap((cell, index) => {
     const name = parseHeaderCell(cell);
     return name ? {...name, index} : [];
   });
-  let hasRivalNames = false;
-  for (const rivals of groupBy(names, name => name.column).values()) {
-    const standardName = rivals.find(
+  let hasAmbiguousNames = false;
+  for (const candidates of groupBy(names, name => name.column).values()) {
+    const standardName = candidates.find(
       ({column, keyword}) => keyword === normalizeKeyword(columnHeaders[column]),
     );
-    const winners = rivals.filter(name => name.keyword === (standardName ?? rivals[0])?.keyword);
-    const usedNames = winners.filter((name, index) => index === 0 || name.column === 'message');
+    const preferredNames = candidates.filter(
+      name => name.keyword === (standardName ?? candidates[0])?.keyword,
+    );
+    const usedNames = preferredNames.filter(
+      (name, index) => index === 0 || name.column === 'message',
+    );
     usedNames.forEach(({column, index}) => (roles[index] = column));
-    hasRivalNames ||= usedNames.length < (standardName ? winners : rivals).length;
+    hasAmbiguousNames ||= usedNames.length < (standardName ? preferredNames : candidates).length;
   }
-  return {roles, hasRivalNames};
+  return {roles, hasAmbiguousNames};
 }
 
 /** The indexes of the columns that have text but no role, with the length of that text. */
@@ -104,7 +108,7 @@ export function detectMapping(rows: Cell[][]): ColumnMapping {
   const hasHeader = headerIndex >= 0 || (laterRows.length > 0 && firstRow.every(isColumnName));
   const dataRows = hasHeader ? laterRows : [firstRow, ...laterRows];
 
-  const {roles: namedRoles, hasRivalNames} = mapHeader(hasHeader ? firstRow : []);
+  const {roles: namedRoles, hasAmbiguousNames} = mapHeader(hasHeader ? firstRow : []);
   const columnCount = Math.max(
     Math.min(firstRow.length, MAX_SHOWN_COLUMN_COUNT),
     namedRoles.findLastIndex(role => role !== 'ignore') + 1,
@@ -112,7 +116,7 @@ export function detectMapping(rows: Cell[][]): ColumnMapping {
   const roles = Array.from({length: columnCount}, (_, index) => namedRoles[index] ?? 'ignore');
   const isCertain =
     hasContentColumn(roles) &&
-    !hasRivalNames &&
+    !hasAmbiguousNames &&
     (roles.includes('title') || listUnusedColumns(dataRows, roles).length === 0);
   return {
     firstRowIndex,

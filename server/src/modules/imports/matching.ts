@@ -10,7 +10,7 @@ export function getTextKey(text: string | null, fieldKeys: string[]): string {
   return normalizePlaceholders(convertCellToText(text), fieldKeys).replaceAll('\u00A0', ' ');
 }
 
-export function getTitleKey(categoryName: string, title: string): string {
+function getTitleKey(categoryName: string, title: string): string {
   return [categoryName, title].map(name => getNameKey(getTextKey(name, []))).join('\n');
 }
 

@@ -1,3 +1,4 @@
+import {itemTypes} from '../../itemTypes.ts';
 import {limits} from '../../limits.ts';
 import {normalizeUrlTemplate} from '../../linkUrl.ts';
 import {getNameKey} from '../library/nameKey.ts';
@@ -54,9 +55,10 @@ function findLibraryConflict(
     item.type === inferType(values) &&
     hasSameUrl &&
     getTextKey(item.guideBody, fieldKeys) === getTextKey(values.guideText, fieldKeys);
+  const {hasFiles, noun} = itemTypes[item.type];
   return isCompatible
     ? undefined
-    : `Your library has a different ${item.type === 'pdf' ? 'PDF' : item.type} with this title. Edit it there, or give this row its own title.`;
+    : `Your library has a different ${hasFiles ? noun : item.type} with this title. Edit it there, or give this row its own title.`;
 }
 
 function hasLabel(versions: {label: string}[], label: string): boolean {
@@ -82,8 +84,10 @@ function findVersionProblem(
 /** Names each unnamed version by its position, or by the next number that is free. */
 function generateLabels(versions: VersionText[]): void {
   for (const [index, version] of versions.entries()) {
-    for (let number = index + 1; !version.label; number += 1) {
-      version.label = hasLabel(versions, `Version ${number}`) ? '' : `Version ${number}`;
+    for (let versionNumber = index + 1; !version.label; versionNumber += 1) {
+      version.label = hasLabel(versions, `Version ${versionNumber}`)
+        ? ''
+        : `Version ${versionNumber}`;
     }
   }
 }
@@ -114,8 +118,8 @@ export function planItem(
   }
 
   function addVersion(version: VersionText): string | undefined {
-    const twins = listVersionsWithBody(addedVersions, version.body);
-    if (version.label ? hasLabel(twins, version.label) : twins.length > 0) {
+    const equalVersions = listVersionsWithBody(addedVersions, version.body);
+    if (version.label ? hasLabel(equalVersions, version.label) : equalVersions.length > 0) {
       return undefined;
     }
     const problem = findVersionProblem(version, storedVersions, addedVersions);
@@ -132,8 +136,9 @@ export function planItem(
     if (conflict) {
       return problem ?? conflict;
     }
-    const twins = listVersionsWithBody(storedVersions, values.message);
-    const storedVersion = twins.find(({label}) => label === values.version) ?? twins[0];
+    const equalVersions = listVersionsWithBody(storedVersions, values.message);
+    const storedVersion =
+      equalVersions.find(({label}) => label === values.version) ?? equalVersions[0];
     if (storedVersion) {
       listedVersions.add(storedVersion);
     }

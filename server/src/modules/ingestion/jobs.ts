@@ -28,7 +28,11 @@ const publishedFileSchema = z.object({
   isUpgrade: z.boolean(),
 });
 
-function publishProgress({publisher}: Dependencies, upload: UploadRow, fraction: number): void {
+function publishConversionProgress(
+  {publisher}: Dependencies,
+  upload: UploadRow,
+  fraction: number,
+): void {
   if (Number.isFinite(fraction)) {
     publisher.publishEvent(getLibraryRoom(upload.teamId, 'all'), 'upload:progress', {
       uploadId: upload.id,
@@ -57,7 +61,7 @@ async function runProcessingJob(
   try {
     await runWhileNeeded(isNeeded, abortSignal, signal =>
       processUpload(dependencies, upload, signal, fraction =>
-        publishProgress(dependencies, upload, fraction),
+        publishConversionProgress(dependencies, upload, fraction),
       ),
     );
   } catch (error) {

@@ -23,7 +23,7 @@ type EditableColumns = Pick<
 >;
 
 /** Maps `input` to columns, without the fields that its type does not use. */
-export function getEditableColumns(input: ItemInput): EditableColumns {
+function getEditableColumns(input: ItemInput): EditableColumns {
   return {
     categoryId: input.categoryId,
     title: input.title,

@@ -19,7 +19,7 @@ import type {MemberField, NewMemberField} from './schemas.ts';
 import {deleteFieldValues} from './values.ts';
 
 /** Holds the lock that library edits take, so that no item starts to use a field as it is deleted. */
-async function editFields<Result>(
+async function runFieldTransaction<Result>(
   {database, publisher}: Dependencies,
   caller: MemberCaller,
   applyEdit: (transaction: Database, fields: MemberFieldRow[]) => Promise<Result>,
@@ -81,7 +81,7 @@ export function createMemberField(
   caller: MemberCaller,
   {id, name, kind}: NewMemberField,
 ): Promise<MemberField> {
-  return editFields(dependencies, caller, async (transaction, fields) => {
+  return runFieldTransaction(dependencies, caller, async (transaction, fields) => {
     const earlierField = fields.find(field => field.id === id);
     if (earlierField?.name === name && earlierField.kind === kind) {
       return presentMemberField(earlierField, caller.memberFieldValues);
@@ -112,7 +112,7 @@ export function renameMemberField(
   fieldId: string,
   name: string,
 ): Promise<MemberField> {
-  return editFields(dependencies, caller, async (transaction, fields) => {
+  return runFieldTransaction(dependencies, caller, async (transaction, fields) => {
     const field = getField(fields, fieldId);
     assertNameIsFree(
       fields.filter(otherField => otherField !== field),
@@ -128,7 +128,7 @@ export function deleteMemberField(
   caller: MemberCaller,
   fieldId: string,
 ): Promise<void> {
-  return editFields(dependencies, caller, (transaction, fields) =>
+  return runFieldTransaction(dependencies, caller, (transaction, fields) =>
     deleteUnusedField(transaction, getField(fields, fieldId)),
   );
 }

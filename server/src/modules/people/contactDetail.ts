@@ -9,7 +9,7 @@ import type {ContactDetail} from './schemas.ts';
 import {getTimeline} from './timeline.ts';
 
 /** A follow-up answers the newest share that needs one, or else the newest share. */
-async function getShareSummary(
+async function summarizeContactShares(
   database: Database,
   caller: MemberCaller,
   contactId: string,
@@ -40,7 +40,7 @@ export async function getContactDetail(
   const contact = await getContactRow(database, caller.user.id, contactId);
   const [timeline, shareSummary, namesakes] = await Promise.all([
     getTimeline(database, {contactId, teamId: caller.team.id}),
-    getShareSummary(database, caller, contactId),
+    summarizeContactShares(database, caller, contactId),
     listNamesakes(database, contact),
   ]);
   return {...presentContact(contact), ...timeline, ...shareSummary, namesakes};

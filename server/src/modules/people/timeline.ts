@@ -22,7 +22,7 @@ function selectItemTitle(teamId: string): SQL<string | null> {
     else coalesce(${items.recipientTitle}, ${items.title}) end`;
 }
 
-async function listSends(
+async function listShareEntries(
   database: Database,
   {contactId, teamId, cursor}: TimelineQuery,
 ): Promise<TimelineEntry[]> {
@@ -63,7 +63,7 @@ function describeOpen(open: {
   return {kind: 'opened', title: 'Opened'};
 }
 
-async function listOpens(
+async function listOpenEntries(
   database: Database,
   {contactId, teamId, cursor}: TimelineQuery,
 ): Promise<TimelineEntry[]> {
@@ -92,7 +92,7 @@ async function listOpens(
   return rows.map(row => ({...row, ...describeOpen(row)}));
 }
 
-async function listClicks(
+async function listClickEntries(
   database: Database,
   {contactId, teamId, cursor}: TimelineQuery,
 ): Promise<TimelineEntry[]> {
@@ -114,7 +114,7 @@ async function listClicks(
 }
 
 /** A follow-up that was sent is on the timeline as its message. */
-async function listMarks(
+async function listOutcomeEntries(
   database: Database,
   {contactId, teamId, cursor}: TimelineQuery,
 ): Promise<TimelineEntry[]> {
@@ -153,7 +153,9 @@ function compareNewestFirst(first: TimelineEntry, second: TimelineEntry): number
 /** The caller must own the contact. */
 export async function getTimeline(database: Database, query: TimelineQuery): Promise<TimelinePage> {
   const entryLists = await Promise.all(
-    [listSends, listOpens, listClicks, listMarks].map(listEntries => listEntries(database, query)),
+    [listShareEntries, listOpenEntries, listClickEntries, listOutcomeEntries].map(listEntries =>
+      listEntries(database, query),
+    ),
   );
   const {page, nextCursor} = splitPage(entryLists.flat().sort(compareNewestFirst), PAGE_SIZE);
   return {timeline: page, nextCursor};

@@ -47,4 +47,3 @@ export const suggestionsQuerySchema = z.object({timeZone: timeZoneSchema.optiona
 export type FollowUp = z.output<typeof followUpSchema>;
 export type LastShare = z.output<typeof lastShareSchema>;
 export type LastShareQuery = z.output<typeof lastShareQuerySchema>;
-export type Suggestions = z.output<typeof suggestionsSchema>;

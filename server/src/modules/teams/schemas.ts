@@ -118,5 +118,4 @@ export type TeamUpdate = z.output<typeof teamUpdateSchema>;
 export type Invite = z.output<typeof inviteSchema>;
 export type InvitePreview = z.output<typeof invitePreviewSchema>;
 export type MemberQuery = z.output<typeof memberQuerySchema>;
-export type Member = z.output<typeof memberSchema>;
 export type MemberPage = z.output<typeof memberPageSchema>;

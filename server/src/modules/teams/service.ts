@@ -68,9 +68,11 @@ export async function updateTeam(
 ): Promise<Team> {
   const teamId = caller.team.id;
   const team = await runWithPermission(database, caller, 'manageMembers', async transaction => {
-    const isTeam = eq(teams.id, teamId);
-    const previousRow = getOnlyRow(await transaction.select().from(teams).where(isTeam));
-    const row = getOnlyRow(await transaction.update(teams).set(update).where(isTeam).returning());
+    const teamFilter = eq(teams.id, teamId);
+    const previousRow = getOnlyRow(await transaction.select().from(teams).where(teamFilter));
+    const row = getOnlyRow(
+      await transaction.update(teams).set(update).where(teamFilter).returning(),
+    );
     await recordGoalChange(transaction, previousRow, row);
     return row;
   });
