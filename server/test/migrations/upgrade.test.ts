@@ -40,8 +40,9 @@ async function startUpgradedServer() {
   return supertest.agent(server.url).auth('leader-token', {type: 'bearer'});
 }
 
-test('the migrations keep every value of the initial schema', async () => {
+test("the migrations keep every value of the initial schema, except jobs' heartbeats", async () => {
   const expectedRows = await readAllRows();
+  expectedRows.uploads.forEach(upload => delete upload.heartbeat_at);
   await migrateDatabase(databaseUrl);
   expect(await readAllRows()).toMatchObject(expectedRows);
 });

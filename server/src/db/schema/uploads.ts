@@ -53,8 +53,6 @@ export const uploads = pgTable(
     /** Of a picture's largest size. */
     width: integer(),
     height: integer(),
-    /** Only the previous release writes this. Drop it in the next one. */
-    heartbeatAt: timestamp(timestampOptions),
     createdAt: createdAtColumn,
   },
   table => [

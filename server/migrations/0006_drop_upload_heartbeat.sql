@@ -1,0 +1,1 @@
+ALTER TABLE "uploads" DROP COLUMN "heartbeat_at";
