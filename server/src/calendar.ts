@@ -5,6 +5,7 @@ import {z} from 'zod';
 // do not depend on PostgreSQL's zone names, which lack legacy aliases on some systems.
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_MINUTE = 60_000;
 const timeZoneNames = new Set(moment.tz.names());
 
 /** Java's and ICU's name for a fixed offset. Unlike in `Etc/GMT+5`, a plus is east of Greenwich. */
@@ -29,18 +30,36 @@ export const timeZoneSchema = z
     'An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30',
   );
 
+/**
+ * The minutes west of UTC, at an instant (`utcOffset`) or at a local time (`parse`). A streak needs
+ * dozens of offsets, and a lookup is far faster than the construction of a moment.
+ */
+function getZoneOffsets(timeZone: string): Pick<moment.MomentZone, 'utcOffset' | 'parse'> {
+  const fixedOffset = getFixedOffset(timeZone);
+  if (fixedOffset) {
+    const minutesWest = -moment.duration(fixedOffset).asMinutes();
+    return {utcOffset: () => minutesWest, parse: () => minutesWest};
+  }
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new RangeError(`Unknown timeZone "${timeZone}"`);
+  }
+  return zone;
+}
+
+function formatUtcDate(instant: Date): string {
+  return instant.toISOString().slice(0, DATE_FORMAT.length);
+}
+
 export function getLocalDate(instant: Date, timeZone: string): string {
-  const offset = getFixedOffset(timeZone);
-  const time = offset
-    ? moment.utc(instant).add(moment.duration(offset))
-    : moment.tz(instant, timeZone);
-  return time.format(DATE_FORMAT);
+  const minutesWest = getZoneOffsets(timeZone).utcOffset(instant.getTime());
+  return formatUtcDate(new Date(instant.getTime() - minutesWest * MS_PER_MINUTE));
 }
 
 export function addDays(date: string, dayCount: number): string {
   const result = new Date(date);
   result.setUTCDate(result.getUTCDate() + dayCount);
-  return result.toISOString().slice(0, DATE_FORMAT.length);
+  return formatUtcDate(result);
 }
 
 /** Negative if `lastDate` is before `firstDate`. */
@@ -55,8 +74,6 @@ export function getWeekStart(date: string): string {
 
 /** Returns the first instant of `date`, also where daylight saving skips or repeats midnight. */
 export function getDayStart(date: string, timeZone: string): Date {
-  const offset = getFixedOffset(timeZone);
-  return offset
-    ? new Date(`${date}T00:00${offset}`)
-    : moment.tz(date, DATE_FORMAT, timeZone).toDate();
+  const localMidnight = Date.parse(date);
+  return new Date(localMidnight + getZoneOffsets(timeZone).parse(localMidnight) * MS_PER_MINUTE);
 }

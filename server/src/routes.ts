@@ -23,10 +23,12 @@ import {teamPageRoutes} from './modules/teamPages/routes.ts';
 import {teamRoutes} from './modules/teams/routes.ts';
 import {trackingRoutes} from './modules/tracking/routes.ts';
 
+/** Express tries these in order, so the frequent requests come first. */
 export const apiRoutes: Route[] = [
   ...trackingRoutes,
   ...shareRoutes,
   ...libraryRoutes,
+  ...statsRoutes,
   ...accountRoutes,
   ...authRoutes,
   ...brandingRoutes,
@@ -42,7 +44,6 @@ export const apiRoutes: Route[] = [
   ...playbookRoutes,
   ...peopleRoutes,
   ...reportRoutes,
-  ...statsRoutes,
   ...subscriptionRoutes,
   ...suggestionRoutes,
   ...teamPageRoutes,

@@ -1,6 +1,7 @@
-import {and, desc, eq} from 'drizzle-orm';
+import {and, desc, eq, sql} from 'drizzle-orm';
 import {addDays, countDaysBetween, getLocalDate} from '../../calendar.ts';
 import type {Database} from '../../db/client.ts';
+import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {getOnlyRow} from '../../db/rows.ts';
 import {activities} from '../../db/schema/shares.ts';
 import {streakCheckpoints} from '../../db/schema/streaks.ts';
@@ -51,13 +52,14 @@ function isDayEarned(day: DayWithGoals, checkpoints: StreakCheckpoint[]): boolea
 }
 
 /** One for each time zone that the member has been in, latest first. */
-function listCheckpoints(database: Database, membershipId: string): Promise<StreakCheckpoint[]> {
-  return database
+const getCheckpointsQuery = definePreparedQuery(database =>
+  database
     .select()
     .from(streakCheckpoints)
-    .where(eq(streakCheckpoints.membershipId, membershipId))
-    .orderBy(desc(streakCheckpoints.lastDate));
-}
+    .where(eq(streakCheckpoints.membershipId, sql.placeholder('membershipId')))
+    .orderBy(desc(streakCheckpoints.lastDate))
+    .prepare('list_streak_checkpoints'),
+);
 
 /** Yields the user's counts on `lastDate` and on each day before it, without end. */
 async function* iterateDaysBackward(
@@ -89,7 +91,7 @@ async function countStreakDays(
   timeZone: string,
   lastDate: string,
 ): Promise<number> {
-  const storedCheckpoints = await listCheckpoints(database, caller.membership.id);
+  const storedCheckpoints = await getCheckpointsQuery(database).execute({membershipId: caller.membership.id});
   const checkpoints = storedCheckpoints.map(checkpoint => rewindCheckpoint(checkpoint, lastDate));
   const continuedCounts: number[] = [];
   let dayCount = 0;
@@ -114,7 +116,7 @@ export async function advanceStreak(
   caller: MemberCaller,
   timeZone: string,
   lastDate: string,
-  checkpoint: StreakCheckpoint | null,
+  checkpoint: Pick<StreakCheckpoint, 'lastDate' | 'dayCount'> | null,
 ): Promise<number> {
   if (checkpoint?.lastDate === lastDate) {
     return checkpoint.dayCount;

@@ -44,7 +44,7 @@ const getTodayQuery = definePreparedQuery(database => {
       conversionCount: counts.conversionCount,
       shareGoal: earlierGoals.shareGoal,
       followUpGoal: earlierGoals.followUpGoal,
-      checkpoint: streakCheckpoints,
+      checkpoint: {lastDate: streakCheckpoints.lastDate, dayCount: streakCheckpoints.dayCount},
     })
     .from(counts)
     .crossJoin(earlierGoals)

@@ -1,5 +1,6 @@
-import {and, asc, eq, gt} from 'drizzle-orm';
+import {and, asc, eq, gt, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
+import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {replacedGoals} from '../../db/schema/replacedGoals.ts';
 import type {TeamRow} from '../../db/schema/teams.ts';
 
@@ -30,17 +31,27 @@ export async function recordGoalChange(
 /** The lowest goals that were in force at any time from `start`, inclusive, to `end`, exclusive. */
 export type GoalLookup = (period: {start: Date; end: Date}) => Goals;
 
+const getReplacedGoalsQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(replacedGoals)
+    .where(
+      and(
+        eq(replacedGoals.teamId, sql.placeholder('teamId')),
+        gt(replacedGoals.replacedAt, sql.placeholder('since')),
+      ),
+    )
+    .orderBy(asc(replacedGoals.replacedAt))
+    .prepare('list_replaced_goals'),
+);
+
 /** The result answers for periods that start at `since` or later. */
 export async function loadGoalHistory(
   database: Database,
   team: TeamRow,
   since: Date,
 ): Promise<GoalLookup> {
-  const rows = await database
-    .select()
-    .from(replacedGoals)
-    .where(and(eq(replacedGoals.teamId, team.id), gt(replacedGoals.replacedAt, since)))
-    .orderBy(asc(replacedGoals.replacedAt));
+  const rows = await getReplacedGoalsQuery(database).execute({teamId: team.id, since});
   return ({start, end}) => {
     const replacedInPeriod = rows.filter(row => row.replacedAt > start && row.replacedAt < end);
     const inForceAtEnd = rows.find(row => row.replacedAt >= end) ?? team;
