@@ -10,6 +10,12 @@ const MAX_CACHED_CHARACTER_COUNT = 32_000_000;
 
 type TeamRevision = Pick<TeamRow, 'id' | 'libraryRevision'>;
 
+interface Entry<Row> {
+  teamId: string;
+  libraryRevision: number;
+  rows: Row[];
+}
+
 /**
  * Caches the rows that `listRows` reads about an item, for the routes that share and open links.
  * The caller passes the team's current revision, so an edit on any process applies at once.
@@ -18,9 +24,9 @@ type TeamRevision = Pick<TeamRow, 'id' | 'libraryRevision'>;
 export function cacheByRevision<Row extends {item: Pick<ItemRow, 'id' | 'teamId'>}>(
   listRows: (database: Database, itemIds: string[]) => Promise<Row[]>,
 ): (database: Database, team: TeamRevision, itemId: string) => Promise<Row[]> {
-  const cache = new LRUCache<string, Row[]>({
+  const entriesByItemId = new LRUCache<string, Entry<Row>>({
     maxSize: MAX_CACHED_CHARACTER_COUNT,
-    sizeCalculation: (rows, key) => key.length + JSON.stringify(rows).length,
+    sizeCalculation: entry => JSON.stringify(entry).length,
   });
   const getBatcher = memoizeByOwner((database: Database) =>
     createBatcher(async (itemIds: string[]) => {
@@ -29,15 +35,15 @@ export function cacheByRevision<Row extends {item: Pick<ItemRow, 'id' | 'teamId'
     }),
   );
 
-  return async (database, team, itemId) => {
-    const key = `${team.id} ${team.libraryRevision} ${itemId}`;
-    let rows = cache.get(key);
-    if (!rows) {
-      const itemRows = (await getBatcher(database)(itemId)) ?? [];
-      // Clients choose item IDs, so the item may be another team's.
-      rows = itemRows.filter(row => row.item.teamId === team.id);
-      cache.set(key, rows);
+  return async (database, {id: teamId, libraryRevision}, itemId) => {
+    const entry = entriesByItemId.get(itemId);
+    if (entry?.teamId === teamId && entry.libraryRevision === libraryRevision) {
+      return entry.rows;
     }
+    const itemRows = (await getBatcher(database)(itemId)) ?? [];
+    // Clients choose item IDs, so the item may be another team's.
+    const rows = itemRows.filter(row => row.item.teamId === teamId);
+    entriesByItemId.set(itemId, {teamId, libraryRevision, rows});
     return rows;
   };
 }

@@ -33,7 +33,7 @@ function sendForm(response: Response, language: Language, state: object = {}): v
 export function createReportRouter(dependencies: Dependencies): Router {
   async function getLink(request: Request): Promise<{slug: string; language: Language}> {
     const {slug} = parseInput(slugParamsSchema, request.params, 'params');
-    const page = (await findLinkPages(dependencies.database, [slug])).get(slug);
+    const page = (await findLinkPages(dependencies, [slug])).get(slug);
     return page
       ? {slug, language: page.language ?? 'en'}
       : refuseUnknownSlug(dependencies, request);

@@ -1,6 +1,6 @@
 import {and, desc, eq, inArray, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
-import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
+import {defineFlatQuery, type FlatQuery} from '../../db/defineFlatQuery.ts';
 import {isSentShare, shares} from '../../db/schema/shares.ts';
 import {buildSearchKey} from '../../db/searchKey.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -27,25 +27,22 @@ function filterPage(filter: ShareFilter): SQL | undefined {
   );
 }
 
-type PageQuery = {execute(values: Record<string, unknown>): Promise<StoredShare[]>};
-
-function definePageQuery(filter: ShareFilter): (database: Database) => PageQuery {
-  return definePreparedQuery(database =>
+function definePageQuery(filter: ShareFilter): FlatQuery<StoredShare> {
+  return defineFlatQuery(`list_shares_${filter}`, database =>
     selectShares(database)
       .where(filterPage(filter))
       .orderBy(...newestFirst)
-      .limit(PAGE_SIZE + 1)
-      .prepare(`list_shares_${filter}`),
+      .limit(PAGE_SIZE + 1),
   );
 }
 
-const pageQueryGetters: Record<ShareFilter, (database: Database) => PageQuery> = {
+const pageQueries: Record<ShareFilter, FlatQuery<StoredShare>> = {
   all: definePageQuery('all'),
   opened: definePageQuery('opened'),
   needs_follow_up: definePageQuery('needs_follow_up'),
 };
 
-function buildSearchQuery(database: Database, filter: ShareFilter, search: string): PageQuery {
+function searchShares(database: Database, filter: ShareFilter, search: string, values: Record<string, unknown>): Promise<StoredShare[]> {
   // `strpos`, unlike `like`, gives `%` and `_` no meaning.
   const matchesName = sql`strpos(${shares.recipientSearchKey}, ${buildSearchKey(sql`${search}::text`)}) > 0`;
   // The subquery reads only the index.
@@ -57,7 +54,8 @@ function buildSearchQuery(database: Database, filter: ShareFilter, search: strin
     .limit(PAGE_SIZE + 1);
   return selectShares(database)
     .where(inArray(shares.id, matchingIds))
-    .orderBy(...newestFirst);
+    .orderBy(...newestFirst)
+    .execute(values);
 }
 
 export async function listShares(
@@ -65,14 +63,12 @@ export async function listShares(
   caller: MemberCaller,
   {filter, search, cursor}: ShareListQuery,
 ): Promise<SharePage> {
-  const {database} = dependencies;
+  const {database, pool} = dependencies;
   const [createdAt, id] = cursor ? parseCursor(cursor) : FIRST_PAGE_CURSOR;
-  const query = search
-    ? buildSearchQuery(database, filter, search)
-    : pageQueryGetters[filter](database);
-  const {page, nextCursor} = splitPage(
-    await query.execute({userId: caller.user.id, createdAt, id}),
-    PAGE_SIZE,
-  );
+  const values = {userId: caller.user.id, createdAt, id};
+  const rows = search
+    ? await searchShares(database, filter, search, values)
+    : await pageQueries[filter](pool, values);
+  const {page, nextCursor} = splitPage(rows, PAGE_SIZE);
   return {shares: await presentShares(dependencies, caller, page), nextCursor};
 }

@@ -3,6 +3,7 @@ import type {SelectResultFields} from 'drizzle-orm/query-builders/select.types';
 import type {Chat} from '../../chatLinks.ts';
 import type {Database} from '../../db/client.ts';
 import {filterByArray} from '../../db/columns.ts';
+import {defineFlatQuery} from '../../db/defineFlatQuery.ts';
 import {definePreparedQuery} from '../../db/definePreparedQuery.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {items, versions} from '../../db/schema/library.ts';
@@ -10,6 +11,7 @@ import {memberFieldValues} from '../../db/schema/memberFields.ts';
 import {shares} from '../../db/schema/shares.ts';
 import {teamPages, type StoredButton} from '../../db/schema/teamPages.ts';
 import {isActiveMembership, memberships, teams} from '../../db/schema/teams.ts';
+import type {Dependencies} from '../../dependencies.ts';
 import type {Language} from '../../languages.ts';
 import type {TeamColorName} from '../../teamColors.ts';
 import {cacheByRevision} from '../library/cacheByRevision.ts';
@@ -128,7 +130,7 @@ async function addItem<Row extends SenderRow>(
   });
 }
 
-const getLinksQuery = definePreparedQuery(database =>
+const listLinks = defineFlatQuery('find_links', database =>
   database
     .select({
       ...senderColumns,
@@ -142,16 +144,15 @@ const getLinksQuery = definePreparedQuery(database =>
     .leftJoin(teams, eq(teams.id, shares.teamId))
     .leftJoin(teamPages, eq(teamPages.teamId, shares.teamId))
     .leftJoin(memberFieldValues, isSenderValues)
-    .where(filterByArray(shares.slug, 'slugs'))
-    .prepare('find_links'),
+    .where(filterByArray(shares.slug, 'slugs')),
 );
 
 /** Returns the page of each known slug. */
 export async function findLinkPages(
-  database: Database,
+  {database, pool}: Dependencies,
   slugs: string[],
 ): Promise<Map<string, LinkPage>> {
-  const rows = await getLinksQuery(database).execute({slugs});
+  const rows = await listLinks(pool, {slugs});
   const pages = await Promise.all(rows.map(row => addItem(database, row, false)));
   return new Map(pages.map(page => [page.slug, page]));
 }

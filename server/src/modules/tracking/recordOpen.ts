@@ -17,7 +17,7 @@ async function recordOpens(
   const [writtenOpens, pagesBySlug] = await Promise.all([
     writeOpens(dependencies.pool, opens, lockOption),
     findLinkPages(
-      dependencies.database,
+      dependencies,
       opens.map(open => open.slug),
     ),
   ]);

@@ -51,7 +51,7 @@ export async function trackClick(
 ): Promise<LinkPage> {
   const {database} = dependencies;
   const [share] = await database.select().from(shares).where(eq(shares.slug, slug));
-  const page = share && (await findLinkPages(database, [slug])).get(slug);
+  const page = share && (await findLinkPages(dependencies, [slug])).get(slug);
   if (!share || !page) {
     return refuseUnknownSlug(dependencies, request);
   }
