@@ -1,12 +1,13 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import escapeHtml from 'escape-html';
 import {Eta} from 'eta';
 import {resolvePackagePath} from '../paths.ts';
 
 const directory = resolvePackagePath('web/templates');
 
-/** `<%= %>` escapes its value, so users' text stays text. */
-const eta = new Eta({views: directory, cache: true});
+/** `<%= %>` escapes its value, so users' text stays text. Eta's own escaping is slower on signed URLs. */
+const eta = new Eta({views: directory, cache: true, escapeFunction: value => escapeHtml(String(value))});
 
 const PLAIN_INCLUDE = /<%~ include\('([\w./]+)'\) %>/g;
 

@@ -1,5 +1,7 @@
+import escapeHtml from 'escape-html';
 import type {Response} from 'express';
 import type {Config} from '../../config.ts';
+import {itemTypes} from '../../itemTypes.ts';
 import {memoize} from '../../memoize.ts';
 import {fillText} from '../../placeholders.ts';
 import {DEFAULT_TEAM_COLOR, teamColors} from '../../teamColors.ts';
@@ -11,7 +13,6 @@ import {getTranslator, type Translate} from '../../web/translations.ts';
 import {getPicturePath} from '../media/pictures.ts';
 import {getCardPath} from './cards/cardPath.ts';
 import {getKeySigner} from './keySigner.ts';
-import {markdown} from './markdown.ts';
 import {getPageActions} from './pageActions.ts';
 import type {PageContent} from './pageContent.ts';
 import {getPageTitle, getPlaceholderValues} from './pageText.ts';
@@ -36,7 +37,7 @@ export interface PageVisit {
 }
 
 const describeSender = memoize(10_000, name => ({
-  firstNameHtml: `<bdi>${markdown.utils.escapeHtml(name.split(/\s/, 1).join(''))}</bdi>`,
+  firstNameHtml: `<bdi>${escapeHtml(name.split(/\s/, 1).join(''))}</bdi>`,
   initials: getInitials(name),
 }));
 
@@ -85,7 +86,7 @@ export function sendItemPage(
     messageHtml: renderMessage(fillText(content.body ?? '', values)),
     senderNameHtml: sender?.firstNameHtml ?? translate('someone'),
     senderInitials: sender?.initials,
-    noticeKey: `senderSees.${item.type === 'video' || item.type === 'pdf' ? item.type : 'default'}`,
+    noticeKey: `senderSees.${itemTypes[item.type].uploadKind ?? 'default'}`,
     isSenderDeleted: content.senderDeletedAt !== null,
     photoPath: getPicturePath(content.photoKey),
     logoPath: getPicturePath(content.logoKey),

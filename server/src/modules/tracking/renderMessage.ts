@@ -1,6 +1,5 @@
+import escapeHtml from 'escape-html';
 import {markdown} from './markdown.ts';
-
-const {escapeHtml} = markdown.utils;
 
 /** Every web address has one of these. The test spares most messages the slower search. */
 const ADDRESS_HINT = /\S\.\S|:\/\//;
