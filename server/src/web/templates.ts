@@ -7,7 +7,11 @@ import {resolvePackagePath} from '../paths.ts';
 const directory = resolvePackagePath('web/templates');
 
 /** `<%= %>` escapes its value, so users' text stays text. Eta's own escaping is slower on signed URLs. */
-const eta = new Eta({views: directory, cache: true, escapeFunction: value => escapeHtml(String(value))});
+const eta = new Eta({
+  views: directory,
+  cache: true,
+  escapeFunction: value => escapeHtml(String(value)),
+});
 
 const PLAIN_INCLUDE = /<%~ include\('([\w./]+)'\) %>/g;
 

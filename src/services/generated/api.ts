@@ -249,6 +249,69 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getTodayStats: build.query<GetTodayStatsApiResponse, GetTodayStatsApiArg>({
+      query: (queryArg) => ({
+        url: `/stats/today`,
+        params: {
+          timeZone: queryArg,
+        },
+      }),
+    }),
+    getWeekStats: build.query<GetWeekStatsApiResponse, GetWeekStatsApiArg>({
+      query: (queryArg) => ({
+        url: `/stats/week`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+        },
+      }),
+    }),
+    getTeamStats: build.query<GetTeamStatsApiResponse, GetTeamStatsApiArg>({
+      query: (queryArg) => ({
+        url: `/stats/team`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+          memberLimit: queryArg.memberLimit,
+        },
+      }),
+    }),
+    listMemberStats: build.query<
+      ListMemberStatsApiResponse,
+      ListMemberStatsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/stats/team/members`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+          sort: queryArg.sort,
+          direction: queryArg.direction,
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getItemRetention: build.query<
+      GetItemRetentionApiResponse,
+      GetItemRetentionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/stats/team/items/${encodeURIComponent(String(queryArg.id))}`,
+        params: {
+          timeZone: queryArg.timeZone,
+          weekStart: queryArg.weekStart,
+        },
+      }),
+    }),
+    getItemResults: build.query<
+      GetItemResultsApiResponse,
+      GetItemResultsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg))}/results`,
+      }),
+    }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -660,69 +723,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
-    getTodayStats: build.query<GetTodayStatsApiResponse, GetTodayStatsApiArg>({
-      query: (queryArg) => ({
-        url: `/stats/today`,
-        params: {
-          timeZone: queryArg,
-        },
-      }),
-    }),
-    getWeekStats: build.query<GetWeekStatsApiResponse, GetWeekStatsApiArg>({
-      query: (queryArg) => ({
-        url: `/stats/week`,
-        params: {
-          timeZone: queryArg.timeZone,
-          weekStart: queryArg.weekStart,
-        },
-      }),
-    }),
-    getTeamStats: build.query<GetTeamStatsApiResponse, GetTeamStatsApiArg>({
-      query: (queryArg) => ({
-        url: `/stats/team`,
-        params: {
-          timeZone: queryArg.timeZone,
-          weekStart: queryArg.weekStart,
-          memberLimit: queryArg.memberLimit,
-        },
-      }),
-    }),
-    listMemberStats: build.query<
-      ListMemberStatsApiResponse,
-      ListMemberStatsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/stats/team/members`,
-        params: {
-          timeZone: queryArg.timeZone,
-          weekStart: queryArg.weekStart,
-          sort: queryArg.sort,
-          direction: queryArg.direction,
-          search: queryArg.search,
-          cursor: queryArg.cursor,
-        },
-      }),
-    }),
-    getItemRetention: build.query<
-      GetItemRetentionApiResponse,
-      GetItemRetentionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/stats/team/items/${encodeURIComponent(String(queryArg.id))}`,
-        params: {
-          timeZone: queryArg.timeZone,
-          weekStart: queryArg.weekStart,
-        },
-      }),
-    }),
-    getItemResults: build.query<
-      GetItemResultsApiResponse,
-      GetItemResultsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/items/${encodeURIComponent(String(queryArg))}/results`,
-      }),
-    }),
     verifyPurchase: build.mutation<
       VerifyPurchaseApiResponse,
       VerifyPurchaseApiArg
@@ -1023,6 +1023,48 @@ export type GetItemPreviewUrlApiArg = {
   versionId?: string;
   recipientName?: string;
 };
+export type GetTodayStatsApiResponse = /** status 200 Success */ TodayStats;
+export type GetTodayStatsApiArg =
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */ string;
+export type GetWeekStatsApiResponse = /** status 200 Success */ WeekStats;
+export type GetWeekStatsApiArg = {
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+};
+export type GetTeamStatsApiResponse = /** status 200 Success */ TeamStats;
+export type GetTeamStatsApiArg = {
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+  /** How many members to return. Defaults to the maximum */
+  memberLimit?: number;
+};
+export type ListMemberStatsApiResponse =
+  /** status 200 Success */ MemberStatsPage;
+export type ListMemberStatsApiArg = {
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+  sort?: "displayName" | "shareCount" | "followUpCount" | "conversionCount";
+  direction?: "ascending" | "descending";
+  search?: string;
+  cursor?: string;
+};
+export type GetItemRetentionApiResponse =
+  /** status 200 Success */ ItemRetention;
+export type GetItemRetentionApiArg = {
+  id: string;
+  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
+  timeZone: string;
+  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
+  weekStart?: string;
+};
+export type GetItemResultsApiResponse = /** status 200 Success */ ItemResults;
+export type GetItemResultsApiArg = string;
 export type GetAccountApiResponse = /** status 200 Success */ Account;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Success */ Account;
@@ -1208,48 +1250,6 @@ export type SetDefaultFollowUpScriptApiArg = {
 };
 export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = Report;
-export type GetTodayStatsApiResponse = /** status 200 Success */ TodayStats;
-export type GetTodayStatsApiArg =
-  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */ string;
-export type GetWeekStatsApiResponse = /** status 200 Success */ WeekStats;
-export type GetWeekStatsApiArg = {
-  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
-  timeZone: string;
-  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
-  weekStart?: string;
-};
-export type GetTeamStatsApiResponse = /** status 200 Success */ TeamStats;
-export type GetTeamStatsApiArg = {
-  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
-  timeZone: string;
-  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
-  weekStart?: string;
-  /** How many members to return. Defaults to the maximum */
-  memberLimit?: number;
-};
-export type ListMemberStatsApiResponse =
-  /** status 200 Success */ MemberStatsPage;
-export type ListMemberStatsApiArg = {
-  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
-  timeZone: string;
-  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
-  weekStart?: string;
-  sort?: "displayName" | "shareCount" | "followUpCount" | "conversionCount";
-  direction?: "ascending" | "descending";
-  search?: string;
-  cursor?: string;
-};
-export type GetItemRetentionApiResponse =
-  /** status 200 Success */ ItemRetention;
-export type GetItemRetentionApiArg = {
-  id: string;
-  /** An IANA time zone name or alias, such as Asia/Calcutta, or an offset such as GMT+05:30 */
-  timeZone: string;
-  /** A Monday in the years 2000 to 2999. Defaults to the current week's */
-  weekStart?: string;
-};
-export type GetItemResultsApiResponse = /** status 200 Success */ ItemResults;
-export type GetItemResultsApiArg = string;
 export type VerifyPurchaseApiResponse = /** status 200 Success */ Subscription;
 export type VerifyPurchaseApiArg = Purchase;
 export type ReceiveStoreNotificationApiResponse = unknown;
@@ -1656,6 +1656,125 @@ export type ItemUpdate = {
 };
 export type PreviewUrl = {
   url: string;
+};
+export type TodayStats = {
+  date: string;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+  dailyShareGoal: number;
+  dailyFollowUpGoal: number;
+  /** Consecutive days on which both goals were met. Today counts once it is met */
+  streakDays: number;
+};
+export type ActivityCounts = {
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+};
+export type DayCounts = {
+  date: string;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+};
+export type WeekStats = {
+  today: string;
+  weekStart: string;
+  /** Null if there is no earlier activity */
+  previousWeekStart: string | null;
+  totals: ActivityCounts;
+  previousTotals: ActivityCounts;
+  /** Monday to Sunday */
+  days: DayCounts[];
+  dailyShareGoal: number;
+  dailyFollowUpGoal: number;
+};
+export type MemberStats = {
+  userId: string;
+  /** "Former member" for a deleted account */
+  displayName: string;
+  photoPath: string | null;
+  /** False for someone who is no longer on the team */
+  isActive: boolean;
+  shareCount: number;
+  followUpCount: number;
+  conversionCount: number;
+  /** How many of the week's shares were opened */
+  openedCount: number;
+  /** Null without shares */
+  openRatePct: number | null;
+  /** How many of the week's shares had a button tapped */
+  clickedCount: number;
+  /** Null without shares */
+  clickRatePct: number | null;
+};
+export type ItemStats = {
+  /** Null for the row that sums all deleted items */
+  itemId: string | null;
+  title: string;
+  type: ItemType & (string | null);
+  shareCount: number;
+  openedCount: number;
+  openRatePct: number;
+  /** How many shares had a button tapped */
+  clickedCount: number;
+  clickRatePct: number;
+  /** How many shares had any of the video played */
+  watchedCount: number;
+  /** Null unless the item is a video */
+  watchRatePct: number | null;
+  /** The mean over the watched shares */
+  averageWatchPct: number | null;
+  /** How many shares had a page of the PDF read */
+  readCount: number;
+  /** Null unless the item is a PDF */
+  readRatePct: number | null;
+  /** The mean over the read shares */
+  averageViewedPageCount: number | null;
+  pageCount: number | null;
+};
+export type TeamStats = {
+  today: string;
+  weekStart: string;
+  /** Null if there is no earlier activity */
+  previousWeekStart: string | null;
+  totals: ActivityCounts;
+  previousTotals: ActivityCounts;
+  /** Monday to Sunday */
+  days: DayCounts[];
+  /** The zone whose days the figures cover */
+  timeZone: string;
+  /** Now, whatever the week */
+  activeMemberCount: number;
+  /** The first rows of GET /stats/team/members. Most shares first */
+  members: MemberStats[];
+  /** Items shared in the week. Most shares first */
+  items: ItemStats[];
+};
+export type MemberStatsPage = {
+  members: MemberStats[];
+  nextCursor: string | null;
+};
+export type ItemRetention = {
+  /** How many shares had any of the video played, or a page read */
+  viewerCount: number;
+  /** For a video, how many watched at least 10%, 20% and so on. For a PDF, how many saw each page */
+  viewerCounts: number[];
+};
+export type VersionResult = {
+  versionId: string;
+  label: string;
+  shareCount: number;
+  /** Shares that were opened at least once */
+  openedCount: number;
+  /** Shares on whose page a button was tapped */
+  clickedCount: number;
+  conversionCount: number;
+  isBest: boolean;
+};
+export type ItemResults = {
+  versions: VersionResult[];
 };
 export type ChatApp = "whatsapp" | "sms" | "instagram" | "messenger" | "email";
 export type ContactMethod = {
@@ -2125,125 +2244,6 @@ export type Report = {
   id: string;
   reason: ReportReason;
   details?: string;
-};
-export type TodayStats = {
-  date: string;
-  shareCount: number;
-  followUpCount: number;
-  conversionCount: number;
-  dailyShareGoal: number;
-  dailyFollowUpGoal: number;
-  /** Consecutive days on which both goals were met. Today counts once it is met */
-  streakDays: number;
-};
-export type ActivityCounts = {
-  shareCount: number;
-  followUpCount: number;
-  conversionCount: number;
-};
-export type DayCounts = {
-  date: string;
-  shareCount: number;
-  followUpCount: number;
-  conversionCount: number;
-};
-export type WeekStats = {
-  today: string;
-  weekStart: string;
-  /** Null if there is no earlier activity */
-  previousWeekStart: string | null;
-  totals: ActivityCounts;
-  previousTotals: ActivityCounts;
-  /** Monday to Sunday */
-  days: DayCounts[];
-  dailyShareGoal: number;
-  dailyFollowUpGoal: number;
-};
-export type MemberStats = {
-  userId: string;
-  /** "Former member" for a deleted account */
-  displayName: string;
-  photoPath: string | null;
-  /** False for someone who is no longer on the team */
-  isActive: boolean;
-  shareCount: number;
-  followUpCount: number;
-  conversionCount: number;
-  /** How many of the week's shares were opened */
-  openedCount: number;
-  /** Null without shares */
-  openRatePct: number | null;
-  /** How many of the week's shares had a button tapped */
-  clickedCount: number;
-  /** Null without shares */
-  clickRatePct: number | null;
-};
-export type ItemStats = {
-  /** Null for the row that sums all deleted items */
-  itemId: string | null;
-  title: string;
-  type: ItemType & (string | null);
-  shareCount: number;
-  openedCount: number;
-  openRatePct: number;
-  /** How many shares had a button tapped */
-  clickedCount: number;
-  clickRatePct: number;
-  /** How many shares had any of the video played */
-  watchedCount: number;
-  /** Null unless the item is a video */
-  watchRatePct: number | null;
-  /** The mean over the watched shares */
-  averageWatchPct: number | null;
-  /** How many shares had a page of the PDF read */
-  readCount: number;
-  /** Null unless the item is a PDF */
-  readRatePct: number | null;
-  /** The mean over the read shares */
-  averageViewedPageCount: number | null;
-  pageCount: number | null;
-};
-export type TeamStats = {
-  today: string;
-  weekStart: string;
-  /** Null if there is no earlier activity */
-  previousWeekStart: string | null;
-  totals: ActivityCounts;
-  previousTotals: ActivityCounts;
-  /** Monday to Sunday */
-  days: DayCounts[];
-  /** The zone whose days the figures cover */
-  timeZone: string;
-  /** Now, whatever the week */
-  activeMemberCount: number;
-  /** The first rows of GET /stats/team/members. Most shares first */
-  members: MemberStats[];
-  /** Items shared in the week. Most shares first */
-  items: ItemStats[];
-};
-export type MemberStatsPage = {
-  members: MemberStats[];
-  nextCursor: string | null;
-};
-export type ItemRetention = {
-  /** How many shares had any of the video played, or a page read */
-  viewerCount: number;
-  /** For a video, how many watched at least 10%, 20% and so on. For a PDF, how many saw each page */
-  viewerCounts: number[];
-};
-export type VersionResult = {
-  versionId: string;
-  label: string;
-  shareCount: number;
-  /** Shares that were opened at least once */
-  openedCount: number;
-  /** Shares on whose page a button was tapped */
-  clickedCount: number;
-  conversionCount: number;
-  isBest: boolean;
-};
-export type ItemResults = {
-  versions: VersionResult[];
 };
 export type Purchase = {
   productId: string;

@@ -5,6 +5,12 @@ export interface PathsByMethod {
     | `/shares/${string}`
     | `/library`
     | `/items/${string}/preview-url`
+    | `/stats/today`
+    | `/stats/week`
+    | `/stats/team`
+    | `/stats/team/members`
+    | `/stats/team/items/${string}`
+    | `/items/${string}/results`
     | `/me`
     | `/team/coaching`
     | `/team/coaching/members`
@@ -20,12 +26,6 @@ export interface PathsByMethod {
     | `/contacts/${string}`
     | `/contacts/${string}/timeline`
     | `/reminders`
-    | `/stats/today`
-    | `/stats/week`
-    | `/stats/team`
-    | `/stats/team/members`
-    | `/stats/team/items/${string}`
-    | `/items/${string}/results`
     | `/suggestions`
     | `/items/${string}/last-share`
     | `/team/page`

@@ -42,7 +42,12 @@ const pageQueries: Record<ShareFilter, FlatQuery<StoredShare>> = {
   needs_follow_up: definePageQuery('needs_follow_up'),
 };
 
-function searchShares(database: Database, filter: ShareFilter, search: string, values: Record<string, unknown>): Promise<StoredShare[]> {
+function searchShares(
+  database: Database,
+  filter: ShareFilter,
+  search: string,
+  values: Record<string, unknown>,
+): Promise<StoredShare[]> {
   // `strpos`, unlike `like`, gives `%` and `_` no meaning.
   const matchesName = sql`strpos(${shares.recipientSearchKey}, ${buildSearchKey(sql`${search}::text`)}) > 0`;
   // The subquery reads only the index.

@@ -157,10 +157,10 @@ export function unmarkFollowUp(
       return;
     }
     // A share that was followed up before contacts existed has no `followUpId`.
-    const isItsFollowUp = share.followUpId
+    const isShareFollowUp = share.followUpId
       ? eq(activities.id, share.followUpId)
       : and(filterOutcomes(share, 'follow_up'), isNull(activities.sourceShareId));
-    await undoActivities(transaction, isItsFollowUp);
+    await undoActivities(transaction, isShareFollowUp);
     await transaction.update(shares).set({followedUpAt: null}).where(eq(shares.id, shareId));
   });
 }

@@ -91,7 +91,9 @@ async function countStreakDays(
   timeZone: string,
   lastDate: string,
 ): Promise<number> {
-  const storedCheckpoints = await getCheckpointsQuery(database).execute({membershipId: caller.membership.id});
+  const storedCheckpoints = await getCheckpointsQuery(database).execute({
+    membershipId: caller.membership.id,
+  });
   const checkpoints = storedCheckpoints.map(checkpoint => rewindCheckpoint(checkpoint, lastDate));
   const continuedCounts: number[] = [];
   let dayCount = 0;

@@ -66,7 +66,7 @@ export function createTrackingHandlers(
 export function createInterestFormHandlers(
   dependencies: Dependencies,
 ): (RequestHandler | ErrorRequestHandler)[] {
-  const sendThanks: RequestHandler = async (request, response) => {
+  const sendInterestConfirmation: RequestHandler = async (request, response) => {
     const {slug} = parseInput(slugParamsSchema, request.params, 'params');
     const report = parseInput(clickReportSchema, request.body, 'body');
     const page = await trackClick(dependencies, request, slug, report);
@@ -79,7 +79,7 @@ export function createInterestFormHandlers(
   };
 
   const parseForm = express.urlencoded({limit: 1024});
-  return [parseForm, sendThanks, createPageErrorHandler(dependencies.logger)];
+  return [parseForm, sendInterestConfirmation, createPageErrorHandler(dependencies.logger)];
 }
 
 /** Serves the URLs from `GET /items/:id/preview-url`, and records nothing. */
