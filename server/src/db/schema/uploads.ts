@@ -1,15 +1,5 @@
-import {
-  index,
-  integer,
-  pgEnum,
-  pgTable,
-  real,
-  text,
-  timestamp,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
-import {createdAtColumn, idColumn, timestampOptions} from '../columns.ts';
+import {index, integer, pgEnum, pgTable, real, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {createdAtColumn, idColumn} from '../columns.ts';
 import {users} from './accounts.ts';
 import {items} from './library.ts';
 import {teams} from './teams.ts';
