@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {metrics, radius, useColors, useIsTextLarge, type Tone} from '../theme';
+import {getMaxFontScale, metrics, radius, useColors, useIsTextLarge, type Tone} from '../theme';
 import {useAnnouncement} from './announcements';
 import {Text} from './Text';
 
@@ -35,7 +35,7 @@ export function Banner({
       <Text
         variant="control"
         tone={tone}
-        maxFontSizeMultiplier={pinned ? metrics.barFontScale : metrics.maxFontScale}
+        maxFontSizeMultiplier={pinned ? metrics.barFontScale : getMaxFontScale(message)}
         style={[styles.message, isTextLarge && styles.wideMessage]}>
         {message}
       </Text>

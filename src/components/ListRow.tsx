@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useColors, useIsTextLarge, type Tone} from '../theme';
+import {getMaxFontScale, useColors, useIsTextLarge, type Tone} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -41,7 +41,7 @@ export function ListRow({
       {leading}
       <View style={[styles.texts, isTextLarge && styles.wideTexts]}>
         <View style={styles.titleLine}>
-          <Text variant="label" tone={titleTone} numberOfLines={maxLineCount}>
+          <Text variant="label" tone={titleTone} numberOfLines={maxLineCount} maxFontSizeMultiplier={getMaxFontScale(title)}>
             {title}
           </Text>
           {titleAccessory}
@@ -51,7 +51,7 @@ export function ListRow({
             variant="caption"
             color="textMuted"
             tone={subtitleTone}
-            numberOfLines={maxLineCount}>
+            numberOfLines={maxLineCount} maxFontSizeMultiplier={getMaxFontScale(subtitle)}>
             {subtitle}
           </Text>
         )}

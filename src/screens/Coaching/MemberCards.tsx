@@ -12,7 +12,7 @@ import {Card} from '../../components/Card';
 import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
 import {Text} from '../../components/Text';
 import type {MemberDetail} from '../../services/generated/api';
-import {useIsTextLarge} from '../../theme';
+import {getMaxFontScale, useShowsAvatars} from '../../theme';
 import {formatNumber} from '../../utils/text';
 import {formatTimeAgo} from '../../utils/time';
 import {formatFieldNames} from '../MemberFields/fieldKinds';
@@ -28,12 +28,13 @@ interface Props {
 
 export function IdentityCard({detail, now}: Props): ReactElement {
   const {member, groups, lastSharedAt} = detail;
-  const isTextLarge = useIsTextLarge();
+  const name = getMemberName(member);
+  const showsAvatar = useShowsAvatars();
   return (
     <Card style={styles.identity}>
-      {!isTextLarge && <Avatar name={member.displayName} photoPath={member.photoPath} size={56} />}
+      {showsAvatar && <Avatar name={member.displayName} photoPath={member.photoPath} size={56} />}
       <View style={styles.name}>
-        <Text variant="header">{getMemberName(member)}</Text>
+        <Text variant="header" maxFontSizeMultiplier={getMaxFontScale(name)}>{name}</Text>
         <Text variant="caption" color="textMuted">
           {describeLastShare(lastSharedAt, now)}
         </Text>

@@ -8,7 +8,7 @@ import {openUrl} from '../../components/openUrl';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {ContactDetail} from '../../services/generated/api';
-import {createStyles, metrics, radius, useIsTextLarge} from '../../theme';
+import {createStyles, getMaxFontScale, metrics, radius, useShowsAvatars} from '../../theme';
 import {formatCount} from '../../utils/text';
 import {chatAppNames} from './describeContact';
 
@@ -19,16 +19,16 @@ interface Props {
 
 export function ProfileCard({contact, onEdit}: Props): ReactElement {
   const styles = useStyles();
-  const isTextLarge = useIsTextLarge();
+  const showsAvatar = useShowsAvatars();
   const {name, label, note, chat, shareCount} = contact;
   const shareText = shareCount > 0 ? formatCount(shareCount, 'share') : 'Nothing sent yet';
   return (
     <Card>
       <View style={styles.identity}>
         <View style={styles.person}>
-          {!isTextLarge && <Avatar name={name} size={56} />}
+          {showsAvatar && <Avatar name={name} size={56} />}
           <View style={styles.texts}>
-            <Text variant="header" maxFontSizeMultiplier={metrics.barFontScale}>
+            <Text variant="header" maxFontSizeMultiplier={getMaxFontScale(name)}>
               {name}
             </Text>
             <Text variant="caption" color="textMuted">

@@ -10,7 +10,7 @@ import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useFollowUp} from '../../hooks/useFollowUp';
 import type {FollowUp} from '../../services/generated/api';
-import {createStyles, metrics, radius, useColors, useIsTextLarge, type Tone} from '../../theme';
+import {createStyles, metrics, radius, useColors, useIsTextLarge, useShowsAvatars, type Tone} from '../../theme';
 import {formatTimeAgo} from '../../utils/time';
 import {getRecipientLabel} from '../Shares/ShareRow';
 import type {FollowUpListRow} from './useFollowUpRows';
@@ -39,6 +39,7 @@ export function FollowUpRow({row, now}: {row: FollowUpListRow; now: number}): Re
   const styles = useStyles();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
+  const showsAvatar = useShowsAvatars();
   const sendFollowUp = useFollowUp();
   const [runningAction, setRunningAction] = useState<'send' | 'dismiss' | 'undo'>();
   const {followUp, isDismissed, onDismiss, onUndo} = row;
@@ -91,7 +92,7 @@ export function FollowUpRow({row, now}: {row: FollowUpListRow; now: number}): Re
             .filter(Boolean)
             .join(' · ')}
           subtitleTone={tonesByKind[kind]}
-          leading={!isTextLarge && <Avatar name={recipientName} />}
+          leading={showsAvatar && <Avatar name={recipientName} />}
           trailing={null}
           onPress={openPerson}
         />

@@ -4,7 +4,7 @@ import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
 import type {Item} from '../../services/generated/api';
 import {fillText, type PlaceholderValues} from '../../services/generated/placeholders';
-import {createStyles, fonts, radius} from '../../theme';
+import {createStyles, fonts, getMaxFontScale, radius} from '../../theme';
 import {hasPoster} from '../ItemPreview/ItemPoster';
 import {ItemThumbnail} from '../Library/ItemThumbnail';
 
@@ -17,18 +17,24 @@ interface Props {
   values: PlaceholderValues;
 }
 
+function HighlightedValue({text}: {text: string}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text variant="message" tone="warning" maxFontSizeMultiplier={getMaxFontScale(text)} style={styles.value}>
+      {text}
+    </Text>
+  );
+}
+
 /** A placeholder without a value stays visible, so that the user sees what it asks for. */
 function FilledMessage({body, values}: {body: string; values: PlaceholderValues}): ReactElement {
-  const styles = useStyles();
   return (
     <Text variant="message">
       {body.split(FILLED_PART).map((part, index) =>
         index % 2 === 0 ? (
           part
         ) : (
-          <Text key={index} variant="message" tone="warning" style={styles.value}>
-            {fillText(part, values) || part}
-          </Text>
+          <HighlightedValue key={index} text={fillText(part, values) || part} />
         ),
       )}
     </Text>

@@ -10,24 +10,24 @@ import {Text} from '../../components/Text';
 import {FormTextField} from '../../components/TextField';
 import type {Account} from '../../services/generated/api';
 import {useUpdateAccountMutation} from '../../services/session/account.api';
-import {useIsTextLarge} from '../../theme';
+import {getMaxFontScale, useShowsAvatars} from '../../theme';
 import {displayNameFormSchema} from './nameSchemas';
 
 export function IdentityCard({user}: {user: Account['user']}): ReactElement {
-  const isTextLarge = useIsTextLarge();
+  const showsAvatar = useShowsAvatars();
   const [updateAccount] = useUpdateAccountMutation();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <Card style={styles.card}>
-        {!isTextLarge && (
+        {showsAvatar && (
           <Avatar name={user.displayName} photoPath={user.photoPath} size={56} tone="info" />
         )}
         <View style={styles.texts}>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={getMaxFontScale(user.displayName ?? '')}>
             {user.displayName}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={getMaxFontScale(user.email)}>
             {user.email}
           </Text>
         </View>

@@ -17,6 +17,7 @@ import {getErrorMessage} from '../../services/problem';
 import {itemRemovedProblem} from '../../services/shares/sendShare';
 import {queuedShareStatusChanged, type QueuedShare} from '../../services/shares/shareQueue.slice';
 import type {RootState} from '../../services/state';
+import {useShowsAvatars} from '../../theme';
 
 /** Why the item's link would show nothing to its recipient, if that is so. */
 function selectItemProblem(state: RootState, itemId: string): string | undefined {
@@ -31,6 +32,7 @@ export function QueuedShareRow({share}: {share: QueuedShare}): ReactElement {
   const {id, request, status, itemTitle} = share;
   const dispatch = useAppDispatch();
   const sendShare = useSendShare();
+  const showsAvatar = useShowsAvatars();
   const [runAction] = useConfirmedAction();
   const [isSending, setIsSending] = useState(false);
   const itemProblem = useAppSelector(state => selectItemProblem(state, request.itemId));
@@ -59,7 +61,7 @@ export function QueuedShareRow({share}: {share: QueuedShare}): ReactElement {
       <ListRow
         title={name ?? 'No name'}
         subtitle={request.isFollowUp ? `Follow-up · ${itemTitle}` : itemTitle}
-        leading={<Avatar name={name} />}
+        leading={showsAvatar && <Avatar name={name} />}
         status={
           status === 'waiting' &&
           !itemProblem && <Badge label="Waiting for a connection" tone="warning" />

@@ -7,7 +7,7 @@ import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import type {Share} from '../../services/generated/api';
-import {useColors, useIsTextLarge} from '../../theme';
+import {useColors, useIsTextLarge, useShowsAvatars} from '../../theme';
 import {formatPagesRead} from './formatPagesRead';
 
 /** Fits "Watched 100%" at the default text size. */
@@ -56,6 +56,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
   const navigation = useNavigation();
   const {tones} = useColors();
   const isTextLarge = useIsTextLarge();
+  const showsAvatar = useShowsAvatars();
   const {fontScale} = useWindowDimensions();
   const badge = <StatusBadge share={share} showsConversion={showsConversion} />;
   // The pages that were read would leave no room for the name beside them.
@@ -72,7 +73,7 @@ export function ShareRow({share, subtitle, note, showsConversion}: Props): React
       }
       subtitle={subtitle}
       status={isBadgeWide && badge}
-      leading={<Avatar name={share.recipientName} />}
+      leading={showsAvatar && <Avatar name={share.recipientName} />}
       trailing={
         <View
           style={
@@ -99,6 +100,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
-    paddingLeft: 56,
   },
 });

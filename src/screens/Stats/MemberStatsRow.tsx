@@ -1,17 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {MemberStats} from '../../services/generated/api';
-import {metrics, useIsTextLarge} from '../../theme';
+import {metrics, useIsTextLarge, useShowsAvatars} from '../../theme';
 import {formatNumber} from '../../utils/text';
 import {activityMetrics} from './activityMetrics';
 
 export const COUNT_COLUMN_WIDTH = metrics.touchTarget;
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 function describeMember({isActive, openRatePct, clickRatePct}: MemberStats): string {
   if (!isActive) {
@@ -20,7 +19,7 @@ function describeMember({isActive, openRatePct, clickRatePct}: MemberStats): str
   if (openRatePct === null) {
     return 'No shares';
   }
-  return `${openRatePct}% opened${clickRatePct ? `, ${clickRatePct}% tapped` : ''}`;
+  return `${openRatePct}% opened${clickRatePct ? `, ${clickRatePct}%\u00a0tapped` : ''}`;
 }
 
 export const MemberStatsRow = memo(function MemberStatsRowView({
@@ -29,7 +28,7 @@ export const MemberStatsRow = memo(function MemberStatsRowView({
   member: MemberStats;
 }): ReactElement {
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
+  const showsAvatar = useShowsAvatars();
   const isTextLarge = useIsTextLarge();
   const subtitle = describeMember(member);
   const counts = activityMetrics.map(({key, label}) => `${label}: ${member[key]}`);
@@ -44,7 +43,7 @@ export const MemberStatsRow = memo(function MemberStatsRowView({
         title={member.displayName}
         subtitle={subtitle}
         leading={
-          width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+          showsAvatar && (
             <Avatar
               name={member.isActive ? member.displayName : null}
               photoPath={member.photoPath}

@@ -7,7 +7,7 @@ import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import type {Member} from '../../services/generated/api';
-import {useColors, useIsTextLarge} from '../../theme';
+import {useColors, useIsTextLarge, useShowsAvatars} from '../../theme';
 
 export function getMemberName(member: Member): string {
   return member.displayName ?? 'New member';
@@ -45,6 +45,7 @@ interface Props {
 export function MemberRow({member, detail, action, busy, onPress}: Props): ReactElement {
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
+  const showsAvatar = useShowsAvatars();
   return (
     <View style={[styles.row, isTextLarge && styles.wrappingRow]}>
       <View style={[styles.main, isTextLarge && styles.wideMain]}>
@@ -60,7 +61,7 @@ export function MemberRow({member, detail, action, busy, onPress}: Props): React
             </View>
           }
           leading={
-            !isTextLarge && <Avatar name={member.displayName} photoPath={member.photoPath} />
+            showsAvatar && <Avatar name={member.displayName} photoPath={member.photoPath} />
           }
           trailing={action ? null : undefined}
           onPress={onPress}
