@@ -1,5 +1,6 @@
 import {
   createBottomTabNavigator,
+  type BottomTabBarButtonProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type {LucideIcon} from 'lucide-react-native';
@@ -11,6 +12,7 @@ import Send from 'lucide-react-native/icons/send';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Touchable} from '../components/Touchable';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {FeedContainer} from '../screens/Feed/FeedContainer';
 import {useUnreadPostCount} from '../screens/Feed/useFeed';
@@ -43,6 +45,22 @@ function TabIcon({
     <View style={[styles.pill, focused && styles.focusedPill]}>
       <Icon size={22} color={color} />
     </View>
+  );
+}
+
+/** A double tap on a footer button that closes its screen would otherwise open the tab below it. */
+function renderTabButton(props: BottomTabBarButtonProps): ReactElement {
+  return (
+    <Touchable
+      role={props.role}
+      aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
+      accessibilityShowsLargeContentViewer
+      style={props.style}
+      onPress={props.onPress}>
+      {props.children}
+    </Touchable>
   );
 }
 
@@ -87,6 +105,7 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
+        tabBarButton: renderTabButton,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarIconStyle: styles.pill,

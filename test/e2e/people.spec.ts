@@ -69,6 +69,16 @@ test('a double tap on Dismiss dismisses one person', async ({openApp, page}) => 
   expect(await listFollowUps()).toMatchObject([{recipientName: 'Sam'}]);
 });
 
+test('a double tap on "Send a follow-up" does not switch tabs', async ({openApp, page}) => {
+  await createOpenedShare(page, 'Dana');
+  const app = await openApp(leader);
+  await pressButton(app, /^Dana.*Opened once/);
+
+  await doubleTap(app.getByRole('button', {name: 'Send a follow-up'}));
+
+  await expect(getVisibleText(app, 'Choose what to send Dana')).toBeVisible();
+});
+
 test('Undo brings a dismissed person back with their reminder', async ({openApp, page}) => {
   await createOpenedShare(page, 'Dana', {reminderDate: '2020-01-01'});
   const expectedFollowUps = await listFollowUps();
@@ -86,7 +96,7 @@ test('three people are on a small Home without scrolling', async ({openApp, page
   for (const name of ['Priya', 'Sam', 'Dana']) {
     await createOpenedShare(page, name);
   }
-  const app = await openApp(leader, {viewport: {width: 375, height: 667}});
+  const app = await openApp(leader, {viewport: {width: 320, height: 568}});
   const thirdRow = await app.getByRole('button', {name: 'Dismiss Priya'}).boundingBox();
   const tabBar = await app.getByRole('tab', {name: 'Home'}).boundingBox();
   expect(thirdRow.y + thirdRow.height).toBeLessThan(tabBar.y);
