@@ -73,6 +73,7 @@ export function ScrollBody({
 
 export function ListBody<Row>({
   onRefresh,
+  windowSize = 7,
   ...props
 }: RefreshProps & Omit<FlatListProps<Row>, 'onRefresh'>): ReactElement {
   return (
@@ -80,7 +81,7 @@ export function ListBody<Row>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       initialNumToRender={12}
-      windowSize={7}
+      windowSize={windowSize}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={useBodyPadding()}
       ListHeaderComponentStyle={styles.listHeader}

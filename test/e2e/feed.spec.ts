@@ -44,7 +44,7 @@ async function postRecording(openApp, elapsedText) {
   await pressButton(leaderApp, 'Post to the team');
   await leaderApp.getByRole('button', {name: 'Post options'}).waitFor();
   const [post] = (await callApi(leader, 'GET', '/posts')).posts;
-  return {post, memberApp: await openFeed(openApp, await createMember(leader))};
+  return {leader, post, memberApp: await openFeed(openApp, await createMember(leader))};
 }
 
 test('acceptance 9: a member plays a 20 s voice note for 20 s', async ({openApp}) => {
@@ -61,6 +61,24 @@ test("a voice note holds the microphone's sound", async ({openApp}) => {
   const {memberApp} = await postRecording(openApp, '0:03');
   const {src} = await playToEnd(memberApp);
   expect(await measurePeakLevel(memberApp, src)).toBeGreaterThan(0.05);
+});
+
+test('a voice note keeps playing while the feed scrolls far away', async ({openApp}) => {
+  const {leader, memberApp} = await postRecording(openApp, '0:05');
+  for (let postIndex = 0; postIndex < 15; postIndex += 1) {
+    await callApi(leader, 'POST', '/posts', {id: randomUUID(), text: 'A tip\n'.repeat(20)});
+  }
+  await memberApp.mouse.move(200, 400);
+  await expect(async () => {
+    await memberApp.mouse.wheel(0, 2000);
+    await expect(memberApp.getByRole('slider')).toBeInViewport({timeout: 500});
+  }).toPass();
+
+  const playback = playToEnd(memberApp);
+  await memberApp.getByRole('button', {name: 'Pause voice note'}).waitFor();
+  await memberApp.mouse.wheel(0, -20_000);
+
+  expect((await playback).endSec).toBeGreaterThanOrEqual(5);
 });
 
 test("a text post reaches a member's open feed", async ({openApp}) => {

@@ -12,6 +12,7 @@ import {useNow} from '../../hooks/useNow';
 import {usePermission} from '../../hooks/usePermission';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {refreshFeed} from '../../services/feed/feedSync';
+import {selectPlayingPost} from '../../services/feed/playback.slice';
 import type {Post} from '../../services/generated/api';
 import {getErrorMessage} from '../../services/problem';
 import {selectAccount} from '../../services/session/session.slice';
@@ -25,12 +26,16 @@ import {PostSkeleton} from './PostSkeleton';
 import {useFeed} from './useFeed';
 import {useNewPostIds} from './useNewPostIds';
 
+/** In screen heights. A post that leaves the list's window unmounts, which stops its voice note. */
+const PLAYBACK_WINDOW_SIZE = 1000;
+
 export function FeedContainer(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const now = useNow();
   const {rows: posts, error, ...list} = useFeed();
   const newPostIds = useNewPostIds();
+  const playingPost = useAppSelector(selectPlayingPost);
   const isMuted = useAppSelector(selectAccount)?.membership?.arePostsMuted ?? false;
   const canPublishPosts = usePermission('publishPosts');
   const [editor, setEditor] = useState<{post: Post; isVisible: boolean}>();
@@ -75,6 +80,7 @@ export function FeedContainer(): ReactElement {
     <TabScreen title="Feed" actions={<MuteButton isMuted={isMuted} />}>
       <ListBody
         data={posts}
+        windowSize={playingPost ? PLAYBACK_WINDOW_SIZE : undefined}
         onRefresh={list.refreshList}
         onEndReached={list.hasNextPageFailed ? undefined : list.loadNextPage}
         ListHeaderComponentStyle={styles.header}
@@ -87,7 +93,9 @@ export function FeedContainer(): ReactElement {
               />
             )}
             {posts && error !== undefined && <RefreshErrorBanner onRetry={list.refreshList} />}
-            {!canPublishPosts && !isMuted && <NotificationPrompt subject="posts" dismissible />}
+            {posts && !canPublishPosts && !isMuted && (
+              <NotificationPrompt subject="posts" dismissible />
+            )}
             <View />
           </>
         }
