@@ -3,6 +3,7 @@ import {rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {eq} from 'drizzle-orm';
+import sharp from 'sharp';
 import {getOnlyRow} from '../../src/db/rows.ts';
 import {teams} from '../../src/db/schema/teams.ts';
 import {uploads, type UploadRow} from '../../src/db/schema/uploads.ts';
@@ -10,39 +11,50 @@ import type {Dependencies} from '../../src/dependencies.ts';
 import {processUpload} from '../../src/modules/ingestion/processing/processUpload.ts';
 import {publishUpload} from '../../src/modules/ingestion/processing/publishUpload.ts';
 import {getOutputKey, getSourceKey} from '../../src/modules/media/keys.ts';
-import {composePdf} from './composePdf.ts';
+import {composePdf, type PdfPage} from './composePdf.ts';
+import {drawRoasts, drawStarterKit, type Drawing} from './drawings.ts';
 
-const priceGuide = composePdf([
-  {
-    heading: 'Price guide',
-    lines: [
-      'Starter: 1 bag a month, $18',
-      'Regular: 2 bags a month, $34',
-      'Household: 4 bags a month, $62',
-    ],
-    links: [{label: 'See how to order', target: 4}],
-  },
-  {
-    heading: 'Always included',
-    lines: ['Free delivery', 'Roasted the day before it ships', 'Skip or stop at any time'],
-  },
-  {
-    heading: 'The roasts',
-    lines: [
-      'Morning: light, with citrus',
-      'Everyday: medium, with cocoa',
-      'Evening: dark, and decaf',
-    ],
-  },
-  {
-    heading: 'How to order',
-    lines: ['Pick a plan and a roast', 'Your first bag ships in two days'],
-    links: [
-      {label: 'Order the starter plan', target: 'https://example.com/starter'},
-      {label: 'Ask us a question', target: 'mailto:hello@example.com'},
-    ],
-  },
-]);
+async function renderPhoto({width, height, svg}: Drawing): Promise<PdfPage['photo']> {
+  return {width, height, content: await sharp(Buffer.from(svg)).jpeg().toBuffer()};
+}
+
+async function composePriceGuide(): Promise<Buffer> {
+  const [kitPhoto, brewerPhoto, lattePhoto] = await Promise.all(drawStarterKit().map(renderPhoto));
+  const [roastsPhoto] = await Promise.all(drawRoasts().map(renderPhoto));
+  return composePdf([
+    {
+      heading: 'Pick your plan',
+      photo: kitPhoto,
+      fontSize: 18,
+      lines: [
+        'Starter: 1 bag a month, $18',
+        'Regular: 2 bags a month, $34',
+        'Household: 4 bags a month, $62',
+      ],
+      links: [{label: 'See how to order', target: 4}],
+    },
+    {
+      heading: 'Always included',
+      photo: brewerPhoto,
+      lines: ['Free delivery', 'Roasted the day before it ships', 'Skip or stop at any time'],
+    },
+    {
+      heading: 'The roasts',
+      photo: roastsPhoto,
+      lines: ['Light: peach and honey', 'Medium: caramel and hazelnut', 'Dark: cocoa and cherry'],
+    },
+    {
+      heading: 'How to order',
+      photo: lattePhoto,
+      fontSize: 18,
+      lines: ['Pick a plan and a roast', 'Your first bag ships in two days'],
+      links: [
+        {label: 'Order the starter plan', target: 'https://example.com/starter'},
+        {label: 'Ask us a question', target: 'mailto:hello@example.com'},
+      ],
+    },
+  ]);
+}
 
 async function insertUpload(
   {database}: Dependencies,
@@ -77,7 +89,7 @@ export async function attachDemoPdf(
 ): Promise<void> {
   const upload = await insertUpload(dependencies, {teamId, itemId, kind: 'pdf'});
   const sourcePath = path.join(tmpdir(), `pitchkey-demo-${randomUUID()}.pdf`);
-  await writeFile(sourcePath, priceGuide);
+  await writeFile(sourcePath, await composePriceGuide());
   await dependencies.mediaStore
     .writeFile(getSourceKey(upload), sourcePath)
     .finally(() => rm(sourcePath));
