@@ -1,6 +1,11 @@
-import {callApi, getDemoUser} from '../e2e/support/api';
+import {callApi, createItem, createLeader, createMember, getDemoUser} from '../e2e/support/api';
 import {expect, getVisibleText, openTab, pressButton, test} from '../e2e/support/app';
 import {captureScreen, captureWithText, failRequests, stallRequests} from './support/capture';
+
+async function openStartHere(app) {
+  await openTab(app, 'Library');
+  await pressButton(app, /^Start here/);
+}
 
 test('coaching', async ({openApp}) => {
   const app = await openApp(await getDemoUser('leader'));
@@ -27,6 +32,32 @@ for (const [state, interceptRequests, getIndicator] of [
     await expect(getIndicator(app)).toBeVisible();
     await captureScreen(app, `member-detail-${state}`);
   });
+
+  test(`coaching ${state}`, async ({openApp}) => {
+    const app = await openApp(await getDemoUser('leader'));
+    await interceptRequests(app, /\/team\/coaching\/members/);
+    await pressButton(app, /^Slowing down/);
+    await expect(getIndicator(app)).toBeVisible();
+    await captureScreen(app, `coaching-group-${state}`);
+
+    await interceptRequests(app, /\/team\/coaching/);
+    await app.reload();
+    await captureWithText(app, 'Your team', `home-leader-team-${state}`);
+  });
+
+  for (const [role, name] of [
+    ['member', 'playbook'],
+    ['leader', 'playbook-editor'],
+  ] as const) {
+    test(`${name} ${state}`, async ({openApp}) => {
+      const app = await openApp(await getDemoUser(role));
+      await interceptRequests(app, /\/playbook$/);
+      await app.reload();
+      await openStartHere(app);
+      await expect(getIndicator(app)).toBeVisible();
+      await captureScreen(app, `${name}-${state}`);
+    });
+  }
 }
 
 test('a new member', async ({openApp}) => {
@@ -43,9 +74,31 @@ test('a new member', async ({openApp}) => {
 
 test('the playbook editor', async ({openApp}) => {
   const app = await openApp(await getDemoUser('leader'));
-  await openTab(app, 'Library');
-  await pressButton(app, /^Start here/);
+  await openStartHere(app);
   await captureWithText(app, '2 of 10', 'playbook-editor');
   await pressButton(app, 'Add an item');
   await captureWithText(app, 'Add to Start here', 'playbook-chooser');
+});
+
+test("a member's playbook", async ({openApp}) => {
+  const app = await openApp(await getDemoUser('member'));
+  await openStartHere(app);
+  await captureWithText(app, 'Send your first share', 'playbook');
+});
+
+test('an empty group, an empty playbook and a long name', async ({openApp}) => {
+  const leader = await createLeader();
+  await createItem(leader);
+  await createMember(leader, 'Maximiliana Featherstonehaugh-Cholmondeley');
+  const app = await openApp(leader);
+  await pressButton(app, /^Slowing down/);
+  await captureWithText(app, 'Nobody right now', 'coaching-group-empty');
+  await pressButton(app, 'Back');
+  await pressButton(app, /^New this week/);
+  await pressButton(app, /Maximiliana/);
+  await captureWithText(app, 'No shares yet', 'member-detail-long');
+  await pressButton(app, 'Back');
+  await pressButton(app, 'Back');
+  await openStartHere(app);
+  await captureWithText(app, '0 of 10', 'playbook-editor-empty');
 });

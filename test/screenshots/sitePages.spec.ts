@@ -8,6 +8,7 @@ const LONG_NAMES = [
 ];
 
 const urlGetters = {
+  home: () => serverUrl,
   invite: async () => (await createLeader()).team.inviteUrl,
   'invite-long-names': async () => (await createLeader(...LONG_NAMES)).team.inviteUrl,
   'invite-outdated': () => `${serverUrl}/join/outdated`,

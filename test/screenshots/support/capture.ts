@@ -1,6 +1,6 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import {getVisibleText} from '../../e2e/support/app';
-import {findControlFaults, listConsoleWarnings} from './checks';
+import {findBrokenWords, findControlFaults, listConsoleWarnings} from './checks';
 import {setColorScheme, setTextScale, waitForPaint} from './emulation';
 
 const SMALL_PHONE = {width: 320, height: 568, insets: {top: 20, bottom: 0}};
@@ -10,9 +10,9 @@ const LARGE_TEXT_PHONE = {width: 375, height: 1300, insets: {top: 20, bottom: 0}
 
 /**
  * Saves `screenshots/<name>.<theme>.<width>.png` for both themes and both phone sizes, and
- * `<name>.large-text.png` at 200% text size. Fails the test if the page has logged a warning, or
- * has a control that is unnamed or too small. Ends on the default size and theme. Every picture
- * is scrolled to `scrollTarget`.
+ * `<name>.large-text.png` at 200% text size. Fails the test if the page has logged a warning, has
+ * a control that is unnamed or too small, or breaks a word. Ends on the default size and theme.
+ * Every picture is scrolled to `scrollTarget`.
  */
 export async function captureScreen(page: Page, name: string, scrollTarget?: Locator) {
   const session = await page.context().newCDPSession(page);
@@ -25,6 +25,7 @@ export async function captureScreen(page: Page, name: string, scrollTarget?: Loc
     await waitForPaint(page);
     await scrollTarget?.evaluate(element => element.scrollIntoView({block: 'center'}));
     await page.screenshot({path: `screenshots/${name}.${variant}.png`, animations: 'disabled'});
+    expect.soft(await findBrokenWords(page), `broken words in ${name}.${variant}`).toEqual([]);
   }
 
   await setPhone(SMALL_PHONE);

@@ -34,3 +34,30 @@ export function findControlFaults(page: Page) {
       metrics.touchTarget,
     );
 }
+
+/** Lists the visible words that wrap between two letters. Addresses and file names may. */
+export function findBrokenWords(page: Page) {
+  return page.evaluate(() => {
+    const brokenWords = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const {currentNode: node} = walker;
+      if (node.parentElement.closest('[aria-hidden=true]')) {
+        continue;
+      }
+      const text = node.data.replace(/\S+[./@]\w\S*/g, address => ' '.repeat(address.length));
+      for (const {0: word, index} of text.matchAll(/\p{L}+/gu)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const [firstLine, ...otherLines] = range.getClientRects();
+        // A line that `numberOfLines` cuts off is laid out, but not shown.
+        const {bottom} = node.parentElement.getBoundingClientRect();
+        if (otherLines.some(({top, height}) => top > firstLine.top && top + height / 2 < bottom)) {
+          brokenWords.push(word);
+        }
+      }
+    }
+    return brokenWords;
+  });
+}
