@@ -26,6 +26,7 @@ export interface Confirmation {
 export interface MenuAction extends IconAppearance {
   label: string;
   description?: string;
+  destructive?: boolean;
   onPress: () => void;
 }
 
@@ -87,10 +88,11 @@ export function DialogProvider({children}: {children: ReactNode}): ReactElement 
           openSheet(title, content, () => resolve(false));
         }),
       showMenu(title, actions) {
-        const rows = actions.map(({label, description, icon, tone, onPress}) => (
+        const rows = actions.map(({label, description, destructive, icon, tone, onPress}) => (
           <ListRow
             key={label}
             title={label}
+            titleTone={destructive ? 'danger' : undefined}
             subtitle={description}
             leading={<IconTile icon={icon} tone={tone} size={40} />}
             trailing={null}

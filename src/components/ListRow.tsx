@@ -41,7 +41,11 @@ export function ListRow({
       {leading}
       <View style={[styles.texts, isTextLarge && styles.wideTexts]}>
         <View style={styles.titleLine}>
-          <Text variant="label" tone={titleTone} numberOfLines={maxLineCount} maxFontSizeMultiplier={getMaxFontScale(title)}>
+          <Text
+            variant="label"
+            tone={titleTone}
+            numberOfLines={maxLineCount}
+            maxFontSizeMultiplier={getMaxFontScale(title)}>
             {title}
           </Text>
           {titleAccessory}
@@ -51,7 +55,8 @@ export function ListRow({
             variant="caption"
             color="textMuted"
             tone={subtitleTone}
-            numberOfLines={maxLineCount} maxFontSizeMultiplier={getMaxFontScale(subtitle)}>
+            numberOfLines={maxLineCount}
+            maxFontSizeMultiplier={getMaxFontScale(subtitle)}>
             {subtitle}
           </Text>
         )}

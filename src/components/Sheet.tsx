@@ -92,7 +92,7 @@ export function Sheet({visible, title, onRequestClose, onClosed, children}: Prop
           style={StyleSheet.absoluteFill}
           onPress={ignoreDoubleTap(onRequestClose)}
         />
-        <View style={[styles.sheet, {marginTop: insets.top + 24}]}>
+        <View style={[styles.sheet, {marginTop: insets.top + 8}]}>
           <SheetScrollView>
             <View style={styles.titleRow}>
               <Text variant="title" role="heading" style={styles.title}>

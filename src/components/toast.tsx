@@ -26,6 +26,10 @@ export function showPendingToast(message: string): void {
   Toast.show({type: 'pending', text1: message, visibilityTime: 4000});
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastView({
   message,
   ...props

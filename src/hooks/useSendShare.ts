@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import {showPendingToast, showSuccessToast} from '../components/toast';
+import {hideToast, showPendingToast, showSuccessToast} from '../components/toast';
 import type {Item, Version} from '../services/generated/api';
 import {selectItem} from '../services/library/library.slice';
 import {sendOrQueueShare, sendShare, type ShareOutcome} from '../services/shares/sendShare';
@@ -40,6 +40,8 @@ export function useSendShare(): (
     if (item && !(await requestValues(item, version))) {
       return null;
     }
+    // A toast about an earlier attempt would contradict this one.
+    hideToast();
     const shareId = queuedShareId ?? generateUuid();
     reportOutcome(await dispatch((queuedShareId ? sendShare : sendOrQueueShare)(shareId, request)));
     return shareId;

@@ -55,7 +55,7 @@ export function CategoryActions({
     ...(itemCount > 0 ? [selectAction] : []),
     {label: 'Change name or icon', icon: Pencil, tone: 'info', onPress: () => setIsEditing(true)},
     ...(itemCount > 1 ? [reorderAction] : []),
-    {label: 'Delete', icon: Trash, tone: 'danger', onPress: startDeletion},
+    {label: 'Delete', icon: Trash, tone: 'danger', destructive: true, onPress: startDeletion},
   ];
 
   return (

@@ -53,6 +53,7 @@ export function useCategoryDeletion(category: Category, itemCount: number): () =
       label: itemCount === 1 ? 'Delete it too' : 'Delete them too',
       icon: Trash,
       tone: 'danger',
+      destructive: true,
       onPress: () => confirmDeletion(),
     };
     const moveActions = otherCategories.map(target => ({

@@ -34,7 +34,9 @@ export function IdentityCard({detail, now}: Props): ReactElement {
     <Card style={styles.identity}>
       {showsAvatar && <Avatar name={member.displayName} photoPath={member.photoPath} size={56} />}
       <View style={styles.name}>
-        <Text variant="header" maxFontSizeMultiplier={getMaxFontScale(name)}>{name}</Text>
+        <Text variant="header" maxFontSizeMultiplier={getMaxFontScale(name)}>
+          {name}
+        </Text>
         <Text variant="caption" color="textMuted">
           {describeLastShare(lastSharedAt, now)}
         </Text>
@@ -62,7 +64,11 @@ export function WeeksCard({weeks}: Pick<MemberDetail, 'weeks'>): ReactElement {
   });
   return (
     <Card title="Shares by week">
-      <BarChart bars={bars} />
+      {weeks.some(week => week.shareCount > 0) ? (
+        <BarChart bars={bars} />
+      ) : (
+        <Text color="textMuted">Nothing shared in these four weeks.</Text>
+      )}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import {hasProblemCode} from '../../services/problem';
 import {useGetMemberDetailQuery} from '../../services/teams/coaching.api';
 import {getTimeZone} from '../../utils/timeZone';
 import type {ScreenProps} from '../routes';
-import {StatsSkeleton} from '../Stats/StatsSkeleton';
+import {ChartSkeleton} from '../Stats/StatsSkeleton';
 import {getMemberName} from '../TeamSettings/MemberRow';
 import {IdentityCard, ResultsCard, SetupCard, WeeksCard} from './MemberCards';
 import {MemberMenuButton} from './MemberMenuButton';
@@ -45,7 +45,8 @@ export function MemberDetailContainer({
     ) : (
       <>
         <ListSkeleton round rowCount={1} />
-        <StatsSkeleton />
+        <ChartSkeleton />
+        <ListSkeleton rowCount={3} />
       </>
     );
   }

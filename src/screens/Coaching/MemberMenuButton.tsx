@@ -44,6 +44,7 @@ export function MemberMenuButton({member}: {member: Member}): ReactElement | nul
       label: 'Remove from team',
       icon: UserMinus,
       tone: 'danger',
+      destructive: true,
       onPress: () => actions.confirmRemoval(() => navigation.isFocused() && navigation.goBack()),
     });
   }

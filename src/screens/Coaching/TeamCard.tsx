@@ -20,7 +20,8 @@ const TILE_GAP = 8;
 function GroupTile({group, count}: {group: CoachingGroup; count: number}): ReactElement {
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
-  const {title, tone, icon: Icon} = coachingGroups[group];
+  const {title, tone: groupTone, icon: Icon} = coachingGroups[group];
+  const tone = count > 0 ? groupTone : 'neutral';
   const {text, fill} = useColors().tones[tone];
   return (
     <Touchable
@@ -64,7 +65,15 @@ export function TeamCard(): ReactElement | null {
     return (
       <Card title="Your team">
         {error && !isFetching ? (
-          <Button label="Load your team again" variant="tinted" compact onPress={() => refetch()} />
+          <>
+            <Text color="textMuted">We couldn't load how your team is doing.</Text>
+            <Button
+              label="Load your team again"
+              variant="tinted"
+              compact
+              onPress={() => refetch()}
+            />
+          </>
         ) : (
           <TileSkeleton />
         )}

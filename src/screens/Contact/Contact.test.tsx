@@ -64,6 +64,18 @@ describe('a reminder', () => {
   });
 });
 
+test('a namesake with a different label is not offered for merging', async () => {
+  contact.label = 'from yoga';
+  contact.namesakes = [
+    buildContact({id: 'contact-2', label: "Tom's sister"}),
+    buildContact({id: 'contact-3'}),
+  ];
+  await openContact();
+  await screen.findByText('Same person?');
+  expect(screen.getAllByText('Merge')).toHaveLength(1);
+  expect(screen.queryByText(/Tom's sister/)).toBeNull();
+});
+
 test('a note that failed to save stays in the form', async () => {
   server.setReply('PATCH /contacts/contact-1', undefined, 502);
   await openContact();

@@ -60,7 +60,13 @@ export function ContactView({
         tone: 'accent',
         onPress: () => setOpenSheet('picker'),
       },
-      {label: 'Delete this person', icon: Trash, tone: 'danger', onPress: confirmDeletion},
+      {
+        label: 'Delete this person',
+        icon: Trash,
+        tone: 'danger',
+        destructive: true,
+        onPress: confirmDeletion,
+      },
     ]);
   }
 
@@ -98,7 +104,7 @@ export function ContactView({
             <ProfileCard contact={contact} onEdit={() => setOpenSheet('form')} />
             <ReminderCard contactId={contact.id} />
             <NamesakesCard
-              namesakes={contact.namesakes}
+              contact={contact}
               now={now}
               onOpen={contactId => navigation.push('Contact', {contactId})}
               onMerge={confirmMerge}

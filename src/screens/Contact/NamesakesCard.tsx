@@ -3,18 +3,23 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {RowsCard} from '../../components/RowsCard';
-import type {ContactSummary} from '../../services/generated/api';
+import type {ContactDetail, ContactSummary} from '../../services/generated/api';
 import {describeContact} from './describeContact';
 
 interface Props {
-  namesakes: ContactSummary[];
+  contact: ContactDetail;
   now: number;
   onOpen: (contactId: string) => void;
   onMerge: (namesake: ContactSummary) => void;
 }
 
-/** Offers to merge the other contacts with this name. */
-export function NamesakesCard({namesakes, now, onOpen, onMerge}: Props): ReactElement | null {
+function haveDifferentLabels(contact: ContactDetail, namesake: ContactSummary): boolean {
+  return contact.label !== null && namesake.label !== null && contact.label !== namesake.label;
+}
+
+/** Offers to merge the other contacts with this name, unless their labels tell them apart. */
+export function NamesakesCard({contact, now, onOpen, onMerge}: Props): ReactElement | null {
+  const namesakes = contact.namesakes.filter(namesake => !haveDifferentLabels(contact, namesake));
   if (namesakes.length === 0) {
     return null;
   }

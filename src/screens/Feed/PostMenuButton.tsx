@@ -60,7 +60,13 @@ export function PostMenuButton({post, isPinned, onEdit}: Props): ReactElement | 
         onPress: () => reportFailure(updatePost({id: post.id, postUpdate: {isPinned: !isPinned}})),
       },
       {label: 'Edit text', icon: Pencil, tone: 'accent', onPress: onEdit},
-      {label: 'Delete post', icon: Trash2, tone: 'danger', onPress: confirmDeletion},
+      {
+        label: 'Delete post',
+        icon: Trash2,
+        tone: 'danger',
+        destructive: true,
+        onPress: confirmDeletion,
+      },
     ];
     const reportActions: MenuAction[] = [
       {

@@ -10,7 +10,15 @@ import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useFollowUp} from '../../hooks/useFollowUp';
 import type {FollowUp} from '../../services/generated/api';
-import {createStyles, metrics, radius, useColors, useIsTextLarge, useShowsAvatars, type Tone} from '../../theme';
+import {
+  createStyles,
+  metrics,
+  radius,
+  useColors,
+  useIsTextLarge,
+  useShowsAvatars,
+  type Tone,
+} from '../../theme';
 import {formatTimeAgo} from '../../utils/time';
 import {getRecipientLabel} from '../Shares/ShareRow';
 import type {FollowUpListRow} from './useFollowUpRows';

@@ -20,7 +20,11 @@ interface Props {
 function HighlightedValue({text}: {text: string}): ReactElement {
   const styles = useStyles();
   return (
-    <Text variant="message" tone="warning" maxFontSizeMultiplier={getMaxFontScale(text)} style={styles.value}>
+    <Text
+      variant="message"
+      tone="warning"
+      maxFontSizeMultiplier={getMaxFontScale(text)}
+      style={styles.value}>
       {text}
     </Text>
   );
@@ -30,13 +34,15 @@ function HighlightedValue({text}: {text: string}): ReactElement {
 function FilledMessage({body, values}: {body: string; values: PlaceholderValues}): ReactElement {
   return (
     <Text variant="message">
-      {body.split(FILLED_PART).map((part, index) =>
-        index % 2 === 0 ? (
-          part
-        ) : (
-          <HighlightedValue key={index} text={fillText(part, values) || part} />
-        ),
-      )}
+      {body
+        .split(FILLED_PART)
+        .map((part, index) =>
+          index % 2 === 0 ? (
+            part
+          ) : (
+            <HighlightedValue key={index} text={fillText(part, values) || part} />
+          ),
+        )}
     </Text>
   );
 }

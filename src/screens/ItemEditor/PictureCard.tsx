@@ -43,7 +43,7 @@ function PictureRow({picture, index, count, canRemove, onMove, onRemove}: RowPro
     : {path: picture.thumbnailPath};
   return (
     <ListRow
-      title={index === 0 ? 'Cover' : String(index + 1)}
+      title={index === 0 ? 'Cover' : `Photo ${index + 1}`}
       subtitle={isLocalPicture(picture) ? 'New' : undefined}
       leading={<ItemThumbnail type="image" width={56} height={56} {...source} />}
       trailing={

@@ -13,7 +13,7 @@ async function openLibrary(overrides) {
 
 test.each([
   ['script', {}, 'Hi, look'],
-  ['guide', {guideBody}, 'Week one Drink two glasses, daily. Walk'],
+  ['guide', {guideBody}, 'Week one · Drink two glasses, daily. Walk'],
   ['link', {url: 'https://www.example.com/shop/'}, 'example.com/shop'],
   ['pdf', {pageCount: 12}, 'PDF · 12 pages'],
 ])("a %s's row shows what it holds", async (type, fields, expectedText) => {

@@ -11,6 +11,9 @@ function getPlainText(nodes: MarkdownNode[]): string {
   return nodes
     .map(({token, children}) => {
       const text = children.length > 0 ? getPlainText(children) : token.content;
+      if (token.type === 'heading_open') {
+        return `${text.trim()} · `;
+      }
       return token.block || token.type.endsWith('break') ? `${text} ` : text;
     })
     .join('');

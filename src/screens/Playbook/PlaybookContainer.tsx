@@ -10,7 +10,7 @@ import {usePlaybook} from './usePlaybook';
 export function PlaybookContainer(): ReactElement {
   const {playbook, error, refetch} = usePlaybook();
   return (
-    <StackScreen title="Playbook">
+    <StackScreen title="First steps">
       <ScrollBody onRefresh={refetch}>
         {playbook && error !== undefined && <RefreshErrorBanner onRetry={refetch} />}
         {playbook && <ChecklistCard playbook={playbook} />}

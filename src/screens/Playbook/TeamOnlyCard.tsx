@@ -47,7 +47,7 @@ export function TeamOnlyCard({item}: {item: Item}): ReactElement | null {
       <SettingsGroup>
         <SwitchRow
           {...rowProps}
-          subtitle="Members can open it, but not share it"
+          subtitle="Members can see it, not share it"
           value={item.isTeamOnly}
           onChange={confirmChange}
         />

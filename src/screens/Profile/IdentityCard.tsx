@@ -24,10 +24,16 @@ export function IdentityCard({user}: {user: Account['user']}): ReactElement {
           <Avatar name={user.displayName} photoPath={user.photoPath} size={56} tone="info" />
         )}
         <View style={styles.texts}>
-          <Text variant="heading" role="heading" maxFontSizeMultiplier={getMaxFontScale(user.displayName ?? '')}>
+          <Text
+            variant="heading"
+            role="heading"
+            maxFontSizeMultiplier={getMaxFontScale(user.displayName ?? '')}>
             {user.displayName}
           </Text>
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={getMaxFontScale(user.email)}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={getMaxFontScale(user.email)}>
             {user.email}
           </Text>
         </View>

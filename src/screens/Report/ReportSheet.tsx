@@ -86,8 +86,9 @@ export function ReportItemButton({itemId}: {itemId: string}): ReactElement {
       <Button
         label="Report this item"
         icon={Flag}
-        variant="plain"
+        variant="surface"
         tone="neutral"
+        compact
         onPress={() => setIsReporting(true)}
       />
       <ReportSheet

@@ -3,6 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import moment from 'moment';
 import {useState, type ComponentProps, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {showErrorToast} from '../../components/toast';
 import type {MutationRequest} from '../../hooks/reportFailure';
@@ -34,7 +35,16 @@ function MarkButton({shareId, sendRequest, isEdited, ...props}: MarkButtonProps)
     );
     setIsBusy(false);
   }
-  return <Button {...props} variant="surface" busy={isBusy} onPress={handlePress} />;
+  return (
+    <Button
+      {...props}
+      variant="surface"
+      compact
+      style={styles.button}
+      busy={isBusy}
+      onPress={handlePress}
+    />
+  );
 }
 
 export function MarkButtons({share, now}: {share: Share; now: number}): ReactElement {
@@ -46,13 +56,12 @@ export function MarkButtons({share, now}: {share: Share; now: number}): ReactEle
   const canUndoConversion = convertedAt !== null && moment(convertedAt).isSameOrAfter(now, 'day');
 
   return (
-    <>
+    <View style={styles.buttons}>
       {followedUpAt ? (
         <MarkButton
           shareId={id}
           label="Undo follow-up"
           icon={Undo2}
-
           sendRequest={() => unmarkFollowUp(id)}
           isEdited={edited => edited?.followedUpAt === null}
         />
@@ -70,7 +79,6 @@ export function MarkButtons({share, now}: {share: Share; now: number}): ReactEle
           shareId={id}
           label="Mark converted"
           icon={Trophy}
-
           tone="success"
           sendRequest={() => markConversion(id)}
           isEdited={edited => Boolean(edited?.convertedAt)}
@@ -81,11 +89,15 @@ export function MarkButtons({share, now}: {share: Share; now: number}): ReactEle
           shareId={id}
           label="Undo conversion"
           icon={Undo2}
-
           sendRequest={() => unmarkConversion({id, timeZone: getTimeZone()})}
           isEdited={edited => edited?.convertedAt === null}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  button: {flexGrow: 1, gap: 6, paddingHorizontal: 12},
+});

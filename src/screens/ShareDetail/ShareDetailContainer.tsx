@@ -61,13 +61,13 @@ export function ShareDetailContainer({
         <>
           {hasFailed && <RefreshErrorBanner onRetry={refetch} />}
           <SummaryCard share={share} />
+          <MarkButtons share={share} now={now} />
           <TimelineCard
             entries={listTimelineEntries(share)}
             now={now}
             onPressOpen={confirmOwnOpen}
           />
           <ContactLinkCard share={share} />
-          <MarkButtons share={share} now={now} />
           {share.status === 'sent' && <NotificationPrompt />}
         </>
       );

@@ -101,6 +101,7 @@ export function ShareMenuButton({share}: {share: Share}): ReactElement {
         label: "I didn't send this",
         icon: Trash,
         tone: 'danger',
+        destructive: true,
         onPress: confirmDeletion,
       },
     ];

@@ -7,6 +7,26 @@ const PILL_OFFSETS = [36, 106, 176];
 const BAR_HEIGHTS = [90, 110, 48, 130, 90, 48, 76];
 const CHART_HEIGHT = 180;
 
+export function ChartSkeleton(): ReactElement {
+  return (
+    <Card aria-hidden>
+      <Skeleton height={CHART_HEIGHT}>
+        <Rect y={4} width={130} height={16} rx={8} />
+        {BAR_HEIGHTS.map((height, index) => (
+          <Rect
+            key={index}
+            x={`${index * 15}%`}
+            y={CHART_HEIGHT - height}
+            width="10%"
+            height={height}
+            rx={10}
+          />
+        ))}
+      </Skeleton>
+    </Card>
+  );
+}
+
 export function StatsSkeleton(): ReactElement {
   return (
     <>
@@ -21,21 +41,7 @@ export function StatsSkeleton(): ReactElement {
           ))}
         </Skeleton>
       </Card>
-      <Card aria-hidden>
-        <Skeleton height={CHART_HEIGHT}>
-          <Rect y={4} width={130} height={16} rx={8} />
-          {BAR_HEIGHTS.map((height, index) => (
-            <Rect
-              key={index}
-              x={`${index * 15}%`}
-              y={CHART_HEIGHT - height}
-              width="10%"
-              height={height}
-              rx={10}
-            />
-          ))}
-        </Skeleton>
-      </Card>
+      <ChartSkeleton />
     </>
   );
 }

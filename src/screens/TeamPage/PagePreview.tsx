@@ -21,6 +21,7 @@ export function PagePreview({page, account}: {page: TeamPage; account: Account})
     ...(page.isInterestEnabled ? ["I'm interested"] : []),
     ...(user.contactMethod ? [`Message ${firstName}`] : []),
   ];
+  const isFirstButtonWide = labels.length % 2 === 1;
   return (
     <View aria-hidden style={styles.page}>
       <View style={[styles.band, {backgroundColor: primary}]}>
@@ -40,7 +41,13 @@ export function PagePreview({page, account}: {page: TeamPage; account: Account})
         <View style={styles.line} />
         <View style={styles.buttons}>
           {labels.map((label, index) => (
-            <View key={index} style={[styles.button, {backgroundColor: index ? tint : primary}]}>
+            <View
+              key={index}
+              style={[
+                styles.button,
+                index === 0 && isFirstButtonWide && styles.wideButton,
+                {backgroundColor: index ? tint : primary},
+              ]}>
               <Text variant="label" style={{color: index ? primary : colors.onBrand}}>
                 {label}
               </Text>
@@ -74,4 +81,5 @@ const useStyles = createStyles(colors => ({
     paddingVertical: 10,
     borderRadius: radius.full,
   },
+  wideButton: {width: '100%'},
 }));

@@ -60,9 +60,7 @@ export function MemberRow({member, detail, action, busy, onPress}: Props): React
               <RoleBadge member={member} />
             </View>
           }
-          leading={
-            showsAvatar && <Avatar name={member.displayName} photoPath={member.photoPath} />
-          }
+          leading={showsAvatar && <Avatar name={member.displayName} photoPath={member.photoPath} />}
           trailing={action ? null : undefined}
           onPress={onPress}
         />

@@ -29,18 +29,18 @@ function CandidateRow({member}: {member: Member}): ReactElement {
 
 export function TransferTeamContainer({navigation}: ScreenProps<'TransferTeam'>): ReactElement {
   return (
-    <StackScreen title="Choose a new leader">
+    <StackScreen title="Choose a new owner">
       <MemberList
         filter={{status: 'active'}}
         renderHeader={() => (
-          <Banner tone="info" icon={Info} message="The new leader needs an active subscription." />
+          <Banner tone="info" icon={Info} message="The new owner needs an active subscription." />
         )}
         renderMember={member => <CandidateRow member={member} />}
         emptyState={
           <EmptyState
             icon={UserPlus}
             title="Nobody to hand over to"
-            message="Invite the new leader to join first, then choose them here.">
+            message="Invite the new owner to join first, then choose them here.">
             <Button label="Back to team settings" onPress={() => navigation.goBack()} />
           </EmptyState>
         }
