@@ -1,16 +1,16 @@
-import {writeFile} from '@dr.pogodin/react-native-fs';
+import BlobUtil from 'react-native-blob-util';
 import cache from '../../../test/vectors/keyboardCache.json';
 import {keyboardBridge} from './keyboardBridge';
 import NativeKeyboardBridge from './specs/NativeKeyboardBridge';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({
-  CachesDirectoryPath: '/caches',
-  writeFile: jest.fn(),
-}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({CachesDirectoryPath: '/caches'}));
+jest.mock('react-native-blob-util', () => ({fs: {writeFile: jest.fn()}}));
 jest.mock('./specs/NativeKeyboardBridge', () => ({
   setSession: jest.fn(),
   commitLibraryCache: jest.fn(),
 }));
+
+const {writeFile} = BlobUtil.fs;
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -23,8 +23,9 @@ test('the session is passed in the order of the native parameters', async () => 
 test('the cache is staged as JSON and then committed', async () => {
   await keyboardBridge.writeLibraryCache(cache);
 
-  const [stagedPath, content] = writeFile.mock.calls[0];
+  const [stagedPath, content, encoding] = writeFile.mock.calls[0];
   expect(JSON.parse(content)).toEqual(cache);
+  expect(encoding).toBe('utf8');
   expect(NativeKeyboardBridge.commitLibraryCache).toHaveBeenCalledWith(stagedPath);
 });
 

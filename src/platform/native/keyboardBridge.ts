@@ -1,5 +1,6 @@
-import {CachesDirectoryPath, writeFile} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import {memoizeByObject} from '../../utils/memoizeByObject';
 import type {KeyboardBridge, KeyboardCache} from '../keyboard';
 import NativeKeyboardBridge from './specs/NativeKeyboardBridge';
@@ -20,7 +21,8 @@ export const keyboardBridge: KeyboardBridge = {
   clearSession: () => NativeKeyboardBridge.clearSession(),
   // `writeFile` is not atomic, so the native module replaces the file that the keyboard reads.
   async writeLibraryCache(cache) {
-    await writeFile(STAGED_CACHE_PATH, serializeCache(cache), 'utf8');
+    // react-native-fs would first encode the text as Base64 in JavaScript: 2 s for 5,000 items.
+    await BlobUtil.fs.writeFile(STAGED_CACHE_PATH, serializeCache(cache), 'utf8');
     await NativeKeyboardBridge.commitLibraryCache(STAGED_CACHE_PATH);
   },
   clearLibraryCache: () => NativeKeyboardBridge.clearLibraryCache(),
