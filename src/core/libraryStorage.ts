@@ -51,6 +51,15 @@ function applyDelta(snapshot: StoredLibrary, delta: Delta): StoredLibrary {
 }
 
 /**
+ * On the first change to the slice, Immer freezes every object in it, but does not descend into a
+ * frozen one. Descending into 5,000 items took a sixth of the launch.
+ */
+function freezeItems(library: StoredLibrary): StoredLibrary {
+  Object.values(library.items.entities).forEach(Object.freeze);
+  return library;
+}
+
+/**
  * Stores the library as a snapshot and a delta, for redux-persist with `serialize: false`. Writing
  * 5,000 items after each edit took most of its time: see `bench/app/`.
  */
@@ -79,7 +88,7 @@ export function createLibraryStorage(storage: KeyValueStorage): LibraryStorage {
     async getItem(key) {
       const snapshotJson = await storage.getItem(key);
       const deltaJson = await storage.getItem(getDeltaKey(key));
-      snapshot = snapshotJson ? parseSnapshot(snapshotJson) : undefined;
+      snapshot = snapshotJson ? freezeItems(parseSnapshot(snapshotJson)) : undefined;
       return snapshot && deltaJson ? applyDelta(snapshot, JSON.parse(deltaJson)) : snapshot;
     },
     setItem(key, stagedLibrary) {

@@ -30,9 +30,10 @@ const VERSION_2_ITEM_DEFAULTS: Partial<Item> = {
 };
 
 function migrateLibraryToVersion2(state: PersistedState): PersistedState {
-  const {items} = state as {items?: {entities: Record<string, Item>}};
-  for (const item of Object.values(items?.entities ?? {})) {
-    Object.assign(item, VERSION_2_ITEM_DEFAULTS);
+  const entities = (state as {items?: {entities: Record<string, Item>}}).items?.entities ?? {};
+  // Each item is frozen, so it is replaced.
+  for (const item of Object.values(entities)) {
+    entities[item.id] = {...item, ...VERSION_2_ITEM_DEFAULTS};
   }
   return state;
 }
