@@ -1,4 +1,4 @@
-import {useId, type ReactElement} from 'react';
+import {memo, useId, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useColors} from '../theme';
@@ -10,7 +10,10 @@ interface Props {
 }
 
 /** The blue backdrop at the top of a screen, which fades into the background. */
-export function Gradient({solidHeight, fadeHeight = 180}: Props): ReactElement {
+export const Gradient = memo(function GradientView({
+  solidHeight,
+  fadeHeight = 180,
+}: Props): ReactElement {
   const colors = useColors();
   const gradientId = useId();
   const height = solidHeight + fadeHeight;
@@ -33,7 +36,7 @@ export function Gradient({solidHeight, fadeHeight = 180}: Props): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   backdrop: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none'},

@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useMemo, type ReactElement} from 'react';
 import {useDialogs} from '../components/DialogProvider';
 import {LaunchView} from '../components/LaunchView';
 import {usePermission} from '../hooks/usePermission.ts';
@@ -58,7 +58,16 @@ export function RootNavigator(): ReactElement {
   const canViewTeamStats = usePermission('viewTeamStats');
   const canManageMembers = usePermission('manageMembers');
   const canManageOwnership = usePermission('manageOwnership');
-  const accountQuery = useGetAccountQuery(undefined, {skip: useAppSelector(selectToken) === null});
+  const accountQuery = useGetAccountQuery(undefined, {
+    skip: useAppSelector(selectToken) === null,
+    // Otherwise each refetch of the account renders the navigator twice.
+    selectFromResult: ({error, isFetching}) => ({error: isFetching ? undefined : error}),
+  });
+  // A new theme object renders every mounted screen again.
+  const theme = useMemo(
+    () => ({...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.background}}),
+    [colors.background],
+  );
   const dialogs = useDialogs();
   useInviteLinks();
   // A dialog must not outlast the screen that opened it.
@@ -68,17 +77,11 @@ export function RootNavigator(): ReactElement {
     return <LaunchView />;
   }
   if (accessState === 'loadingAccount') {
-    return (
-      <AccountLoader
-        error={accountQuery.isFetching ? undefined : accountQuery.error}
-        onRetry={accountQuery.refetch}
-      />
-    );
+    return <AccountLoader error={accountQuery.error} onRetry={accountQuery.refetch} />;
   }
 
   return (
-    <NavigationContainer
-      theme={{...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.background}}}>
+    <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {accessState === 'signedOut' && <Stack.Screen name="SignIn" component={SignInContainer} />}
         {accessState === 'noName' && (
