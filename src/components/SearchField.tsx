@@ -10,6 +10,7 @@ interface Props {
   value: string;
   onChangeText: (text: string) => void;
   onFocus?: () => void;
+  onBlur?: () => void;
   autoFocus?: boolean;
 }
 

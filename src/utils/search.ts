@@ -1,3 +1,5 @@
+import {memoizeByObject} from './memoizeByObject';
+
 interface SearchableItem {
   categoryId: string;
   title: string;
@@ -8,8 +10,9 @@ interface SearchableItem {
 interface SearchEntry<Item> {
   item: Item;
   title: string;
-  /** The title, category name, version bodies and guide text, on separate lines. */
+  /** The title, version bodies and guide text, on separate lines. */
   text: string;
+  categoryName: string;
 }
 
 const PLACEHOLDER = /\{[a-z0-9_]+\}/g;
@@ -42,6 +45,15 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\u0080-\uffff]+/g, foldCharacters);
 }
 
+/** Memoized, so that one edit in a library of 5,000 items normalizes one item. */
+const normalizeItem = memoizeByObject((item: SearchableItem) => {
+  const title = normalizeSearchText(item.title);
+  const bodies = [...item.versions.map(({body}) => body), item.guideBody ?? '']
+    .join('\n')
+    .replace(PLACEHOLDER, '');
+  return {title, text: [title, normalizeSearchText(bodies)].join('\n')};
+});
+
 /** Normalizes the text of `items` once, so that a keystroke only compares strings. */
 export function buildSearchIndex<Item extends SearchableItem>(
   categories: {id: string; name: string}[],
@@ -49,19 +61,9 @@ export function buildSearchIndex<Item extends SearchableItem>(
 ): SearchEntry<Item>[] {
   const categoryNames = new Map(categories.map(({id, name}) => [id, normalizeSearchText(name)]));
   return items.map(item => {
-    const title = normalizeSearchText(item.title);
-    const bodies = [...item.versions.map(({body}) => body), item.guideBody ?? '']
-      .join('\n')
-      .replace(PLACEHOLDER, '');
-    const text = [title, categoryNames.get(item.categoryId), normalizeSearchText(bodies)].join(
-      '\n',
-    );
-    return {item, title, text};
+    const {title, text} = normalizeItem(item);
+    return {item, title, text, categoryName: categoryNames.get(item.categoryId) ?? ''};
   });
-}
-
-function includesAllWords(text: string, words: string[]): boolean {
-  return words.every(word => text.includes(word));
 }
 
 /** The items that hold every word of `query`: title matches first, otherwise in index order. */
@@ -69,9 +71,9 @@ export function searchItems<Item>(index: SearchEntry<Item>[], query: string): It
   const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   const titleMatches: Item[] = [];
   const otherMatches: Item[] = [];
-  for (const {item, title, text} of index) {
-    if (includesAllWords(text, words)) {
-      (includesAllWords(title, words) ? titleMatches : otherMatches).push(item);
+  for (const {item, title, text, categoryName} of index) {
+    if (words.every(word => text.includes(word) || categoryName.includes(word))) {
+      (words.every(word => title.includes(word)) ? titleMatches : otherMatches).push(item);
     }
   }
   return titleMatches.concat(otherMatches);

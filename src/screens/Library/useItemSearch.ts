@@ -7,16 +7,21 @@ import {searchItems} from '../../utils/search';
 interface ItemSearch {
   /** Undefined while the query is blank. */
   results: Item[] | undefined;
-  fieldProps: {value: string; onChangeText: (text: string) => void; onFocus: () => void};
+  fieldProps: {
+    value: string;
+    onChangeText: (text: string) => void;
+    onFocus: () => void;
+    onBlur: () => void;
+  };
 }
 
 export function useItemSearch(): ItemSearch {
   const [query, setQuery] = useState('');
-  const [wasFocused, setWasFocused] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   const hasQuery = query.trim() !== '';
   // The index is built on focus, so that neither the launch nor the first keystroke waits for it.
   const index = useAppSelector(state =>
-    wasFocused || hasQuery ? selectSearchIndex(state) : undefined,
+    isFocused || hasQuery ? selectSearchIndex(state) : undefined,
   );
   const results = useMemo(
     () => (index && hasQuery ? searchItems(index, query) : undefined),
@@ -24,6 +29,11 @@ export function useItemSearch(): ItemSearch {
   );
   return {
     results,
-    fieldProps: {value: query, onChangeText: setQuery, onFocus: () => setWasFocused(true)},
+    fieldProps: {
+      value: query,
+      onChangeText: setQuery,
+      onFocus: () => setIsFocused(true),
+      onBlur: () => setIsFocused(false),
+    },
   };
 }
