@@ -1,8 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {CardSegment} from '../../components/Card';
 import {TabScreen} from '../../components/connected/AppScreen';
-import {IconTile} from '../../components/IconTile';
-import {ListRow} from '../../components/ListRow';
 import {NoSearchResults} from '../../components/NoSearchResults';
 import {ListBody} from '../../components/ScreenBody';
 import {SearchField} from '../../components/SearchField';
@@ -10,14 +8,13 @@ import {Text} from '../../components/Text';
 import {usePermission} from '../../hooks/usePermission.ts';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Category, Item} from '../../services/generated/api';
-import {selectCategories, selectItemsByCategory} from '../../services/library/library.slice';
+import {selectCategories} from '../../services/library/library.slice';
 import {formatCount} from '../../utils/text';
 import {AdditionsBanner} from '../AddFiles/AdditionsBanner';
 import {PlaceholderProblemsCard} from '../ItemEditor/PlaceholderProblemsCard';
 import {StartHereRow} from '../Playbook/StartHereRow';
-import type {ScreenProps} from '../routes';
-import {categoryAppearances} from './categoryAppearances';
 import {CategoryFormSheet} from './CategoryFormSheet';
+import {CategoryRow} from './CategoryRow';
 import {ItemRow} from './ItemRow';
 import {ItemShortcuts} from './ItemShortcuts';
 import {LibraryActions} from './LibraryActions';
@@ -27,10 +24,9 @@ import {useItemSearch} from './useItemSearch';
 import {useLibraryRefresh} from './useLibraryRefresh';
 import {useOpenItem} from './useOpenItem';
 
-export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactElement {
+export function LibraryContainer(): ReactElement {
   const canEditLibrary = usePermission('editLibrary');
   const categories = useAppSelector(selectCategories);
-  const itemsByCategory = useAppSelector(selectItemsByCategory);
   const {results, fieldProps} = useItemSearch();
   const openItem = useOpenItem();
   const refreshLibrary = useLibraryRefresh();
@@ -38,17 +34,6 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
   const addCategory = (): void => setIsAddingCategory(true);
   // Results and categories share one list, so that the search field stays mounted and focused.
   const rows: (Item | Category)[] = results ?? categories;
-
-  function renderCategory(category: Category): ReactElement {
-    return (
-      <ListRow
-        title={category.name}
-        subtitle={formatCount(itemsByCategory.get(category.id)?.length ?? 0, 'item')}
-        leading={<IconTile {...categoryAppearances[category.icon]} />}
-        onPress={() => navigation.navigate('Category', {categoryId: category.id})}
-      />
-    );
-  }
 
   return (
     <TabScreen
@@ -92,7 +77,7 @@ export function LibraryContainer({navigation}: ScreenProps<'Library'>): ReactEle
             {'type' in row ? (
               <ItemRow item={row} showsCategory onOpen={openItem} />
             ) : (
-              renderCategory(row)
+              <CategoryRow category={row} />
             )}
           </CardSegment>
         )}

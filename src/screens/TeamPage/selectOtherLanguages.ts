@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Language} from '../../services/generated/api';
-import {selectItemsById} from '../../services/library/library.slice';
+import {selectItems} from '../../services/library/library.slice';
 import {selectAccount} from '../../services/session/session.slice';
 
 /** The languages of `versions`, apart from the team's. */
@@ -12,11 +12,9 @@ export function listOtherLanguages(
   return [...languages].filter(language => language !== teamLanguage);
 }
 
-export const selectOtherLanguages = createSelector(
-  [selectItemsById, selectAccount],
-  (itemsById, account) =>
-    listOtherLanguages(
-      Object.values(itemsById).flatMap(item => item.versions),
-      account?.team?.language,
-    ),
+export const selectOtherLanguages = createSelector([selectItems, selectAccount], (items, account) =>
+  listOtherLanguages(
+    items.flatMap(item => item.versions),
+    account?.team?.language,
+  ),
 );

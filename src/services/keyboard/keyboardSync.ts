@@ -5,7 +5,7 @@ import {memoizeByObject} from '../../utils/memoizeByObject';
 import {appForegrounded} from '../actions';
 import type {AppEnvironment} from '../environment';
 import type {Item} from '../generated/api';
-import {selectCategories, selectItemsById, selectLibraryEtag} from '../library/library.slice';
+import {selectCategories, selectItems, selectLibraryEtag} from '../library/library.slice';
 import {selectAccessState, selectAccount, selectToken} from '../session/session.slice';
 import type {RootState, StartListening} from '../state';
 
@@ -16,7 +16,7 @@ interface KeyboardSource {
   userId: string | undefined;
   etag: string | null;
   categories: ReturnType<typeof selectCategories>;
-  itemsById: ReturnType<typeof selectItemsById>;
+  items: Item[];
 }
 
 function selectKeyboardSource(state: RootState): KeyboardSource {
@@ -26,7 +26,7 @@ function selectKeyboardSource(state: RootState): KeyboardSource {
     userId: selectAccount(state)?.user.id,
     etag: selectLibraryEtag(state),
     categories: selectCategories(state),
-    itemsById: selectItemsById(state),
+    items: selectItems(state),
   };
 }
 
@@ -50,7 +50,7 @@ function buildCache(source: KeyboardSource, userId: string, etag: string): Keybo
     userId,
     etag,
     categories: source.categories.map(({id, name, icon}) => ({id, name, icon})),
-    items: Object.values(source.itemsById)
+    items: source.items
       .filter(item => item.status === 'published' && !item.isTeamOnly)
       .map(convertToCacheItem),
   };

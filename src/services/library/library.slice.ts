@@ -130,14 +130,18 @@ export const {
   selectLibraryEtag,
 } = librarySlice.selectors;
 
+/** Shared, because listing 5,000 entities takes longer than most uses of the list. */
+export const selectItems = createSelector([selectItemsById], itemsById => Object.values(itemsById));
+
 /** Each category's items in their sort order, by category ID. */
 export const selectItemsByCategory = createSelector(
-  [selectCategories, selectItemsById],
-  (categories, itemsById) => {
+  [selectCategories, selectItems],
+  (categories, items) => {
     const itemsByCategory = new Map<string, Item[]>(categories.map(({id}) => [id, []]));
-    Object.values(itemsById)
-      .sort((first, second) => first.sortIndex - second.sortIndex)
-      .forEach(item => itemsByCategory.get(item.categoryId)?.push(item));
+    items.forEach(item => itemsByCategory.get(item.categoryId)?.push(item));
+    itemsByCategory.forEach(categoryItems =>
+      categoryItems.sort((first, second) => first.sortIndex - second.sortIndex),
+    );
     return itemsByCategory;
   },
 );

@@ -1,8 +1,9 @@
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
+import {memoizeByObject} from '../../utils/memoizeByObject';
 import type {Item, MemberField, Version} from '../generated/api';
 import {findPlaceholderProblem, getPlaceholderKey, listFieldKeys} from '../generated/placeholders';
-import {selectItemsById} from '../library/library.slice';
+import {selectItems} from '../library/library.slice';
 import {selectAccount} from '../session/session.slice';
 import type {RootState} from '../state';
 
@@ -45,15 +46,19 @@ export function listMissingFields(
   return fields.filter(field => !field.value && keys.includes(getFieldKey(field)));
 }
 
-const hasPlaceholderProblem = weakMapMemoize((item: Item, fieldKeys: string[]): boolean => {
+function hasPlaceholderProblem(item: Item, fieldKeys: string[]): boolean {
   // Nearly every text has no other placeholder, and removing this one spares it the slow search.
   const text = listRecipientTexts(item, item.versions).join('\n').replaceAll('{first_name}', ' ');
   return findPlaceholderProblem(text, fieldKeys) !== undefined;
-});
+}
+
+/** Checks each item once, until the team's fields change. */
+const selectProblemPredicate = createSelector([selectFieldKeys], fieldKeys =>
+  memoizeByObject((item: Item) => hasPlaceholderProblem(item, fieldKeys)),
+);
 
 /** The stored items that have an unknown or unclosed placeholder. */
 export const selectItemsWithProblems = createSelector(
-  [selectItemsById, selectFieldKeys],
-  (itemsById, fieldKeys) =>
-    Object.values(itemsById).filter(item => hasPlaceholderProblem(item, fieldKeys)),
+  [selectItems, selectProblemPredicate],
+  (items, hasProblem) => items.filter(hasProblem),
 );
