@@ -1,7 +1,7 @@
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {RateLimit, RateLimitUse} from '../../http/rateLimiter.ts';
-import type {Complaint} from './schemas.ts';
+import type {ReportContent} from './schemas.ts';
 
 const reportsPerReporter: RateLimit = {
   name: 'reports_per_reporter',
@@ -28,7 +28,7 @@ interface ReportedSubject {
   commands: string[];
 }
 
-function composeText({facts, commands}: ReportedSubject, {reason, details}: Complaint): string {
+function composeText({facts, commands}: ReportedSubject, {reason, details}: ReportContent): string {
   const factLines = Object.entries({Reason: reason, Details: details, ...facts})
     .filter(([, value]) => value)
     .map(([label, value]) => `${label}: ${JSON.stringify(value)}`);
@@ -41,7 +41,7 @@ export async function mailReport(
   {config, logger, mailer, rateLimiter}: Dependencies,
   reporterKey: string,
   subject: ReportedSubject,
-  complaint: Complaint,
+  reportContent: ReportContent,
 ): Promise<void> {
   const limitUses: RateLimitUse[] = [
     [reportsPerReporter, reporterKey],
@@ -51,8 +51,8 @@ export async function mailReport(
   try {
     await mailer.sendEmail({
       to: config.OPERATOR_EMAIL,
-      subject: `Pitchkey report: ${subject.noun}, ${complaint.reason}`,
-      text: composeText(subject, complaint),
+      subject: `Pitchkey report: ${subject.noun}, ${reportContent.reason}`,
+      text: composeText(subject, reportContent),
     });
   } catch (error) {
     logger.error({error}, 'Report was not sent');

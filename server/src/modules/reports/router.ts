@@ -11,7 +11,7 @@ import {getTranslator} from '../../web/translations.ts';
 import {findLinkPages} from '../tracking/pageContent.ts';
 import {slugParamsSchema} from '../tracking/pageRoutes.ts';
 import {refuseUnknownSlug} from '../tracking/rateLimits.ts';
-import {complaintSchema, reportReasons} from './schemas.ts';
+import {reportContentSchema, reportReasons} from './schemas.ts';
 import {reportLink} from './service.ts';
 
 const ERROR_KEYS: Record<number, string> = {400: 'report:invalid', 429: 'report:tooMany'};
@@ -51,8 +51,8 @@ export function createReportRouter(dependencies: Dependencies): Router {
     const details = String(request.body?.details ?? '').replaceAll('\r\n', '\n');
     const values = {reason: request.body?.reason, details};
     try {
-      const complaint = parseInput(complaintSchema, values, 'body');
-      await reportLink(dependencies, getClientNetwork(request), slug, complaint);
+      const reportContent = parseInput(reportContentSchema, values, 'body');
+      await reportLink(dependencies, getClientNetwork(request), slug, reportContent);
     } catch (error) {
       if (!(error instanceof ApiError)) {
         throw error;

@@ -15,7 +15,7 @@ import {getMediaPath} from '../media/service.ts';
 import {signPath} from '../media/signedUrls.ts';
 import {isSharedVersion, shareBody} from '../shares/shareBody.ts';
 import {mailReport} from './mailReport.ts';
-import type {Complaint, Report} from './schemas.ts';
+import type {ReportContent, Report} from './schemas.ts';
 
 export async function reportItem(
   dependencies: Dependencies,
@@ -72,7 +72,7 @@ export async function reportLink(
   dependencies: Dependencies,
   network: string,
   slug: string,
-  complaint: Complaint,
+  reportContent: ReportContent,
 ): Promise<void> {
   const [link] = await dependencies.database
     .select({
@@ -105,5 +105,5 @@ export async function reportLink(
     ...(link.itemId ? [`remove-item ${link.itemId}`] : []),
     `suspend ${link.senderId}`,
   ];
-  await mailReport(dependencies, network, {noun: 'link', id: slug, facts, commands}, complaint);
+  await mailReport(dependencies, network, {noun: 'link', id: slug, facts, commands}, reportContent);
 }
