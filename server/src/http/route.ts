@@ -85,7 +85,8 @@ function createHandlers(route: Route, dependencies: Dependencies): RequestHandle
       request,
       response,
     });
-    if (response.headersSent) {
+    // After a disconnect, a handler's own reply leaves `headersSent` false.
+    if (response.headersSent || response.destroyed) {
       return;
     }
     if (resultSchema) {
