@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {beforeEach, describe, expect, test} from 'vitest';
+import {eq} from 'drizzle-orm';
+import {beforeEach, describe, expect, test, vi} from 'vitest';
+import {contacts} from '../../src/db/schema/contacts.ts';
 import {createItem, createShare, createTeam, openLink, postShare} from '../support/factories.ts';
+import {countBlockedQueries} from '../support/locks.ts';
 import {changeTeam} from '../support/teams.ts';
+import {database} from '../support/testServer.ts';
 import {MIDDAY_TIME_ZONE} from '../support/timeZone.ts';
 
 let leader;
@@ -122,6 +126,20 @@ describe('deleting a share', () => {
     const id = randomUUID();
     await deleteShare({id});
     expect((await postShare(member, item, {id})).status).toBe(410);
+  });
+
+  test('undoes a creation that it overtook', async () => {
+    const {contactId} = original;
+    const id = randomUUID();
+    let creation;
+    await database.transaction(async transaction => {
+      await transaction.select().from(contacts).where(eq(contacts.id, contactId)).for('update');
+      creation = Promise.resolve(postShare(member, item, {id, contactId}));
+      await vi.waitUntil(async () => (await countBlockedQueries()) > 0, 20_000);
+      await deleteShare({id});
+    });
+    expect((await creation).status).toBe(410);
+    expect(await getEffects()).toEqual(BEFORE_FOLLOW_UP);
   });
 });
 

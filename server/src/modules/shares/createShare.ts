@@ -1,19 +1,16 @@
 import type {Database} from '../../db/client.ts';
 import {isUniqueViolation, retryOnCollision} from '../../db/rows.ts';
-import {deletedShares, shares} from '../../db/schema/shares.ts';
+import {shares} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {MemberCaller} from '../../http/caller.ts';
 import {limits} from '../../limits.ts';
 import {createContactNotFoundError} from '../contacts/errors.ts';
 import {lockAccount} from '../users/lockAccount.ts';
+import {isDeletedId} from './deletedIds.ts';
+import {deleteShare} from './deleteShare.ts';
 import {createDailyLimitError, createShareDeletedError, createShareIdTakenError} from './errors.ts';
-import {
-  filterDeletedId,
-  filterLastDayShares,
-  insertShare,
-  type ShareValues,
-} from './insertShare.ts';
+import {filterLastDayShares, insertShare, type ShareValues} from './insertShare.ts';
 import {presentShare, type SelectedShare} from './presentShare.ts';
 import {findShare} from './queries.ts';
 import {findLatestShare, resolveRecipient} from './recipients.ts';
@@ -43,19 +40,27 @@ async function resolveFollowUpShareId(
 
 /** Undefined if the share needs `insertLockedShare`, which also names any refusal. */
 async function insertUnlockedShare(
-  database: Database,
+  dependencies: Dependencies,
   values: BaseValues,
   input: NewShare,
 ): Promise<SelectedShare | undefined> {
   if (input.followUpShareId || input.isFollowUp) {
     return undefined;
   }
-  const recipient = await resolveRecipient(database, values.userId, input, undefined);
-  return insertShare(
+  const {database} = dependencies;
+  const {id, userId} = values;
+  const recipient = await resolveRecipient(database, userId, input, undefined);
+  const share = await insertShare(
     database,
     {...values, ...recipient, followUpShareId: null},
     MAX_UNLOCKED_DAILY_COUNT,
   );
+  // A deletion that ran during the insert found no share, and the insert did not see it either.
+  if (share && (await isDeletedId(database, userId, id))) {
+    await deleteShare(dependencies, userId, id);
+    throw createShareDeletedError(id);
+  }
+  return share;
 }
 
 async function insertLockedShare(
@@ -66,7 +71,7 @@ async function insertLockedShare(
   const {id, userId, isSent} = values;
   // The lock makes simultaneous shares of one user count each other.
   await lockAccount(transaction, userId);
-  if ((await transaction.$count(deletedShares, filterDeletedId(userId, id))) > 0) {
+  if (await isDeletedId(transaction, userId, id)) {
     throw createShareDeletedError(id);
   }
   if ((await transaction.$count(shares, filterLastDayShares(userId))) >= limits.sharesPerDay) {
@@ -91,10 +96,11 @@ async function insertLockedShare(
 }
 
 async function createNewShare(
-  {config, database}: Dependencies,
+  dependencies: Dependencies,
   caller: MemberCaller,
   input: NewShare,
 ): Promise<Share> {
+  const {config, database} = dependencies;
   const {id, itemId, channel, isSent = true} = input;
   const content = await getShareContent(database, caller, input);
   const values = {
@@ -107,7 +113,7 @@ async function createNewShare(
     versionId: content.versionId,
   };
   const share =
-    (await insertUnlockedShare(database, values, input)) ??
+    (await insertUnlockedShare(dependencies, values, input)) ??
     (await database.transaction(transaction => insertLockedShare(transaction, values, input)));
   return presentShare(config, caller, share, content);
 }

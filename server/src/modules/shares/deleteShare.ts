@@ -1,25 +1,15 @@
-import {and, eq, gte, lt, sql} from 'drizzle-orm';
+import {and, eq, gte} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
 import {pushMessages} from '../../db/schema/notifications.ts';
-import {activities, deletedShares, shares, type ShareRow} from '../../db/schema/shares.ts';
+import {activities, shares, type ShareRow} from '../../db/schema/shares.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {lockAccount} from '../users/lockAccount.ts';
+import {recordDeletedId} from './deletedIds.ts';
 import {lockShare} from './editShare.ts';
 import {createShareOpenedError} from './errors.ts';
 import {undoActivities} from './outcomes.ts';
 import {refreshContact} from './recipients.ts';
 import {undoFollowUp} from './sentFollowUps.ts';
-
-/** Also forgets the user's IDs that are older than any delayed request. */
-async function recordDeletedId(
-  transaction: Database,
-  userId: string,
-  shareId: string,
-): Promise<void> {
-  const isExpired = lt(deletedShares.deletedAt, sql`now() - interval '7 days'`);
-  await transaction.delete(deletedShares).where(and(eq(deletedShares.userId, userId), isExpired));
-  await transaction.insert(deletedShares).values({userId, shareId}).onConflictDoNothing();
-}
 
 async function eraseShare(transaction: Database, share: ShareRow): Promise<void> {
   if (share.openCount > 0) {
@@ -49,12 +39,17 @@ export async function deleteShare(
   userId: string,
   shareId: string,
 ): Promise<void> {
+  // Committed first. A creation without the account's lock reads it after its own commit, so of two
+  // simultaneous requests, at least one sees the other's write.
+  await database.transaction(async transaction => {
+    await lockAccount(transaction, userId);
+    await recordDeletedId(transaction, userId, shareId);
+  });
   await database.transaction(async transaction => {
     // A follow-up's creation takes the same lock, so it runs wholly before or after.
     await lockAccount(transaction, userId);
     if ((await transaction.$count(shares, eq(shares.id, shareId))) > 0) {
       await eraseShare(transaction, await lockShare(transaction, userId, shareId));
     }
-    await recordDeletedId(transaction, userId, shareId);
   });
 }

@@ -34,22 +34,19 @@ export function filterLastDayShares(userId: string | Placeholder): SQL | undefin
   return and(eq(shares.userId, userId), gt(shares.createdAt, sql`now() - interval '1 day'`));
 }
 
-export function filterDeletedId(
-  userId: string | Placeholder,
-  shareId: string | Placeholder,
-): SQL | undefined {
-  return and(eq(deletedShares.userId, userId), eq(deletedShares.shareId, shareId));
-}
-
 function prepareInsertQuery(database: Database, isSent: boolean, hasContact: boolean): InsertQuery {
   const sender = {userId: placeholder('userId'), teamId: placeholder('teamId')};
   const activity = database
     .$with('activity')
     .as(database.insert(activities).values({...sender, shareId: placeholder('id'), kind: 'share'}));
   const recipient = buildRecipientUpsert(database, isSent);
+  const isDeleted = and(
+    eq(deletedShares.userId, sender.userId),
+    eq(deletedShares.shareId, placeholder('id')),
+  );
   const precondition = and(
     sql`${database.$count(shares, filterLastDayShares(sender.userId))} < ${placeholder('maxDailyCount')}`,
-    sql`${database.$count(deletedShares, filterDeletedId(sender.userId, placeholder('id')))} = 0`,
+    sql`${database.$count(deletedShares, isDeleted)} = 0`,
     hasContact ? sql`exists (select from ${recipient})` : undefined,
   );
   return database
