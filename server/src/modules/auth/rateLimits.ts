@@ -1,15 +1,17 @@
 import type {RateLimit} from '../../http/rateLimiter.ts';
 import {CODE_LIFETIME_MINUTES} from './signInCodes.ts';
 
+const CODE_WINDOW_MINUTES = 15;
+
 // A limit for an email and a network stops one stranger. The higher limit for the email alone stops
 // many, and one stranger cannot use it up to keep the email's owner out.
 
 export const codesPerEmailAndNetwork: RateLimit = {
   name: 'codes_per_email_and_network',
   maxCount: 5,
-  windowSec: 15 * 60,
+  windowSec: CODE_WINDOW_MINUTES * 60,
   formatTitle: maxCount =>
-    `You can ask for ${maxCount} codes in 15 minutes. Use the latest one, or try again shortly.`,
+    `You can ask for ${maxCount} codes in ${CODE_WINDOW_MINUTES} minutes. Use the latest one, or try again shortly.`,
 };
 
 export const codesPerEmail: RateLimit = {
