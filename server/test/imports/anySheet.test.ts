@@ -139,6 +139,7 @@ describe('notes', () => {
   test.each([
     ['Hi [Name], look\n\nThanks, really!\n\nBye, then', 3],
     ['Hi [Name], look\nThanks, really!', 1],
+    ['Hi [Name], how are you?\nI saw this, and thought of you.\nBest, Maya', 1],
   ])('such as %j are not taken for a table', async (content, expectedCount) => {
     expect(await previewItems(content)).toHaveLength(expectedCount);
   });

@@ -11,8 +11,8 @@ const DELIMITERS = ['\t', ';', ','];
 /** The column count of an Excel sheet. */
 const MAX_COLUMN_COUNT = 16_384;
 const MAX_RECORD_COUNT = 30_000;
-/** Two lines with a comma each are more often a note than a table. */
-const MIN_UNIFORM_CELL_COUNT = 6;
+/** Lines with one comma each are more often a note than a table. */
+const MIN_UNIFORM_COLUMN_COUNT = 3;
 /** They enclose a table that was copied from a chat. */
 const CODE_FENCES = /^```\w*(?=\n)|\n```\s*$/g;
 
@@ -50,8 +50,7 @@ function hasUniformRows(rows: string[][]): boolean {
   const columnCount = rows[0]?.length ?? 0;
   const isComplete = (cells: string[]): boolean =>
     cells.length === columnCount && cells.every(cell => cell.trim());
-  const isLargeEnough = rows.length * columnCount >= MIN_UNIFORM_CELL_COUNT;
-  return rows.length > 1 && columnCount > 1 && isLargeEnough && rows.every(isComplete);
+  return rows.length > 1 && columnCount >= MIN_UNIFORM_COLUMN_COUNT && rows.every(isComplete);
 }
 
 /** Whether `delimiter` splits the first rows as a table's would, and not as prose. */
