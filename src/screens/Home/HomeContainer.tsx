@@ -32,7 +32,7 @@ export function HomeContainer(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const now = useNow();
-  const account = useAppSelector(selectAccount);
+  const teamName = useAppSelector(state => selectAccount(state)?.team?.name);
   const canManageMembers = usePermission('manageMembers');
   const canViewTeamStats = usePermission('viewTeamStats');
   const today = useTodayStats(now);
@@ -87,7 +87,7 @@ export function HomeContainer(): ReactElement {
 
   return (
     <TabScreen
-      title={account?.team?.name ?? 'Home'}
+      title={teamName ?? 'Home'}
       leading={
         <View style={styles.logo}>
           <Logo size={30} />
