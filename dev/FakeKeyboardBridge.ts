@@ -21,8 +21,8 @@ export class FakeKeyboardBridge implements KeyboardBridge {
     this.cache = null;
   }
 
-  async writeLibraryCache(cache: KeyboardCache): Promise<void> {
-    this.cache = cache;
+  async writeLibraryCache(cacheJson: string): Promise<void> {
+    this.cache = JSON.parse(cacheJson);
   }
 
   async clearLibraryCache(): Promise<void> {

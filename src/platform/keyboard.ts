@@ -37,7 +37,8 @@ export interface KeyboardBridge {
   setSession(session: KeyboardSession): Promise<void>;
   /** Also deletes the library cache and the keyboard's preferences. */
   clearSession(): Promise<void>;
-  writeLibraryCache(cache: KeyboardCache): Promise<void>;
+  /** `cacheJson` is a serialized `KeyboardCache`. */
+  writeLibraryCache(cacheJson: string): Promise<void>;
   clearLibraryCache(): Promise<void>;
   getStatus(): Promise<KeyboardStatus>;
   openSettings(): Promise<void>;

@@ -1,5 +1,4 @@
 import BlobUtil from 'react-native-blob-util';
-import cache from '../../../test/vectors/keyboardCache.json';
 import {keyboardBridge} from './keyboardBridge';
 import NativeKeyboardBridge from './specs/NativeKeyboardBridge';
 
@@ -10,6 +9,7 @@ jest.mock('./specs/NativeKeyboardBridge', () => ({
   commitLibraryCache: jest.fn(),
 }));
 
+const CACHE_JSON = '{"formatVersion":2}';
 const {writeFile} = BlobUtil.fs;
 
 beforeEach(() => jest.clearAllMocks());
@@ -20,11 +20,11 @@ test('the session is passed in the order of the native parameters', async () => 
   expect(NativeKeyboardBridge.setSession).toHaveBeenCalledWith('url', 'user', 'token');
 });
 
-test('the cache is staged as JSON and then committed', async () => {
-  await keyboardBridge.writeLibraryCache(cache);
+test('the cache is staged as UTF-8 and then committed', async () => {
+  await keyboardBridge.writeLibraryCache(CACHE_JSON);
 
   const [stagedPath, content, encoding] = writeFile.mock.calls[0];
-  expect(JSON.parse(content)).toEqual(cache);
+  expect(content).toBe(CACHE_JSON);
   expect(encoding).toBe('utf8');
   expect(NativeKeyboardBridge.commitLibraryCache).toHaveBeenCalledWith(stagedPath);
 });
@@ -32,6 +32,6 @@ test('the cache is staged as JSON and then committed', async () => {
 test('a cache that could not be staged is not committed', async () => {
   writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
 
-  await expect(keyboardBridge.writeLibraryCache(cache)).rejects.toThrow('ENOSPC');
+  await expect(keyboardBridge.writeLibraryCache(CACHE_JSON)).rejects.toThrow('ENOSPC');
   expect(NativeKeyboardBridge.commitLibraryCache).not.toHaveBeenCalled();
 });

@@ -93,9 +93,9 @@ test('a slow write cannot restore the cache after the session ends', async () =>
   const platform = createFakePlatform();
   const {keyboardBridge} = platform;
   let finishWrite;
-  keyboardBridge.writeLibraryCache = async cache => {
+  keyboardBridge.writeLibraryCache = async cacheJson => {
     await new Promise(resolve => (finishWrite = resolve));
-    keyboardBridge.cache = cache;
+    keyboardBridge.cache = JSON.parse(cacheJson);
   };
   renderApp(platform);
   await waitFor(() => expect(finishWrite).toBeDefined());

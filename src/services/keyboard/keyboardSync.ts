@@ -1,13 +1,12 @@
 import {Mutex} from 'async-mutex';
 import {shallowEqual} from 'react-redux';
-import type {KeyboardCache} from '../../platform/keyboard';
-import {memoizeByObject} from '../../utils/memoizeByObject';
 import {appForegrounded} from '../actions';
 import type {AppEnvironment} from '../environment';
 import type {Item} from '../generated/api';
 import {selectCategories, selectItems, selectLibraryEtag} from '../library/library.slice';
 import {selectAccessState, selectAccount, selectToken} from '../session/session.slice';
 import type {RootState, StartListening} from '../state';
+import {serializeKeyboardCache} from './keyboardCache';
 
 /** The part of the state that the keyboard's files are derived from. */
 interface KeyboardSource {
@@ -30,44 +29,18 @@ function selectKeyboardSource(state: RootState): KeyboardSource {
   };
 }
 
-/** An unchanged item gives the same object, which the bridge then does not serialize again. */
-const convertToCacheItem = memoizeByObject((item: Item): KeyboardCache['items'][number] => ({
-  id: item.id,
-  categoryId: item.categoryId,
-  type: item.type,
-  title: item.title,
-  durationSec: item.durationSec,
-  sortIndex: item.sortIndex,
-  versions: item.versions.map(({id, label, body}) => ({id, label, body})),
-  guideBody: item.guideBody,
-  pageCount: item.pageCount ?? null,
-  pictures: item.pictures.map(({id}) => ({id})),
-}));
-
-function buildCache(source: KeyboardSource, userId: string, etag: string): KeyboardCache {
-  return {
-    formatVersion: 2,
-    userId,
-    etag,
-    categories: source.categories.map(({id, name, icon}) => ({id, name, icon})),
-    items: source.items
-      .filter(item => item.status === 'published' && !item.isTeamOnly)
-      .map(convertToCacheItem),
-  };
-}
-
 async function writeKeyboardFiles(
   {platform: {keyboardBridge}, apiBaseUrl}: AppEnvironment,
   source: KeyboardSource,
 ): Promise<void> {
-  const {accessState, token, userId, etag} = source;
+  const {accessState, token, userId, etag, categories, items} = source;
   if (accessState === 'signedOut') {
     await keyboardBridge.clearSession();
   } else if (token && userId) {
     // Without access the session stays, so that the server can tell the keyboard the reason.
     await keyboardBridge.setSession({serverUrl: apiBaseUrl, userId, token});
     await (accessState === 'active' && etag
-      ? keyboardBridge.writeLibraryCache(buildCache(source, userId, etag))
+      ? keyboardBridge.writeLibraryCache(serializeKeyboardCache(userId, {etag, categories, items}))
       : keyboardBridge.clearLibraryCache());
   }
 }
