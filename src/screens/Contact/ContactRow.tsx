@@ -3,7 +3,7 @@ import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import type {Contact} from '../../services/generated/api';
-import {useIsTextLarge} from '../../theme';
+import {useShowsAvatars} from '../../theme';
 import {lowerCaseRelativeTime} from '../../utils/time';
 import {describeContact, formatReminderDate} from './describeContact';
 
@@ -14,13 +14,13 @@ interface Props {
 }
 
 export function ContactRow({contact, now, onPress}: Props): ReactElement {
-  const isTextLarge = useIsTextLarge();
+  const showsAvatar = useShowsAvatars();
   const {name, reminderDate} = contact;
   return (
     <ListRow
       title={name}
       subtitle={describeContact(contact, now)}
-      leading={!isTextLarge && <Avatar name={name} />}
+      leading={showsAvatar && <Avatar name={name} />}
       trailing={
         reminderDate ? (
           <Badge

@@ -59,5 +59,5 @@ export function describeLargestDrop(
     return undefined;
   }
   const location = retentionTexts[type].getDropLocation(drops.indexOf(largestDrop));
-  return `The biggest drop is ${location}: ${formatNumber(largestDrop)} of ${formatNumber(viewerCount)}.`;
+  return `The biggest drop is ${location}, where ${formatNumber(largestDrop)} of ${formatNumber(viewerCount)} stopped.`;
 }

@@ -15,6 +15,7 @@ test.each([
   ['script', {}, 'Hi, look'],
   ['guide', {guideBody}, 'Week one · Drink two glasses, daily. Walk'],
   ['link', {url: 'https://www.example.com/shop/'}, 'example.com/shop'],
+  ['link', {url: '{shop_link}/starter'}, 'Link'],
   ['pdf', {pageCount: 12}, 'PDF · 12 pages'],
 ])("a %s's row shows what it holds", async (type, fields, expectedText) => {
   await openLibrary({type, ...fields});

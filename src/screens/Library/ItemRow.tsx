@@ -74,7 +74,6 @@ export const ItemRow = memo(function ItemRowView({
   const hasLargePicture = itemTypes[item.type].hasLargePicture && !isTextLarge;
   // A large picture carries the duration itself.
   const typeText = hasLargePicture ? itemTypes[item.type].label : describeItemType(item);
-  const address = item.url?.replace(/^https?:\/\/(www\.)?|\/$/g, '');
 
   const badges = [
     uploadState && <Badge key="upload" label={uploadState.label} tone={uploadState.tone} />,
@@ -84,7 +83,7 @@ export const ItemRow = memo(function ItemRowView({
 
   const rowProps = {
     title: item.title,
-    subtitle: excerpt || address || typeText,
+    subtitle: excerpt || typeText,
     leading: hasLargePicture ? <LargePicture item={item} /> : <SmallPicture item={item} />,
     status: badges.length > 0 ? <View style={styles.badges}>{badges}</View> : undefined,
   };

@@ -1,5 +1,5 @@
 import type {Item} from '../../services/generated/api';
-import {fillText} from '../../services/generated/placeholders';
+import {fillText, fillUrl} from '../../services/generated/placeholders';
 import {parseMarkdown, type MarkdownNode} from '../../utils/markdown';
 import {formatDuration} from '../../utils/time';
 import {usePlaceholderValues} from '../MemberFields/usePlaceholderValues';
@@ -19,9 +19,12 @@ function getPlainText(nodes: MarkdownNode[]): string {
     .join('');
 }
 
-/** The start of a script's or guide's text on one line, as it is sent without a name. */
-export function useItemExcerpt({type, guideBody, versions}: Item): string | undefined {
+/** A link's address, or the start of a script's or guide's text, as it is sent without a name. */
+export function useItemExcerpt({type, url, guideBody, versions}: Item): string | undefined {
   const values = usePlaceholderValues(null);
+  if (url) {
+    return fillUrl(url, values)?.replace(/^https?:\/\/(www\.)?|\/$/g, '');
+  }
   const source = type === 'script' ? versions[0]?.body : guideBody;
   if (!source) {
     return undefined;

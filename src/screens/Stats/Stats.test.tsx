@@ -228,7 +228,7 @@ describe("an item's chart", () => {
   test('a video names the tenth that loses the most viewers', async () => {
     await openChart('video', {viewerCount: 9, viewerCounts: [8, 8, 3, 3, 3, 3, 2, 2, 2, 2]});
     expect(
-      await screen.findByText('The biggest drop is between 20% and 30%: 5 of 9.'),
+      await screen.findByText('The biggest drop is between 20% and 30%, where 5 of 9 stopped.'),
     ).toBeOnTheScreen();
   });
 
