@@ -9,7 +9,7 @@ export {metrics, radius} from './metrics';
 /** In points at the default text size. */
 const MIN_WIDTH_FOR_AVATARS = 340;
 /** At the largest text size, a word of this length is wider than a row's text. */
-const LONG_WORD_PATTERN = /[^\s-]{13}/;
+const LONG_WORD_PATTERN = /[^\s-]{14}/;
 const LONG_WORD_FONT_SCALE = 1.5;
 
 export function useColors(): Colors {

@@ -55,11 +55,12 @@ test('recipient page: preview with a video that fails to load', async ({page}) =
   await capturePage(page, await getDemoPreviewUrl('video'), 'preview-error');
 });
 
-test('recipient page: a link, for a visitor who looks like a bot', async ({page}) => {
-  await page.setExtraHTTPHeaders({'User-Agent': 'WhatsApp/2.24'});
+test('recipient page: a link, for a visitor who looks like a bot', async ({browser}) => {
+  const page = await browser.newPage({userAgent: 'WhatsApp/2.24'});
   // Status 204 cancels the page's own redirect.
   await page.route('https://example.com/**', route => route.fulfill({status: 204}));
   await capturePage(page, (await shareDemoItem('link')).url, 'link');
+  await page.close();
 });
 
 test('recipient page: a playing video', async ({page}) => {

@@ -67,3 +67,18 @@ test('stats without activity, after an error and with long names', async ({openA
   await pressButton(app, 'See all members');
   await captureScreen(app, 'stats-long-names');
 });
+
+for (const [state, interceptRequests, getIndicator] of [
+  ['loading', stallRequests, app => app.getByRole('progressbar', {name: 'Loading'}).last()],
+  ['error', failRequests, app => getVisibleText(app, "That didn't load")],
+]) {
+  test(`member stats ${state}`, async ({openApp}) => {
+    const app = await openApp(await getDemoUser('leader'));
+    await openTab(app, 'Stats');
+    await openTab(app, 'Team');
+    await interceptRequests(app, /\/stats\/team\/members/);
+    await pressButton(app, 'See all members');
+    await expect(getIndicator(app)).toBeVisible();
+    await captureScreen(app, `stats-members-${state}`);
+  });
+}

@@ -14,6 +14,9 @@ import {getOutputKey, getSourceKey} from '../../src/modules/media/keys.ts';
 import {composePdf, type PdfPage} from './composePdf.ts';
 import {drawRoasts, drawStarterKit, type Drawing} from './drawings.ts';
 
+/** Taller than Letter, so that a photo, its lines and its links fit. */
+const PAGE_SIZE = {width: 612, height: 900};
+
 async function renderPhoto({width, height, svg}: Drawing): Promise<PdfPage['photo']> {
   return {width, height, content: await sharp(Buffer.from(svg)).jpeg().toBuffer()};
 }
@@ -21,11 +24,10 @@ async function renderPhoto({width, height, svg}: Drawing): Promise<PdfPage['phot
 async function composePriceGuide(): Promise<Buffer> {
   const [kitPhoto, brewerPhoto, lattePhoto] = await Promise.all(drawStarterKit().map(renderPhoto));
   const [roastsPhoto] = await Promise.all(drawRoasts().map(renderPhoto));
-  return composePdf([
+  const pages: PdfPage[] = [
     {
       heading: 'Pick your plan',
       photo: kitPhoto,
-      fontSize: 18,
       lines: [
         'Starter: 1 bag a month, $18',
         'Regular: 2 bags a month, $34',
@@ -46,14 +48,14 @@ async function composePriceGuide(): Promise<Buffer> {
     {
       heading: 'How to order',
       photo: lattePhoto,
-      fontSize: 18,
       lines: ['Pick a plan and a roast', 'Your first bag ships in two days'],
       links: [
         {label: 'Order the starter plan', target: 'https://example.com/starter'},
         {label: 'Ask us a question', target: 'mailto:hello@example.com'},
       ],
     },
-  ]);
+  ];
+  return composePdf(pages.map(page => ({...page, size: PAGE_SIZE})));
 }
 
 async function insertUpload(

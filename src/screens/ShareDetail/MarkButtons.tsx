@@ -99,5 +99,5 @@ export function MarkButtons({share, now}: {share: Share; now: number}): ReactEle
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  button: {flexGrow: 1, gap: 6, paddingHorizontal: 12},
+  button: {flexGrow: 1, gap: 6, paddingHorizontal: 8},
 });
