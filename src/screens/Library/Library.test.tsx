@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {getStoredText} from '../../../test/support/createFakePlatform';
+import {buildItem, buildLibrary} from '../../../test/support/fixtures';
 import {buildLargeLibrary} from '../../../test/support/largeLibrary';
 import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
@@ -21,6 +22,23 @@ test('a member has no editing controls', async () => {
   await openLibrary();
   await screen.findByText('Just curious');
   expect(screen.queryByLabelText('Add to library')).not.toBeOnTheScreen();
+});
+
+test("a category's count follows an added item", async () => {
+  await openLibrary();
+  await screen.findByText('1 item');
+  const addedItem = buildItem({id: 'item-2'});
+  server.setReply('GET /library', {...buildLibrary([buildItem(), addedItem]), etag: '"2"'});
+
+  await server.emitEvent('item:updated', {
+    previousEtag: '"1"',
+    etag: '"2"',
+    items: [addedItem],
+    itemPositions: [],
+    deletedItemIds: [],
+  });
+
+  expect(await screen.findByText('2 items')).toBeOnTheScreen();
 });
 
 test('a library that failed to load can be retried', async () => {
