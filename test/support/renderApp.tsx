@@ -1,4 +1,4 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {App} from '../../App';
 import {createFakePlatform} from './createFakePlatform';
@@ -28,6 +28,18 @@ export async function pressText(text: string | RegExp) {
 /** Presses a button, an icon button or a tab by its accessibility label. */
 export async function pressLabel(label: string) {
   await fireEventInAct(await screen.findByLabelText(label), 'press');
+}
+
+/**
+ * Calls `restoreReply` and presses "Try again" in one turn of the event loop. Otherwise the refetch
+ * on the socket's connection can remove the button in between.
+ */
+export async function pressRetry(restoreReply: () => void) {
+  await waitFor(() => {
+    const retryButton = screen.getByLabelText('Try again');
+    restoreReply();
+    fireEvent.press(retryButton);
+  });
 }
 
 export async function fillField(label: string, text: string) {

@@ -3,7 +3,7 @@ import {Linking} from 'react-native';
 import {getStoredText} from '../../../test/support/createFakePlatform';
 import {buildAccount} from '../../../test/support/fixtures';
 import {buildPost, buildPostPage} from '../../../test/support/posts';
-import {pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {pressLabel, pressRetry, pressText, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 
 async function openFeed(platform?) {
@@ -34,9 +34,7 @@ test('an empty feed says what appears here', async () => {
 
 test('a failed load can be retried', async () => {
   await openFeed();
-  const retryButton = await screen.findByLabelText('Try again');
-  server.setReply('GET /posts', buildPostPage());
-  fireEvent.press(retryButton);
+  await pressRetry(() => server.setReply('GET /posts', buildPostPage()));
   expect(await screen.findByText('Great week!')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../test/support/createFakePlatform';
-import {changeAppState, pressLabel, renderApp} from '../../../test/support/renderApp';
+import {changeAppState, pressLabel, pressRetry, renderApp} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 import {buildTodayStats} from '../../../test/support/shareFixtures';
 
@@ -17,9 +17,8 @@ test('a failed load can be retried', async () => {
   server.setReply('GET /stats/today', undefined, 502);
   renderApp();
   await screen.findByText("That didn't load");
-  server.setReply('GET /stats/today', buildTodayStats());
 
-  await pressLabel('Try again');
+  await pressRetry(() => server.setReply('GET /stats/today', buildTodayStats()));
 
   expect(await screen.findByText('5 shares to go')).toBeOnTheScreen();
 });

@@ -2,7 +2,13 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {getStoredText} from '../../../test/support/createFakePlatform';
 import {buildItem, buildLibrary} from '../../../test/support/fixtures';
 import {buildLargeLibrary} from '../../../test/support/largeLibrary';
-import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {
+  fillField,
+  pressLabel,
+  pressRetry,
+  pressText,
+  renderApp,
+} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 import {ListRow} from '../../components/ListRow';
 
@@ -45,9 +51,8 @@ test('a library that failed to load can be retried', async () => {
   server.setReply('GET /library', undefined, 502);
   await openLibrary();
   await screen.findByText("That didn't load");
-  server.setReply('GET /library', buildLargeLibrary());
 
-  await pressLabel('Try again');
+  await pressRetry(() => server.setReply('GET /library', buildLargeLibrary()));
 
   expect(await screen.findByText('Category 0')).toBeOnTheScreen();
 });

@@ -1,6 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
-import {changeAppState, fillField, pressLabel, renderApp} from '../../../test/support/renderApp';
+import {
+  changeAppState,
+  fillField,
+  pressLabel,
+  pressRetry,
+  renderApp,
+} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 import {buildShares} from '../../../test/support/shareFixtures';
 
@@ -146,9 +152,8 @@ test('a failed first page can be retried', async () => {
   renderApp();
   await pressLabel('Shares');
   await screen.findByText("That didn't load");
-  serveShares(buildShares(1));
 
-  await pressLabel('Try again');
+  await pressRetry(() => serveShares(buildShares(1)));
 
   expect(await screen.findByText('Person 0')).toBeOnTheScreen();
 });

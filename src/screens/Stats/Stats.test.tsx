@@ -2,7 +2,13 @@ import {screen, waitFor} from '@testing-library/react-native';
 import moment from 'moment';
 import {buildAccount} from '../../../test/support/fixtures';
 import {buildMemberDetail} from '../../../test/support/members';
-import {fillField, pressLabel, pressText, renderApp} from '../../../test/support/renderApp';
+import {
+  fillField,
+  pressLabel,
+  pressRetry,
+  pressText,
+  renderApp,
+} from '../../../test/support/renderApp';
 import {server} from '../../../test/support/server';
 import {addWeeks, formatWeekRange, getWeekStart} from './weeks';
 
@@ -130,8 +136,7 @@ test('a failed request can be retried', async () => {
   renderApp();
   await pressLabel('Stats');
   await screen.findByText("That didn't load");
-  server.setReply('GET /stats/week', ({query}) => buildWeek(query));
-  await pressLabel('Try again');
+  await pressRetry(() => server.setReply('GET /stats/week', ({query}) => buildWeek(query)));
   expect(await screen.findByText('This week')).toBeOnTheScreen();
 });
 
