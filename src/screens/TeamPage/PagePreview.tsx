@@ -21,7 +21,7 @@ export function PagePreview({page, account}: {page: TeamPage; account: Account})
     ...(page.isInterestEnabled ? ["I'm interested"] : []),
     ...(user.contactMethod ? [`Message ${firstName}`] : []),
   ];
-  const isFirstButtonWide = labels.length % 2 === 1;
+  const isFirstButtonWide = page.buttons.length === 1;
   return (
     <View aria-hidden style={styles.page}>
       <View style={[styles.band, {backgroundColor: primary}]}>
