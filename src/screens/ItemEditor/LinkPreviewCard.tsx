@@ -30,7 +30,11 @@ export function LinkPreviewCard({item}: {item?: Item}): ReactElement {
         placeholder={values.title}
         hint="Shown on the link instead of your own title."
       />
-      <Field label="Picture" optional hint="A wide picture works best." error={error}>
+      <Field
+        label="Picture"
+        optional
+        hint="A wide picture works best. Chat apps show its middle."
+        error={error}>
         <View style={styles.pictureRow}>
           <ItemThumbnail
             type={values.type}
