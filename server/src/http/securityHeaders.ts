@@ -20,5 +20,9 @@ export function createSecurityHeaders(): RequestHandler {
     },
     // Messaging apps load preview images from other origins.
     crossOriginResourcePolicy: {policy: 'cross-origin'},
+    // Only Internet Explorer, Flash and browsers' removed XSS filters read these.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
 }

@@ -24,6 +24,9 @@ const RELAY_EVENT = 'relay';
 /** PostgreSQL serializes the commits of NOTIFY, so one is sent for each interval, not each open. */
 const RELAY_INTERVAL_MS = 25;
 
+/** The adapter stores a longer message in a table, where it encodes bytes far faster than text. */
+const MAX_NOTIFY_LENGTH = 8_000;
+
 /** Delivers to this process's sockets at once, and to the other processes' in batches. */
 export function createPublisher(socketServer: Server): Publisher {
   const pendingMessages: Message[] = [];
@@ -41,7 +44,11 @@ export function createPublisher(socketServer: Server): Publisher {
 
   function flushMessages(): void {
     if (pendingMessages.length > 0) {
-      socketServer.serverSideEmit(RELAY_EVENT, JSON.stringify(pendingMessages.splice(0)));
+      const json = JSON.stringify(pendingMessages.splice(0));
+      socketServer.serverSideEmit(
+        RELAY_EVENT,
+        json.length > MAX_NOTIFY_LENGTH ? Buffer.from(json) : json,
+      );
     }
   }
 
@@ -52,7 +59,9 @@ export function createPublisher(socketServer: Server): Publisher {
     }
   }
 
-  socketServer.on(RELAY_EVENT, (json: string) => JSON.parse(json).forEach(deliverLocally));
+  socketServer.on(RELAY_EVENT, (json: string | Uint8Array) =>
+    JSON.parse(Buffer.from(json).toString()).forEach(deliverLocally),
+  );
 
   return {
     publishEvent: (room, name, payload) => sendMessage({room, event: {name, payload}}),

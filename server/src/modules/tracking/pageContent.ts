@@ -122,12 +122,13 @@ async function addItem<Row extends SenderRow>(
   const version =
     itemVersions.find(({versionId}) => versionId === row.versionId) ?? itemVersions[0];
   const isShown = version && (includesTeamOnly || !version.isTeamOnly);
-  return Object.assign(row, {
+  return {
     item: isShown ? version.item : null,
     body: isShown ? version.body : null,
+    ...row,
     language: version?.language ?? row.language,
     buttons: version?.buttons ?? row.buttons,
-  });
+  };
 }
 
 const listLinks = defineFlatQuery('find_links', database =>
