@@ -1,0 +1,1 @@
+ALTER TABLE "socket_io_attachments" SET UNLOGGED;
