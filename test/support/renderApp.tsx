@@ -14,20 +14,29 @@ export function renderApp(platform = createFakePlatform()) {
   return platform;
 }
 
-/** Includes the handler's microtasks, such as form validation, in `act`, but awaits no request. */
-function fireEventInAct(element, eventName: string, ...eventArguments) {
-  return act(async () => {
+/**
+ * Looks the element up again after the wait, because a reply can replace it meanwhile, and an
+ * unmounted element ignores events. Includes the handler's microtasks, such as form validation, in
+ * `act`, but awaits no request.
+ */
+async function fireEventWhenShown(queryElement, eventName: string, ...eventArguments) {
+  let element;
+  while (!element) {
+    await waitFor(() => expect(queryElement()).toBeOnTheScreen());
+    element = queryElement();
+  }
+  await act(async () => {
     fireEvent(element, eventName, ...eventArguments);
   });
 }
 
 export async function pressText(text: string | RegExp) {
-  await fireEventInAct(await screen.findByText(text), 'press');
+  await fireEventWhenShown(() => screen.queryByText(text), 'press');
 }
 
 /** Presses a button, an icon button or a tab by its accessibility label. */
 export async function pressLabel(label: string) {
-  await fireEventInAct(await screen.findByLabelText(label), 'press');
+  await fireEventWhenShown(() => screen.queryByLabelText(label), 'press');
 }
 
 /**
@@ -43,7 +52,7 @@ export async function pressRetry(restoreReply: () => void) {
 }
 
 export async function fillField(label: string, text: string) {
-  await fireEventInAct(await screen.findByLabelText(label), 'changeText', text);
+  await fireEventWhenShown(() => screen.queryByLabelText(label), 'changeText', text);
 }
 
 export function changeAppState(appState: 'active' | 'background') {
