@@ -73,7 +73,6 @@ export function ScrollBody({
 
 export function ListBody<Row>({
   onRefresh,
-  windowSize = 7,
   ...props
 }: RefreshProps & Omit<FlatListProps<Row>, 'onRefresh'>): ReactElement {
   return (
@@ -81,7 +80,7 @@ export function ListBody<Row>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       initialNumToRender={12}
-      windowSize={windowSize}
+      windowSize={7}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={useBodyPadding()}
       ListHeaderComponentStyle={styles.listHeader}

@@ -78,6 +78,7 @@ test('a voice note keeps playing while the feed scrolls far away', async ({openA
   await memberApp.getByRole('button', {name: 'Pause voice note'}).waitFor();
   // Scrolls to the top. It also moves the focus, which keeps a row mounted and which a tap lacks.
   await memberApp.getByRole('button', {name: 'Post options'}).first().focus();
+  await expect(memberApp.getByRole('slider')).toHaveCount(0);
 
   expect((await playback).endSec).toBeGreaterThanOrEqual(5);
 });

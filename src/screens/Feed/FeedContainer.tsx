@@ -12,7 +12,6 @@ import {useNow} from '../../hooks/useNow';
 import {usePermission} from '../../hooks/usePermission';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {refreshFeed} from '../../services/feed/feedSync';
-import {selectPlayingPost} from '../../services/feed/playback.slice';
 import type {Post} from '../../services/generated/api';
 import {getErrorMessage} from '../../services/problem';
 import {selectAccount} from '../../services/session/session.slice';
@@ -21,13 +20,11 @@ import {NotificationPrompt} from '../Home/NotificationPrompt';
 import {ComposerBar} from './ComposerBar';
 import {EditPostSheet} from './EditPostSheet';
 import {MuteButton} from './MuteButton';
+import {PlaybackProvider} from './PlaybackProvider';
 import {PostCard} from './PostCard';
 import {PostSkeleton} from './PostSkeleton';
 import {useFeed} from './useFeed';
 import {useNewPostIds} from './useNewPostIds';
-
-/** In screen heights. A post that leaves the list's window unmounts, which stops its voice note. */
-const PLAYBACK_WINDOW_SIZE = 1000;
 
 export function FeedContainer(): ReactElement {
   const navigation = useNavigation();
@@ -35,7 +32,6 @@ export function FeedContainer(): ReactElement {
   const now = useNow();
   const {rows: posts, error, ...list} = useFeed();
   const newPostIds = useNewPostIds();
-  const playingPost = useAppSelector(selectPlayingPost);
   const isMuted = useAppSelector(selectAccount)?.membership?.arePostsMuted ?? false;
   const canPublishPosts = usePermission('publishPosts');
   const [editor, setEditor] = useState<{post: Post; isVisible: boolean}>();
@@ -78,46 +74,47 @@ export function FeedContainer(): ReactElement {
 
   return (
     <TabScreen title="Feed" actions={<MuteButton isMuted={isMuted} />}>
-      <ListBody
-        data={posts}
-        windowSize={playingPost ? PLAYBACK_WINDOW_SIZE : undefined}
-        onRefresh={list.refreshList}
-        onEndReached={list.hasNextPageFailed ? undefined : list.loadNextPage}
-        ListHeaderComponentStyle={styles.header}
-        ListHeaderComponent={
-          <>
-            {canPublishPosts && (
-              <ComposerBar
-                onWrite={() => openComposer(false)}
-                onRecord={() => openComposer(true)}
+      <PlaybackProvider>
+        <ListBody
+          data={posts}
+          onRefresh={list.refreshList}
+          onEndReached={list.hasNextPageFailed ? undefined : list.loadNextPage}
+          ListHeaderComponentStyle={styles.header}
+          ListHeaderComponent={
+            <>
+              {canPublishPosts && (
+                <ComposerBar
+                  onWrite={() => openComposer(false)}
+                  onRecord={() => openComposer(true)}
+                />
+              )}
+              {posts && error !== undefined && <RefreshErrorBanner onRetry={list.refreshList} />}
+              {posts && !canPublishPosts && !isMuted && (
+                <NotificationPrompt subject="posts" dismissible />
+              )}
+              <View />
+            </>
+          }
+          ListEmptyComponent={renderPlaceholder()}
+          ListFooterComponent={
+            list.hasNextPage ? (
+              <PagingFooter
+                subject="Older posts"
+                hasFailed={list.hasNextPageFailed}
+                onRetry={list.loadNextPage}
               />
-            )}
-            {posts && error !== undefined && <RefreshErrorBanner onRetry={list.refreshList} />}
-            {posts && !canPublishPosts && !isMuted && (
-              <NotificationPrompt subject="posts" dismissible />
-            )}
-            <View />
-          </>
-        }
-        ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={
-          list.hasNextPage ? (
-            <PagingFooter
-              subject="Older posts"
-              hasFailed={list.hasNextPageFailed}
-              onRetry={list.loadNextPage}
+            ) : null
+          }
+          renderItem={({item: post}) => (
+            <PostCard
+              post={post}
+              now={now}
+              isNew={newPostIds.has(post.id)}
+              onEdit={() => setEditor({post, isVisible: true})}
             />
-          ) : null
-        }
-        renderItem={({item: post}) => (
-          <PostCard
-            post={post}
-            now={now}
-            isNew={newPostIds.has(post.id)}
-            onEdit={() => setEditor({post, isVisible: true})}
-          />
-        )}
-      />
+          )}
+        />
+      </PlaybackProvider>
       {editor && canPublishPosts && (
         <EditPostSheet
           key={editor.post.id}

@@ -12,6 +12,7 @@ import {selectPlayingPost} from '../../services/feed/playback.slice';
 import {selectAccount} from '../../services/session/session.slice';
 import {metrics, useColors} from '../../theme';
 import {AttachedItem} from './AttachedItem';
+import {PlaybackProvider} from './PlaybackProvider';
 import {formatPostTime, PostContent} from './PostContent';
 
 /** The newest post, for Home. A playing voice note stays until it ends. Nothing if there is none. */
@@ -41,7 +42,9 @@ export function LatestPostCard(): ReactElement | null {
           <ChevronRight size={16} color={colors.textMuted} />
         </Touchable>
       }>
-      <PostContent key={post.id} post={post} numberOfLines={3} />
+      <PlaybackProvider>
+        <PostContent post={post} numberOfLines={3} />
+      </PlaybackProvider>
       <AttachedItem itemId={post.itemId} />
     </Card>
   );

@@ -44,7 +44,10 @@ export function PostContent({post, numberOfLines}: Props): ReactElement {
         </Text>
       )}
       {audioPath !== null && audioSec !== null && (
-        <VoiceNotePlayer source={{audioPath}} durationSec={audioSec} waveform={waveform ?? []} />
+        <VoiceNotePlayer
+          note={{location: audioPath, durationSec: audioSec, post}}
+          waveform={waveform ?? []}
+        />
       )}
     </>
   );

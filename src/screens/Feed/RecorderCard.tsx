@@ -11,6 +11,7 @@ import {Text} from '../../components/Text';
 import {limits} from '../../services/generated/limits';
 import {createStyles, metrics, radius} from '../../theme';
 import {formatDuration} from '../../utils/time';
+import {PlaybackProvider} from './PlaybackProvider';
 import type {RecorderState, Recording} from './useVoiceRecorder';
 import {VoiceNotePlayer} from './VoiceNotePlayer';
 import {Waveform} from './Waveform';
@@ -74,11 +75,12 @@ export function RecorderCard({
       case 'recorded':
         return (
           <>
-            <VoiceNotePlayer
-              source={{uri: state.uri}}
-              durationSec={state.durationSec}
-              waveform={state.levels}
-            />
+            <PlaybackProvider>
+              <VoiceNotePlayer
+                note={{location: state.uri, durationSec: state.durationSec}}
+                waveform={state.levels}
+              />
+            </PlaybackProvider>
             <Button
               label="Discard recording"
               variant="plain"

@@ -100,6 +100,17 @@ test('a note whose URL failed to load plays on the next press', async () => {
   expect(await screen.findByTestId('audio-player')).toHaveProp('isPaused', false);
 });
 
+test('a note whose URL failed to load plays after another note', async () => {
+  server.setReply('POST /media-urls', undefined, 502);
+  pressPlay();
+  await screen.findByText(/didn't play/);
+  allowMediaUrls();
+  fireEvent.press(screen.getAllByLabelText('Play voice note')[1]);
+  await screen.findByTestId('audio-player');
+  await playNextNote();
+  expect(getPlayerProps().uri).toBe('https://pitchkey.example/files/first');
+});
+
 test('a note that failed does not start by itself when the connection returns', async () => {
   server.setReply('POST /media-urls', undefined, 502);
   pressPlay();

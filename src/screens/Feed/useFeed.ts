@@ -18,7 +18,7 @@ export function useFeed(): PagedList<Post> {
   const list = usePagedList(useListPostPagesInfiniteQuery(teamId ?? skipToken), selectPagePosts);
   const posts = useAppSelector(selectPosts);
   const playingPost = useAppSelector(selectPlayingPost);
-  // A refresh can push the playing post off the loaded pages. Unmounting it would stop it.
+  // A refresh can push the playing post off the loaded pages, and its pause button with it.
   const rows = useMemo(() => {
     const isDropped = playingPost && posts?.every(({id}) => id !== playingPost.id);
     return posts && isDropped ? [...posts, playingPost] : (posts ?? undefined);

@@ -4,7 +4,7 @@ import type {Post} from '../generated/api';
 
 interface PlaybackState {
   activePlayerId: string | null;
-  /** The active player's post. Screens keep it mounted, whatever arrives or is refetched. */
+  /** The active player's post. Screens keep showing it, whatever arrives or is refetched. */
   post: Post | null;
 }
 

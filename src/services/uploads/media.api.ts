@@ -1,4 +1,5 @@
 import {generatedApi} from '../generated/api';
+import type {AppThunk} from '../state';
 
 export const mediaApi = generatedApi
   .enhanceEndpoints({endpoints: {createMediaUrl: {keepUnusedDataFor: 3_600}}})
@@ -12,3 +13,10 @@ export const mediaApi = generatedApi
   });
 
 export const {useCreateMediaUrlQuery, useLazyGetItemPreviewUrlQuery} = mediaApi;
+
+/** Requests the URL of `path` unless it is cached. The request replaces a cached failure. */
+export function prefetchMediaUrl(path: string): AppThunk {
+  return dispatch => {
+    dispatch(mediaApi.endpoints.createMediaUrl.initiate({path}, {subscribe: false}));
+  };
+}
