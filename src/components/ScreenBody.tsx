@@ -15,6 +15,9 @@ import {metrics, useColors} from '../theme';
 /** Keeps the button below a focused field visible too. */
 const KEYBOARD_CLEARANCE = 96;
 
+/** Rows of 68 points that fill a phone's screen between the header and the tab bar. */
+const INITIAL_ROW_COUNT = 9;
+
 interface RefreshProps {
   /** Enables pull to refresh. The indicator stays until the returned promise settles. */
   onRefresh?: () => PromiseLike<unknown>;
@@ -79,7 +82,7 @@ export function ListBody<Row>({
     <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      initialNumToRender={12}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={7}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={useBodyPadding()}

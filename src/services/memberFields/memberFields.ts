@@ -28,12 +28,8 @@ export const selectFieldKeys = createSelector(
 
 /** The texts of an item that reach a recipient who is sent one of `versions`. */
 function listRecipientTexts(item: Item, versions: Version[]): string[] {
-  return [
-    item.recipientTitle ?? item.title,
-    item.url ?? '',
-    item.guideBody ?? '',
-    ...versions.map(version => version.body),
-  ];
+  const itemTexts = [item.recipientTitle ?? item.title, item.url ?? '', item.guideBody ?? ''];
+  return itemTexts.concat(versions.map(version => version.body));
 }
 
 /** The fields that the user must fill in before sending `item` with `version`. */
