@@ -34,7 +34,7 @@ export interface Clipboard {
 }
 
 export interface ShareSheet {
-  /** Resolves to `cancelled` only if nothing was sent for certain, which Android cannot tell. */
+  /** Resolves to `cancelled` if the user closes the sheet. On Android, choosing an app completes it. */
   shareText(text: string): Promise<'completed' | 'cancelled'>;
 }
 

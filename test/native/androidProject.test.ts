@@ -92,14 +92,29 @@ describe('sources', () => {
     expect(readText('android/settings.gradle')).toContain(':keyboard-core');
     expect(gradleScript).toContain('implementation(project(":keyboard-core"))');
   });
+});
 
-  test('the module implements every method of the TurboModule spec', () => {
-    const spec = readText('src/platform/native/specs/NativeKeyboardBridge.ts');
-    const module = readText(`${SOURCE_DIRECTORY}/app/pitchkey/keyboard/KeyboardBridgeModule.kt`);
+describe.each([
+  {moduleName: 'KeyboardBridge', packageName: 'keyboard'},
+  {moduleName: 'ShareChooser', packageName: 'sharing'},
+])('the TurboModule $moduleName', ({moduleName, packageName}) => {
+  const spec = readText(`src/platform/native/specs/Native${moduleName}.ts`);
+  const module = readText(`${SOURCE_DIRECTORY}/app/pitchkey/${packageName}/${moduleName}Module.kt`);
 
-    expect(findCaptures(module, /override fun (\w+)/g)).toEqual(
+  test('implements every method of its spec', () => {
+    expect(findCaptures(module, /override fun (\w+)\(.*promise: Promise\)/g)).toEqual(
       findCaptures(spec, /^ {2}(\w+)\(.*Promise</gm),
     );
+  });
+
+  test('imports its spec from the package that codegen writes it to', () => {
+    const {javaPackageName} = packageConfig.codegenConfig.android;
+
+    expect(module).toContain(`import ${javaPackageName}.Native${moduleName}Spec`);
+  });
+
+  test('is registered', () => {
+    expect(sourceText).toContain(`Native${moduleName}Spec.NAME -> ${moduleName}Module(`);
   });
 });
 
@@ -113,12 +128,6 @@ describe('identifiers', () => {
 
   test('the activity starts the component that the app registers', () => {
     expect(sourceText).toContain(`getMainComponentName(): String = "${appConfig.name}"`);
-  });
-
-  test('the generated spec is imported from the package that codegen writes it to', () => {
-    const {javaPackageName} = packageConfig.codegenConfig.android;
-
-    expect(sourceText).toContain(`import ${javaPackageName}.NativeKeyboardBridgeSpec`);
   });
 });
 

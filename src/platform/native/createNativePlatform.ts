@@ -14,8 +14,9 @@ import {createIncomingLinks} from './incomingLinks';
 import {keyboardBridge} from './keyboardBridge';
 import {networkStatus} from './networkStatus';
 import {createNotifications} from './notifications';
-import {shareSheet} from './shareSheet';
+import {createShareSheet} from './shareSheet';
 import NativeIncomingLinks from './specs/NativeIncomingLinks';
+import NativeShareChooser from './specs/NativeShareChooser';
 import NativeStoreKit from './specs/NativeStoreKit';
 import {tokenStorage, unrevokedTokenStorage} from './tokenStorage';
 import {PdfViewer, VideoPlayer} from './viewers';
@@ -37,7 +38,7 @@ export function createNativePlatform(): Platform {
     networkStatus,
     notifications: createNotifications(),
     push: createPushService(keyValueStorage, System.OS === 'ios' ? 'ios' : 'android'),
-    shareSheet,
+    shareSheet: createShareSheet(NativeShareChooser),
     tokenStorage,
     unrevokedTokenStorage,
     PdfViewer,
