@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {callApi, createLeader, createMember, getDemoUser} from './support/api';
 import {expect, getField, getVisibleText, openTab, pressButton} from './support/app';
 import {recordUntil, test, WITH_MICROPHONE} from './support/microphone';
+import {doubleTap} from './support/taps';
 
 async function openFeed(openApp, user) {
   const app = await openApp(user, WITH_MICROPHONE);
@@ -81,6 +82,12 @@ test('a voice note keeps playing while the feed scrolls far away', async ({openA
   await expect(memberApp.getByRole('slider')).toHaveCount(0);
 
   expect((await playback).endSec).toBeGreaterThanOrEqual(5);
+});
+
+test('a double tap on play starts the voice note', async ({openApp}) => {
+  const app = await openFeed(openApp, await getDemoUser('member'));
+  await doubleTap(app.getByRole('button', {name: 'Play voice note'}));
+  await expect(app.getByRole('button', {name: 'Pause voice note'})).toBeVisible();
 });
 
 test("a text post reaches a member's open feed", async ({openApp}) => {

@@ -28,6 +28,14 @@ test('feed and composer', async ({openApp}) => {
   await captureScreen(app, 'post-composer-restored');
 });
 
+test('a playing voice note', async ({openApp}) => {
+  const app = await openApp(await getDemoUser('member'));
+  await openTab(app, 'Feed');
+  await pressButton(app, 'Play voice note');
+  await expect(app.getByRole('slider')).toHaveAttribute('aria-valuenow', /^[1-9]/);
+  await captureScreen(app, 'feed-playing', app.getByRole('slider'));
+});
+
 test('feed while offline', async ({openApp}) => {
   const app = await openApp(await getDemoUser('member'));
   await openTab(app, 'Feed');
@@ -35,7 +43,7 @@ test('feed while offline', async ({openApp}) => {
   await app.context().setOffline(true);
   await pressButton(app, 'Play voice note');
   await expect(getVisibleText(app, /didn't play/)).toBeVisible();
-  await captureScreen(app, 'feed-offline');
+  await captureScreen(app, 'feed-offline', app.getByRole('slider'));
 });
 
 test('feed without posts, with long names and without a microphone', async ({openApp}) => {
