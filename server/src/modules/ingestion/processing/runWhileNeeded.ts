@@ -21,6 +21,8 @@ export async function runWhileNeeded(
   try {
     await operation(AbortSignal.any([signal, controller.signal]));
   } catch (error) {
+    // The source of discarded work can be deleted before the next poll.
+    await abortIfDiscarded();
     if (!controller.signal.aborted) {
       throw error;
     }

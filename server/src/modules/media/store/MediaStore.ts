@@ -15,6 +15,9 @@ export interface MediaStore {
   openStream(key: string, range?: ByteRange): Promise<Readable>;
   /** Copies the local file at `sourcePath` to `key`. Readers never see a partial file. */
   writeFile(key: string, sourcePath: string): Promise<void>;
-  /** Deletes every key and unfinished upload under `directory`, which need not exist. */
+  /**
+   * Deletes every key and unfinished upload under `directory`, which need not exist. A write that
+   * overlaps the deletion succeeds, and its key may remain.
+   */
   deleteDirectory(directory: string): Promise<void>;
 }
