@@ -54,6 +54,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={toastConfig}
+      swipeable={false}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       topOffset={insets.top + metrics.headerHeight + metrics.offlineNoticeHeight + 4}
     />
@@ -62,6 +63,8 @@ export function ToastHost(): ReactElement {
 
 const useStyles = createStyles(colors => ({
   toast: {
+    // A toast slides across the header, where it would take a tap that was meant for Back.
+    pointerEvents: 'none',
     alignSelf: 'stretch',
     marginHorizontal: metrics.gutter,
     borderRadius: radius.panel,
