@@ -38,6 +38,14 @@ test('a failed dismissal says so and keeps the person', async () => {
   expect(screen.getByText('Opened twice')).toBeOnTheScreen();
 });
 
+test("Home lists the people to follow up while today's counts load", async () => {
+  server.setReply('GET /stats/today', () => new Promise(() => {}));
+  serveFollowUp();
+  renderApp();
+  expect(await screen.findByLabelText('Follow up with Dana')).toBeOnTheScreen();
+  expect(screen.queryByText(/can't reach Pitchkey/)).not.toBeOnTheScreen();
+});
+
 describe('after an offline restart', () => {
   beforeEach(async () => {
     const suggestions = {favoriteItemIds: ['item-1'], followUps: [buildFollowUp()]};

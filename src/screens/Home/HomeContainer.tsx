@@ -38,33 +38,27 @@ export function HomeContainer(): ReactElement {
   const today = useTodayStats(now);
   const summary = useGetShareSummaryQuery();
   const suggestions = useGetSuggestionsQuery();
+  const error = [today, summary, suggestions].find(
+    query => query.error && !query.isFetching,
+  )?.error;
+  const isLoaded = Boolean(today.stats && summary.data);
   const hasShared = Boolean(today.stats?.shareCount || summary.data?.recentOpens.length);
   const refreshHome = (): Promise<unknown> =>
     Promise.all([dispatch(refreshShares()), dispatch(refreshFeed()), dispatch(refreshTeam())]);
 
-  function renderContent(): ReactElement {
-    const error = [today, summary, suggestions].find(
-      query => query.error && !query.isFetching,
-    )?.error;
+  function renderGoals(): ReactElement {
+    if (today.stats && summary.data) {
+      return <GoalsCard stats={today.stats} />;
+    }
+    return error ? <LoadFailure error={error} onRetry={refreshHome} /> : <GoalsSkeleton />;
+  }
+
+  function renderActivity(): ReactElement | null {
     if (!today.stats || !summary.data) {
-      return error ? (
-        <>
-          <LoadFailure error={error} onRetry={refreshHome} />
-          <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
-        </>
-      ) : (
-        <>
-          <GoalsSkeleton />
-          <ListSkeleton round rowCount={3} />
-        </>
-      );
+      return error ? null : <ListSkeleton round rowCount={3} />;
     }
     return (
       <>
-        {error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
-        <GoalsCard stats={today.stats} />
-        {canViewTeamStats && <TeamCard />}
-        <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
         {canManageMembers && <MemberInvitationCard />}
         <StartHereCard>
           <MissingFieldsCard />
@@ -94,7 +88,12 @@ export function HomeContainer(): ReactElement {
         </View>
       }>
       <ScrollBody onRefresh={refreshHome}>
-        {renderContent()}
+        {isLoaded && error !== undefined && <RefreshErrorBanner onRetry={refreshHome} />}
+        {renderGoals()}
+        {canViewTeamStats && (isLoaded || !error) && <TeamCard />}
+        {/* These are stored on the phone, so they stay while the rest loads or fails. */}
+        <FollowUpsCard followUps={suggestions.data?.followUps ?? []} />
+        {renderActivity()}
         <LatestPostCard />
         {hasShared && <NotificationPrompt dismissible />}
       </ScrollBody>
