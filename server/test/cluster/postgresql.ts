@@ -1,5 +1,5 @@
 import {execFile} from 'node:child_process';
-import {chown, mkdtemp, rm} from 'node:fs/promises';
+import {chown, mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
@@ -38,7 +38,11 @@ export async function startPrivatePostgres() {
   let isRunning = false;
 
   async function start() {
-    await run('pg_ctl', 'start', '--log=log', `--options=-h 127.0.0.1 -p ${port} -k ${directory}`);
+    const options = `--options=-h 127.0.0.1 -p ${port} -k ${directory}`;
+    await run('pg_ctl', 'start', '--log=log', options).catch(async cause => {
+      const log = await readFile(path.join(directory, 'log'), 'utf8');
+      throw new Error(`PostgreSQL did not start:\n${log.slice(-2_000)}`, {cause});
+    });
     isRunning = true;
   }
 
